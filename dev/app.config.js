@@ -1,0 +1,9 @@
+const { name, slug, version, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  userInterfaceStyle,
+  web: { output: 'single', favicon: './favicon.png' },
+};

@@ -1,0 +1,47 @@
+import { acceptInput, rejectInput, type InputResult } from './inputResult';
+
+export interface NumberRule {
+  min: number;
+  max: number;
+  decimalPlaces: number;
+}
+
+const MINUS_SIGN_PATTERN = /[−–—]/g;
+/** Sign, integer digits (optionally grouped by spaces), fraction digits, optional percent sign. */
+const NUMBER_PATTERN = /^([+-]?)\s*(\d{1,3}(?:\s\d{3})+|\d+)?(?:[.,](\d*))?\s?%?$/;
+/** "4,000" and "4.000" are 4 in one locale and 4000 in another. */
+const AMBIGUOUS_PATTERN = /^[+-]?\s*[1-9]\d{0,2}[.,]\d{3}(?!\d)/;
+
+function describeRule({ min, max, decimalPlaces }: NumberRule): string {
+  return `Enter a ${decimalPlaces === 0 ? 'whole number' : 'number'} from ${min} to ${max}`;
+}
+
+/** Parses a typed number: any minus sign, a plus, spaces, a decimal comma and "%" are accepted. */
+export function parseNumberInput(text: string, rule: NumberRule): InputResult<number> {
+  const normalizedText = text.trim().replace(/\s+/g, ' ').replace(MINUS_SIGN_PATTERN, '-');
+  const [, sign = '', integerDigits = '', fractionDigits = ''] =
+    NUMBER_PATTERN.exec(normalizedText) ?? [];
+  if (integerDigits === '' && fractionDigits === '') return rejectInput(`${describeRule(rule)}.`);
+  if (AMBIGUOUS_PATTERN.test(normalizedText)) {
+    return rejectInput(
+      `“${normalizedText}” could be thousands or a decimal. ${describeRule(rule)} with no thousands separator.`,
+    );
+  }
+
+  const value = Number(`${sign}0${integerDigits.replace(/\s/g, '')}.${fractionDigits}`);
+  if (value < rule.min || value > rule.max) return rejectInput(`${describeRule(rule)}.`);
+  if (/[1-9]/.test(fractionDigits.slice(rule.decimalPlaces))) {
+    const step = (10 ** -rule.decimalPlaces).toFixed(rule.decimalPlaces);
+    const stepHint = rule.decimalPlaces === 0 ? '' : `, in steps of ${step}`;
+    return rejectInput(`${describeRule(rule)}${stepHint}.`);
+  }
+  // Adding 0 turns -0 into 0.
+  return acceptInput(value + 0);
+}
+
+/** Toggles the sign of typed text, for keypads without a minus key. */
+export function toggleInputSign(text: string): string {
+  const normalizedText = text.trim().replace(MINUS_SIGN_PATTERN, '-');
+  const unsignedText = normalizedText.replace(/^[+-]/, '');
+  return normalizedText.startsWith('-') ? unsignedText : `-${unsignedText}`;
+}

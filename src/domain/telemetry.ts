@@ -1,0 +1,30 @@
+import type { Timestamp } from './timestamp';
+
+export interface SensorValues {
+  rpm: number;
+  /** Null while the throttle is uncalibrated. */
+  tpsPct: number | null;
+  afr: number | null;
+  coolantC: number | null;
+  intakeC: number | null;
+  batteryV: number | null;
+}
+
+export interface Telemetry extends SensorValues {
+  /** Controller uptime, if the firmware sends it. Restarts at a reboot. */
+  uptimeMs: number | null;
+  receivedAt: Timestamp;
+}
+
+export type WidebandState = 'polling' | 'idle' | 'unknown';
+
+/** `unknown` means that there is no fresh frame. It never counts as stopped. */
+export type EngineState = 'stopped' | 'running' | 'unknown';
+
+/** Data is stale from this age, which leaves the display 100 ms to be grey by 1 s. */
+export const STALE_AGE_MS = 900;
+
+export function deriveEngineState(telemetry: Telemetry | null, isStale: boolean): EngineState {
+  if (telemetry === null || isStale) return 'unknown';
+  return telemetry.rpm === 0 ? 'stopped' : 'running';
+}

@@ -1,0 +1,45 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { getElement } from '../utils/getElement';
+import type { NumberRule } from './numberInput';
+
+/** Fuel trims in percent. `cells` has one row per TPS breakpoint and one column per RPM breakpoint. */
+export interface TrimTable {
+  rpmBreakpoints: number[];
+  tpsBreakpoints: number[];
+  cells: number[][];
+}
+
+export interface CellPosition {
+  rowIndex: number;
+  columnIndex: number;
+}
+
+export const MAX_BREAKPOINT_COUNT = 16;
+export const TRIM_RULE: NumberRule = { min: -50, max: 50, decimalPlaces: 0 };
+
+/** Drops every other field, such as the id and name of a `FuelMap`. */
+export function pickTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): TrimTable {
+  return { rpmBreakpoints, tpsBreakpoints, cells };
+}
+
+export function getCell<Cell>(cells: Cell[][], { rowIndex, columnIndex }: CellPosition): Cell {
+  return getElement(getElement(cells, rowIndex), columnIndex);
+}
+
+/** The lowercase hex SHA-256 of the compact JSON text `[rpmBreakpoints,tpsBreakpoints,cells]`. */
+export function hashTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): string {
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify([rpmBreakpoints, tpsBreakpoints, cells]))));
+}
+
+export function haveSameGridSize(first: TrimTable, second: TrimTable): boolean {
+  return (
+    first.rpmBreakpoints.length === second.rpmBreakpoints.length &&
+    first.tpsBreakpoints.length === second.tpsBreakpoints.length
+  );
+}
+
+/** Columns × rows, such as "16 × 10". */
+export function formatGridSize(table: TrimTable): string {
+  return `${table.rpmBreakpoints.length} × ${table.tpsBreakpoints.length}`;
+}

@@ -1,0 +1,24 @@
+/** Text for the rider: what happened, then what to do next. */
+export interface UserMessage {
+  title: string;
+  detail: string;
+}
+
+/** An anticipated failure. `message` is for developers and `userMessage` is for the rider. */
+export class AppError extends Error {
+  readonly userMessage: UserMessage;
+
+  constructor(message: string, userMessage: UserMessage, options?: ErrorOptions) {
+    super(message, options);
+    this.userMessage = userMessage;
+  }
+}
+
+const UNEXPECTED_ERROR_MESSAGE: UserMessage = {
+  title: 'Something went wrong',
+  detail: 'Try again. If it keeps happening, restart Mainjet.',
+};
+
+export function getUserMessage(error: unknown): UserMessage {
+  return error instanceof AppError ? error.userMessage : UNEXPECTED_ERROR_MESSAGE;
+}

@@ -1,0 +1,38 @@
+import dayjs from 'dayjs';
+import durationPlugin from 'dayjs/plugin/duration';
+
+dayjs.extend(durationPlugin);
+
+/** Shown in place of a value that is not available. */
+export const MISSING_VALUE = '–';
+
+export function formatNumber(value: number | null | undefined, decimalPlaces = 0): string {
+  if (value === null || value === undefined) return MISSING_VALUE;
+  // The round trip through Number turns "-0.0" into "0.0".
+  return Number(value.toFixed(decimalPlaces)).toFixed(decimalPlaces);
+}
+
+export function formatSigned(value: number): string {
+  return value > 0 ? `+${value}` : String(value);
+}
+
+/** `formatCount(1, 'cell')` is "1 cell"; `formatCount(1200, 'cell')` is "1,200 cells". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** "7 Jan 2027, 14:32", in the phone's time zone. */
+export function formatDateTime(dateTime: string | number): string {
+  return dayjs(dateTime).format('D MMM YYYY, HH:mm');
+}
+
+/** "7 Jan, 14:32", in the phone's time zone. */
+export function formatShortDateTime(dateTime: string | number): string {
+  return dayjs(dateTime).format('D MMM, HH:mm');
+}
+
+/** "4:07" below one hour, otherwise "1:04:07". */
+export function formatDuration(durationMs: number): string {
+  const duration = dayjs.duration(durationMs);
+  return duration.format(duration.asHours() < 1 ? 'm:ss' : 'H:mm:ss');
+}

@@ -1,0 +1,8 @@
+/** Keeps the app receiving frames while the screen is locked. */
+export interface BackgroundTask {
+  /** False on iOS, which wakes a background app for Bluetooth events but not for timers. */
+  canRunTimers: boolean;
+  /** Must be called in the foreground. */
+  start: () => Promise<void>;
+  stop: () => Promise<void>;
+}

@@ -1,0 +1,22 @@
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  /** Returns fewer than `byteCount` bytes only at the end of the file. */
+  readBytes: (byteOffset: number, byteCount: number) => Promise<Uint8Array>;
+}
+
+/** Every failure of the file system or the share sheet is an `AppError`. */
+export interface FileAccess {
+  /** Opens the system file picker. Resolves to null if the rider cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /**
+   * Creates `fileName` in the cache directory, fills it with the text that `writeContent` appends,
+   * and opens the share sheet. If `writeContent` rejects, nothing is shared and its error is rethrown.
+   */
+  shareCsvFile: (
+    fileName: string,
+    writeContent: (appendText: (text: string) => void) => Promise<void> | void,
+  ) => Promise<void>;
+  /** Deletes exported files and the cached copies of picked files. */
+  deleteCachedFiles: () => Promise<void>;
+}

@@ -1,0 +1,20 @@
+import type { Database } from './database';
+import { createControllerMapRepository } from './repositories/controllerMapRepository';
+import { createDeviceRepository } from './repositories/deviceRepository';
+import { createFuelMapRepository } from './repositories/fuelMapRepository';
+import { createPreferencesRepository } from './repositories/preferencesRepository';
+import { createSpoofSettingsRepository } from './repositories/spoofSettingsRepository';
+import { createTpsCalibrationRepository } from './repositories/tpsCalibrationRepository';
+
+export type Repositories = ReturnType<typeof createRepositories>;
+
+export function createRepositories(database: Database) {
+  return {
+    controllerMaps: createControllerMapRepository(database),
+    devices: createDeviceRepository(database),
+    fuelMaps: createFuelMapRepository(database),
+    preferences: createPreferencesRepository(database),
+    spoofSettings: createSpoofSettingsRepository(database),
+    tpsCalibrations: createTpsCalibrationRepository(database),
+  };
+}

@@ -1,0 +1,76 @@
+import { Mutex } from 'async-mutex';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import type { SqlConnection, SqlValue } from '../platform/sqlConnection';
+import { AppError, type UserMessage } from '../utils/appError';
+import { createEmitter, type Subscribe } from '../utils/emitter';
+import { migrateDatabase } from './migrate';
+
+/** Names a change event. It is also the first element of the query keys that the event invalidates. */
+export type EntityName =
+  | 'devices'
+  | 'tpsCalibrations'
+  | 'spoofSettings'
+  | 'controllerMaps'
+  | 'fuelMaps'
+  | 'sessions'
+  | 'preferences';
+
+type Query<Result> = (orm: BaseSQLiteDatabase<'async', SqliteRemoteResult>) => Promise<Result>;
+
+/** One connection behind a mutex. Calling a method from inside a query deadlocks. */
+export interface Database {
+  read: <Result>(query: Query<Result>) => Promise<Result>;
+  /** Runs `query` in a transaction, then emits a change event for `entityName`. */
+  write: (entityName: EntityName, query: Query<unknown>) => Promise<void>;
+  onChange: Subscribe<EntityName>;
+  close: () => Promise<void>;
+}
+
+export class StorageError extends AppError {}
+
+const READ_FAILURE_MESSAGE: UserMessage = {
+  title: 'Could not read your data',
+  detail: 'Try again. If it keeps happening, restart Mainjet.',
+};
+
+const WRITE_FAILURE_MESSAGE: UserMessage = {
+  title: 'Could not save',
+  detail: 'Your phone’s storage may be full. Free some space and try again.',
+};
+
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  await connection.runScript('PRAGMA journal_mode = WAL');
+  await migrateDatabase(connection);
+
+  const mutex = new Mutex();
+  const changes = createEmitter<EntityName>();
+  const orm = drizzle(
+    async (sql, parameters: SqlValue[], method) => {
+      const rows = await connection.runStatement(sql, parameters);
+      // For `get`, Drizzle expects the row itself, and undefined if there is none.
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    },
+    // This driver reads `casing` only from its third parameter.
+    undefined,
+    { casing: 'snake_case' },
+  );
+
+  async function runExclusive<Result>(task: () => Promise<Result>, failureMessage: UserMessage) {
+    try {
+      return await mutex.runExclusive(task);
+    } catch (cause) {
+      throw new StorageError('SQLite query failed', failureMessage, { cause });
+    }
+  }
+
+  return {
+    read: (query) => runExclusive(() => query(orm), READ_FAILURE_MESSAGE),
+    async write(entityName, query) {
+      await runExclusive(() => orm.transaction(query), WRITE_FAILURE_MESSAGE);
+      changes.emit(entityName);
+    },
+    onChange: changes.subscribe,
+    close: () => mutex.runExclusive(connection.close),
+  };
+}

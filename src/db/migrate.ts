@@ -1,0 +1,46 @@
+import type { SqlConnection } from '../platform/sqlConnection';
+import { AppError } from '../utils/appError';
+import migrationBundle from './migrations/migrations';
+
+/** The script at index `n` upgrades format version `n` to `n + 1`. */
+export const MIGRATION_SCRIPTS = Object.values<string>(migrationBundle.migrations);
+
+async function applyMigration(connection: SqlConnection, script: string, targetVersion: number) {
+  await connection.runScript('BEGIN');
+  try {
+    await connection.runScript(script);
+    const violations = await connection.runStatement('PRAGMA foreign_key_check');
+    if (violations.length > 0) {
+      throw new Error(`migration ${targetVersion} left ${violations.length} orphaned rows`);
+    }
+    await connection.runScript(`PRAGMA user_version = ${targetVersion}; COMMIT`);
+  } catch (error) {
+    await connection.runScript('ROLLBACK');
+    throw error;
+  }
+}
+
+/** Upgrades the database to version `scripts.length`, one transaction per version. */
+export async function migrateDatabase(
+  connection: SqlConnection,
+  scripts = MIGRATION_SCRIPTS,
+): Promise<void> {
+  const storedVersion = Number((await connection.runStatement('PRAGMA user_version'))[0]?.[0]);
+  if (storedVersion > scripts.length) {
+    throw new AppError(`user_version ${storedVersion} exceeds the supported ${scripts.length}`, {
+      title: 'Your data is from a newer Mainjet',
+      detail: 'Update the app to open it. Nothing has been changed.',
+    });
+  }
+
+  // With foreign keys on, rebuilding `sessions` would cascade and delete every sample. The pragma
+  // has no effect inside a transaction.
+  await connection.runScript('PRAGMA foreign_keys = OFF');
+  try {
+    for (const [index, script] of scripts.entries()) {
+      if (index >= storedVersion) await applyMigration(connection, script, index + 1);
+    }
+  } finally {
+    await connection.runScript('PRAGMA foreign_keys = ON');
+  }
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { isFirmwareSupported } from '../../../src/domain/firmwareVersion';
+import { CONTROLLER_IDENTITY, type OptionsStore } from '../options';
+import { CommandRefusal, refuseUnless, type CommandHandler } from './commandRefusal';
+import { createFirmwareCommands } from './firmwareCommands';
+import type { Sensors } from './sensors';
+import { createTuningCommands } from './tuningCommands';
+
+export const commandFrameSchema = z.looseObject({ cmd: z.string(), id: z.int() });
+
+export type CommandFrame = z.infer<typeof commandFrameSchema>;
+
+/** Returns a function that executes the commands of one connection and returns each reply. */
+export function createCommandProcessor(
+  options: OptionsStore,
+  sensors: Sensors,
+  installFirmware: (version: string) => void,
+): (frame: CommandFrame) => object {
+  const isSupported = () => isFirmwareSupported(options.getState().firmwareVersion);
+  const tuningCommands = createTuningCommands(options, sensors);
+  const basicCommands: Record<string, CommandHandler> = {
+    ...createFirmwareCommands(sensors, installFirmware),
+    getInfo() {
+      const { firmwareVersion: fw, tpsCalibration, spoofSettings } = options.getState();
+      return {
+        ...CONTROLLER_IDENTITY,
+        fw,
+        ...(isSupported() && { tpsCalibration, spoofSettings }),
+      };
+    },
+  };
+  let cachedReply: { type: 'reply'; id: number } | null = null;
+
+  function executeCommand(frame: CommandFrame) {
+    try {
+      const handleCommand =
+        basicCommands[frame.cmd] ?? (isSupported() && tuningCommands[frame.cmd]);
+      refuseUnless(handleCommand, 'unknownCommand');
+      return { ok: true, ...handleCommand(frame) };
+    } catch (error) {
+      if (error instanceof CommandRefusal) return { err: error.code };
+      throw error;
+    }
+  }
+
+  return (frame) => {
+    if (cachedReply?.id !== frame.id) {
+      cachedReply = { type: 'reply', id: frame.id, ...executeCommand(frame) };
+    }
+    return cachedReply;
+  };
+}

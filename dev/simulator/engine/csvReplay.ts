@@ -1,0 +1,40 @@
+import Papa from 'papaparse';
+import { z } from 'zod';
+import { convertThrottleToRaw, type SensorReadings } from '../options';
+
+export interface ReplayRow {
+  offsetMs: number;
+  readings: Omit<SensorReadings, 'batteryV'>;
+}
+
+const logRowSchema = z.object({
+  t_ms: z.number(),
+  rpm: z.number(),
+  tps_pct: z.number().nullable(),
+  afr: z.number().nullable(),
+  clt_c: z.number().nullable(),
+  iat_c: z.number().nullable(),
+});
+
+/** Parses a log with the header of the app's export. */
+export function parseReplayCsv(text: string): ReplayRow[] {
+  const { data } = Papa.parse(text, {
+    header: true,
+    dynamicTyping: true,
+    skipEmptyLines: 'greedy',
+  });
+  if (data.length === 0) throw new Error('CSV has no data rows');
+
+  return data.map((record, rowIndex) => {
+    const { data: row, error } = logRowSchema.safeParse(record);
+    if (!row) {
+      const columnName = String(error.issues[0]?.path[0]);
+      throw new Error(`CSV data row ${rowIndex + 1}: column ${columnName} is not a number`);
+    }
+    const tpsRaw = convertThrottleToRaw(row.tps_pct ?? 0);
+    return {
+      offsetMs: row.t_ms,
+      readings: { rpm: row.rpm, tpsRaw, afr: row.afr, coolantC: row.clt_c, intakeC: row.iat_c },
+    };
+  });
+}

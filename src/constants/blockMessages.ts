@@ -1,0 +1,31 @@
+import { OLDEST_SUPPORTED_VERSION } from '../domain/firmwareVersion';
+import type { BlockReason } from '../domain/guards';
+import type { UserMessage } from '../utils/appError';
+
+export const BLOCK_MESSAGES: Record<BlockReason, UserMessage> = {
+  notConnected: {
+    title: 'No controller connected',
+    detail: 'Turn the ignition on and connect to your controller first.',
+  },
+  firmwareUnsupported: {
+    title: 'Firmware too old; update',
+    detail: `Tuning needs firmware ${OLDEST_SUPPORTED_VERSION} or newer.`,
+  },
+  engineRunning: {
+    title: 'Stop the engine',
+    detail: 'Use the kill switch and leave the ignition on. The key cuts the controller’s power.',
+  },
+  engineStateUnknown: {
+    title: 'No live engine data',
+    detail:
+      'Mainjet has to see 0 rpm first. Stop the engine with the kill switch and leave the ignition on.',
+  },
+  recordingActive: {
+    title: 'Stop recording first',
+    detail: 'A ride is stored with the controller’s settings, so they cannot change while it runs.',
+  },
+  operationActive: {
+    title: 'The controller is busy',
+    detail: 'Wait for the write or update to finish, then try again.',
+  },
+};

@@ -1,0 +1,50 @@
+import once from 'lodash/once';
+import { createRepositories } from '../db/createRepositories';
+import { openDatabase } from '../db/database';
+import type { AppDependencies } from '../platform/appDependencies';
+import { createEmitter } from '../utils/emitter';
+import { createCoreServices } from './createCoreServices';
+import { createFirmwareServices } from './firmware/createFirmwareServices';
+import { createRecordingServices } from './recording/createRecordingServices';
+import type { ServiceContext } from './serviceContext';
+import { createSettingsServices } from './settings/createSettingsServices';
+import { createTpsServices } from './tps/createTpsServices';
+
+export type Services = Awaited<ReturnType<typeof createServices>>;
+
+async function wireServices(context: ServiceContext) {
+  const coreServices = await createCoreServices(context);
+  const recordingServices = await createRecordingServices(coreServices);
+  return {
+    ...coreServices,
+    ...recordingServices,
+    ...createTpsServices(coreServices),
+    ...createFirmwareServices(coreServices),
+    ...createSettingsServices({ ...coreServices, ...recordingServices }),
+  };
+}
+
+/** Opens the database, wires every service and starts connecting to the linked controller. */
+export async function createServices(dependencies: AppDependencies) {
+  const database = await openDatabase(await dependencies.openSqlConnection());
+  const disposal = createEmitter();
+  const dispose = once(() => {
+    disposal.emit();
+    return database.close();
+  });
+
+  try {
+    const services = await wireServices({
+      ...dependencies,
+      database,
+      repositories: createRepositories(database),
+      backgroundErrors: createEmitter<unknown>(),
+      onDispose: disposal.subscribe,
+    });
+    services.connection.reconnect();
+    return { ...services, dispose };
+  } catch (error) {
+    await dispose();
+    throw error;
+  }
+}

@@ -1,0 +1,218 @@
+import { sleep } from '../../platform/clock';
+import { TransportError, type TransportErrorCode } from '../../platform/transportError';
+import {
+  createConnectionStore,
+  DISCONNECTED_STATE,
+  type ConnectedController,
+  type ConnectionState,
+} from '../../store/connectionStore';
+import type { ReadonlyStore } from '../../store/readonlyStore';
+import type { OperationLock } from '../guards/operationLock';
+import type { PreferencesService } from '../preferences/preferencesService';
+import type { ServiceContext } from '../serviceContext';
+import type { EcuLink } from './link/ecuLink';
+import { saveController } from './saveController';
+
+export const MAX_ATTEMPT_COUNT = 10;
+const ATTEMPT_INTERVAL_MS = 3000;
+const SINGLE_ATTEMPT_TIMEOUT_MS = 10_000;
+
+/** Another attempt would show the pairing prompt again, so only the rider starts one. */
+const PAIRING_FAILURE_CODES: (TransportErrorCode | null)[] = ['pairingRefused', 'staleBond'];
+
+/** The one state machine that owns the connection. */
+export interface ConnectionManager {
+  store: ReadonlyStore<ConnectionState>;
+  /** Makes one attempt and links the device. Resolves to false if it failed or was superseded. */
+  connect: (deviceId: string) => Promise<boolean>;
+  /** Starts the attempts to the linked device, unless connected or already trying. */
+  reconnect: () => void;
+  disconnect: () => void;
+  /** Sends `getInfo`, then publishes and stores the result. */
+  refreshController: () => Promise<ConnectedController>;
+  /** Makes the next connection discard the phone's GATT cache, as needed after a firmware update. */
+  requestGattRefresh: () => void;
+}
+
+interface ConnectionDependencies extends ServiceContext {
+  link: EcuLink;
+  preferences: PreferencesService;
+  operationLock: OperationLock;
+}
+
+interface AttemptPlan {
+  initialStatus: 'connecting' | 'reconnecting';
+  attemptCount: number;
+  timeoutMs: number;
+}
+
+const RETRY_LIMITS = { attemptCount: MAX_ATTEMPT_COUNT, timeoutMs: ATTEMPT_INTERVAL_MS };
+
+const ATTEMPT_PLANS = {
+  newDevice: { initialStatus: 'connecting', attemptCount: 1, timeoutMs: SINGLE_ATTEMPT_TIMEOUT_MS },
+  linkedDevice: { initialStatus: 'connecting', ...RETRY_LIMITS },
+  afterDrop: { initialStatus: 'reconnecting', ...RETRY_LIMITS },
+} satisfies Record<string, AttemptPlan>;
+
+/** `connectionFailed` stands for every failure that another attempt may overcome. */
+function getFailureCode(error: unknown): TransportErrorCode {
+  const code = error instanceof TransportError ? error.code : 'connectionFailed';
+  return code === 'disconnected' || code === 'writeFailed' ? 'connectionFailed' : code;
+}
+
+export function createConnectionManager(dependencies: ConnectionDependencies): ConnectionManager {
+  const { link, clock, bluetooth, lifecycle, preferences, backgroundErrors, onDispose } =
+    dependencies;
+  const store = createConnectionStore();
+  let attemptLoop = new AbortController();
+  let connectionCount = 0;
+  let shouldRefreshGatt = false;
+  let isWaitingWithoutTimeout = false;
+
+  /** Without timers, only a connect with no timeout brings the link back for a recording. */
+  const shouldWaitWithoutTimeout = () =>
+    !dependencies.backgroundTask.canRunTimers &&
+    !lifecycle.isForeground() &&
+    dependencies.operationLock.store.getState() === 'recording';
+
+  function setState(state: Partial<ConnectionState>) {
+    store.setState({ ...DISCONNECTED_STATE, ...state });
+  }
+
+  function abandonConnection() {
+    attemptLoop.abort();
+    link.disconnect();
+  }
+
+  function disconnect() {
+    abandonConnection();
+    setState({});
+  }
+
+  /** After each `await`, an abandoned attempt must not touch the link, which is its successor's. */
+  async function attemptConnection(
+    deviceId: string,
+    timeoutMs: number | null,
+    signal: AbortSignal,
+  ) {
+    const assertActive = () => {
+      if (signal.aborted) throw new TransportError('disconnected');
+    };
+    const availability = (await bluetooth.getAvailability()) ?? (await bluetooth.requestAccess());
+    assertActive();
+    if (availability !== 'ready') throw new TransportError(availability);
+    await link.connect(deviceId, { timeoutMs, shouldRefreshGatt });
+    assertActive();
+    const info = await link.send('getInfo', {});
+    assertActive();
+    link.assertConnected();
+
+    shouldRefreshGatt = false;
+    const controller = { ...info, deviceId, connectionNumber: ++connectionCount };
+    setState({ status: 'connected', deviceId, controller });
+    await Promise.all([
+      preferences.update({ linkedDeviceId: deviceId }),
+      saveController(dependencies, controller),
+    ]).catch(backgroundErrors.emit);
+  }
+
+  async function runAttempts(deviceId: string, plan: AttemptPlan): Promise<boolean> {
+    abandonConnection();
+    const { signal } = (attemptLoop = new AbortController());
+    const isAbandoned = () => signal.aborted;
+
+    for (let attemptNumber = 1; !isAbandoned(); attemptNumber++) {
+      const status = attemptNumber === 1 ? plan.initialStatus : 'reconnecting';
+      const nextAttemptMs = clock.getMonotonicMs() + ATTEMPT_INTERVAL_MS;
+      isWaitingWithoutTimeout = shouldWaitWithoutTimeout();
+      setState({ status, deviceId, attemptNumber });
+      try {
+        await attemptConnection(deviceId, isWaitingWithoutTimeout ? null : plan.timeoutMs, signal);
+        return true;
+      } catch (error) {
+        if (isAbandoned()) break;
+        link.disconnect();
+        const failureCode = getFailureCode(error);
+        if (failureCode !== 'connectionFailed' || attemptNumber === plan.attemptCount) {
+          setState({ deviceId, failureCode });
+          break;
+        }
+      }
+      if (!shouldWaitWithoutTimeout()) {
+        await sleep(clock, nextAttemptMs - clock.getMonotonicMs(), signal);
+      }
+    }
+    return false;
+  }
+
+  function reconnect() {
+    const { linkedDeviceId } = preferences.store.getState();
+    if (linkedDeviceId === null || store.getState().status !== 'disconnected') return;
+    void runAttempts(linkedDeviceId, ATTEMPT_PLANS.linkedDevice);
+  }
+
+  /** The cause of the last failure may be gone, so it is cleared and, where safe, retried. */
+  function retryAfterFailure() {
+    const { deviceId, failureCode } = store.getState();
+    if (failureCode === null) return;
+    setState({ deviceId });
+    const isLinkedDevice = deviceId === preferences.store.getState().linkedDeviceId;
+    if (isLinkedDevice && !PAIRING_FAILURE_CODES.includes(failureCode)) reconnect();
+  }
+
+  function restartAttemptsIfModeChanged() {
+    const { status, deviceId } = store.getState();
+    if (status !== 'reconnecting' || deviceId === null) return;
+    if (isWaitingWithoutTimeout !== shouldWaitWithoutTimeout()) {
+      void runAttempts(deviceId, ATTEMPT_PLANS.afterDrop);
+    }
+  }
+
+  function handleDrop() {
+    const { controller } = store.getState();
+    if (controller) void runAttempts(controller.deviceId, ATTEMPT_PLANS.afterDrop);
+  }
+
+  function handleForegroundChange(isForeground: boolean) {
+    restartAttemptsIfModeChanged();
+    if (isForeground) retryAfterFailure();
+  }
+
+  onDispose(disconnect);
+  onDispose(link.onDrop(handleDrop));
+  onDispose(lifecycle.onForegroundChange(handleForegroundChange));
+  onDispose(
+    bluetooth.onAvailabilityChange((availability) => {
+      // Switching Bluetooth off does not always produce a disconnect event.
+      if (availability === 'ready') retryAfterFailure();
+      else handleDrop();
+    }),
+  );
+
+  return {
+    store,
+    reconnect,
+    disconnect,
+    async connect(deviceId) {
+      const state = store.getState();
+      if (state.deviceId === deviceId && state.status === 'connected') return true;
+      if (state.deviceId === deviceId && state.status === 'connecting') return false;
+      return runAttempts(deviceId, ATTEMPT_PLANS.newDevice);
+    },
+    async refreshController() {
+      const previous = store.getState().controller;
+      const info = await link.send('getInfo', {});
+      const current = store.getState().controller;
+      if (!current || current.connectionNumber !== previous?.connectionNumber) {
+        throw new TransportError('disconnected');
+      }
+      const controller = { ...current, ...info };
+      store.setState({ controller });
+      await saveController(dependencies, controller).catch(backgroundErrors.emit);
+      return controller;
+    },
+    requestGattRefresh() {
+      shouldRefreshGatt = true;
+    },
+  };
+}

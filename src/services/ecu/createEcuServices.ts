@@ -1,0 +1,28 @@
+import { createGuards } from '../guards/guards';
+import { createOperationLock } from '../guards/operationLock';
+import type { PreferencesService } from '../preferences/preferencesService';
+import type { ServiceContext } from '../serviceContext';
+import { createConnectionManager } from './connectionManager';
+import { createEcuLink } from './link/ecuLink';
+import { startLinkWatchdog } from './linkWatchdog';
+import { createLiveData } from './liveData';
+import { createPoller } from './poller';
+import { createWidebandMonitor } from './widebandMonitor';
+
+/** The context, the link and the guards: what every feature's services are built on. */
+export type EcuServices = ReturnType<typeof createEcuServices>;
+
+export function createEcuServices(context: ServiceContext, preferences: PreferencesService) {
+  const link = createEcuLink(context.transport, context.clock);
+  const operationLock = createOperationLock();
+  const connection = createConnectionManager({ ...context, link, preferences, operationLock });
+  const linkServices = { ...context, preferences, link, operationLock, connection };
+
+  const startPolling = createPoller(linkServices);
+  const wideband = createWidebandMonitor({ ...linkServices, startPolling });
+  const liveData = createLiveData({ ...linkServices, wideband });
+  const guards = createGuards({ connection, liveData, operationLock });
+  startLinkWatchdog(linkServices);
+
+  return { ...linkServices, startPolling, wideband, liveData, guards };
+}

@@ -1,0 +1,45 @@
+import { ABORT_SEQUENCE } from '../../../domain/protocol/framing';
+import { raceTimeout, TIMED_OUT, type Clock } from '../../../platform/clock';
+import type { TransportConnection } from '../../../platform/ecuTransport';
+import { TransportError } from '../../../platform/transportError';
+import { splitBytes } from '../../../utils/bytes';
+
+/** The first write of a connection waits for the phone's pairing prompt, which lasts up to 30 s. */
+const FIRST_WRITE_TIMEOUT_MS = 35_000;
+const WRITE_TIMEOUT_MS = 5000;
+
+/** Writes `frame` in fragments. `shouldContinue` runs before each one; false or a throw aborts. */
+export type WriteFrame = (frame: Uint8Array, shouldContinue: () => boolean) => Promise<void>;
+
+/** `onWriteTimeout` must close `connection`: an unacknowledged write blocks all later ones. */
+export function createFrameWriter(
+  connection: TransportConnection,
+  clock: Clock,
+  onWriteTimeout: () => void,
+): WriteFrame {
+  let timeoutMs = FIRST_WRITE_TIMEOUT_MS;
+  let hasPartialFrame = false;
+
+  async function writeFragment(fragment: Uint8Array) {
+    if ((await raceTimeout(clock, timeoutMs, connection.write(fragment))) === TIMED_OUT) {
+      onWriteTimeout();
+      throw new TransportError('disconnected');
+    }
+    timeoutMs = WRITE_TIMEOUT_MS;
+  }
+
+  async function abortPartialFrame() {
+    if (hasPartialFrame) await writeFragment(ABORT_SEQUENCE);
+    hasPartialFrame = false;
+  }
+
+  return async (frame, shouldContinue) => {
+    await abortPartialFrame();
+    for (const fragment of splitBytes(frame, connection.maxFragmentByteCount)) {
+      if (!shouldContinue()) return;
+      hasPartialFrame = true;
+      await writeFragment(fragment);
+    }
+    hasPartialFrame = false;
+  };
+}

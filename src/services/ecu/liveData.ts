@@ -1,0 +1,104 @@
+import clamp from 'lodash/clamp';
+import { isAfrPlausible, type TelemetryFrame } from '../../domain/protocol/frames';
+import {
+  deriveEngineState,
+  STALE_AGE_MS,
+  type EngineState,
+  type Telemetry,
+} from '../../domain/telemetry';
+import { isCalibrated } from '../../domain/tpsCalibration';
+import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
+import type { ReadonlyStore } from '../../store/readonlyStore';
+import { createTelemetryStore, type TelemetryState } from '../../store/telemetryStore';
+import { createEmitter, type Subscribe } from '../../utils/emitter';
+import type { ServiceContext } from '../serviceContext';
+import type { ConnectionManager } from './connectionManager';
+import type { EcuLink } from './link/ecuLink';
+import type { WidebandMonitor } from './widebandMonitor';
+
+/** One display frame. Frames that arrive faster are coalesced, so a burst leaves no backlog. */
+const MIN_PUBLISH_INTERVAL_MS = 16;
+
+export interface LiveData {
+  /** The latest reading, for display. */
+  store: ReadonlyStore<TelemetryState>;
+  /** Every reading, with none coalesced. */
+  onTelemetry: Subscribe<Telemetry>;
+  /** Evaluated from the latest frame's timestamp, so it is right even if timers are suspended. */
+  getEngineState: () => EngineState;
+}
+
+interface LiveDataDependencies extends ServiceContext {
+  link: EcuLink;
+  connection: ConnectionManager;
+  wideband: WidebandMonitor;
+}
+
+export function createLiveData(dependencies: LiveDataDependencies): LiveData {
+  const { link, connection, wideband, clock, lifecycle, onDispose } = dependencies;
+  const store = createTelemetryStore();
+  const readings = createEmitter<Telemetry>();
+  /** The latest reading of the current connection. */
+  let latest: Telemetry | null = null;
+  let lastPublishMs = -Infinity;
+  let cancelTimer: CancelTimer | undefined;
+
+  const getRemainingFreshMs = () =>
+    latest ? STALE_AGE_MS - getAgeMs(clock, latest.receivedAt) : 0;
+
+  function schedulePublish(delayMs: number) {
+    cancelTimer?.();
+    if (delayMs > 0) cancelTimer = clock.startTimer(delayMs, publish);
+  }
+
+  function publish() {
+    const remainingFreshMs = getRemainingFreshMs();
+    lastPublishMs = clock.getMonotonicMs();
+    schedulePublish(remainingFreshMs);
+    store.setState((state) => ({
+      telemetry: latest ?? state.telemetry,
+      isStale: remainingFreshMs <= 0,
+    }));
+  }
+
+  function handleFrame(frame: TelemetryFrame) {
+    // Until `getInfo` has replied, it is unknown whether `tps` has a meaning.
+    const { controller } = connection.store.getState();
+    if (!controller) return;
+
+    const isPublishScheduled = latest !== null && latest !== store.getState().telemetry;
+    latest = {
+      // Rounded up, so that only a true 0 counts as stopped.
+      rpm: Math.ceil(frame.rpm),
+      tpsPct: isCalibrated(controller.tpsCalibration) ? clamp(frame.tps, 0, 100) : null,
+      afr: isAfrPlausible(frame.afr) && wideband.store.getState() !== 'idle' ? frame.afr : null,
+      coolantC: frame.clt,
+      intakeC: frame.iat,
+      batteryV: frame.batteryV,
+      uptimeMs: frame.uptimeMs,
+      receivedAt: getTimestamp(clock),
+    };
+    const publishDelayMs = lastPublishMs + MIN_PUBLISH_INTERVAL_MS - latest.receivedAt.monotonicMs;
+    readings.emit(latest);
+    if (publishDelayMs <= 0) publish();
+    else if (!isPublishScheduled) schedulePublish(publishDelayMs);
+  }
+
+  onDispose(() => cancelTimer?.());
+  onDispose(link.onTelemetry(handleFrame));
+  onDispose(lifecycle.onForegroundChange(publish));
+  onDispose(
+    connection.store.subscribe(({ controller, deviceId }, previousState) => {
+      if (controller) return;
+      latest = null;
+      if (deviceId !== previousState.deviceId) store.setState({ telemetry: null });
+      publish();
+    }),
+  );
+
+  return {
+    store,
+    onTelemetry: readings.subscribe,
+    getEngineState: () => deriveEngineState(latest, getRemainingFreshMs() <= 0),
+  };
+}

@@ -1,0 +1,53 @@
+import { isFirmwareSupported } from '../../domain/firmwareVersion';
+import type { CommandResult } from '../../domain/protocol/commands';
+import { sleep } from '../../platform/clock';
+import type { OperationLock } from '../guards/operationLock';
+import type { ServiceContext } from '../serviceContext';
+import type { ConnectionManager } from './connectionManager';
+import type { EcuLink } from './link/ecuLink';
+
+/**
+ * Sends `commandName` at most every `intervalMs`, never two at once, until the returned function is
+ * called. Polling pauses while disconnected, on unsupported firmware and during a firmware update.
+ * A failed poll produces no result, so a consumer detects failure by the age of its last one.
+ */
+export type StartPolling = <Name extends 'getDiag' | 'wbStatus'>(
+  commandName: Name,
+  intervalMs: number,
+  onResult: (result: CommandResult<Name>) => void,
+) => () => void;
+
+interface PollerDependencies extends ServiceContext {
+  link: EcuLink;
+  connection: ConnectionManager;
+  operationLock: OperationLock;
+}
+
+export function createPoller(dependencies: PollerDependencies): StartPolling {
+  const { link, clock, connection, operationLock } = dependencies;
+
+  function canPoll() {
+    const { controller } = connection.store.getState();
+    const isUpdating = operationLock.store.getState() === 'firmwareUpdate';
+    return controller !== null && isFirmwareSupported(controller.firmwareVersion) && !isUpdating;
+  }
+
+  return (commandName, intervalMs, onResult) => {
+    const polling = new AbortController();
+    const isStopped = () => polling.signal.aborted;
+
+    async function runPollLoop() {
+      while (!isStopped()) {
+        const nextPollMs = clock.getMonotonicMs() + intervalMs;
+        if (canPoll()) {
+          const result = await link.send(commandName, {}, { isPoll: true }).catch(() => null);
+          if (result && !isStopped()) onResult(result);
+        }
+        await sleep(clock, nextPollMs - clock.getMonotonicMs(), polling.signal);
+      }
+    }
+
+    void runPollLoop();
+    return () => polling.abort();
+  };
+}

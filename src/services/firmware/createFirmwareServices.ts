@@ -1,0 +1,5 @@
+import type { CoreServices } from '../createCoreServices';
+
+export function createFirmwareServices(services: CoreServices) {
+  return {};
+}

@@ -1,0 +1,12 @@
+import { BLOCK_MESSAGES } from '../../constants/blockMessages';
+import type { BlockReason, GuardedOperation } from '../../domain/guards';
+import { AppError } from '../../utils/appError';
+
+export class GuardError extends AppError {
+  readonly reason: BlockReason;
+
+  constructor(operation: GuardedOperation, reason: BlockReason) {
+    super(`operation ${operation} is blocked with reason ${reason}`, BLOCK_MESSAGES[reason]);
+    this.reason = reason;
+  }
+}

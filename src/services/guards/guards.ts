@@ -1,0 +1,88 @@
+import {
+  evaluateGuards,
+  type BlockReason,
+  type ExclusiveOperation,
+  type GuardedOperation,
+} from '../../domain/guards';
+import { TransportError } from '../../platform/transportError';
+import type { ConnectedController } from '../../store/connectionStore';
+import type { Subscribe } from '../../utils/emitter';
+import type { ConnectionManager } from '../ecu/connectionManager';
+import type { LiveData } from '../ecu/liveData';
+import { GuardError } from './guardError';
+import type { OperationLock } from './operationLock';
+
+export interface OperationScope {
+  /** The controller at the start of the operation. */
+  controller: ConnectedController;
+  /** Throws if the connection has changed or a guard now fails. Fits `assertPrecondition`. */
+  assertStillAllowed: () => void;
+}
+
+export interface Guards {
+  getBlockReason: (operation: GuardedOperation) => BlockReason | null;
+  /** Emits whenever a result of `getBlockReason` may have changed. */
+  onInputChange: Subscribe<void>;
+  /** Throws a `GuardError` if `operation` is blocked; otherwise returns the connected controller. */
+  assertAllowed: (operation: GuardedOperation) => ConnectedController;
+  /** Checks the guards, then runs `task` while holding the operation lock. */
+  runExclusive: <Result>(
+    operation: ExclusiveOperation,
+    task: (scope: OperationScope) => Promise<Result>,
+  ) => Promise<Result>;
+}
+
+interface GuardDependencies {
+  connection: ConnectionManager;
+  liveData: LiveData;
+  operationLock: OperationLock;
+}
+
+export function createGuards({ connection, liveData, operationLock }: GuardDependencies): Guards {
+  const getController = () => connection.store.getState().controller;
+
+  function getBlockReason(
+    operation: GuardedOperation,
+    otherOperation = operationLock.store.getState(),
+  ) {
+    return evaluateGuards(operation, {
+      firmwareVersion: getController()?.firmwareVersion ?? null,
+      engineState: liveData.getEngineState(),
+      otherOperation,
+    });
+  }
+
+  function assertAllowed(operation: GuardedOperation, otherOperation?: null) {
+    const reason = getBlockReason(operation, otherOperation);
+    const controller = getController();
+    if (reason || !controller) throw new GuardError(operation, reason ?? 'notConnected');
+    return controller;
+  }
+
+  return {
+    getBlockReason,
+    assertAllowed,
+    onInputChange(listener) {
+      const unsubscribers = [connection.store, liveData.store, operationLock.store].map((store) =>
+        store.subscribe(() => listener()),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    async runExclusive(operation, task) {
+      const controller = assertAllowed(operation);
+      const assertStillAllowed = () => {
+        if (getController()?.connectionNumber !== controller.connectionNumber) {
+          throw new TransportError('disconnected');
+        }
+        assertAllowed(operation, null);
+      };
+
+      const releaseLock = operationLock.acquire(operation);
+      try {
+        return await task({ controller, assertStillAllowed });
+      } finally {
+        releaseLock();
+      }
+    },
+  };
+}

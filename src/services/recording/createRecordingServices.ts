@@ -1,0 +1,5 @@
+import type { CoreServices } from '../createCoreServices';
+
+export async function createRecordingServices(services: CoreServices) {
+  return {};
+}

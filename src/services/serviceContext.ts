@@ -1,0 +1,14 @@
+import type { Repositories } from '../db/createRepositories';
+import type { Database } from '../db/database';
+import type { AppDependencies } from '../platform/appDependencies';
+import type { Emitter } from '../utils/emitter';
+
+/** What every service is built on. */
+export interface ServiceContext extends AppDependencies {
+  database: Database;
+  repositories: Repositories;
+  /** Failures of work that no screen awaits. The app shows each one in a dialog. */
+  backgroundErrors: Emitter<unknown>;
+  /** Registers the cleanup of a timer or subscription, for when the services are disposed. */
+  onDispose: (cleanUp: () => void) => void;
+}

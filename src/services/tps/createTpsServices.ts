@@ -1,0 +1,5 @@
+import type { CoreServices } from '../createCoreServices';
+
+export function createTpsServices(services: CoreServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+import type { Preferences } from '../domain/preferences';
+
+export const createPreferencesStore = (storedPreferences: Preferences) =>
+  createStore<Preferences>(() => storedPreferences);

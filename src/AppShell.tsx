@@ -1,0 +1,26 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DialogHost } from './components/dialog/DialogHost';
+import { PaletteProvider } from './components/PaletteProvider';
+import { SafeBackground } from './components/SafeBackground';
+import { useDatabaseQueryClient } from './hooks/useDatabaseQueryClient';
+import { ServicesContext } from './hooks/useServices';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './services/createServices';
+
+/** Everything that lives as long as one set of services. */
+export function AppShell({ services }: { services: Services }) {
+  const queryClient = useDatabaseQueryClient(services.database);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <PaletteProvider>
+          <DialogHost>
+            <SafeBackground>
+              <RootNavigator />
+            </SafeBackground>
+          </DialogHost>
+        </PaletteProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { toggleInputSign, type NumberRule } from '../domain/numberInput';
+import { FONT_FAMILIES } from '../theme/typography';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface NumberFieldProps extends Omit<TextFieldProps, 'leading' | 'trailing'> {
+  /** Selects the keypad and the sign button. The owner validates with `parseNumberInput`. */
+  rule: NumberRule;
+  unitSymbol?: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function NumberField({ rule, unitSymbol, style, ...fieldProps }: NumberFieldProps) {
+  const { label, value, onChangeText } = fieldProps;
+  // The iOS number pads have no minus key.
+  const signButton = rule.min < 0 && (
+    <Button
+      isCompact
+      label="±"
+      aria-label={`Change sign of ${label}`}
+      onPress={() => onChangeText(toggleInputSign(value))}
+    />
+  );
+  return (
+    <TextField
+      inputMode={rule.decimalPlaces > 0 ? 'decimal' : 'numeric'}
+      selectTextOnFocus
+      leading={signButton}
+      trailing={unitSymbol !== undefined && <AppText tone="secondary">{unitSymbol}</AppText>}
+      {...fieldProps}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: FONT_FAMILIES.mono, fontSize: 18 },
+});

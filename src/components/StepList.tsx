@@ -1,0 +1,54 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { usePalette } from '../theme/paletteContext';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { IconChip } from './IconChip';
+
+export interface Step {
+  title: string;
+  detail?: string;
+  status: 'waiting' | 'running' | 'done' | 'failed';
+}
+
+const STATUS_CHIPS = {
+  waiting: { icon: 'ellipsis-h', tone: 'secondary' },
+  done: { icon: 'check', tone: 'success' },
+  failed: { icon: 'times', tone: 'danger' },
+} as const;
+
+/** The progress of a write or update, one row per check. */
+export function StepList({ steps }: { steps: Step[] }) {
+  const palette = usePalette();
+  return (
+    <Card style={styles.card}>
+      {steps.map(({ title, detail, status }) => (
+        <View key={title} style={styles.row}>
+          <View accessible role="img" aria-label={status} style={styles.indicator}>
+            {status === 'running' ? (
+              <ActivityIndicator aria-hidden color={palette.accent} />
+            ) : (
+              <IconChip {...STATUS_CHIPS[status]} />
+            )}
+          </View>
+          <View style={styles.text}>
+            <AppText variant="strong" tone={status === 'waiting' ? 'secondary' : 'text'}>
+              {title}
+            </AppText>
+            {detail !== undefined && (
+              <AppText variant="caption" tone="secondary">
+                {detail}
+              </AppText>
+            )}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  indicator: { width: 34, height: 34, justifyContent: 'center' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { BLOCK_MESSAGES } from '../../constants/blockMessages';
+import { useConnection } from '../../hooks/useConnection';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { MAX_ATTEMPT_COUNT } from '../../services/ecu/connectionManager';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { TransportProblemNotice } from './TransportProblemNotice';
+
+/** The disconnected state of every screen that needs the controller. Empty while connected. */
+export function ConnectionNotice() {
+  const { connection } = useServices();
+  const { status, attemptNumber, failureCode } = useConnection((state) => state);
+  const isLinked = usePreferences(({ linkedDeviceId }) => linkedDeviceId !== null);
+
+  if (status === 'connected') return null;
+  if (status === 'connecting') {
+    return (
+      <Notice tone="secondary" title="Looking for your controller" detail="Turn the ignition on." />
+    );
+  }
+  if (status === 'reconnecting') {
+    const detail = `Attempt ${attemptNumber} of ${MAX_ATTEMPT_COUNT}. Is the ignition on?`;
+    return <Notice tone="warning" title="Disconnected — reconnecting" detail={detail} />;
+  }
+
+  const reconnectButton = isLinked && (
+    <Button isCompact variant="primary" label="Reconnect" onPress={connection.reconnect} />
+  );
+  return failureCode ? (
+    <TransportProblemNotice code={failureCode}>{reconnectButton}</TransportProblemNotice>
+  ) : (
+    <Notice tone="warning" {...BLOCK_MESSAGES.notConnected}>
+      {reconnectButton}
+    </Notice>
+  );
+}

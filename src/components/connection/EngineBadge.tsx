@@ -1,0 +1,13 @@
+import type { EngineState } from '../../domain/telemetry';
+import { useEngineState } from '../../hooks/useTelemetry';
+import { StatusPill, type StatusPillProps } from '../StatusPill';
+
+const ENGINE_PILLS: Record<EngineState, StatusPillProps> = {
+  stopped: { label: 'Engine off', tone: 'success' },
+  running: { label: 'Engine on', tone: 'warning' },
+  unknown: { label: 'No data', tone: 'secondary' },
+};
+
+export function EngineBadge() {
+  return <StatusPill {...ENGINE_PILLS[useEngineState()]} />;
+}

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import type { MenuItem, OpenDialog } from '../../store/dialogStore';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { IconChip } from '../IconChip';
+import { Touchable } from '../Touchable';
+
+interface MenuContentProps {
+  items: MenuItem[];
+  close: OpenDialog['close'];
+}
+
+export function MenuContent({ items, close }: MenuContentProps) {
+  return (
+    <>
+      <View>
+        {items.map(({ label, icon, isDestructive, onPress }) => (
+          <Touchable
+            key={label}
+            aria-label={label}
+            style={styles.item}
+            onPress={() => {
+              close(true);
+              onPress();
+            }}
+          >
+            <IconChip icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
+            <AppText variant="strong" tone={isDestructive ? 'danger' : 'text'} style={styles.label}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+      <Button label="Cancel" onPress={() => close(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48 },
+  label: { flex: 1 },
+});

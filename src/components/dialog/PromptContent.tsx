@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import type { OpenDialog, PromptOptions } from '../../store/dialogStore';
+import { getUserMessage } from '../../utils/appError';
+import { TextField } from '../TextField';
+import { ConfirmButtons } from './ConfirmButtons';
+
+interface PromptContentProps {
+  options: PromptOptions;
+  close: OpenDialog['close'];
+}
+
+export function PromptContent({ options, close }: PromptContentProps) {
+  const { phone } = useServices();
+  const [text, setText] = useState(options.initialText ?? '');
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function rejectText(message: string) {
+    phone.playHaptic('rejection');
+    setErrorMessage(message);
+  }
+
+  const submitText = useAction(async () => {
+    const input = options.parseText(text);
+    if (!input.isValid) {
+      rejectText(input.message);
+      return;
+    }
+    try {
+      await options.submit(input.value);
+      close(true);
+    } catch (error) {
+      const { title, detail } = getUserMessage(error);
+      rejectText(`${title}. ${detail}`);
+    }
+  });
+
+  return (
+    <>
+      <TextField
+        testID="dialog-input"
+        label={options.fieldLabel}
+        autoFocus
+        selectTextOnFocus
+        value={text}
+        errorMessage={errorMessage}
+        onChangeText={(newText) => {
+          setText(newText);
+          setErrorMessage(undefined);
+        }}
+        onSubmitEditing={() => submitText.run()}
+      />
+      <ConfirmButtons
+        options={options}
+        isBusy={submitText.isPending}
+        onCancel={() => close(false)}
+        onConfirm={submitText.run}
+      />
+    </>
+  );
+}

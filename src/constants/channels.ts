@@ -1,0 +1,42 @@
+import type { UnitPreferences } from '../domain/preferences';
+import {
+  MIXTURE_UNITS,
+  PERCENT_UNIT,
+  RPM_UNIT,
+  TEMPERATURE_UNITS,
+  type DisplayUnit,
+} from '../domain/units';
+import type { Tone } from '../theme/palette';
+
+/** The displayed fields of `Telemetry` and `Sample`. */
+export const CHANNEL_KEYS = ['rpm', 'tpsPct', 'afr', 'coolantC', 'intakeC'] as const;
+
+export type ChannelKey = (typeof CHANNEL_KEYS)[number];
+
+interface Channel {
+  label: string;
+  icon: string;
+  tone: Tone;
+  getUnit: (preferences: UnitPreferences) => DisplayUnit;
+}
+
+const getTemperatureUnit = ({ tempUnit }: UnitPreferences) => TEMPERATURE_UNITS[tempUnit];
+
+/** Feeds the gauges, charts and statistics. */
+export const CHANNELS: Record<ChannelKey, Channel> = {
+  rpm: { label: 'RPM', icon: 'tachometer-alt', tone: 'accent', getUnit: () => RPM_UNIT },
+  tpsPct: { label: 'Throttle', icon: 'sliders-h', tone: 'live', getUnit: () => PERCENT_UNIT },
+  afr: {
+    label: 'Air-fuel ratio',
+    icon: 'burn',
+    tone: 'warning',
+    getUnit: ({ afrMode }) => MIXTURE_UNITS[afrMode],
+  },
+  coolantC: {
+    label: 'Coolant',
+    icon: 'thermometer-half',
+    tone: 'danger',
+    getUnit: getTemperatureUnit,
+  },
+  intakeC: { label: 'Intake', icon: 'wind', tone: 'lessFuel', getUnit: getTemperatureUnit },
+};

@@ -1,0 +1,9 @@
+import { useSyncExternalStore } from 'react';
+import type { BlockReason, GuardedOperation } from '../domain/guards';
+import { useServices } from './useServices';
+
+/** Why `operation` cannot start now, or null. For display: the service checks again when it runs. */
+export function useBlockReason(operation: GuardedOperation): BlockReason | null {
+  const { guards } = useServices();
+  return useSyncExternalStore(guards.onInputChange, () => guards.getBlockReason(operation));
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { Device } from '../domain/device';
+import type { ConnectedController, ConnectionState } from '../store/connectionStore';
+import { usePreferences } from './usePreferences';
+import { useServices } from './useServices';
+
+export function useConnection<Selection>(select: (state: ConnectionState) => Selection) {
+  return useStore(useServices().connection.store, select);
+}
+
+/** Null while no controller is connected. */
+export function useController(): ConnectedController | null {
+  return useConnection((state) => state.controller);
+}
+
+/** The linked controller as of its last connection. */
+export function useLinkedDevice(): Device | null {
+  const { devices } = useServices().repositories;
+  const deviceId = usePreferences((preferences) => preferences.linkedDeviceId);
+  const query = useQuery({
+    queryKey: ['devices', deviceId],
+    queryFn: () => (deviceId === null ? null : devices.find(deviceId)),
+  });
+  return query.data ?? null;
+}

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import noop from 'lodash/noop';
+import { useSyncExternalStore } from 'react';
+import type { ReadonlyStore } from '../store/readonlyStore';
+
+const skipSubscription = () => noop;
+
+/**
+ * Subscribes to a fast-changing store only while the screen is in view. `select` must return a
+ * primitive or a stable reference; the component re-renders only when that changes.
+ */
+export function useFocusedStore<State, Selection>(
+  store: ReadonlyStore<State>,
+  select: (state: State) => Selection,
+): Selection {
+  const subscribe = useIsFocused() ? store.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
+}

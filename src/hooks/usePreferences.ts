@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+import { CHANNELS, type ChannelKey } from '../constants/channels';
+import type { Preferences } from '../domain/preferences';
+import type { DisplayUnit } from '../domain/units';
+import { useServices } from './useServices';
+
+export function usePreferences<Selection>(select: (preferences: Preferences) => Selection) {
+  return useStore(useServices().preferences.store, select);
+}
+
+export function useChannelUnit(channelKey: ChannelKey): DisplayUnit {
+  return usePreferences(CHANNELS[channelKey].getUnit);
+}

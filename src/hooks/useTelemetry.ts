@@ -1,0 +1,25 @@
+import type { ChannelKey } from '../constants/channels';
+import { deriveEngineState, type EngineState } from '../domain/telemetry';
+import { formatInUnit } from '../domain/units';
+import type { TelemetryState } from '../store/telemetryStore';
+import { useFocusedStore } from './useFocusedStore';
+import { useChannelUnit } from './usePreferences';
+import { useServices } from './useServices';
+
+export function useTelemetry<Selection>(select: (state: TelemetryState) => Selection): Selection {
+  return useFocusedStore(useServices().liveData.store, select);
+}
+
+export function useIsTelemetryStale(): boolean {
+  return useTelemetry((state) => state.isStale);
+}
+
+export function useEngineState(): EngineState {
+  return useTelemetry(({ telemetry, isStale }) => deriveEngineState(telemetry, isStale));
+}
+
+/** The live value of a channel in the rider's unit. Re-renders only when the text changes. */
+export function useChannelText(channelKey: ChannelKey): string {
+  const unit = useChannelUnit(channelKey);
+  return useTelemetry(({ telemetry }) => formatInUnit(telemetry?.[channelKey], unit));
+}

@@ -1,0 +1,48 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { usePreferences } from '../hooks/usePreferences';
+import { ConnectScreen } from '../screens/connect/ConnectScreen';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
+import { FirmwareScreen } from '../screens/firmware/FirmwareScreen';
+import { MapEditorScreen } from '../screens/mapEditor/MapEditorScreen';
+import { MapLibraryScreen } from '../screens/mapLibrary/MapLibraryScreen';
+import { MapWriteScreen } from '../screens/mapWrite/MapWriteScreen';
+import { SessionDetailScreen } from '../screens/sessionDetail/SessionDetailScreen';
+import { SessionsScreen } from '../screens/sessions/SessionsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TpsAndSpoofScreen } from '../screens/tpsAndSpoof/TpsAndSpoofScreen';
+import { TpsCalibrationScreen } from '../screens/tpsCalibration/TpsCalibrationScreen';
+import { usePalette } from '../theme/paletteContext';
+import type { RouteParams } from './routes';
+
+const Stack = createStackNavigator<RouteParams>();
+
+const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+export function RootNavigator() {
+  const { isDark, background } = usePalette();
+  const isLinked = usePreferences(({ linkedDeviceId }) => linkedDeviceId !== null);
+  const theme = { ...DarkTheme, dark: isDark, colors: { ...DarkTheme.colors, background } };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        initialRouteName={isLinked ? 'Dashboard' : 'Connect'}
+        screenOptions={SCREEN_OPTIONS}
+      >
+        <Stack.Screen name="Connect" component={ConnectScreen} />
+        <Stack.Screen name="Dashboard" component={DashboardScreen} />
+        <Stack.Screen name="MapLibrary" component={MapLibraryScreen} />
+        <Stack.Screen name="MapEditor" component={MapEditorScreen} />
+        <Stack.Screen name="MapWrite" component={MapWriteScreen} />
+        <Stack.Screen name="TpsAndSpoof" component={TpsAndSpoofScreen} />
+        <Stack.Screen name="TpsCalibration" component={TpsCalibrationScreen} />
+        <Stack.Screen name="Sessions" component={SessionsScreen} />
+        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        <Stack.Screen name="Firmware" component={FirmwareScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

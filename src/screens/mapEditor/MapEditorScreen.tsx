@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function MapEditorScreen() {
+  return <Screen title="MapEditor">{null}</Screen>;
+}

@@ -1,5 +1,6 @@
 import type { CoreServices } from '../createCoreServices';
+import { createDiagnostics } from './diagnostics';
 
 export function createTpsServices(services: CoreServices) {
-  return {};
+  return { diagnostics: createDiagnostics(services) };
 }

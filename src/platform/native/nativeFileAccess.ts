@@ -1,0 +1,111 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { AppError, type UserMessage } from '../../utils/appError';
+import type { FileAccess, PickedFile } from '../fileAccess';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** The cache subdirectory to which expo-document-picker copies a picked file. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+const CSV_SHARE_OPTIONS = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+
+const FAILURE_MESSAGES = {
+  read: {
+    title: 'Could not read the file',
+    detail: 'Check that it is saved on this phone, then choose it again.',
+  },
+  write: {
+    title: 'Could not create the file',
+    detail: 'Free up some space on your phone and try again.',
+  },
+  share: {
+    title: 'Could not share the file',
+    detail: 'Close any other share sheet and try again.',
+  },
+  delete: {
+    title: 'Could not delete exported files',
+    detail: 'Restart Mainjet and try again.',
+  },
+} satisfies Record<string, UserMessage>;
+
+type FileOperation = keyof typeof FAILURE_MESSAGES;
+
+const createFileError = (operation: FileOperation, cause: unknown) =>
+  new AppError(`file operation ${operation} failed`, FAILURE_MESSAGES[operation], { cause });
+
+async function runOperation<Result>(operation: FileOperation, run: () => Result | Promise<Result>) {
+  try {
+    return await run();
+  } catch (cause) {
+    throw createFileError(operation, cause);
+  }
+}
+
+function runWithHandle<Result>(file: File, mode: FileMode, run: (handle: FileHandle) => Result) {
+  const handle = file.open(mode);
+  try {
+    return run(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+  // A MIME filter hides valid files on Android, so the caller checks the contents.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  const asset = assets?.[0];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return {
+    name: asset.name,
+    byteCount: file.size,
+    readBytes: (byteOffset, byteCount) =>
+      runOperation('read', () =>
+        runWithHandle(file, FileMode.ReadOnly, (handle) => {
+          handle.offset = byteOffset;
+          return handle.readBytes(byteCount);
+        }),
+      ),
+  };
+}
+
+function createExportFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  // `File` does not escape the brackets of a path segment, and Android rejects them in a URI.
+  const file = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+/** On a full disk, an appending `File.write` crashes iOS, whereas a handle throws. */
+function appendText(file: File, text: string) {
+  const bytes = new TextEncoder().encode(text);
+  try {
+    runWithHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+  } catch (cause) {
+    throw createFileError('write', cause);
+  }
+}
+
+function deleteCacheDirectories() {
+  for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}
+
+export const nativeFileAccess: FileAccess = {
+  pickFile: () => runOperation('read', pickFile),
+  deleteCachedFiles: () => runOperation('delete', deleteCacheDirectories),
+  async shareCsvFile(fileName, writeContent) {
+    const file = await runOperation('write', () => createExportFile(fileName));
+    try {
+      await writeContent((text) => appendText(file, text));
+    } catch (error) {
+      await Promise.allSettled([runOperation('delete', () => file.delete())]);
+      throw error;
+    }
+    // The file stays, because on Android the receiving app can read it after the sheet has closed.
+    await runOperation('share', () => shareAsync(file.uri, CSV_SHARE_OPTIONS));
+  },
+};

@@ -1,0 +1,42 @@
+import { nativeApplicationVersion } from 'expo-application';
+import { BatteryState, getPowerStateAsync } from 'expo-battery';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import noop from 'lodash/noop';
+import uniqueId from 'lodash/uniqueId';
+import { Vibration } from 'react-native';
+import type { Phone } from '../phone';
+
+/** iOS ignores the duration and vibrates for about 400 ms. */
+const ALERT_DURATION_MS = 1200;
+
+const FEEDBACK_TYPES = {
+  success: NotificationFeedbackType.Success,
+  rejection: NotificationFeedbackType.Error,
+};
+
+/** Haptics and keep-awake reject without a vibrator or an activity, which no caller can remedy. */
+export const nativePhone: Phone = {
+  appVersion: nativeApplicationVersion ?? 'unknown',
+
+  async getBatteryStatus() {
+    const { batteryLevel, batteryState } = await getPowerStateAsync();
+    return {
+      // The native level is a 32-bit float, in which 35 % is less than 0.35.
+      chargeFraction: batteryLevel < 0 ? null : Math.round(batteryLevel * 100) / 100,
+      isCharging: batteryState === BatteryState.CHARGING || batteryState === BatteryState.FULL,
+    };
+  },
+
+  playHaptic(pattern) {
+    // The iOS haptic engine is silent in the background.
+    if (pattern === 'alert') Vibration.vibrate(ALERT_DURATION_MS);
+    else notificationAsync(FEEDBACK_TYPES[pattern]).catch(noop);
+  },
+
+  keepScreenAwake() {
+    const tag = uniqueId('mainjet-');
+    activateKeepAwakeAsync(tag).catch(noop);
+    return () => void deactivateKeepAwake(tag).catch(noop);
+  },
+};

@@ -14,6 +14,8 @@ export type EntityName =
   | 'controllerMaps'
   | 'fuelMaps'
   | 'sessions'
+  | 'samples'
+  | 'sessionSummaries'
   | 'preferences';
 
 type Query<Result> = (orm: BaseSQLiteDatabase<'async', SqliteRemoteResult>) => Promise<Result>;

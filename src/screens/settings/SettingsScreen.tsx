@@ -1,5 +1,10 @@
 import { Screen } from '../../components/Screen';
+import { PreferenceCards } from './PreferenceCards';
 
 export function SettingsScreen() {
-  return <Screen title="Settings">{null}</Screen>;
+  return (
+    <Screen title="Settings">
+      <PreferenceCards />
+    </Screen>
+  );
 }

@@ -1,0 +1,54 @@
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { SAMPLE_RATES_HZ } from '../../domain/preferences';
+import { PreferenceControl } from './PreferenceControl';
+
+export function PreferenceCards() {
+  return (
+    <>
+      <Card>
+        <AppText variant="label" tone="secondary">
+          Display
+        </AppText>
+        <PreferenceControl
+          name="tempUnit"
+          label="Temperature"
+          options={[
+            { value: 'celsius', label: '°C' },
+            { value: 'fahrenheit', label: '°F' },
+          ]}
+        />
+        <PreferenceControl
+          name="afrMode"
+          label="Mixture"
+          options={[
+            { value: 'afr', label: 'AFR' },
+            { value: 'lambda', label: 'Lambda' },
+          ]}
+        />
+        <PreferenceControl
+          name="appearance"
+          label="Appearance"
+          options={[
+            { value: 'dark', label: 'Dark' },
+            { value: 'light', label: 'Light' },
+            { value: 'system', label: 'System' },
+          ]}
+        />
+      </Card>
+      <Card>
+        <AppText variant="label" tone="secondary">
+          Rides
+        </AppText>
+        <PreferenceControl
+          name="sampleRateHz"
+          label="Sample rate"
+          options={SAMPLE_RATES_HZ.map((value) => ({ value, label: `${value} Hz` }))}
+        />
+        <AppText variant="caption" tone="secondary">
+          Readings saved each second. A ride keeps the rate that it started with.
+        </AppText>
+      </Card>
+    </>
+  );
+}

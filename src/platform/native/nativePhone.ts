@@ -10,6 +10,9 @@ import type { Phone } from '../phone';
 /** iOS ignores the duration and vibrates for about 400 ms. */
 const ALERT_DURATION_MS = 1200;
 
+/** `NOT_CHARGING` is a connected charger that battery protection has paused. */
+const PLUGGED_IN_STATES = [BatteryState.CHARGING, BatteryState.FULL, BatteryState.NOT_CHARGING];
+
 const FEEDBACK_TYPES = {
   success: NotificationFeedbackType.Success,
   rejection: NotificationFeedbackType.Error,
@@ -24,7 +27,7 @@ export const nativePhone: Phone = {
     return {
       // The native level is a 32-bit float, in which 35 % is less than 0.35.
       chargeFraction: batteryLevel < 0 ? null : Math.round(batteryLevel * 100) / 100,
-      isCharging: batteryState === BatteryState.CHARGING || batteryState === BatteryState.FULL,
+      isCharging: PLUGGED_IN_STATES.includes(batteryState),
     };
   },
 

@@ -11,3 +11,12 @@ export function isFirmwareSupported(version: string): boolean {
 export function hasWidebandInStatus(version: string): boolean {
   return compare(version, FIRST_WIDEBAND_STATUS_VERSION, '>=');
 }
+
+/** "0.43" and "0.43.0" are the same version. */
+export function isSameVersion(version: string, otherVersion: string): boolean {
+  return compare(version, otherVersion, '=');
+}
+
+export function isDowngrade(fromVersion: string, toVersion: string): boolean {
+  return compare(toVersion, fromVersion, '<');
+}

@@ -1,5 +1,6 @@
 import type { CoreServices } from '../createCoreServices';
+import { createFirmwareUpdater } from './firmwareUpdater';
 
 export function createFirmwareServices(services: CoreServices) {
-  return {};
+  return { firmwareUpdater: createFirmwareUpdater(services) };
 }

@@ -1,0 +1,82 @@
+import type { FirmwareJob } from '../../domain/firmwareJob';
+import { isFirmwareSupported, isSameVersion } from '../../domain/firmwareVersion';
+import type { FirmwareImage } from '../../domain/protocol/firmwareImage';
+import { AppError } from '../../utils/appError';
+import type { CoreServices } from '../createCoreServices';
+import { CommandRejectedError } from '../ecu/link/commandErrors';
+import { GuardError } from '../guards/guardError';
+import type { OperationScope } from '../guards/guards';
+import { sendImage } from './sendImage';
+import { waitForReboot } from './waitForReboot';
+
+export interface Installation {
+  image: FirmwareImage;
+  scope: OperationScope;
+  /** Aborted when the services are disposed. */
+  signal: AbortSignal;
+}
+
+/** Returns the backup's name. An invalid map cannot be saved, and must not block an update. */
+async function backUpMap({ controllerMap, mapLibrary }: CoreServices, scope: OperationScope) {
+  if (!isFirmwareSupported(scope.controller.firmwareVersion)) return null;
+  const { table, violation } = await controllerMap.read();
+  return violation ? null : (await mapLibrary.ensureBackup(table)).name;
+}
+
+/**
+ * Sends `fwEnd`. Rejects if the controller has certainly not accepted the image. Resolves to the
+ * error if an attempt may have been executed without a reply, and otherwise to null.
+ */
+async function endTransfer({ link }: CoreServices, scope: OperationScope) {
+  let writtenFragmentCount = 0;
+  function assertPrecondition() {
+    scope.assertStillAllowed();
+    writtenFragmentCount++;
+  }
+
+  try {
+    await link.send('fwEnd', {}, { assertPrecondition });
+    return null;
+  } catch (error) {
+    if (writtenFragmentCount === 0 || error instanceof CommandRejectedError) throw error;
+    return error;
+  }
+}
+
+/** Resolves once the controller has restarted and reported the version of `image`. */
+export async function installImage(
+  services: CoreServices,
+  { image, scope, signal }: Installation,
+  updateJob: (changes: Partial<FirmwareJob>) => void,
+): Promise<void> {
+  const { link, connection, clock } = services;
+  const backupName = await backUpMap(services, scope);
+
+  updateJob({ state: 'transferring', backupName });
+  const startMs = clock.getMonotonicMs();
+  await sendImage(link, scope, image, (bytesSent) =>
+    updateJob({ bytesSent, transferDurationMs: clock.getMonotonicMs() - startMs }),
+  );
+
+  updateJob({ state: 'verifying' });
+  // Requested before `fwEnd`, because the reboot can drop the link ahead of the reply.
+  connection.requestGattRefresh();
+  const endError = await endTransfer(services, scope);
+
+  updateJob({ state: 'rebooting' });
+  const controller = await waitForReboot(services, scope.controller, signal);
+  if (!controller) {
+    if (endError instanceof GuardError && endError.reason === 'engineRunning') throw endError;
+    throw new AppError('no new connection followed fwEnd before the timeout', {
+      title: 'The controller did not restart within a minute',
+      detail: 'The new firmware is not confirmed. Turn the ignition off and on, then try again.',
+    });
+  }
+  const { firmwareVersion } = controller;
+  if (!isSameVersion(firmwareVersion, image.version)) {
+    throw new AppError(`getInfo returned fw ${firmwareVersion}, not ${image.version}`, {
+      title: `The controller reports ${firmwareVersion}, not ${image.version}`,
+      detail: 'Try again. If it keeps happening, ask its maker for a new file.',
+    });
+  }
+}

@@ -1,5 +1,41 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
+import { EngineBadge } from '../../components/connection/EngineBadge';
 import { Screen } from '../../components/Screen';
+import { isJobActive } from '../../domain/firmwareJob';
+import { useController } from '../../hooks/useConnection';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { FileReview } from './FileReview';
+import { FirmwareActions } from './FirmwareActions';
+import { JobProgress } from './JobProgress';
 
 export function FirmwareScreen() {
-  return <Screen title="Firmware">{null}</Screen>;
+  const { firmwareUpdater } = useServices();
+  const dialogs = useDialogs();
+  const controller = useController();
+  const { selection, job } = useStore(firmwareUpdater.store);
+
+  useEffect(() => firmwareUpdater.clearSelection, [firmwareUpdater]);
+  useLeaveGuard(isJobActive(job), () =>
+    dialogs.confirm({
+      title: 'Leave during the update?',
+      detail:
+        'It carries on, and Mainjet tells you how it ended. Keep the ignition on and the app open.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+    }),
+  );
+
+  return (
+    <Screen
+      title="Firmware"
+      headerRight={controller ? <EngineBadge /> : <ConnectionBadge />}
+      footer={<FirmwareActions selection={selection} job={job} />}
+    >
+      {job ? <JobProgress job={job} /> : <FileReview selection={selection} />}
+    </Screen>
+  );
 }

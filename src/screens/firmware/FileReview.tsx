@@ -1,0 +1,60 @@
+import { AppText } from '../../components/AppText';
+import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { BLOCK_MESSAGES } from '../../constants/blockMessages';
+import { useBlockReason } from '../../hooks/useBlockReason';
+import type { FirmwareSelection } from '../../store/firmwareStore';
+import { formatCount } from '../../utils/format';
+import { InstalledFirmwareCard } from './InstalledFirmwareCard';
+import { VersionCard } from './VersionCard';
+
+function SelectedFile({ fileName, image, refusal }: FirmwareSelection) {
+  if (refusal) {
+    return (
+      <Notice tone="danger" {...refusal}>
+        <AppText variant="caption" numberOfLines={2}>
+          File: {fileName}
+        </AppText>
+      </Notice>
+    );
+  }
+  return (
+    <>
+      <VersionCard
+        testID="selected-firmware"
+        icon="file-alt"
+        tone="accent"
+        label="File version"
+        version={image.version}
+        detail={`${formatCount(image.bytes.length, 'byte')} · ${fileName}`}
+      />
+      <Notice
+        tone="secondary"
+        title="The file is intact"
+        detail="While it installs, keep the ignition on, the engine off and Mainjet open near the bike."
+      />
+    </>
+  );
+}
+
+/** The screen before a job starts: the installed version beside the chosen file. */
+export function FileReview({ selection }: { selection: FirmwareSelection | null }) {
+  const isUnsupported = useBlockReason('read') === 'firmwareUnsupported';
+  return (
+    <>
+      <ConnectionNotice />
+      {isUnsupported && <Notice tone="warning" {...BLOCK_MESSAGES.firmwareUnsupported} />}
+      <InstalledFirmwareCard />
+      {selection ? (
+        <SelectedFile {...selection} />
+      ) : (
+        <EmptyState
+          icon="file-upload"
+          title="No file chosen"
+          detail="Save the firmware from your controller’s maker on this phone. Mainjet checks the whole file before it sends anything."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import ceil from 'lodash/ceil';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { estimateRemainingMs, getSentPct, type FirmwareJob } from '../../domain/firmwareJob';
+import type { ColorName } from '../../theme/palette';
+import { formatDuration } from '../../utils/format';
+
+const STATE_STYLES: Record<FirmwareJob['state'], { label: string; tone?: ColorName }> = {
+  idle: { label: 'Preparing' },
+  transferring: { label: 'Starting' },
+  verifying: { label: 'Verifying' },
+  rebooting: { label: 'Rebooting' },
+  done: { label: 'Installed', tone: 'success' },
+  failed: { label: 'Stopped', tone: 'danger' },
+};
+
+export function TransferCard({ job }: { job: FirmwareJob }) {
+  const { label, tone } = STATE_STYLES[job.state];
+  const sentPct = getSentPct(job);
+  const remainingMs = job.state === 'transferring' ? estimateRemainingMs(job) : null;
+  return (
+    <Card>
+      <AppText variant="label" tone="secondary">
+        From {job.fromVersion} to {job.toVersion}
+      </AppText>
+      <View style={styles.row}>
+        <AppText variant="readout" style={styles.percent}>
+          {sentPct}%
+        </AppText>
+        <AppText variant="strong" tone="secondary" style={styles.status}>
+          {remainingMs === null ? label : `${formatDuration(ceil(remainingMs, -3))} left`}
+        </AppText>
+      </View>
+      <ProgressBar label="Firmware sent" percent={sentPct} tone={tone} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  percent: { fontSize: 36 },
+  status: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,31 @@
+import type { Step } from '../../components/StepList';
+import type { FirmwareJob } from '../../domain/firmwareJob';
+import { isFirmwareSupported } from '../../domain/firmwareVersion';
+import { formatCount } from '../../utils/format';
+
+function describeBackup({ state, error, backupName }: FirmwareJob) {
+  if (backupName !== null) return `Kept as “${backupName}”`;
+  const isPending = (error?.failedState ?? state) === 'idle';
+  return isPending ? 'A copy stays in Maps' : 'Skipped: the controller holds no valid map';
+}
+
+/** One step for each state that a running job passes through. */
+export function getJobSteps(job: FirmwareJob): Step[] {
+  const sentText = `${job.bytesSent.toLocaleString('en-US')} of ${formatCount(job.fileSize, 'byte')}`;
+  const steps = [
+    { state: 'idle', title: 'Back up the map', detail: describeBackup(job) },
+    { state: 'transferring', title: 'Send the file', detail: sentText },
+    { state: 'verifying', title: 'Verify', detail: 'The controller checks every byte' },
+    { state: 'rebooting', title: 'Reboot', detail: 'Mainjet reconnects and reads the version' },
+  ].filter(({ state }) => state !== 'idle' || isFirmwareSupported(job.fromVersion));
+
+  const currentState = job.error?.failedState ?? job.state;
+  const currentIndex =
+    job.state === 'done' ? steps.length : steps.findIndex(({ state }) => state === currentState);
+
+  function getStatus(index: number): Step['status'] {
+    if (index === currentIndex) return job.error ? 'failed' : 'running';
+    return index < currentIndex ? 'done' : 'waiting';
+  }
+  return steps.map(({ title, detail }, index) => ({ title, detail, status: getStatus(index) }));
+}

@@ -20,6 +20,12 @@ export function findAxisInterval(breakpoints: number[], value: number): AxisInte
   return { lowerIndex: upperIndex - 1, upperIndex, upperWeight: (value - lower) / (upper - lower) };
 }
 
+/** The index of the breakpoint nearest to `value`; the upper one at a tie. */
+export function findNearestIndex(breakpoints: number[], value: number): number {
+  const { lowerIndex, upperIndex, upperWeight } = findAxisInterval(breakpoints, value);
+  return upperWeight < 0.5 ? lowerIndex : upperIndex;
+}
+
 /** Interpolates linearly in `values`, which has one element per breakpoint of the interval's axis. */
 export function interpolateAxis(values: number[], interval: AxisInterval): number {
   const lower = getElement(values, interval.lowerIndex);

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+import round from 'lodash/round';
 import { acceptInput, rejectInput, type InputResult } from './inputResult';
 
 export interface NumberRule {
@@ -37,6 +39,18 @@ export function parseNumberInput(text: string, rule: NumberRule): InputResult<nu
   }
   // Adding 0 turns -0 into 0.
   return acceptInput(value + 0);
+}
+
+/** True for text that is empty or only a sign, as it is before the first digit is typed. */
+export function isBlankNumberInput(text: string): boolean {
+  return /^[+-]?$/.test(text.trim().replace(MINUS_SIGN_PATTERN, '-'));
+}
+
+/** Adds `step` to a typed number, up to the limits of `rule`. Blank text counts as 0. */
+export function stepNumberInput(text: string, step: number, rule: NumberRule): InputResult<number> {
+  const input = isBlankNumberInput(text) ? acceptInput(0) : parseNumberInput(text, rule);
+  if (!input.isValid) return input;
+  return acceptInput(clamp(round(input.value + step, rule.decimalPlaces), rule.min, rule.max));
 }
 
 /** Toggles the sign of typed text, for keypads without a minus key. */

@@ -10,6 +10,8 @@ export interface TrimTable {
   cells: number[][];
 }
 
+export type TableAxes = Pick<TrimTable, 'rpmBreakpoints' | 'tpsBreakpoints'>;
+
 export interface CellPosition {
   rowIndex: number;
   columnIndex: number;
@@ -25,6 +27,37 @@ export function pickTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTab
 
 export function getCell<Cell>(cells: Cell[][], { rowIndex, columnIndex }: CellPosition): Cell {
   return getElement(getElement(cells, rowIndex), columnIndex);
+}
+
+export function mapCells<Cell, Result>(
+  cells: Cell[][],
+  transformCell: (cell: Cell, position: CellPosition) => Result,
+): Result[][] {
+  return cells.map((row, rowIndex) =>
+    row.map((cell, columnIndex) => transformCell(cell, { rowIndex, columnIndex })),
+  );
+}
+
+/** Returns a copy of `cells` with `trim` at `position`. */
+export function setCell(cells: number[][], position: CellPosition, trim: number): number[][] {
+  return mapCells(cells, (oldTrim, { rowIndex, columnIndex }) =>
+    rowIndex === position.rowIndex && columnIndex === position.columnIndex ? trim : oldTrim,
+  );
+}
+
+export interface TrimChange {
+  oldTrim: number;
+  newTrim: number;
+}
+
+/** The cells that differ between two grids of one size, row by row. */
+export function listTrimChanges(oldCells: number[][], newCells: number[][]): TrimChange[] {
+  return mapCells(oldCells, (oldTrim, position) => ({
+    oldTrim,
+    newTrim: getCell(newCells, position),
+  }))
+    .flat()
+    .filter(({ oldTrim, newTrim }) => oldTrim !== newTrim);
 }
 
 /** The lowercase hex SHA-256 of the compact JSON text `[rpmBreakpoints,tpsBreakpoints,cells]`. */

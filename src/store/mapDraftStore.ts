@@ -3,10 +3,18 @@ import type { EditHistory } from '../domain/editHistory';
 import type { FuelMap } from '../domain/fuelMap';
 
 export interface MapDraft {
+  id: string;
   /** The map as last saved. The first save of an `ecu` map replaces it with the edited copy. */
   savedMap: FuelMap;
   history: EditHistory<number[][]>;
 }
 
-export const createMapDraftStore = () =>
-  createStore<{ draft: MapDraft | null }>(() => ({ draft: null }));
+export interface MapDraftState {
+  /**
+   * One draft for each mounted editor screen; the last is the active one. A screen stays mounted
+   * while it is covered or closing, so opening a map must not replace the draft of another.
+   */
+  drafts: MapDraft[];
+}
+
+export const createMapDraftStore = () => createStore<MapDraftState>(() => ({ drafts: [] }));

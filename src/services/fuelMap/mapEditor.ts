@@ -2,16 +2,19 @@ import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual';
 import { createHistory, pushEdit, redoEdit, undoEdit } from '../../domain/editHistory';
 import type { FuelMap } from '../../domain/fuelMap';
-import { createMapDraftStore, type MapDraft } from '../../store/mapDraftStore';
+import { findTrimTableViolation } from '../../domain/trimTableRules';
+import { createMapDraftStore, type MapDraft, type MapDraftState } from '../../store/mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { MapLibrary } from './mapLibrary';
 
 /** The map that is open in the editor. It depends on no link state, so no link event can change it. */
 export interface MapEditor {
-  store: ReadonlyStore<{ draft: MapDraft | null }>;
-  open: (fuelMap: FuelMap) => void;
-  close: () => void;
-  /** Records one undo step, unless `cells` equals the current cells. */
+  store: ReadonlyStore<MapDraftState>;
+  /** Starts the draft that the functions below act on. `draftId` defaults to the map's id. */
+  open: (fuelMap: FuelMap, draftId?: string) => void;
+  /** Discards a draft with its unsaved edits. */
+  close: (draftId: string) => void;
+  /** Records one undo step, unless `cells` equals the current cells. Throws if they are invalid. */
   applyCells: (cells: number[][]) => void;
   undo: () => void;
   redo: () => void;
@@ -26,34 +29,53 @@ export function createMapEditor(mapLibrary: MapLibrary): MapEditor {
   /** Without it, a double tap on Save would create two copies of an `ecu` map. */
   const saveMutex = new Mutex();
 
-  function getDraft() {
-    const { draft } = store.getState();
-    if (!draft) throw new Error('draft is null: no map is open in the editor');
+  const getOtherDrafts = (draftId: string) =>
+    store.getState().drafts.filter(({ id }) => id !== draftId);
+
+  function getActiveDraft() {
+    const draft = store.getState().drafts.at(-1);
+    if (!draft) throw new Error('drafts is empty: no map is open in the editor');
     return draft;
   }
 
-  function updateDraft(changes: Partial<MapDraft>) {
-    store.setState({ draft: { ...getDraft(), ...changes } });
+  function updateDraft(draftId: string, changes: Partial<MapDraft>) {
+    store.setState(({ drafts }) => ({
+      drafts: drafts.map((draft) => (draft.id === draftId ? { ...draft, ...changes } : draft)),
+    }));
+  }
+
+  function updateHistory(transformHistory: (history: MapDraft['history']) => MapDraft['history']) {
+    const { id, history } = getActiveDraft();
+    updateDraft(id, { history: transformHistory(history) });
+  }
+
+  function getEditedMap() {
+    const { savedMap, history } = getActiveDraft();
+    return { ...savedMap, cells: history.present };
   }
 
   return {
     store,
-    open: (fuelMap) =>
-      store.setState({ draft: { savedMap: fuelMap, history: createHistory(fuelMap.cells) } }),
-    close: () => store.setState({ draft: null }),
-    applyCells(cells) {
-      const { history } = getDraft();
-      if (!isEqual(cells, history.present)) updateDraft({ history: pushEdit(history, cells) });
+    open(fuelMap, draftId = fuelMap.id) {
+      const draft = { id: draftId, savedMap: fuelMap, history: createHistory(fuelMap.cells) };
+      store.setState({ drafts: [...getOtherDrafts(draftId), draft] });
     },
-    undo: () => updateDraft({ history: undoEdit(getDraft().history) }),
-    redo: () => updateDraft({ history: redoEdit(getDraft().history) }),
-    getEditedMap: () => ({ ...getDraft().savedMap, cells: getDraft().history.present }),
+    close: (draftId) => store.setState({ drafts: getOtherDrafts(draftId) }),
+    applyCells(cells) {
+      const editedMap = getEditedMap();
+      const violation = findTrimTableViolation({ ...editedMap, cells });
+      if (violation) throw new RangeError(`${violation.path.join('.')} violates the map rules`);
+      if (!isEqual(cells, editedMap.cells)) updateHistory((history) => pushEdit(history, cells));
+    },
+    undo: () => updateHistory(undoEdit),
+    redo: () => updateHistory(redoEdit),
+    getEditedMap,
     save: () =>
       saveMutex.runExclusive(async () => {
-        const { savedMap: previousMap, history } = getDraft();
+        const { id, savedMap: previousMap, history } = getActiveDraft();
         if (isEqual(history.present, previousMap.cells)) return previousMap;
         const savedMap = await mapLibrary.saveCells(previousMap, history.present);
-        if (store.getState().draft?.savedMap === previousMap) updateDraft({ savedMap });
+        updateDraft(id, { savedMap });
         return savedMap;
       }),
   };

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from './useServices';
+
+/** Keeps a saved map open in the editor while mounted. `draft` is undefined until `query` finds it. */
+export function useMapDraft(mapId: string) {
+  const { mapEditor, repositories } = useServices();
+  const draftId = useId();
+  const draft = useStore(mapEditor.store, ({ drafts }) => drafts.find(({ id }) => id === draftId));
+  const isOpen = draft !== undefined;
+  const query = useQuery({
+    // `draftId` bypasses the cache, whose copy of the map can be older than the last save.
+    queryKey: ['fuelMaps', mapId, draftId],
+    queryFn: () => repositories.fuelMaps.find(mapId),
+    enabled: !isOpen,
+    gcTime: 0,
+  });
+
+  useEffect(() => {
+    if (query.data && !isOpen) mapEditor.open(query.data, draftId);
+  }, [mapEditor, query.data, isOpen, draftId]);
+  useEffect(() => () => mapEditor.close(draftId), [mapEditor, draftId]);
+
+  return { draft, query };
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
+import { useAction } from '../../hooks/useAction';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useServices } from '../../hooks/useServices';
+
+interface SaveAndWriteButtonsProps {
+  hasUnsavedEdits: boolean;
+  /** During multi-select, Adjust is the main action. */
+  isSelecting: boolean;
+}
+
+export function SaveAndWriteButtons({ hasUnsavedEdits, isSelecting }: SaveAndWriteButtonsProps) {
+  const navigation = useNavigation();
+  const saveMap = useAction(useServices().mapEditor.save);
+  const isCompact = useIsLandscape();
+  return (
+    <EqualColumns>
+      <Button
+        label="Save"
+        isCompact={isCompact}
+        isDisabled={!hasUnsavedEdits}
+        isBusy={saveMap.isPending}
+        onPress={saveMap.run}
+      />
+      <Button
+        label="Write"
+        icon="upload"
+        variant={isSelecting ? 'secondary' : 'primary'}
+        isCompact={isCompact}
+        onPress={() => navigation.navigate('MapWrite', { source: 'editor' })}
+      />
+    </EqualColumns>
+  );
+}

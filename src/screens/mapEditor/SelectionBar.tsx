@@ -1,0 +1,97 @@
+import type { Dispatch } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import {
+  countSelectedCells,
+  type SelectionAction,
+  type SelectionState,
+} from '../../domain/cellSelection';
+import { CARD_GAP } from '../../theme/metrics';
+import { formatCount } from '../../utils/format';
+import { HeatLegend } from './HeatLegend';
+
+const TOOL_OPTIONS = [
+  { value: 'cell', label: 'Cells' },
+  { value: 'rectangle', label: 'Rectangle' },
+] as const;
+
+function describeSelection({ tool, anchor }: SelectionState, selectedCount: number): string {
+  if (anchor) return 'Now tap the opposite corner';
+  if (selectedCount > 0) return `${formatCount(selectedCount, 'cell')} selected`;
+  return tool === 'rectangle' ? 'Tap the first corner' : 'Tap cells, or an RPM or TPS label';
+}
+
+interface SelectionBarProps {
+  state: SelectionState;
+  dispatch: Dispatch<SelectionAction>;
+  onAdjust: () => void;
+}
+
+/** Both of its forms have one line and one row of controls, so the grid keeps its size. */
+export function SelectionBar({ state, dispatch, onAdjust }: SelectionBarProps) {
+  if (state.tool === null) {
+    return (
+      <View style={styles.bar}>
+        <HeatLegend />
+        <View style={styles.controls}>
+          <Button
+            isCompact
+            label="Select cells"
+            icon="vector-square"
+            style={styles.wideControl}
+            onPress={() => dispatch({ type: 'setTool', tool: 'cell' })}
+          />
+          <Button
+            isCompact
+            label="Select all"
+            icon="th"
+            style={styles.wideControl}
+            onPress={() => dispatch({ type: 'toggleAll' })}
+          />
+        </View>
+      </View>
+    );
+  }
+
+  const selectedCount = countSelectedCells(state.selection);
+  return (
+    <View style={styles.bar}>
+      <AppText aria-live="polite" variant="caption" maxFontSizeMultiplier={1.3}>
+        {describeSelection(state, selectedCount)}
+      </AppText>
+      <View style={styles.controls}>
+        <View style={styles.wideControl}>
+          <SegmentedControl
+            label="Select by"
+            options={TOOL_OPTIONS}
+            value={state.tool}
+            onChange={(tool) => dispatch({ type: 'setTool', tool })}
+          />
+        </View>
+        <Button
+          isCompact
+          label="Clear"
+          style={styles.control}
+          onPress={() => dispatch({ type: 'clear' })}
+        />
+        <Button
+          isCompact
+          label="Adjust"
+          variant="primary"
+          isDisabled={selectedCount === 0}
+          style={styles.control}
+          onPress={onAdjust}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 8 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  control: { flexGrow: 1, minHeight: 50 },
+  wideControl: { flexGrow: 1, flexBasis: 150, minHeight: 50 },
+});

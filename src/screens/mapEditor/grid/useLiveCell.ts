@@ -1,0 +1,21 @@
+import { useShallow } from 'zustand/react/shallow';
+import { findNearestIndex } from '../../../domain/interpolation';
+import type { CellPosition, TableAxes } from '../../../domain/trimTable';
+import { useTelemetry } from '../../../hooks/useTelemetry';
+import type { TelemetryState } from '../../../store/telemetryStore';
+
+function findLiveCell(axes: TableAxes, { telemetry, isStale }: TelemetryState) {
+  if (isStale || !telemetry || telemetry.tpsPct === null) return null;
+  return {
+    rowIndex: findNearestIndex(axes.tpsBreakpoints, telemetry.tpsPct),
+    columnIndex: findNearestIndex(axes.rpmBreakpoints, telemetry.rpm),
+  };
+}
+
+/**
+ * The cell nearest to the engine's operating point; null while data is stale or the throttle is
+ * uncalibrated. The reference changes only when the cell does.
+ */
+export function useLiveCell(axes: TableAxes): CellPosition | null {
+  return useTelemetry(useShallow((state) => findLiveCell(axes, state)));
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { AppText } from '../../../components/AppText';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { countSelectedCells, type CellSelection } from '../../../domain/cellSelection';
+import type { InterpolationDirection } from '../../../domain/selectionBlending';
+import {
+  AMOUNT_RULES,
+  applyTableOperation,
+  type TableOperation,
+} from '../../../domain/tableOperations';
+import { listTrimChanges, type TrimTable } from '../../../domain/trimTable';
+import { formatCount } from '../../../utils/format';
+import {
+  AMOUNT_LABELS,
+  BLEND_DESCRIPTIONS,
+  describeExtent,
+  DIRECTION_OPTIONS,
+  KIND_OPTIONS,
+  NO_CHANGE_TEXTS,
+} from './adjustTexts';
+import { AmountField } from './AmountField';
+import { OperationPreview } from './OperationPreview';
+import { useAmountInput } from './useAmountInput';
+
+interface AdjustSheetProps {
+  table: TrimTable;
+  selection: CellSelection;
+  onApply: (cells: number[][]) => void;
+  onClose: () => void;
+}
+
+export function AdjustSheet({ table, selection, onApply, onClose }: AdjustSheetProps) {
+  const [kind, setKind] = useState<TableOperation['kind']>('add');
+  const [direction, setDirection] = useState<InterpolationDirection>('both');
+  const hasAmount = kind !== 'interpolate' && kind !== 'smooth';
+  const input = useAmountInput('', AMOUNT_RULES[hasAmount ? kind : 'add']);
+
+  function getOperation(): TableOperation | null {
+    if (kind === 'interpolate') return { kind, direction };
+    if (kind === 'smooth') return { kind };
+    return input.value === undefined ? null : { kind, amount: input.value };
+  }
+
+  const operation = getOperation();
+  const result = operation && applyTableOperation(table, selection, operation);
+
+  function getEmptyPreviewText() {
+    if (!result) return 'Enter an amount to preview the result.';
+    return result.isValid ? NO_CHANGE_TEXTS[kind] : 'Nothing will change. Try a smaller amount.';
+  }
+
+  function submitOperation() {
+    if (result?.isValid) onApply(result.value);
+    else input.rejectText();
+  }
+
+  return (
+    <BottomSheet
+      title={`Adjust ${formatCount(countSelectedCells(selection), 'cell')}`}
+      subtitle={describeExtent(table, selection)}
+      action={<Button label="Apply" variant="primary" onPress={submitOperation} />}
+      hasPendingInput={hasAmount && input.isChanged}
+      onClose={onClose}
+    >
+      <SegmentedControl label="Operation" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      {hasAmount ? (
+        <AmountField
+          label={AMOUNT_LABELS[kind]}
+          input={input}
+          operationError={result?.message}
+          onSubmit={submitOperation}
+        />
+      ) : (
+        <AppText tone="secondary">{BLEND_DESCRIPTIONS[kind]}</AppText>
+      )}
+      {kind === 'interpolate' && (
+        <SegmentedControl
+          label="Direction"
+          options={DIRECTION_OPTIONS}
+          value={direction}
+          onChange={setDirection}
+        />
+      )}
+      <OperationPreview
+        changes={result?.isValid ? listTrimChanges(table.cells, result.value) : []}
+        emptyText={getEmptyPreviewText()}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { Button } from '../../../components/Button';
+import { EqualColumns } from '../../../components/EqualColumns';
+import { NumberField } from '../../../components/NumberField';
+import { formatSigned } from '../../../utils/format';
+import type { AmountInput } from './useAmountInput';
+
+const STEPS = [-5, -1, 1, 5];
+
+interface AmountFieldProps {
+  label: string;
+  input: AmountInput;
+  /** Why a valid amount cannot be applied. */
+  operationError?: string;
+  onSubmit: () => void;
+}
+
+/** A number field with steppers, so that most edits need no keyboard. */
+export function AmountField({ label, input, operationError, onSubmit }: AmountFieldProps) {
+  return (
+    <>
+      <NumberField
+        testID="cell-input"
+        label={label}
+        unitSymbol="%"
+        rule={input.rule}
+        value={input.text}
+        errorMessage={input.errorMessage ?? operationError}
+        submitBehavior="submit"
+        onChangeText={input.setText}
+        onSubmitEditing={onSubmit}
+      />
+      <EqualColumns>
+        {STEPS.map((step) => (
+          <Button
+            key={step}
+            isCompact
+            label={formatSigned(step)}
+            onPress={() => input.addStep(step)}
+          />
+        ))}
+      </EqualColumns>
+    </>
+  );
+}

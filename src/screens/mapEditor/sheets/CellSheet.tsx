@@ -1,0 +1,44 @@
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import {
+  getCell,
+  setCell,
+  TRIM_RULE,
+  type CellPosition,
+  type TrimTable,
+} from '../../../domain/trimTable';
+import { formatSigned } from '../../../utils/format';
+import { getElement } from '../../../utils/getElement';
+import { AmountField } from './AmountField';
+import { useAmountInput } from './useAmountInput';
+
+interface CellSheetProps {
+  table: TrimTable;
+  position: CellPosition;
+  savedTrim: number;
+  onApply: (cells: number[][]) => void;
+  onClose: () => void;
+}
+
+export function CellSheet({ table, position, savedTrim, onApply, onClose }: CellSheetProps) {
+  const input = useAmountInput(String(getCell(table.cells, position)), TRIM_RULE);
+  const rpm = getElement(table.rpmBreakpoints, position.columnIndex);
+  const tpsPct = getElement(table.tpsBreakpoints, position.rowIndex);
+
+  function submitTrim() {
+    if (input.value === undefined) input.rejectText();
+    else onApply(setCell(table.cells, position, input.value));
+  }
+
+  return (
+    <BottomSheet
+      title={`${rpm} rpm · ${tpsPct} % TPS`}
+      subtitle={`Saved value: ${formatSigned(savedTrim)} %`}
+      action={<Button label="Apply" variant="primary" onPress={submitTrim} />}
+      hasPendingInput={input.isChanged}
+      onClose={onClose}
+    >
+      <AmountField label="Fuel trim" input={input} onSubmit={submitTrim} />
+    </BottomSheet>
+  );
+}

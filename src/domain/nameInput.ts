@@ -1,8 +1,13 @@
 import { acceptInput, rejectInput, type InputResult } from './inputResult';
 
+/** Trims `text`, and replaces each run of whitespace and control characters with one space. */
+export function normalizeName(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
 /** Parses the name of a map or session. `maxLength` counts code points, so an emoji is not 2. */
 export function parseNameInput(text: string, maxLength: number): InputResult<string> {
-  const name = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  const name = normalizeName(text);
   const length = Array.from(name).length;
   if (length === 0) return rejectInput('Enter a name.');
   if (length > maxLength) {

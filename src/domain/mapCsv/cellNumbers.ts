@@ -1,0 +1,23 @@
+import { parseNumberInput, type NumberRule } from '../numberInput';
+
+/** The map rules check range and precision afterwards. */
+const ANY_NUMBER_RULE: NumberRule = { min: -Infinity, max: Infinity, decimalPlaces: 20 };
+
+const NUMERIC_PATTERN = /^[-+−–—]?\s?\d[\d\s.,'’]*(%|rpm)?$/i;
+
+/** A quick test that tells the grid from the text around it. The cell may still be invalid. */
+export const isNumericCell = (text: string) => NUMERIC_PATTERN.test(text);
+
+/** Parses a trim or TPS breakpoint. Returns NaN unless `text` is a number. */
+export function parsePercentCell(text: string): number {
+  // No percentage reaches 1000, so "2.500" is a decimal. A fourth decimal place makes that explicit.
+  const unambiguousText = text.replace(/[.,]\d{3}(?!\d)/, (fraction) => `${fraction}0`);
+  return parseNumberInput(unambiguousText, ANY_NUMBER_RULE).value ?? NaN;
+}
+
+/** Parses an RPM breakpoint. No engine runs at 4.5 rpm, so "4,500" and "4.500" are thousands. */
+export function parseRpmCell(text: string): number {
+  return parsePercentCell(
+    text.replace(/rpm$/i, '').replace(/^([1-9]\d?)[.,'’](\d{3})(?!\d)/, '$1$2'),
+  );
+}

@@ -13,3 +13,7 @@ export interface FuelMap extends TrimTable {
   /** The table's hash at the map's last read or verified write. */
   ecuHash: string | null;
 }
+
+/** The map to write: the editor's draft, a saved map, or the controller's map before the last write. */
+export type MapWriteSource =
+  { source: 'editor' } | { source: 'library'; mapId: string } | { source: 'previous' };

@@ -34,6 +34,12 @@ const trimTableSchema = z
     { path: ['cells'], error: 'A map has one trim for each RPM and TPS breakpoint.' },
   );
 
+export function hasValidGridSize({ rpmBreakpoints, tpsBreakpoints }: TrimTable): boolean {
+  return [rpmBreakpoints, tpsBreakpoints].every(
+    ({ length }) => length >= 1 && length <= MAX_BREAKPOINT_COUNT,
+  );
+}
+
 export interface TrimTableViolation {
   /** The offending value, such as `['cells', rowIndex, columnIndex]` or `['rpmBreakpoints', index]`. */
   path: PropertyKey[];

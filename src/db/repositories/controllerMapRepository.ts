@@ -7,7 +7,7 @@ import { controllerMaps } from '../schema';
 export interface ControllerMapRecord {
   /** Null from the start of a write until the next read, and if the table read was invalid. */
   lastReadTable: TrimTable | null;
-  /** What the controller held before the last write. */
+  /** What the controller held before the last write. An invalid table does not replace it. */
   previousTable: TrimTable | null;
   /** True from the start of a write until one verifies. `previousTable` is constant meanwhile. */
   hasUnverifiedWrite: boolean;

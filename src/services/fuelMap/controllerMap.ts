@@ -1,11 +1,12 @@
 import { isFirmwareSupported } from '../../domain/firmwareVersion';
-import { hashTrimTable, type TrimTable } from '../../domain/trimTable';
+import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/trimTable';
 import { findTrimTableViolation, type TrimTableViolation } from '../../domain/trimTableRules';
 import { TransportError } from '../../platform/transportError';
 import { createControllerMapStore, type ControllerMapState } from '../../store/controllerMapStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { runWhileConnected } from '../ecu/runWhileConnected';
+import type { OperationScope } from '../guards/guards';
 
 export interface ControllerMapReading {
   table: TrimTable;
@@ -18,46 +19,77 @@ export interface ControllerMap {
   store: ReadonlyStore<ControllerMapState>;
   /** Sends `readMap`, then publishes and stores the result. */
   read: () => Promise<ControllerMapReading>;
-  /** Clears the last read map, in the database too. A write must not start if this rejects. */
-  invalidate: (deviceId: string) => Promise<void>;
+  /**
+   * Stores `previousTable` and the unverified mark, clears the last read map, then sends `writeMap`.
+   * Rejects only if nothing was sent. Despite a `sendError`, the controller may hold `table`.
+   */
+  send: (
+    table: TrimTable,
+    previousTable: TrimTable | null,
+    scope: OperationScope,
+  ) => Promise<{ sendError: unknown }>;
 }
 
 export async function loadControllerMap(services: EcuServices): Promise<ControllerMap> {
-  const { link, connection, preferences, repositories, backgroundErrors, onDispose } = services;
+  const { link, connection, preferences, backgroundErrors, onDispose } = services;
+  const { controllerMaps } = services.repositories;
   const store = createControllerMapStore();
+  let isSending = false;
 
   function publishTable(table: TrimTable | null, connectionNumber: number | null) {
     store.setState({ lastRead: table && { table, hash: hashTrimTable(table), connectionNumber } });
   }
 
-  function invalidate(deviceId: string) {
-    publishTable(null, null);
-    return repositories.controllerMaps.update(deviceId, { lastReadTable: null });
-  }
+  const storeLastRead = (deviceId: string, lastReadTable: TrimTable | null) =>
+    controllerMaps.update(deviceId, { lastReadTable }).catch(backgroundErrors.emit);
 
   async function read() {
     const { controller } = connection.store.getState();
     if (!controller) throw new TransportError('disconnected');
     const table = await link.send('readMap', {});
     const violation = findTrimTableViolation(table);
-    const lastReadTable = violation ? null : table;
-    publishTable(lastReadTable, controller.connectionNumber);
-    await repositories.controllerMaps
-      .update(controller.deviceId, { lastReadTable })
-      .catch(backgroundErrors.emit);
+    // A read that was queued ahead of `writeMap` returns the table that is being replaced.
+    if (!isSending) {
+      const lastReadTable = violation ? null : table;
+      publishTable(lastReadTable, controller.connectionNumber);
+      await storeLastRead(controller.deviceId, lastReadTable);
+    }
     return { table, violation };
   }
 
+  const send: ControllerMap['send'] = async (table, previousTable, scope) => {
+    const parameters = { ...pickTrimTable(table), sha256: hashTrimTable(table) };
+    scope.assertStillAllowed();
+    isSending = true;
+    try {
+      await controllerMaps.update(scope.controller.deviceId, {
+        lastReadTable: null,
+        previousTable,
+        hasUnverifiedWrite: true,
+      });
+      publishTable(null, null);
+      return await link
+        .send('writeMap', parameters, { assertPrecondition: scope.assertStillAllowed })
+        .then(
+          () => ({ sendError: null }),
+          (sendError: unknown) => ({ sendError }),
+        );
+    } finally {
+      isSending = false;
+    }
+  };
+
   const { linkedDeviceId } = preferences.store.getState();
   if (linkedDeviceId !== null) {
-    publishTable((await repositories.controllerMaps.get(linkedDeviceId)).lastReadTable, null);
+    publishTable((await controllerMaps.get(linkedDeviceId)).lastReadTable, null);
   }
 
   onDispose(
     runWhileConnected(connection, ({ deviceId, firmwareVersion }) => {
       // Another phone may have written since the last connection. If this read fails, no map
       // matches until the rider's next read, which reports its own error.
-      invalidate(deviceId).catch(backgroundErrors.emit);
+      publishTable(null, null);
+      void storeLastRead(deviceId, null);
       if (isFirmwareSupported(firmwareVersion)) read().catch(() => null);
       return undefined;
     }),
@@ -69,5 +101,5 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
     }),
   );
 
-  return { store, read, invalidate };
+  return { store, read, send };
 }

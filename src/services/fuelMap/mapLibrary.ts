@@ -1,19 +1,33 @@
 import { MAX_MAP_NAME_LENGTH, type FuelMap } from '../../domain/fuelMap';
 import { createUniqueName } from '../../domain/nameInput';
 import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/trimTable';
+import { findTrimTableViolation } from '../../domain/trimTableRules';
 import { getIsoDateTime } from '../../platform/clock';
 import { AppError } from '../../utils/appError';
 import { formatShortDateTime } from '../../utils/format';
 import type { EcuServices } from '../ecu/createEcuServices';
 import type { ControllerMap } from './controllerMap';
 
+/** Creates and changes saved maps. It stores no table that violates the map rules. */
 export interface MapLibrary {
   /** Adds the controller's map to the library. */
   readFromController: () => Promise<FuelMap>;
+  /** Adds an `edited` map. `name` is truncated to the limit, and numbered if it is in use. */
+  addMap: (table: TrimTable, name: string) => Promise<FuelMap>;
+  duplicateMap: (fuelMap: FuelMap) => Promise<FuelMap>;
   /** Updates an `edited` map, or creates an `edited` copy of an `ecu` map. Returns the saved map. */
   saveCells: (fuelMap: FuelMap, cells: number[][]) => Promise<FuelMap>;
   /** Returns a saved map equal to `controllerTable`, which is first saved if there is none. */
-  ensureBackup: (controllerTable: TrimTable) => Promise<FuelMap>;
+  ensureBackup: (controllerTable: TrimTable, baseName?: string) => Promise<FuelMap>;
+}
+
+function assertValidTable(table: TrimTable) {
+  const violation = findTrimTableViolation(table);
+  if (!violation) return;
+  throw new AppError(`table is invalid at ${violation.path.join('.')}`, {
+    title: 'This map cannot be saved',
+    detail: violation.message,
+  });
 }
 
 export function createMapLibrary(services: EcuServices, controllerMap: ControllerMap): MapLibrary {
@@ -26,12 +40,12 @@ export function createMapLibrary(services: EcuServices, controllerMap: Controlle
     baseName: string,
     nameSuffix: string,
   ) {
-    const existingNames = (await fuelMaps.list()).map(({ name }) => name);
+    assertValidTable(table);
     const createdAt = getIsoDateTime(clock);
     const fuelMap: FuelMap = {
       ...pickTrimTable(table),
       id: createUuid(),
-      name: createUniqueName(baseName, nameSuffix, existingNames, MAX_MAP_NAME_LENGTH),
+      name: createUniqueName(baseName, nameSuffix, await fuelMaps.listNames(), MAX_MAP_NAME_LENGTH),
       source,
       createdAt,
       updatedAt: createdAt,
@@ -58,19 +72,20 @@ export function createMapLibrary(services: EcuServices, controllerMap: Controlle
       return insertControllerTable(table, 'ECU map');
     },
 
+    addMap: (table, name) => insertMap(table, 'edited', name, ''),
+
+    duplicateMap: (fuelMap) => insertMap(fuelMap, 'edited', fuelMap.name, ' copy'),
+
     async saveCells(fuelMap, cells) {
-      if (fuelMap.source === 'ecu') {
-        return insertMap({ ...fuelMap, cells }, 'edited', fuelMap.name, ' edited');
-      }
-      const changes = { cells, updatedAt: getIsoDateTime(clock) };
-      await fuelMaps.update(fuelMap.id, changes);
-      return { ...fuelMap, ...changes };
+      const editedMap = { ...fuelMap, cells, updatedAt: getIsoDateTime(clock) };
+      if (fuelMap.source === 'ecu') return insertMap(editedMap, 'edited', fuelMap.name, ' edited');
+      assertValidTable(editedMap);
+      await fuelMaps.upsertCells(editedMap);
+      return editedMap;
     },
 
-    async ensureBackup(controllerTable) {
-      const hash = hashTrimTable(controllerTable);
-      const equalMap = (await fuelMaps.list()).find((fuelMap) => hashTrimTable(fuelMap) === hash);
-      return equalMap ?? insertControllerTable(controllerTable, 'Backup');
-    },
+    ensureBackup: async (controllerTable, baseName = 'Backup') =>
+      (await fuelMaps.findByTable(controllerTable)) ??
+      insertControllerTable(controllerTable, baseName),
   };
 }

@@ -1,0 +1,10 @@
+import type { EcuServices } from '../../ecu/createEcuServices';
+import type { ControllerMap } from '../controllerMap';
+import type { MapEditor } from '../mapEditor';
+import type { MapLibrary } from '../mapLibrary';
+
+export interface WriteServices extends EcuServices {
+  controllerMap: ControllerMap;
+  mapLibrary: MapLibrary;
+  mapEditor: MapEditor;
+}

@@ -1,0 +1,41 @@
+import { createStore } from 'zustand/vanilla';
+import type { TableDiff } from '../domain/tableDiff';
+import type { TrimTable } from '../domain/trimTable';
+import type { TrimTableViolation } from '../domain/trimTableRules';
+import type { UserMessage } from '../utils/appError';
+import type { ConnectedController } from './connectionStore';
+
+/** What the rider confirms. It is valid only on the connection of `controller`. */
+export interface WriteReview {
+  controller: ConnectedController;
+  mapName: string;
+  table: TrimTable;
+  /** The controller's map. An invalid one can be neither compared nor backed up. */
+  replaced:
+    | { isValid: true; table: TrimTable; diff: TableDiff }
+    | { isValid: false; violation: TrimTableViolation };
+}
+
+export interface WriteProgress {
+  step: 'backup' | 'send' | 'readBack';
+  /** The saved map that equals the replaced one. */
+  backupName: string | null;
+  /** Why `writeMap` received no `ok`. */
+  sendFailure: UserMessage | null;
+}
+
+export interface WriteOutcome {
+  isVerified: boolean;
+  /** Which table the read-back returned. */
+  readBack: 'written' | 'replaced' | 'other' | 'unavailable';
+}
+
+export type MapWriteState =
+  /** Waiting for the controller, or for its map. */
+  | { status: 'reading' }
+  | { status: 'reviewFailed'; error: unknown }
+  | { status: 'reviewing'; review: WriteReview }
+  | { status: 'writing'; review: WriteReview; progress: WriteProgress }
+  | { status: 'finished'; review: WriteReview; progress: WriteProgress; outcome: WriteOutcome };
+
+export const createMapWriteStore = () => createStore<MapWriteState>(() => ({ status: 'reading' }));

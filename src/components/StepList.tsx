@@ -7,12 +7,13 @@ import { IconChip } from './IconChip';
 export interface Step {
   title: string;
   detail?: string;
-  status: 'waiting' | 'running' | 'done' | 'failed';
+  status: 'waiting' | 'running' | 'done' | 'skipped' | 'failed';
 }
 
 const STATUS_CHIPS = {
   waiting: { icon: 'ellipsis-h', tone: 'secondary' },
   done: { icon: 'check', tone: 'success' },
+  skipped: { icon: 'minus', tone: 'secondary' },
   failed: { icon: 'times', tone: 'danger' },
 } as const;
 

@@ -1,8 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { ControllerMapRecord } from '../db/repositories/controllerMapRepository';
+import { usePreferences } from './usePreferences';
 import { useServices } from './useServices';
 
 /** Every saved map, most recently saved first. */
 export function useFuelMaps() {
   const { fuelMaps } = useServices().repositories;
   return useQuery({ queryKey: ['fuelMaps', 'list'], queryFn: fuelMaps.list });
+}
+
+/** Whether `hash` is that of the map last read from the linked controller. */
+export function useIsControllerMapHash(hash: string | null): boolean {
+  return useStore(useServices().controllerMap.store, ({ lastRead }) => lastRead?.hash === hash);
+}
+
+/** Null while it loads, and if no controller is linked. */
+export function useControllerMapRecord(): ControllerMapRecord | null {
+  const { controllerMaps } = useServices().repositories;
+  const deviceId = usePreferences(({ linkedDeviceId }) => linkedDeviceId);
+  const query = useQuery({
+    queryKey: ['controllerMaps', deviceId],
+    queryFn: () => (deviceId === null ? null : controllerMaps.get(deviceId)),
+  });
+  return query.data ?? null;
 }

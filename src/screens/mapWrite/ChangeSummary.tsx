@@ -1,0 +1,95 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { HeatPreview } from '../../components/HeatPreview';
+import type { TableDiff } from '../../domain/tableDiff';
+import type { TrimTable } from '../../domain/trimTable';
+import type { Tone } from '../../theme/palette';
+import { formatSigned } from '../../utils/format';
+import { describeChangedRegion } from './writeMessages';
+
+const MAX_GRID_HEIGHT = 160;
+const MAX_ROW_HEIGHT = 32;
+
+function Figure({ value, label, tone }: { value: string; label: string; tone: Tone }) {
+  return (
+    <View accessible testID="change-figure" style={styles.figure}>
+      <AppText variant="readout" tone={tone}>
+        {value}
+      </AppText>
+      <AppText variant="caption" tone="secondary">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** The first and last breakpoint of an axis. */
+function AxisEnds({ breakpoints, unitSymbol }: { breakpoints: number[]; unitSymbol: string }) {
+  return breakpoints
+    .filter((_, index) => index === 0 || index === breakpoints.length - 1)
+    .map((breakpoint) => (
+      <AppText key={breakpoint} variant="tag" tone="secondary" maxFontSizeMultiplier={1.2}>
+        {`${breakpoint} ${unitSymbol}`}
+      </AppText>
+    ));
+}
+
+interface ChangeSummaryProps {
+  table: TrimTable;
+  diff: TableDiff;
+}
+
+/** How many cells a write changes, by how much, and where on the map. */
+export const ChangeSummary = memo(function ChangeSummary({ table, diff }: ChangeSummaryProps) {
+  const [gridWidth, setGridWidth] = useState(0);
+  const { cellChanges, deltas, largestAddition, largestRemoval } = diff;
+  const gridHeight = Math.min(MAX_GRID_HEIGHT, MAX_ROW_HEIGHT * deltas.length);
+  return (
+    <Card>
+      <View style={styles.spreadRow}>
+        <Figure
+          value={String(cellChanges.length)}
+          label={cellChanges.length === 1 ? 'cell changes' : 'cells change'}
+          tone="text"
+        />
+        <Figure value={formatSigned(largestAddition)} label="most added" tone="accent" />
+        <Figure value={formatSigned(-largestRemoval)} label="most removed" tone="lessFuel" />
+      </View>
+      <View style={styles.chart}>
+        <View style={[styles.tpsAxis, { height: gridHeight }]}>
+          <AxisEnds breakpoints={table.tpsBreakpoints} unitSymbol="%" />
+        </View>
+        <View
+          style={styles.plot}
+          onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
+        >
+          <View style={{ height: gridHeight }}>
+            {gridWidth > 0 && (
+              <HeatPreview
+                cells={deltas}
+                fullScaleTrim={Math.max(1, ...deltas.flat().map(Math.abs))}
+                width={gridWidth}
+                height={gridHeight}
+                gap={2}
+              />
+            )}
+          </View>
+          <View style={styles.spreadRow}>
+            <AxisEnds breakpoints={table.rpmBreakpoints} unitSymbol="rpm" />
+          </View>
+        </View>
+      </View>
+      <AppText variant="caption">{describeChangedRegion(diff)}</AppText>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  spreadRow: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  figure: { flexShrink: 1 },
+  chart: { flexDirection: 'row', gap: 6 },
+  tpsAxis: { justifyContent: 'space-between', alignItems: 'flex-end' },
+  plot: { flex: 1, gap: 4 },
+});

@@ -1,6 +1,16 @@
 import type { CoreServices } from '../createCoreServices';
+import { createCalibrationWizard } from './calibrationWizard';
 import { createDiagnostics } from './diagnostics';
+import { createSpoofWriter } from './spoofWriter';
+import { createThrottleSampler } from './throttleSampler';
 
 export function createTpsServices(services: CoreServices) {
-  return { diagnostics: createDiagnostics(services) };
+  const diagnostics = createDiagnostics(services);
+  const throttleSampler = createThrottleSampler(services, diagnostics);
+  return {
+    diagnostics,
+    throttleSampler,
+    calibrationWizard: createCalibrationWizard(services, throttleSampler),
+    spoofWriter: createSpoofWriter(services),
+  };
 }

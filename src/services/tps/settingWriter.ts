@@ -1,0 +1,127 @@
+import isEqual from 'lodash/isEqual';
+import type { CommandParameters } from '../../domain/protocol/commands';
+import type { ConnectedController } from '../../store/connectionStore';
+import type { ReadonlyStore } from '../../store/readonlyStore';
+import { createSettingWriteStore, type SettingWriteState } from '../../store/settingWriteStore';
+import { getUserMessage, type UserMessage } from '../../utils/appError';
+import type { EcuServices } from '../ecu/createEcuServices';
+import { CommandRejectedError } from '../ecu/link/commandErrors';
+import { runWhileConnected } from '../ecu/runWhileConnected';
+import type { OperationScope } from '../guards/guards';
+
+/** Each command's guard, and the field of `getInfo` that reports what it stored. */
+const SETTING_COMMANDS = {
+  calTps: { operation: 'calibration', infoField: 'tpsCalibration' },
+  setSpoof: { operation: 'spoofWrite', infoField: 'spoofSettings' },
+} as const;
+
+const MISMATCH_MESSAGE: UserMessage = {
+  title: 'Write not verified',
+  detail: 'The controller holds other values than the ones sent.',
+};
+
+const NO_READ_BACK_MESSAGE: UserMessage = {
+  title: 'Write not verified',
+  detail: 'The controller did not respond. Mainjet checks what it holds as soon as it reconnects.',
+};
+
+export interface SettingWriter<Value> {
+  store: ReadonlyStore<SettingWriteState>;
+  /** Rejects only if a guard blocks the start. Every later outcome is published in `store`. */
+  write: (value: Value, assertPrecondition?: () => void) => Promise<void>;
+  /** Discards the outcome of a finished write. */
+  reset: () => void;
+}
+
+/**
+ * Writes a setting and reads it back with `getInfo`. Afterwards the connection either reports what
+ * the controller holds or has ended, in which case the next connection's `getInfo` is the read-back.
+ */
+export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
+  services: EcuServices,
+  commandName: Name,
+  onVerified?: (value: CommandParameters<Name>, deviceId: string) => Promise<void>,
+): SettingWriter<CommandParameters<Name>> {
+  type Value = CommandParameters<Name>;
+  const { link, connection, guards, phone, backgroundErrors, onDispose } = services;
+  const { operation, infoField } = SETTING_COMMANDS[commandName];
+  const store = createSettingWriteStore();
+  let unverifiedWrite: { value: Value; deviceId: string } | null = null;
+
+  function publishOutcome(failure: UserMessage | null) {
+    store.setState(failure ? { status: 'failed', failure } : { status: 'verified' }, true);
+    phone.playHaptic(failure ? 'rejection' : 'success');
+  }
+
+  async function readBack({ connectionNumber }: ConnectedController) {
+    const isSameConnection = () =>
+      connection.store.getState().controller?.connectionNumber === connectionNumber;
+    try {
+      return await connection.refreshController();
+    } catch {
+      // The published settings may now be outdated, and only a new connection reads them again.
+      if (isSameConnection()) link.reportDrop();
+      return null;
+    }
+  }
+
+  async function verifyValue(value: Value, controller: ConnectedController) {
+    if (!isEqual(controller[infoField], value)) return false;
+    await onVerified?.(value, controller.deviceId).catch(backgroundErrors.emit);
+    return true;
+  }
+
+  /** Resolves to the failure, or to null if the write is verified. */
+  async function sendAndVerify(value: Value, scope: OperationScope, assertExtra?: () => void) {
+    let sendError: unknown = null;
+    try {
+      await link.send(commandName, value, {
+        assertPrecondition() {
+          scope.assertStillAllowed();
+          assertExtra?.();
+        },
+      });
+    } catch (error) {
+      // Unless the controller rejected it, the command may have been executed.
+      sendError = error;
+    }
+
+    const controller = await readBack(scope.controller);
+    // After `storageFailure`, matching values may be in the controller's RAM only.
+    if (sendError instanceof CommandRejectedError) return sendError.userMessage;
+    if (!controller) {
+      unverifiedWrite = { value, deviceId: scope.controller.deviceId };
+      return NO_READ_BACK_MESSAGE;
+    }
+    if (await verifyValue(value, controller)) return null;
+    return sendError ? getUserMessage(sendError) : MISMATCH_MESSAGE;
+  }
+
+  async function verifyAfterReconnect(controller: ConnectedController) {
+    if (unverifiedWrite?.deviceId !== controller.deviceId) return;
+    const { value } = unverifiedWrite;
+    setStatus('writing');
+    publishOutcome((await verifyValue(value, controller)) ? null : MISMATCH_MESSAGE);
+  }
+
+  function setStatus(status: 'idle' | 'writing') {
+    unverifiedWrite = null;
+    store.setState({ status }, true);
+  }
+
+  onDispose(runWhileConnected(connection, (controller) => void verifyAfterReconnect(controller)));
+
+  return {
+    store,
+    async write(value, assertPrecondition) {
+      const failure = await guards.runExclusive(operation, (scope) => {
+        setStatus('writing');
+        return sendAndVerify(value, scope, assertPrecondition);
+      });
+      publishOutcome(failure);
+    },
+    reset() {
+      if (store.getState().status !== 'writing') setStatus('idle');
+    },
+  };
+}

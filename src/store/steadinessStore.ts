@@ -1,0 +1,4 @@
+import { createStore } from 'zustand/vanilla';
+import type { Steadiness } from '../domain/throttleCapture';
+
+export const createSteadinessStore = () => createStore<Steadiness>(() => ({ status: 'stale' }));

@@ -7,6 +7,8 @@ interface ProgressBarProps {
   /** The accessible name. */
   label: string;
   percent: number;
+  /** The other end of the fill, on either side of `percent`. */
+  originPercent?: number;
   tone?: ColorName;
   height?: number;
 }
@@ -14,11 +16,17 @@ interface ProgressBarProps {
 export function ProgressBar({
   label,
   percent,
+  originPercent = 0,
   tone = 'accentFill',
   height = 10,
 }: ProgressBarProps) {
   const palette = usePalette();
   const filledPct = clamp(percent, 0, 100);
+  const originPct = clamp(originPercent, 0, 100);
+  const fillExtent = {
+    left: `${Math.min(originPct, filledPct)}%`,
+    width: `${Math.abs(filledPct - originPct)}%`,
+  } as const;
   const shape = { height, borderRadius: height / 2 };
   return (
     <View
@@ -30,7 +38,7 @@ export function ProgressBar({
       aria-valuenow={Math.round(filledPct)}
       style={[shape, { backgroundColor: palette.border, overflow: 'hidden' }]}
     >
-      <View style={[shape, { backgroundColor: palette[tone], width: `${filledPct}%` }]} />
+      <View style={[shape, fillExtent, { backgroundColor: palette[tone] }]} />
     </View>
   );
 }

@@ -1,5 +1,65 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
+import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
+import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { SwitchRow } from '../../components/SwitchRow';
+import { COMMAND_TIMEOUT_MS } from '../../domain/protocol/commands';
+import { useAction } from '../../hooks/useAction';
+import { useBlockReason } from '../../hooks/useBlockReason';
+import { useLinkedDevice } from '../../hooks/useConnection';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
+import { useDiagnostics, useDiagnosticsPolling } from '../../hooks/useDiagnostics';
+import { useServices } from '../../hooks/useServices';
+import { DiagnosticList } from './DiagnosticList';
+
+const AUTO_REFRESH_INTERVAL_MS = 500;
 
 export function DiagnosticsScreen() {
-  return <Screen title="Diagnostics">{null}</Screen>;
+  const [isAutoRefreshOn, setIsAutoRefreshOn] = useState(true);
+  useDiagnosticsPolling(isAutoRefreshOn ? AUTO_REFRESH_INTERVAL_MS : null);
+  const refresh = useAction(useServices().diagnostics.refresh);
+  const canRead = useBlockReason('read') === null;
+  const isStale = useDiagnostics((state) => state.isStale);
+  const isAwaitingReply = canRead && isAutoRefreshOn && isStale;
+  const hasTimedOut = useDelayedFlag(isAwaitingReply, COMMAND_TIMEOUT_MS);
+
+  return (
+    <Screen
+      title="Diagnostics"
+      subtitle={useLinkedDevice()?.name}
+      headerRight={<ConnectionBadge />}
+      footer={
+        <Button
+          label="Refresh"
+          icon="sync-alt"
+          variant="primary"
+          isBusy={refresh.isPending}
+          onPress={refresh.run}
+        />
+      }
+    >
+      <ConnectionNotice />
+      <UnsupportedFirmwareNotice />
+      {hasTimedOut && (
+        <Notice
+          tone="warning"
+          title="No fresh readings"
+          detail="The controller is not answering. Check that the ignition is on, and move closer."
+        />
+      )}
+      <Card style={styles.switchCard}>
+        <SwitchRow label="Auto-refresh" isOn={isAutoRefreshOn} onChange={setIsAutoRefreshOn} />
+      </Card>
+      <DiagnosticList isLoading={isAwaitingReply && !hasTimedOut} isStale={isStale} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  switchCard: { paddingVertical: 4 },
+});

@@ -1,5 +1,66 @@
+import { EngineBadge } from '../../components/connection/EngineBadge';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { BLOCK_MESSAGES } from '../../constants/blockMessages';
+import { useCalibrationWizard } from '../../hooks/useCalibrationWizard';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { CaptureStep } from './CaptureStep';
+import { PausedStep } from './PausedStep';
+import { ReviewStep } from './ReviewStep';
+import { StepProgress } from './StepProgress';
+import { SweepStep } from './SweepStep';
+import { WizardActions } from './WizardActions';
+
+const STEP_COUNT = 3;
+const STEP_NUMBERS = { closed: 1, open: 2, review: 3, sweep: 3 };
 
 export function TpsCalibrationScreen() {
-  return <Screen title="TpsCalibration">{null}</Screen>;
+  const { calibrationWizard } = useServices();
+  const dialogs = useDialogs();
+  const { step, rejection, writeState, pauseReason } = useCalibrationWizard();
+  const stepNumber = STEP_NUMBERS[step.name];
+
+  // The header's button, the system's back button and the swipe all go back one step.
+  useLeaveGuard(step.name === 'open' || step.name === 'review', () => {
+    if (writeState.status === 'writing') dialogs.showMessage(BLOCK_MESSAGES.operationActive);
+    else calibrationWizard.goBack();
+    return Promise.resolve(false);
+  });
+
+  function renderStep() {
+    // A pause replaces the whole step, so nothing asks for throttle unless the guard passes.
+    if (pauseReason) return <PausedStep reason={pauseReason} step={step} />;
+    switch (step.name) {
+      case 'closed':
+        return <CaptureStep closedRaw={null} rejection={rejection} />;
+      case 'open':
+        return <CaptureStep closedRaw={step.closedRaw} rejection={rejection} />;
+      case 'review':
+        return <ReviewStep range={step.range} hasFailed={writeState.status === 'failed'} />;
+      case 'sweep':
+        return <SweepStep range={step.range} />;
+    }
+  }
+
+  return (
+    <Screen
+      title="Calibrate throttle"
+      subtitle={step.name === 'sweep' ? 'Finished' : `Step ${stepNumber} of ${STEP_COUNT}`}
+      headerRight={<EngineBadge />}
+      footer={<WizardActions stepName={step.name} writeStatus={writeState.status} />}
+    >
+      <StepProgress stepNumber={stepNumber} stepCount={STEP_COUNT} />
+      {writeState.failure && <Notice tone="danger" {...writeState.failure} />}
+      {step.name === 'sweep' && (
+        <Notice
+          tone="success"
+          title="Calibration verified"
+          detail="Written to the controller and read back."
+        />
+      )}
+      {renderStep()}
+    </Screen>
+  );
 }

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import type { SpoofSettings } from '../domain/spoofSettings';
+import { isSameTpsRange, type TpsRange } from '../domain/tpsCalibration';
+import { useController } from './useConnection';
+import { usePreferences } from './usePreferences';
+import { useServices } from './useServices';
+
+/** The connected controller's calibration, or else the linked one's as of its last connection. */
+export function useTpsCalibration(): { range: TpsRange | null; capturedAt: string | null } {
+  const { tpsCalibrations } = useServices().repositories;
+  const deviceId = usePreferences(({ linkedDeviceId }) => linkedDeviceId);
+  const controller = useController();
+  const { data: stored = null } = useQuery({
+    queryKey: ['tpsCalibrations', deviceId],
+    queryFn: () => (deviceId === null ? null : tpsCalibrations.find(deviceId)),
+  });
+  const range = controller ? controller.tpsCalibration : stored;
+  return { range, capturedAt: stored && isSameTpsRange(stored, range) ? stored.capturedAt : null };
+}
+
+/** The connected controller's spoof settings, or else the linked one's as of its last connection. */
+export function useSpoofSettings(): SpoofSettings | null {
+  const { spoofSettings } = useServices().repositories;
+  const deviceId = usePreferences(({ linkedDeviceId }) => linkedDeviceId);
+  const controller = useController();
+  const { data: stored = null } = useQuery({
+    queryKey: ['spoofSettings', deviceId],
+    queryFn: () => (deviceId === null ? null : spoofSettings.find(deviceId)),
+  });
+  return controller ? controller.spoofSettings : stored;
+}

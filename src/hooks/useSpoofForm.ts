@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { BLOCK_MESSAGES } from '../constants/blockMessages';
+import {
+  createSpoofDraft,
+  hasSpoofChanges,
+  parseSpoofDraft,
+  type SpoofDraft,
+} from '../domain/spoofDraft';
+import { useAction } from './useAction';
+import { useSpoofSettings } from './useControllerSettings';
+import { useDialogs } from './useDialogs';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useServices } from './useServices';
+
+const CONFIRMATION_TITLES = {
+  running: 'Write with the engine running?',
+  unknown: 'Write while the engine may be running?',
+};
+
+export type SpoofForm = ReturnType<typeof useSpoofForm>;
+
+/** The form follows the controller until the first edit. From then on only the rider changes it. */
+export function useSpoofForm() {
+  const { spoofWriter, phone } = useServices();
+  const dialogs = useDialogs();
+  const settings = useSpoofSettings();
+  const writeState = useStore(spoofWriter.store);
+  const [editedDraft, setEditedDraft] = useState<SpoofDraft | null>(null);
+  const [wasSubmitRejected, setWasSubmitRejected] = useState(false);
+
+  const draft = editedDraft ?? (settings && createSpoofDraft(settings));
+  const parsedDraft = draft && parseSpoofDraft(draft);
+  const hasChanges = editedDraft !== null && hasSpoofChanges(editedDraft, settings);
+  const isWriting = writeState.status === 'writing';
+
+  function editDraft(changes: Partial<SpoofDraft>) {
+    if (!draft) return;
+    const nextDraft = { ...draft, ...changes };
+    setEditedDraft(nextDraft);
+    if (wasSubmitRejected && parseSpoofDraft(nextDraft).settings) setWasSubmitRejected(false);
+  }
+
+  const submit = useAction(async () => {
+    if (!parsedDraft?.settings) {
+      setWasSubmitRejected(true);
+      phone.playHaptic('rejection');
+      return;
+    }
+    await spoofWriter.write(parsedDraft.settings, (engineState) =>
+      dialogs.confirm({
+        title: CONFIRMATION_TITLES[engineState],
+        detail:
+          'The throttle signal changes at once. Write only with the bike standing in neutral.',
+        confirmLabel: 'Write anyway',
+      }),
+    );
+  });
+
+  useEffect(() => spoofWriter.reset, [spoofWriter]);
+  useLeaveGuard(hasChanges || isWriting, async () => {
+    if (isWriting) {
+      dialogs.showMessage(BLOCK_MESSAGES.operationActive);
+      return false;
+    }
+    return dialogs.confirm({
+      title: 'Discard changes?',
+      detail: 'Your spoof changes have not been written to the controller.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  });
+
+  return { draft, parsedDraft, hasChanges, wasSubmitRejected, writeState, editDraft, submit };
+}

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Readout } from '../../components/LiveValue';
+import { LoadingState } from '../../components/LoadingState';
+import { buildDiagnosticRow } from '../../domain/diagnostics';
+import { TEMPERATURE_UNITS } from '../../domain/units';
+import { useTpsCalibration } from '../../hooks/useControllerSettings';
+import { useDiagnostics } from '../../hooks/useDiagnostics';
+import { usePreferences } from '../../hooks/usePreferences';
+import { createThemedStyles } from '../../theme/paletteContext';
+
+export function DiagnosticList({ isLoading, isStale }: { isLoading: boolean; isStale: boolean }) {
+  const styles = useStyles();
+  const readings = useDiagnostics((state) => state.readings) ?? [];
+  const tpsRange = useTpsCalibration().range;
+  const temperatureUnit = usePreferences(({ tempUnit }) => TEMPERATURE_UNITS[tempUnit]);
+  const rows = readings.map((reading) =>
+    buildDiagnosticRow(reading, { tpsRange, temperatureUnit }),
+  );
+
+  if (rows.length === 0) {
+    return isLoading ? (
+      <LoadingState label="Reading the sensors" />
+    ) : (
+      <EmptyState
+        icon="stethoscope"
+        title="No readings yet"
+        detail="The sensors appear here as soon as the controller reports them."
+      />
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      {rows.map(({ key, label, valueText, unitSymbol, isUncalibrated }, rowIndex) => (
+        // The protocol does not promise unique keys.
+        <View
+          key={rowIndex}
+          testID={`diagnostic-${key}`}
+          style={[styles.row, rowIndex > 0 && styles.dividedRow]}
+        >
+          <View style={styles.name}>
+            <AppText>{label}</AppText>
+            {isUncalibrated && (
+              <AppText variant="tag" tone="warning">
+                uncalibrated
+              </AppText>
+            )}
+          </View>
+          <Readout
+            label={label}
+            text={valueText}
+            unitSymbol={unitSymbol}
+            isStale={isStale}
+            style={styles.value}
+          />
+          <AppText aria-hidden variant="caption" tone="secondary" style={styles.unit}>
+            {unitSymbol}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  card: { paddingVertical: 2, gap: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 52, paddingVertical: 6 },
+  dividedRow: { borderTopWidth: 1, borderTopColor: palette.border },
+  name: { flex: 1 },
+  value: { fontSize: 20, maxWidth: '45%' },
+  unit: { minWidth: 44, maxWidth: '25%' },
+}));

@@ -1,0 +1,39 @@
+import { AppText } from '../../components/AppText';
+import { NumberField } from '../../components/NumberField';
+import { SwitchRow } from '../../components/SwitchRow';
+import { SPOOF_RULES } from '../../domain/spoofDraft';
+import type { SpoofForm } from '../../hooks/useSpoofForm';
+import { CorrectionTable } from './CorrectionTable';
+import { SectionCard } from './SectionCard';
+
+export function SpoofCard({ form }: { form: SpoofForm }) {
+  const { draft, parsedDraft, hasChanges, wasSubmitRejected, editDraft } = form;
+  if (!draft || !parsedDraft) return null;
+  return (
+    <SectionCard title="Spoof" status={hasChanges ? { label: 'Edited', tone: 'warning' } : null}>
+      <SwitchRow
+        label="Spoofing enabled"
+        isOn={draft.enabled}
+        onChange={(enabled) => editDraft({ enabled })}
+      />
+      <NumberField
+        testID="throttle-cap-input"
+        label="Throttle cap"
+        rule={SPOOF_RULES.throttleCap}
+        unitSymbol="%"
+        value={draft.throttleCapText}
+        errorMessage={parsedDraft.throttleCap.message}
+        onChangeText={(throttleCapText) => editDraft({ throttleCapText })}
+      />
+      <AppText variant="caption" tone="secondary">
+        The highest value of the spoofed signal. The real throttle still opens all the way.
+      </AppText>
+      <CorrectionTable
+        rows={draft.rows}
+        parsedRows={parsedDraft.rows}
+        shouldFlagEmptyFields={wasSubmitRejected}
+        onChange={(rows) => editDraft({ rows })}
+      />
+    </SectionCard>
+  );
+}

@@ -1,0 +1,28 @@
+import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
+import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
+import { Notice } from '../../components/Notice';
+import { BLOCK_MESSAGES } from '../../constants/blockMessages';
+import type { BlockReason } from '../../domain/guards';
+import type { CalibrationStep } from '../../store/calibrationWizardStore';
+import { CountsTile, RangeTiles } from './CountsTile';
+import { StepLayout } from './StepLayout';
+
+function PauseNotice({ reason }: { reason: BlockReason }) {
+  if (reason === 'notConnected') return <ConnectionNotice />;
+  if (reason === 'firmwareUnsupported') return <UnsupportedFirmwareNotice />;
+  return <Notice tone="warning" {...BLOCK_MESSAGES[reason]} />;
+}
+
+export function PausedStep({ reason, step }: { reason: BlockReason; step: CalibrationStep }) {
+  const keptCaptures = step.name === 'closed' ? '' : ', with your captures kept';
+  return (
+    <StepLayout
+      title="Paused"
+      instruction={`Let go of the throttle. This step continues by itself${keptCaptures}.`}
+    >
+      <PauseNotice reason={reason} />
+      {step.name === 'open' && <CountsTile label="Closed" counts={step.closedRaw} />}
+      {'range' in step && <RangeTiles range={step.range} />}
+    </StepLayout>
+  );
+}

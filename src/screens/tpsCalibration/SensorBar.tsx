@@ -1,0 +1,52 @@
+import clamp from 'lodash/clamp';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ProgressBar } from '../../components/ProgressBar';
+import { inferFullScaleCounts } from '../../domain/throttleCapture';
+import { useController } from '../../hooks/useConnection';
+
+interface SensorBarProps {
+  tpsRaw: number;
+  closedRaw: number | null;
+  isStale: boolean;
+}
+
+/** The two spacers put the text at `percent` of the width without letting it overflow. */
+function BarLabel({ text, percent }: { text: string; percent: number }) {
+  return (
+    <View aria-hidden style={styles.labelRow}>
+      <View style={{ flexGrow: percent }} />
+      <AppText variant="caption" tone="secondary">
+        {text}
+      </AppText>
+      <View style={{ flexGrow: 100 - percent }} />
+    </View>
+  );
+}
+
+/** The sensor's whole scale, filled from the closed capture, if any, to the live reading. */
+export function SensorBar({ tpsRaw, closedRaw, isStale }: SensorBarProps) {
+  const previousOpenRaw = useController()?.tpsCalibration?.openRaw ?? 0;
+  const fullScaleCounts = inferFullScaleCounts(Math.max(tpsRaw, closedRaw ?? 0, previousOpenRaw));
+  const convertToPercent = (counts: number) => clamp((counts / fullScaleCounts) * 100, 0, 100);
+  const livePercent = convertToPercent(tpsRaw);
+  const closedPercent = convertToPercent(closedRaw ?? 0);
+  return (
+    <View style={styles.container}>
+      {closedRaw !== null && <BarLabel text="Now" percent={livePercent} />}
+      <ProgressBar
+        label="Position on the sensor’s scale"
+        percent={livePercent}
+        originPercent={closedPercent}
+        tone={isStale ? 'secondary' : 'accentFill'}
+        height={16}
+      />
+      {closedRaw !== null && <BarLabel text="Closed" percent={closedPercent} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 2 },
+  labelRow: { flexDirection: 'row' },
+});

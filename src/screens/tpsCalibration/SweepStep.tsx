@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { LiveThrottleBar } from '../../components/LiveThrottleBar';
+import { LiveValue } from '../../components/LiveValue';
+import type { TpsRange } from '../../domain/tpsCalibration';
+import { RangeTiles } from './CountsTile';
+import { ReadoutCard } from './ReadoutCard';
+import { StepLayout } from './StepLayout';
+
+export function SweepStep({ range }: { range: TpsRange }) {
+  return (
+    <StepLayout
+      title="Test sweep"
+      instruction="Roll the throttle slowly to its stop and back. The bar should run smoothly from 0 to 100 %."
+    >
+      <ReadoutCard
+        label="Throttle"
+        renderReadout={(style) => (
+          <View style={styles.valueRow}>
+            <LiveValue testID="sweep-throttle" channelKey="tpsPct" style={style} />
+            <AppText variant="title" tone="secondary">
+              %
+            </AppText>
+          </View>
+        )}
+      >
+        <LiveThrottleBar height={16} />
+      </ReadoutCard>
+      <RangeTiles range={range} />
+    </StepLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, type ButtonProps } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
+import { useAction } from '../../hooks/useAction';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useServices } from '../../hooks/useServices';
+import type { CalibrationStep } from '../../store/calibrationWizardStore';
+import type { SettingWriteState } from '../../store/settingWriteStore';
+
+/** Capture, Write and Done share one position, so a double tap would otherwise skip a step. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+interface WizardActionsProps {
+  stepName: CalibrationStep['name'];
+  writeStatus: SettingWriteState['status'];
+}
+
+export function WizardActions({ stepName, writeStatus }: WizardActionsProps) {
+  const { calibrationWizard } = useServices();
+  const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
+  const capture = useAction(calibrationWizard.capture);
+  const write = useAction(calibrationWizard.write);
+  const isWriting = writeStatus === 'writing';
+  const canWrite = useDelayedFlag(stepName === 'review', DOUBLE_TAP_INTERVAL_MS);
+  const canFinish = useDelayedFlag(stepName === 'sweep', DOUBLE_TAP_INTERVAL_MS);
+
+  const captureProps = { label: 'Capture', onPress: capture.run };
+  const propsByStep: Record<CalibrationStep['name'], ButtonProps> = {
+    closed: captureProps,
+    open: captureProps,
+    review: {
+      testID: 'confirm-button',
+      label: writeStatus === 'failed' ? 'Retry' : 'Write',
+      icon: 'upload',
+      isBusy: isWriting,
+      isDisabled: !canWrite,
+      onPress: write.run,
+    },
+    sweep: { label: 'Done', isDisabled: !canFinish, onPress: () => navigation.goBack() },
+  };
+
+  const primaryButton = <Button variant="primary" {...propsByStep[stepName]} />;
+  const restartButton = (
+    <Button label="Start again" isDisabled={isWriting} onPress={calibrationWizard.restart} />
+  );
+  return isLandscape ? (
+    <EqualColumns>
+      {restartButton}
+      {primaryButton}
+    </EqualColumns>
+  ) : (
+    <>
+      {primaryButton}
+      {restartButton}
+    </>
+  );
+}

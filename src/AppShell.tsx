@@ -1,6 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DialogHost } from './components/dialog/DialogHost';
 import { PaletteProvider } from './components/PaletteProvider';
+import { AutomaticStopNotice } from './components/recording/AutomaticStopNotice';
+import { RecordingBanner } from './components/recording/RecordingBanner';
 import { SafeBackground } from './components/SafeBackground';
 import { useDatabaseQueryClient } from './hooks/useDatabaseQueryClient';
 import { ServicesContext } from './hooks/useServices';
@@ -16,6 +18,8 @@ export function AppShell({ services }: { services: Services }) {
         <PaletteProvider>
           <DialogHost>
             <SafeBackground>
+              <RecordingBanner />
+              <AutomaticStopNotice />
               <RootNavigator />
             </SafeBackground>
           </DialogHost>

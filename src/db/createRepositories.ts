@@ -3,6 +3,9 @@ import { createControllerMapRepository } from './repositories/controllerMapRepos
 import { createDeviceRepository } from './repositories/deviceRepository';
 import { createFuelMapRepository } from './repositories/fuelMapRepository';
 import { createPreferencesRepository } from './repositories/preferencesRepository';
+import { createSampleRepository } from './repositories/sampleRepository';
+import { createSessionRepository } from './repositories/sessionRepository';
+import { createSessionSummaryRepository } from './repositories/sessionSummaryRepository';
 import { createSpoofSettingsRepository } from './repositories/spoofSettingsRepository';
 import { createTpsCalibrationRepository } from './repositories/tpsCalibrationRepository';
 
@@ -14,6 +17,9 @@ export function createRepositories(database: Database) {
     devices: createDeviceRepository(database),
     fuelMaps: createFuelMapRepository(database),
     preferences: createPreferencesRepository(database),
+    samples: createSampleRepository(database),
+    sessions: createSessionRepository(database),
+    sessionSummaries: createSessionSummaryRepository(database),
     spoofSettings: createSpoofSettingsRepository(database),
     tpsCalibrations: createTpsCalibrationRepository(database),
   };

@@ -1,7 +1,8 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { FuelMap } from '../domain/fuelMap';
 import type { Preferences } from '../domain/preferences';
-import type { Session } from '../domain/session';
+import type { SessionSummary } from '../domain/recording/sessionSummary';
+import type { AutomaticStopReason, Session } from '../domain/session';
 import type { RpmCorrection, SpoofSettings } from '../domain/spoofSettings';
 import type { TpsRange } from '../domain/tpsCalibration';
 import type { TrimTable } from '../domain/trimTable';
@@ -73,6 +74,8 @@ export const sessions = sqliteTable(
     trimTable: defineJson<TrimTable>(),
     tpsCalibration: defineJson<TpsRange>(),
     spoofSettings: defineJson<SpoofSettings>(),
+    /** Stored, because the system may end the app before the rider next looks at it. */
+    unseenStopReason: text().$type<AutomaticStopReason>(),
   },
   (table) => [index('sessions_started_at').on(table.startedAt)],
 );
@@ -100,7 +103,7 @@ export const sessionSummaries = sqliteTable('session_summaries', {
   sessionId: text()
     .primaryKey()
     .references(() => sessions.id, { onDelete: 'cascade' }),
-  summary: defineJson<unknown>().notNull(),
+  summary: defineJson<SessionSummary>().notNull(),
 });
 
 /** Has at most one row. */

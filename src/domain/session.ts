@@ -4,23 +4,41 @@ import type { TpsRange } from './tpsCalibration';
 import type { TrimTable } from './trimTable';
 
 export const MAX_SESSION_NAME_LENGTH = 60;
+export const MAX_SESSION_DURATION_MS = 4 * 60 * 60 * 1000;
+/** This long without a frame counts as a lost link. */
+export const LINK_LOSS_TIMEOUT_MS = 30_000;
 
 export interface Sample extends SensorValues {
   /** Milliseconds from the start of the session. Strictly increasing. */
   t: number;
 }
 
-export interface Session {
+/** The controller's settings during a ride. Every field is null if they did not stay the same. */
+export interface ControllerSnapshot {
+  /** Also null if the table was not read. */
+  trimTable: TrimTable | null;
+  tpsCalibration: TpsRange | null;
+  spoofSettings: SpoofSettings | null;
+}
+
+export type AutomaticStopReason = 'linkLost' | 'timeLimit' | 'appClosed';
+
+/** A session without its snapshot, which is costly to load for a list. */
+export interface SessionHeader {
   id: string;
   name: string;
   deviceId: string;
   startedAt: string;
+  /** `startedAt` plus the last sample's `t`, so that a clock change cannot distort the duration. */
   endedAt: string | null;
   sampleRateHz: number;
   sampleCount: number;
   state: 'recording' | 'complete' | 'interrupted';
-  /** The controller's table during the ride; null if it was not read. */
-  trimTable: TrimTable | null;
-  tpsCalibration: TpsRange | null;
-  spoofSettings: SpoofSettings | null;
+}
+
+export interface Session extends SessionHeader, ControllerSnapshot {}
+
+/** Null until the session has ended. */
+export function getSessionDurationMs({ startedAt, endedAt }: SessionHeader): number | null {
+  return endedAt === null ? null : Date.parse(endedAt) - Date.parse(startedAt);
 }

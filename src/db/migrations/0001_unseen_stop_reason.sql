@@ -1,0 +1,1 @@
+ALTER TABLE `sessions` ADD `unseen_stop_reason` text;

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { AutomaticStopReason } from '../domain/session';
+import type { RecordingState } from '../store/recordingStore';
+import { useServices } from './useServices';
+import { useSessionNamePrompt } from './useSessionDialogs';
+
+const NAME_PROMPT_WORDING = {
+  title: 'Name this ride',
+  detail: 'If you cancel, the ride is kept under its date and time.',
+};
+
+export function useRecording<Selection>(select: (state: RecordingState) => Selection): Selection {
+  return useStore(useServices().recorder.store, select);
+}
+
+/** Returns a function that ends the recording and then opens the name prompt. */
+export function useEndRide(): () => Promise<void> {
+  const { recorder, repositories } = useServices();
+  const promptForName = useSessionNamePrompt();
+
+  return async () => {
+    const { status, sessionId } = recorder.store.getState();
+    await recorder.stop();
+    if (status !== 'recording' || sessionId === null) return;
+    const session = await repositories.sessions.find(sessionId);
+    if (session) promptForName(session, NAME_PROMPT_WORDING);
+  };
+}
+
+export function useUnseenStopReason(): AutomaticStopReason | null {
+  const { sessions } = useServices().repositories;
+  const query = useQuery({
+    queryKey: ['sessions', 'unseenStopReason'],
+    queryFn: sessions.findUnseenStopReason,
+  });
+  return query.data ?? null;
+}

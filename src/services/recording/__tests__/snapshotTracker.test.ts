@@ -1,0 +1,54 @@
+import { CONTROLLER_DEVICE_ID, DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
+import { recordRide } from '../../../../test/support/recording';
+import { startApp, startConnectedApp, type TestApp } from '../../../../test/support/testApp';
+
+const { trimTable, tpsCalibration, spoofSettings } = DEFAULT_OPTIONS;
+const FACTORY_SNAPSHOT = { trimTable, tpsCalibration, spoofSettings };
+const UNKNOWN_SNAPSHOT = { trimTable: null, tpsCalibration: null, spoofSettings: null };
+
+const delayMapReads = (app: TestApp, delayMs: number) =>
+  app.simulator.setFaults({ getReplyDelayMs: ({ cmd }) => (cmd === 'readMap' ? delayMs : 0) });
+
+test.each([
+  [1500, trimTable],
+  [Infinity, null],
+])('a ride that starts %d ms before the map read ends', async (delayMs, expectedTable) => {
+  const app = await startApp();
+  delayMapReads(app, delayMs);
+  await app.time.waitFor(app.services.connection.connect(CONTROLLER_DEVICE_ID));
+
+  const { session } = await recordRide(app, () => app.time.advance(1900));
+
+  expect(session).toMatchObject({ ...FACTORY_SNAPSHOT, trimTable: expectedTable });
+});
+
+test.each([
+  [{}, FACTORY_SNAPSHOT],
+  [{ trimTable: { rpmBreakpoints: [1000], tpsBreakpoints: [0], cells: [[5]] } }, UNKNOWN_SNAPSHOT],
+  [{ tpsCalibration: { closedRaw: 100, openRaw: 800 } }, UNKNOWN_SNAPSHOT],
+  [{ spoofSettings: { ...spoofSettings, enabled: true } }, UNKNOWN_SNAPSHOT],
+])('a reconnection that reveals the changes %j', async (changes, expectedSnapshot) => {
+  const app = await startConnectedApp();
+
+  const { session, samples } = await recordRide(app, async () => {
+    await app.time.advance(2000);
+    app.simulator.dropLink();
+    app.simulator.setOptions(changes);
+    await app.time.advance(5000);
+  });
+
+  expect(session).toMatchObject({ state: 'complete', ...expectedSnapshot });
+  expect(samples.at(-1)?.t).toBeCloseTo(7000, -3);
+});
+
+test('the snapshot is unknown if the table cannot be read after a reconnection', async () => {
+  const app = await startConnectedApp({ telemetryRateHz: 2 });
+  delayMapReads(app, Infinity);
+
+  const { session } = await recordRide(app, async () => {
+    app.simulator.dropLink();
+    await app.time.advance(65_000);
+  });
+
+  expect(session).toMatchObject({ state: 'complete', ...UNKNOWN_SNAPSHOT });
+});

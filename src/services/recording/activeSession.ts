@@ -1,0 +1,72 @@
+import once from 'lodash/once';
+import type { AutomaticStopReason, Session } from '../../domain/session';
+import { getIsoDateTime } from '../../platform/clock';
+import type { RecordingProgress } from '../../store/recordingStore';
+import { formatDateTime } from '../../utils/format';
+import type { CoreServices } from '../createCoreServices';
+import { startSampleCapture } from './sampleCapture';
+import { createSessionWriter } from './sessionWriter';
+import { createSnapshotTracker } from './snapshotTracker';
+
+export interface ActiveSession {
+  /** As it was inserted. */
+  session: Session;
+  flush: () => Promise<void>;
+  /** Stops taking samples and releases the operation lock. The buffer stays for `flush`. */
+  stopCapture: () => void;
+}
+
+interface ActiveSessionListener {
+  onTick: (progress: RecordingProgress) => void;
+  onDeadline: (reason: AutomaticStopReason) => void;
+}
+
+/** Takes the operation lock, inserts a session and starts to buffer its samples. */
+export async function openActiveSession(
+  services: CoreServices,
+  { onTick, onDeadline }: ActiveSessionListener,
+): Promise<ActiveSession> {
+  const { clock, guards, operationLock, preferences, repositories } = services;
+  const controller = guards.assertAllowed('recording');
+  const { getSnapshot, verifySnapshot } = createSnapshotTracker(services, controller);
+  const startedAt = getIsoDateTime(clock);
+  const session: Session = {
+    id: services.createUuid(),
+    name: formatDateTime(startedAt),
+    deviceId: controller.deviceId,
+    startedAt,
+    endedAt: null,
+    sampleRateHz: preferences.store.getState().sampleRateHz,
+    sampleCount: 0,
+    state: 'recording',
+    ...getSnapshot(),
+  };
+
+  const releaseLock = operationLock.acquire('recording');
+  try {
+    // The notice of an earlier stop was on the screen when the rider tapped Record.
+    await repositories.sessions.markStopsSeen();
+    await repositories.sessions.insert(session);
+  } catch (error) {
+    releaseLock();
+    throw error;
+  }
+
+  const { addSample, flush } = createSessionWriter(repositories, session.id, getSnapshot);
+  const stopSampleCapture = startSampleCapture(services, session, {
+    onSample: addSample,
+    onDeadline,
+    onTick(progress) {
+      verifySnapshot();
+      onTick(progress);
+    },
+  });
+
+  const stopCapture = once(() => {
+    stopSampleCapture();
+    verifySnapshot();
+    releaseLock();
+  });
+
+  return { session, flush, stopCapture };
+}

@@ -1,0 +1,129 @@
+import { Mutex } from 'async-mutex';
+import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
+import type { AutomaticStopReason } from '../../domain/session';
+import type { CancelTimer } from '../../platform/clock';
+import type { ReadonlyStore } from '../../store/readonlyStore';
+import {
+  createRecordingStore,
+  IDLE_RECORDING_STATE,
+  type RecordingProgress,
+  type RecordingState,
+} from '../../store/recordingStore';
+import { AppError } from '../../utils/appError';
+import type { CoreServices } from '../createCoreServices';
+import { openActiveSession, type ActiveSession } from './activeSession';
+import { startBackgroundTimer } from './backgroundTimer';
+import type { SessionFinalizer } from './sessionFinalizer';
+
+const RETRY_INTERVAL_MS = 1000;
+
+export interface Recorder {
+  store: ReadonlyStore<RecordingState>;
+  /** Does nothing while recording. Rejects if the previous ride still cannot be saved. */
+  start: () => Promise<void>;
+  /**
+   * Resolves when any recording has ended, and never rejects. If the ride cannot be saved, that is
+   * reported as a background error, and the status stays `saving` until a retry succeeds.
+   */
+  stop: () => Promise<void>;
+}
+
+export function createRecorder(services: CoreServices, finalizer: SessionFinalizer): Recorder {
+  const { backgroundTask, backgroundErrors, phone, onDispose } = services;
+  const store = createRecordingStore();
+  const transitionMutex = new Mutex();
+  let active: ActiveSession | null = null;
+  let stopReason: AutomaticStopReason | null = null;
+  let cancelRetry: CancelTimer | undefined;
+  let isDisposed = false;
+
+  const createSaveError = (cause?: unknown) =>
+    new AppError('the active session is not stored', RECORDING_MESSAGES.saveFailed, { cause });
+
+  /** Consecutive failures produce one error, and the banner shows that they continue. */
+  function handleSaveFailure(cause: unknown) {
+    if (!store.getState().hasSaveFailed) backgroundErrors.emit(createSaveError(cause));
+    store.setState({ hasSaveFailed: true });
+  }
+
+  function handleTick(progress: RecordingProgress) {
+    store.setState(progress);
+    active?.flush().then(() => store.setState({ hasSaveFailed: false }), handleSaveFailure);
+  }
+
+  function endCapture(reason: AutomaticStopReason | null) {
+    if (store.getState().status !== 'recording') return;
+    stopReason = reason;
+    active?.stopCapture();
+    store.setState({ status: 'saving' });
+  }
+
+  async function saveEndedSession() {
+    cancelRetry?.();
+    if (!active || store.getState().status !== 'saving') return;
+    try {
+      await active.flush();
+      await finalizer.finalize(active.session, stopReason);
+    } catch (error) {
+      handleSaveFailure(error);
+      if (!isDisposed) cancelRetry = startBackgroundTimer(services, RETRY_INTERVAL_MS, queueSave);
+      return;
+    }
+    active = null;
+    store.setState(IDLE_RECORDING_STATE);
+    // The task ends last, because it keeps the app running while the buffer is the only copy.
+    await backgroundTask.stop().catch(backgroundErrors.emit);
+  }
+
+  function queueSave() {
+    void transitionMutex.runExclusive(saveEndedSession);
+  }
+
+  function handleDeadline(reason: AutomaticStopReason) {
+    endCapture(reason);
+    phone.playHaptic('alert');
+    queueSave();
+  }
+
+  /** Saves nothing, as when the system ends the app. The next launch recovers the session. */
+  function dispose() {
+    isDisposed = true;
+    cancelRetry?.();
+    active?.stopCapture();
+    if (active) backgroundTask.stop().catch(backgroundErrors.emit);
+  }
+
+  async function startRecording() {
+    if (store.getState().status === 'recording') return;
+    await saveEndedSession();
+    if (active) throw createSaveError();
+
+    active = await openActiveSession(services, { onTick: handleTick, onDeadline: handleDeadline });
+    if (isDisposed) {
+      dispose();
+      return;
+    }
+    store.setState({ status: 'recording', sessionId: active.session.id });
+    await backgroundTask.start().catch((cause: unknown) => {
+      const { backgroundRefused } = RECORDING_MESSAGES;
+      backgroundErrors.emit(
+        new AppError('backgroundTask.start failed', backgroundRefused, { cause }),
+      );
+    });
+  }
+
+  async function stopRecording() {
+    endCapture(null);
+    // A failure at Stop is reported even if an earlier one was.
+    store.setState({ hasSaveFailed: false });
+    await saveEndedSession();
+  }
+
+  onDispose(dispose);
+
+  return {
+    store,
+    start: () => transitionMutex.runExclusive(startRecording),
+    stop: () => transitionMutex.runExclusive(stopRecording),
+  };
+}

@@ -1,0 +1,75 @@
+import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
+import { MAX_SAMPLE_SPACING_MS } from '../../domain/recording/channelSummary';
+import { formatCsvRows, SESSION_CSV_HEADER } from '../../domain/recording/sessionCsv';
+import type { SessionSummary } from '../../domain/recording/sessionSummary';
+import type { Sample } from '../../domain/session';
+import { AppError } from '../../utils/appError';
+import { createSafeFileName } from '../../utils/fileName';
+import type { ServiceContext } from '../serviceContext';
+import type { Recorder } from './recorder';
+import type { SessionFinalizer } from './sessionFinalizer';
+
+/** Operations on stored rides. None needs a controller. */
+export interface SessionLibrary {
+  /** Throws if `sessionId` is the active session. */
+  assertEnded: (sessionId: string) => void;
+  getSummary: (sessionId: string) => Promise<SessionSummary>;
+  /** The sample nearest to `timeMs`, or null inside a gap. */
+  findSampleAt: (sessionId: string, timeMs: number) => Promise<Sample | null>;
+  /** Writes the CSV file page by page and opens the share sheet. */
+  exportCsv: (sessionId: string, onProgress: (percent: number) => void) => Promise<void>;
+  delete: (sessionId: string) => Promise<void>;
+}
+
+export function createSessionLibrary(
+  { files, repositories }: ServiceContext,
+  recorder: Recorder,
+  finalizer: SessionFinalizer,
+): SessionLibrary {
+  const { samples, sessions } = repositories;
+
+  function assertEnded(sessionId: string) {
+    if (sessionId === recorder.store.getState().sessionId) {
+      throw new AppError(`session ${sessionId} is active`, RECORDING_MESSAGES.sessionActive);
+    }
+  }
+
+  async function getSession(sessionId: string) {
+    const session = await sessions.find(sessionId);
+    if (session) return session;
+    throw new AppError(`session ${sessionId} does not exist`, RECORDING_MESSAGES.sessionDeleted);
+  }
+
+  return {
+    assertEnded,
+
+    async getSummary(sessionId) {
+      assertEnded(sessionId);
+      return finalizer.ensureSummary(sessionId);
+    },
+
+    findSampleAt: (sessionId, timeMs) =>
+      samples.findNearest(sessionId, timeMs, MAX_SAMPLE_SPACING_MS / 2),
+
+    async exportCsv(sessionId, onProgress) {
+      assertEnded(sessionId);
+      const { name, sampleCount } = await getSession(sessionId);
+      await files.shareCsvFile(createSafeFileName(name, 'csv'), async (appendText) => {
+        let rowCount = 0;
+        appendText(SESSION_CSV_HEADER);
+        await samples.readPages(sessionId, (page) => {
+          appendText(formatCsvRows(page));
+          rowCount += page.length;
+          onProgress(Math.floor((rowCount / sampleCount) * 100));
+        });
+        // A deletion between two pages would otherwise share a truncated file.
+        await getSession(sessionId);
+      });
+    },
+
+    async delete(sessionId) {
+      assertEnded(sessionId);
+      await sessions.delete(sessionId);
+    },
+  };
+}

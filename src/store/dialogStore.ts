@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { InputResult } from '../domain/inputResult';
 import { getUserMessage, type UserMessage } from '../utils/appError';
@@ -18,6 +19,7 @@ export interface ConfirmOptions extends DialogText {
 export interface PromptOptions extends ConfirmOptions {
   fieldLabel: string;
   initialText?: string;
+  autoCapitalize?: 'characters';
   parseText: (text: string) => InputResult<string>;
   /** The prompt stays open, with its text and the error, if this rejects. */
   submit: (value: string) => Promise<unknown>;
@@ -67,17 +69,25 @@ export function createDialogs(): Dialogs {
       .getState()
       .queue.some(({ request }) => request.title === title && request.detail === detail);
 
-  function openDialog(request: DialogRequest) {
+  function openDialog(request: DialogRequest, isBusy?: () => boolean) {
     // A double tap or a repeating failure requests the same dialog twice.
     if (isQueued(request)) return Promise.resolve(false);
     return new Promise<boolean>((resolve) => {
       const id = ++lastDialogId;
       function close(isConfirmed: boolean) {
+        if (isBusy?.()) return;
         store.setState(({ queue }) => ({ queue: queue.filter((dialog) => dialog.id !== id) }));
         resolve(isConfirmed);
       }
       store.setState(({ queue }) => ({ queue: [...queue, { id, request, close }] }));
     });
+  }
+
+  /** A submission cannot be cancelled, so Android's back button must not appear to cancel it. */
+  function openPrompt(options: PromptOptions) {
+    const submission = new Mutex();
+    const submit = (value: string) => submission.runExclusive(() => options.submit(value));
+    return openDialog({ kind: 'prompt', ...options, submit }, () => submission.isLocked());
   }
 
   return {
@@ -86,6 +96,6 @@ export function createDialogs(): Dialogs {
     showError: (error) => void openDialog({ kind: 'message', ...getUserMessage(error) }),
     showMenu: (options) => void openDialog({ kind: 'menu', ...options }),
     confirm: (options) => openDialog({ kind: 'confirm', ...options }),
-    prompt: (options) => openDialog({ kind: 'prompt', ...options }),
+    prompt: openPrompt,
   };
 }

@@ -42,6 +42,7 @@ export function PromptContent({ options, close }: PromptContentProps) {
         testID="dialog-input"
         label={options.fieldLabel}
         autoFocus
+        autoCapitalize={options.autoCapitalize}
         selectTextOnFocus
         value={text}
         errorMessage={errorMessage}

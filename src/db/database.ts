@@ -1,9 +1,11 @@
 import { Mutex } from 'async-mutex';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import once from 'lodash/once';
 import type { SqlConnection, SqlValue } from '../platform/sqlConnection';
 import { AppError, type UserMessage } from '../utils/appError';
 import { createEmitter, type Subscribe } from '../utils/emitter';
+import { eraseDatabase } from './eraseDatabase';
 import { migrateDatabase } from './migrate';
 
 /** Names a change event. It is also the first element of the query keys that the event invalidates. */
@@ -26,6 +28,8 @@ export interface Database {
   /** Runs `query` in a transaction, then emits a change event for `entityName`. */
   write: (entityName: EntityName, query: Query<unknown>) => Promise<void>;
   onChange: Subscribe<EntityName>;
+  /** Deletes all data and closes the connection, so that no queued write can store any again. */
+  eraseAndClose: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -41,11 +45,17 @@ const WRITE_FAILURE_MESSAGE: UserMessage = {
   detail: 'Your phone’s storage may be full. Free some space and try again.',
 };
 
+const ERASE_FAILURE_MESSAGE: UserMessage = {
+  title: 'Not everything was deleted',
+  detail: 'Free a little space on your phone and try again.',
+};
+
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await connection.runScript('PRAGMA journal_mode = WAL');
   await migrateDatabase(connection);
 
   const mutex = new Mutex();
+  const closeConnection = once(connection.close);
   const changes = createEmitter<EntityName>();
   const orm = drizzle(
     async (sql, parameters: SqlValue[], method) => {
@@ -73,6 +83,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       changes.emit(entityName);
     },
     onChange: changes.subscribe,
-    close: () => mutex.runExclusive(connection.close),
+    eraseAndClose: () =>
+      runExclusive(() => eraseDatabase(connection).then(closeConnection), ERASE_FAILURE_MESSAGE),
+    close: () => mutex.runExclusive(closeConnection),
   };
 }

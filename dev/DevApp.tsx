@@ -1,6 +1,7 @@
 import { App } from '../src/App';
 import type { AppDependencies } from '../src/platform/appDependencies';
-import type { DevHost } from './devHost';
+import type { DevHost } from './hosts/devHost';
+import { ControlPanel } from './panel/ControlPanel';
 import type { Simulator } from './simulator/createSimulator';
 import { SystemOverlay } from './SystemOverlay';
 
@@ -10,10 +11,11 @@ interface DevAppProps {
   host: DevHost;
 }
 
-export function DevApp({ dependencies, simulator }: DevAppProps) {
+export function DevApp({ dependencies, simulator, host }: DevAppProps) {
   return (
     <>
       <App dependencies={dependencies} />
+      {host.hasPanel && <ControlPanel simulator={simulator} host={host} />}
       <SystemOverlay simulator={simulator} />
     </>
   );

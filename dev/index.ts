@@ -1,32 +1,41 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
-import { createElement } from 'react';
+import { createElement, lazy, Suspense } from 'react';
+import { Platform } from 'react-native';
 import type { AppDependencies } from '../src/platform/appDependencies';
 import { openExpoSqlConnection } from '../src/platform/native/expoSqlConnection';
 import { nativeAppLifecycle } from '../src/platform/native/nativeAppLifecycle';
 import { systemClock } from '../src/platform/native/systemClock';
-import { createBrowserHost } from './browser/createBrowserHost';
 import { DevApp } from './DevApp';
+import { createBrowserHost } from './hosts/browserHost';
 import { startPersistentSimulator } from './persistentSimulator';
 import { createSimulatedLifecycle } from './simulatedLifecycle';
 
-const host = createBrowserHost();
-const simulator = startPersistentSimulator(systemClock, host);
+async function loadDevApp() {
+  // The phone host imports native modules that throw when a browser evaluates them.
+  const host =
+    Platform.OS === 'web' ? createBrowserHost() : (await import('./hosts/phoneHost')).phoneHost;
+  const simulator = startPersistentSimulator(systemClock, host);
 
-const dependencies: AppDependencies = {
-  transport: simulator.transport,
-  bluetooth: simulator.bluetooth,
-  files: host.files,
-  phone: { ...host.phone, getBatteryStatus: simulator.getPhoneBatteryStatus },
-  backgroundTask: host.backgroundTask,
-  clock: systemClock,
-  lifecycle: createSimulatedLifecycle(nativeAppLifecycle, simulator),
-  openSqlConnection: openExpoSqlConnection,
-  createUuid: randomUUID,
-};
+  const dependencies: AppDependencies = {
+    transport: simulator.transport,
+    bluetooth: simulator.bluetooth,
+    files: host.files,
+    phone: { ...host.phone, getBatteryStatus: simulator.getPhoneBatteryStatus },
+    backgroundTask: host.backgroundTask,
+    clock: systemClock,
+    lifecycle: createSimulatedLifecycle(nativeAppLifecycle, simulator),
+    openSqlConnection: openExpoSqlConnection,
+    createUuid: randomUUID,
+  };
 
-globalThis.simulator = simulator;
-globalThis.appDependencies = dependencies;
+  globalThis.simulator = simulator;
+  globalThis.appDependencies = dependencies;
+  return { default: () => createElement(DevApp, { dependencies, simulator, host }) };
+}
 
-registerRootComponent(() => createElement(DevApp, { dependencies, simulator, host }));
+const pendingDevApp = loadDevApp();
+const LazyDevApp = lazy(() => pendingDevApp);
+
+registerRootComponent(() => createElement(Suspense, null, createElement(LazyDevApp)));

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 import type { Clock } from '../src/platform/clock';
-import type { DevHost } from './devHost';
+import type { DevHost } from './hosts/devHost';
 import { createSimulator, type Simulator } from './simulator/createSimulator';
 import { PERSISTENT_OPTION_NAMES, type SimulatorOptions } from './simulator/options';
 

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
-import type { DevHost } from '../devHost';
+import type { DevHost } from './devHost';
 import type { SimulatorOptions } from '../simulator/options';
-import { browserFileAccess } from './browserFileAccess';
+import { browserFileAccess, downloadFile } from './browserFileAccess';
 
 /** A desktop browser has no haptics, screen lock or background mode, so those do nothing. */
 export function createBrowserHost(): DevHost {
@@ -15,6 +15,10 @@ export function createBrowserHost(): DevHost {
       stop: () => Promise.resolve(),
     },
     storage: localStorage,
+    saveFile(fileName, bytes) {
+      downloadFile(fileName, [Uint8Array.from(bytes)]);
+      return Promise.resolve();
+    },
     initialOptions: JSON.parse(query.get('options') ?? '{}') as Partial<SimulatorOptions>,
     hasPanel: query.get('panel') !== 'off',
   };

@@ -1,0 +1,17 @@
+import type { BackgroundTask } from '../../src/platform/backgroundTask';
+import type { FileAccess } from '../../src/platform/fileAccess';
+import type { Phone } from '../../src/platform/phone';
+import type { SimulatorOptions } from '../simulator/options';
+
+/** What differs between running the dev entry in a browser and on a phone. */
+export interface DevHost {
+  files: FileAccess;
+  phone: Omit<Phone, 'getBatteryStatus'>;
+  backgroundTask: BackgroundTask;
+  /** Holds the simulated controller's flash memory. */
+  storage: Pick<Storage, 'getItem' | 'setItem'>;
+  /** Hands a generated file to the developer, who can then pick it in the app. */
+  saveFile: (fileName: string, bytes: Uint8Array) => Promise<void>;
+  initialOptions: Partial<SimulatorOptions>;
+  hasPanel: boolean;
+}

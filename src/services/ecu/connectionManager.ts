@@ -120,8 +120,10 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
     abandonConnection();
     const { signal } = (attemptLoop = new AbortController());
     const isAbandoned = () => signal.aborted;
+    // Read from the store, where a return to the foreground restarts the count.
+    const getAttemptNumber = () => store.getState().attemptNumber;
 
-    for (let attemptNumber = 1; !isAbandoned(); attemptNumber++) {
+    for (let attemptNumber = 1; !isAbandoned(); attemptNumber = getAttemptNumber() + 1) {
       const status = attemptNumber === 1 ? plan.initialStatus : 'reconnecting';
       const nextAttemptMs = clock.getMonotonicMs() + ATTEMPT_INTERVAL_MS;
       isWaitingWithoutTimeout = shouldWaitWithoutTimeout();
@@ -133,7 +135,7 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
         if (isAbandoned()) break;
         link.disconnect();
         const failureCode = getFailureCode(error);
-        if (failureCode !== 'connectionFailed' || attemptNumber === plan.attemptCount) {
+        if (failureCode !== 'connectionFailed' || getAttemptNumber() === plan.attemptCount) {
           setState({ deviceId, failureCode });
           break;
         }
@@ -175,7 +177,9 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
 
   function handleForegroundChange(isForeground: boolean) {
     restartAttemptsIfModeChanged();
-    if (isForeground) retryAfterFailure();
+    if (!isForeground) return;
+    if (store.getState().status === 'reconnecting') store.setState({ attemptNumber: 1 });
+    else retryAfterFailure();
   }
 
   onDispose(disconnect);

@@ -4,6 +4,7 @@ import { sleep } from '../../platform/clock';
 import type { OperationLock } from '../guards/operationLock';
 import type { ServiceContext } from '../serviceContext';
 import type { ConnectionManager } from './connectionManager';
+import type { SendOptions } from './link/commandQueue';
 import type { EcuLink } from './link/ecuLink';
 
 /**
@@ -35,12 +36,19 @@ export function createPoller(dependencies: PollerDependencies): StartPolling {
   return (commandName, intervalMs, onResult) => {
     const polling = new AbortController();
     const isStopped = () => polling.signal.aborted;
+    const sendOptions: SendOptions = {
+      isPoll: true,
+      // Discards a poll that has waited in the queue for longer than it was needed.
+      assertPrecondition() {
+        if (isStopped() || !canPoll()) throw new Error(`polling of ${commandName} is inactive`);
+      },
+    };
 
     async function runPollLoop() {
       while (!isStopped()) {
         const nextPollMs = clock.getMonotonicMs() + intervalMs;
         if (canPoll()) {
-          const result = await link.send(commandName, {}, { isPoll: true }).catch(() => null);
+          const result = await link.send(commandName, {}, sendOptions).catch(() => null);
           if (result && !isStopped()) onResult(result);
         }
         await sleep(clock, nextPollMs - clock.getMonotonicMs(), polling.signal);

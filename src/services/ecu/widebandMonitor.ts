@@ -34,14 +34,16 @@ export function createWidebandMonitor(dependencies: WidebandDependencies): Wideb
     }),
   );
   onDispose(
-    runWhileConnected(connection, ({ firmwareVersion }) => {
-      const stopPolling = hasWidebandInStatus(firmwareVersion)
-        ? null
-        : startPolling('wbStatus', LEGACY_POLL_INTERVAL_MS, applyFlag);
-      return () => {
-        stopPolling?.();
-        store.setState('unknown');
-      };
+    runWhileConnected(connection, ({ firmwareVersion }) =>
+      hasWidebandInStatus(firmwareVersion)
+        ? undefined
+        : startPolling('wbStatus', LEGACY_POLL_INTERVAL_MS, applyFlag),
+    ),
+  );
+  // Covers a failed attempt too, which can have received a `status` frame.
+  onDispose(
+    connection.store.subscribe(({ controller }) => {
+      if (!controller) store.setState('unknown');
     }),
   );
 

@@ -169,3 +169,15 @@ test('disposal leaves no timer, listener or connection', async () => {
   expect(app.phone.getLifecycleListenerCount()).toBe(0);
   expect(app.simulator.isConnected()).toBe(false);
 });
+
+test('a return to the foreground during the last attempt makes it the first of 10', async () => {
+  const app = await startConnectedApp();
+  app.simulator.setOptions({ isReachable: false });
+  await app.time.advanceUntil(() => getState(app).attemptNumber === 10);
+  const attempts = recordAttempts(app);
+
+  app.phone.setForeground(true);
+  await app.time.advance(60_000);
+
+  expect(attempts.map(({ startMs }) => startMs / 1000)).toEqual([3, 6, 9, 12, 15, 18, 21, 24, 27]);
+});

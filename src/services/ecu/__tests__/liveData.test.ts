@@ -95,3 +95,13 @@ test('unsupported firmware receives only getInfo', async () => {
   expect(app.getCommandNames()).toEqual(['getInfo']);
   expect(app.services.guards.getBlockReason('read')).toBe('firmwareUnsupported');
 });
+
+test('a status frame from an attempt that fails leaves the wideband state unknown', async () => {
+  const app = await startConnectedApp();
+
+  app.simulator.setOptions({ pairingFailure: 'staleBond' });
+  app.simulator.dropLink();
+  await app.time.advance(5000);
+
+  expect(app.services.wideband.store.getState()).toBe('unknown');
+});

@@ -16,8 +16,6 @@ const LINKS = {
   Settings: { label: 'Settings', icon: 'cog', testID: 'nav-settings' },
 };
 
-const LINKS_PER_ROW = 3;
-
 type LinkedRouteName = keyof typeof LINKS;
 
 function ScreenLink({ routeName }: { routeName: LinkedRouteName }) {
@@ -40,9 +38,14 @@ function ScreenLink({ routeName }: { routeName: LinkedRouteName }) {
   );
 }
 
+interface ScreenLinksProps {
+  routeNames: LinkedRouteName[];
+  columnCount?: number;
+}
+
 /** Rows of tiles that open other screens. */
-export function ScreenLinks({ routeNames }: { routeNames: LinkedRouteName[] }) {
-  return chunk(routeNames, LINKS_PER_ROW).map((row) => (
+export function ScreenLinks({ routeNames, columnCount = 3 }: ScreenLinksProps) {
+  return chunk(routeNames, columnCount).map((row) => (
     <EqualColumns key={row.join()}>
       {row.map((routeName) => (
         <ScreenLink key={routeName} routeName={routeName} />

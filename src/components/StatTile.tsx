@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -12,11 +12,12 @@ interface StatTileProps {
   unitSymbol: string;
   /** The number, as an `AppText` or a `LiveValue`. */
   children: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function StatTile({ icon, tone, label, unitSymbol, children }: StatTileProps) {
+export function StatTile({ icon, tone, label, unitSymbol, children, style }: StatTileProps) {
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, style]}>
       <IconChip icon={icon} tone={tone} size={32} />
       <View style={styles.text}>
         <AppText variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>

@@ -1,4 +1,6 @@
 import type { ChannelKey } from '../constants/channels';
+import type { EngineWarning } from '../domain/engineWarnings';
+import { getGaugePositionPct, type GaugeRange } from '../domain/gaugeScales';
 import { deriveEngineState, type EngineState } from '../domain/telemetry';
 import { formatInUnit } from '../domain/units';
 import type { TelemetryState } from '../store/telemetryStore';
@@ -22,4 +24,16 @@ export function useEngineState(): EngineState {
 export function useChannelText(channelKey: ChannelKey): string {
   const unit = useChannelUnit(channelKey);
   return useTelemetry(({ telemetry }) => formatInUnit(telemetry?.[channelKey], unit));
+}
+
+/** The position of a channel on a gauge, from 0 to 100, or null if it has no value. */
+export function useGaugePositionPct(channelKey: ChannelKey, range: GaugeRange): number | null {
+  return useTelemetry(({ telemetry }) => {
+    const value = telemetry?.[channelKey] ?? null;
+    return value === null ? null : getGaugePositionPct(value, range);
+  });
+}
+
+export function useEngineWarnings(): EngineWarning[] {
+  return useFocusedStore(useServices().warningMonitor.store, (state) => state.warnings);
 }

@@ -1,24 +1,58 @@
-import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
-import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
-import { LiveValue } from '../../components/LiveValue';
-import { Screen } from '../../components/Screen';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScreenLinks } from '../../components/ScreenLinks';
+import { useConnection } from '../../hooks/useConnection';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useServices } from '../../hooks/useServices';
+import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
+import { DashboardHeader } from './DashboardHeader';
+import { Instruments } from './Instruments';
+import { useLayoutSize } from './useLayoutSize';
 
-export function DashboardScreen() {
-  return (
-    <Screen title="Dashboard" headerRight={<ConnectionBadge />}>
-      <ConnectionNotice />
-      <LiveValue testID="value-rpm" channelKey="rpm" />
-      <ScreenLinks
-        routeNames={[
-          'MapLibrary',
-          'TpsAndSpoof',
-          'Sessions',
-          'Diagnostics',
-          'Firmware',
-          'Settings',
-        ]}
-      />
-    </Screen>
+function useKeepAwakeWhileConnected() {
+  const { phone } = useServices();
+  const isConnected = useConnection(({ status }) => status === 'connected');
+  useFocusEffect(
+    useCallback(() => (isConnected ? phone.keepScreenAwake() : undefined), [phone, isConnected]),
   );
 }
+
+export function DashboardScreen() {
+  const isLandscape = useIsLandscape();
+  const { size: viewport, handleLayout } = useLayoutSize();
+  useKeepAwakeWhileConnected();
+  return (
+    <View style={styles.fill}>
+      <DashboardHeader />
+      <ScrollView
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+        onLayout={handleLayout}
+      >
+        <Instruments availableHeight={viewport ? viewport.height - CARD_GAP : Infinity} />
+        <ScreenLinks
+          columnCount={isLandscape ? 6 : 3}
+          routeNames={[
+            'MapLibrary',
+            'TpsAndSpoof',
+            'Sessions',
+            'Diagnostics',
+            'Firmware',
+            'Settings',
+          ]}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: CARD_GAP,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: CARD_GAP,
+  },
+});

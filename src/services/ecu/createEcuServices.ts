@@ -7,6 +7,8 @@ import { createEcuLink } from './link/ecuLink';
 import { startLinkWatchdog } from './linkWatchdog';
 import { createLiveData } from './liveData';
 import { createPoller } from './poller';
+import { createScanner } from './scanner';
+import { createWarningMonitor } from './warningMonitor';
 import { createWidebandMonitor } from './widebandMonitor';
 
 /** The context, the link and the guards: what every feature's services are built on. */
@@ -18,11 +20,13 @@ export function createEcuServices(context: ServiceContext, preferences: Preferen
   const connection = createConnectionManager({ ...context, link, preferences, operationLock });
   const linkServices = { ...context, preferences, link, operationLock, connection };
 
+  const scanner = createScanner(linkServices);
   const startPolling = createPoller(linkServices);
   const wideband = createWidebandMonitor({ ...linkServices, startPolling });
   const liveData = createLiveData({ ...linkServices, wideband });
+  const warningMonitor = createWarningMonitor({ ...context, liveData });
   const guards = createGuards({ connection, liveData, operationLock });
   startLinkWatchdog(linkServices);
 
-  return { ...linkServices, startPolling, wideband, liveData, guards };
+  return { ...linkServices, scanner, startPolling, wideband, liveData, warningMonitor, guards };
 }

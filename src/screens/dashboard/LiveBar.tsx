@@ -1,0 +1,29 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ProgressBar } from '../../components/ProgressBar';
+import { CHANNELS, type ChannelKey } from '../../constants/channels';
+import type { GaugeRange } from '../../domain/gaugeScales';
+import { useGaugePositionPct, useIsTelemetryStale } from '../../hooks/useTelemetry';
+import { DISABLED_OPACITY } from '../../theme/metrics';
+
+interface LiveBarProps {
+  channelKey: ChannelKey;
+  range: GaugeRange;
+  style?: StyleProp<ViewStyle>;
+  testID: string;
+}
+
+/** Hidden from screen readers, which read the number beside it. */
+export function LiveBar({ channelKey, range, style, testID }: LiveBarProps) {
+  const { label, tone } = CHANNELS[channelKey];
+  const isStale = useIsTelemetryStale();
+  return (
+    <View aria-hidden testID={testID} style={[style, isStale && { opacity: DISABLED_OPACITY }]}>
+      <ProgressBar
+        label={label}
+        percent={useGaugePositionPct(channelKey, range) ?? 0}
+        tone={isStale ? 'secondary' : tone}
+        height={12}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { LiveValue, Readout } from '../../components/LiveValue';
+import { CHANNELS } from '../../constants/channels';
+import { isFirmwareSupported } from '../../domain/firmwareVersion';
+import { THROTTLE_RANGE } from '../../domain/gaugeScales';
+import { PERCENT_UNIT } from '../../domain/units';
+import { useRawThrottle } from '../../hooks/useRawThrottle';
+import { formatNumber } from '../../utils/format';
+import { ChannelCard } from './ChannelCard';
+import { LiveBar } from './LiveBar';
+import { useDeviceSummary } from './useDeviceSummary';
+
+function CalibratedThrottleCard() {
+  return (
+    <ChannelCard
+      label={CHANNELS.tpsPct.label}
+      readout={<LiveValue testID="value-tps" channelKey="tpsPct" style={styles.readout} />}
+      unitText={PERCENT_UNIT.symbol}
+    >
+      <LiveBar testID="gauge-tps" channelKey="tpsPct" range={THROTTLE_RANGE} />
+    </ChannelCard>
+  );
+}
+
+function RawThrottleReadout() {
+  const { tpsRaw, isStale } = useRawThrottle();
+  return (
+    <Readout
+      testID="value-tps"
+      label={CHANNELS.tpsPct.label}
+      text={formatNumber(tpsRaw)}
+      unitSymbol="counts"
+      isStale={isStale}
+      style={styles.readout}
+    />
+  );
+}
+
+function UncalibratedThrottleCard() {
+  const navigation = useNavigation();
+  return (
+    <ChannelCard
+      label="Throttle counts"
+      readout={<RawThrottleReadout />}
+      unitText="uncalibrated"
+      unitTone="warning"
+    >
+      <Button
+        isCompact
+        label="Calibrate"
+        style={styles.button}
+        onPress={() => navigation.navigate('TpsCalibration')}
+      />
+    </ChannelCard>
+  );
+}
+
+/** Unsupported firmware can neither report counts nor be calibrated, so its throttle is a dash. */
+export function ThrottleCard() {
+  const device = useDeviceSummary();
+  const needsCalibration =
+    device !== null && !device.tpsCalibrated && isFirmwareSupported(device.firmwareVersion);
+  return needsCalibration ? <UncalibratedThrottleCard /> : <CalibratedThrottleCard />;
+}
+
+const styles = StyleSheet.create({
+  readout: { fontSize: 30, lineHeight: 36 },
+  button: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,13 @@
+import type { Device } from '../../domain/device';
+import { isCalibrated } from '../../domain/tpsCalibration';
+import { useController, useLinkedDevice } from '../../hooks/useConnection';
+
+type DeviceSummary = Pick<Device, 'name' | 'firmwareVersion' | 'tpsCalibrated'>;
+
+/** The connected controller or, while there is none, the linked one as of its last connection. */
+export function useDeviceSummary(): DeviceSummary | null {
+  const controller = useController();
+  const linkedDevice = useLinkedDevice();
+  if (!controller) return linkedDevice;
+  return { ...controller, tpsCalibrated: isCalibrated(controller.tpsCalibration) };
+}

@@ -1,0 +1,12 @@
+import type { ViewStyle } from 'react-native';
+import type { EngineWarning } from '../../domain/engineWarnings';
+import { useEngineWarnings } from '../../hooks/useTelemetry';
+import { getTintStyle } from '../../theme/palette';
+import { usePalette } from '../../theme/paletteContext';
+
+/** Highlights the card whose value caused `warning`, while that is active. */
+export function useWarningStyle(warning: EngineWarning): ViewStyle | null {
+  const { danger } = usePalette();
+  const isActive = useEngineWarnings().includes(warning);
+  return isActive ? { ...getTintStyle(danger), borderColor: danger } : null;
+}

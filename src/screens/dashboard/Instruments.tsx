@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
+import { RecordButton } from '../../components/recording/RecordButton';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { CARD_GAP } from '../../theme/metrics';
 import { MixtureCard } from './MixtureCard';
@@ -22,11 +23,13 @@ export function Instruments({ availableHeight }: { availableHeight: number }) {
         <ConnectionNotice />
         <UnsupportedFirmwareNotice />
         <RpmGauge />
+        {isLandscape && <RecordButton />}
       </View>
       <View style={isLandscape ? styles.column : styles.stack}>
         <MixtureCard />
         <ThrottleCard />
         <TemperatureTiles />
+        {!isLandscape && <RecordButton />}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { HeatPreview } from '../../components/HeatPreview';
@@ -9,7 +9,9 @@ import type { Tone } from '../../theme/palette';
 import { formatSigned } from '../../utils/format';
 import { describeChangedRegion } from './writeMessages';
 
-const MAX_GRID_HEIGHT = 160;
+/** Leaves room for the steps on a small phone. */
+const GRID_HEIGHT_FRACTION = 0.18;
+const MIN_GRID_HEIGHT = 96;
 const MAX_ROW_HEIGHT = 32;
 
 function Figure({ value, label, tone }: { value: string; label: string; tone: Tone }) {
@@ -45,7 +47,11 @@ interface ChangeSummaryProps {
 export const ChangeSummary = memo(function ChangeSummary({ table, diff }: ChangeSummaryProps) {
   const [gridWidth, setGridWidth] = useState(0);
   const { cellChanges, deltas, largestAddition, largestRemoval } = diff;
-  const gridHeight = Math.min(MAX_GRID_HEIGHT, MAX_ROW_HEIGHT * deltas.length);
+  const availableHeight = Math.max(
+    MIN_GRID_HEIGHT,
+    useWindowDimensions().height * GRID_HEIGHT_FRACTION,
+  );
+  const gridHeight = Math.min(availableHeight, MAX_ROW_HEIGHT * deltas.length);
   return (
     <Card>
       <View style={styles.spreadRow}>

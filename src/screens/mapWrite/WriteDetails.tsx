@@ -1,3 +1,4 @@
+import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { StepList } from '../../components/StepList';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../store/mapWriteStore';
@@ -15,20 +16,31 @@ interface WriteDetailsProps {
 
 /** The changes, with their warnings before the confirmation and the write's steps after it. */
 export function WriteDetails({ review, progress, outcome }: WriteDetailsProps) {
-  const diff = review.replaced.isValid ? review.replaced.diff : null;
+  const { table, replaced } = review;
+  const stepList = progress && <StepList steps={listSteps(review, progress, outcome)} />;
+  if (!replaced.isValid) {
+    const detail = `${replaced.violation.message} The controller’s map breaks this rule, so it cannot be compared or backed up. Writing replaces it for good.`;
+    return (
+      stepList ?? (
+        <EmptyState
+          icon="exclamation-triangle"
+          tone="warning"
+          title="The controller’s map is invalid"
+          detail={detail}
+        />
+      )
+    );
+  }
+
+  const warnings = progress ? [] : listWarnings(replaced.diff);
   return (
     <>
-      {!progress &&
-        listWarnings(review).map((warning) => (
-          <Notice key={warning.title} tone="warning" {...warning} />
-        ))}
+      {warnings.map((warning) => (
+        <Notice key={warning.title} tone="warning" {...warning} />
+      ))}
       <LandscapeColumns>
-        {diff && <ChangeSummary table={review.table} diff={diff} />}
-        {progress ? (
-          <StepList steps={listSteps(review, progress, outcome)} />
-        ) : (
-          diff && <CellChangeList cellChanges={diff.cellChanges} />
-        )}
+        <ChangeSummary table={table} diff={replaced.diff} />
+        {stepList ?? <CellChangeList cellChanges={replaced.diff.cellChanges} />}
       </LandscapeColumns>
     </>
   );

@@ -32,12 +32,7 @@ function describeAxisChanges(axisName: string, changes: ValueChange[]): UserMess
 }
 
 /** What the rider has to know before confirming, the most serious first. */
-export function listWarnings({ replaced }: WriteReview): UserMessage[] {
-  if (!replaced.isValid) {
-    const detail = `${replaced.violation.message} It cannot be compared or backed up, and writing replaces it for good.`;
-    return [{ title: 'The controller’s map is invalid', detail }];
-  }
-  const { leanRisk, rpmChanges, tpsChanges } = replaced.diff;
+export function listWarnings({ leanRisk, rpmChanges, tpsChanges }: TableDiff): UserMessage[] {
   return [
     leanRisk && {
       title: 'Less fuel at high throttle',

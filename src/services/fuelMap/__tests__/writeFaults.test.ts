@@ -1,0 +1,164 @@
+import isEqual from 'lodash/isEqual';
+import range from 'lodash/range';
+import { createRandom } from '../../../../dev/simulator/random';
+import { getControllerRecord, openReview, writeMap } from '../../../../test/support/mapWrites';
+import { startConnectedApp } from '../../../../test/support/testApp';
+import { FAULT_CASES, LOSS_FAULTS, scheduleFault } from '../../../../test/support/writeFaults';
+import { CommandTimeoutError } from '../../ecu/link/commandErrors';
+
+/** Returns the outcome, or null if the write was refused before anything was sent. */
+async function writeWithFault(app, request, faultCase, getInteger) {
+  const { injection, reportStep } = scheduleFault(app, faultCase, getInteger);
+  if (faultCase.step === 'review' && faultCase.fault === 'appKill') {
+    app.services.createWriteWorkflow(request).start();
+    await app.time.advanceUntil(() => injection.hasStarted);
+    await injection.restart;
+  }
+  const workflow = await openReview(app, request);
+  while (workflow.getState().status === 'reviewFailed') {
+    expect(workflow.getState()).toMatchObject({ error: expect.any(CommandTimeoutError) });
+    workflow.retry();
+    await workflow.waitForReview();
+  }
+  await app.time.advanceUntil(() => app.services.liveData.getEngineState() !== 'unknown');
+  const pendingOutcome = workflow.confirmReview();
+  reportStep('backup');
+  const outcome = await pendingOutcome.catch((error) => {
+    expect(error.userMessage?.title).toBe('Nothing was written');
+    return null;
+  });
+  workflow.stop();
+  await injection.restart;
+
+  expect(injection.hasStarted).toBe(true);
+  // The link retries twice, so two losses never fail a write.
+  if (LOSS_FAULTS.includes(faultCase.fault) && injection.lossCount <= 2) {
+    expect(outcome?.isVerified).toBe(true);
+  }
+  return outcome;
+}
+
+/** Checks the tag and the previous map at every change of the tag or of the controller's table. */
+function monitorInvariants(app, expectedPreviousTable, violations) {
+  // A kill replaces `app.services`.
+  const getStore = () => app.services.controllerMap.store;
+  const getStoredTable = (column) =>
+    JSON.parse(app.storage.query(`select ${column} from controller_maps`)[0][0]);
+
+  function checkTag() {
+    for (const table of [
+      getStore().getState().lastRead?.table,
+      getStoredTable('last_read_table'),
+    ]) {
+      if (table && !isEqual(table, app.simulator.getState().trimTable))
+        violations.push('false tag');
+    }
+  }
+  function checkPreviousMap() {
+    const cellsJson = JSON.stringify(expectedPreviousTable.cells);
+    if (app.storage.query('select 1 from fuel_maps where cells = ?', [cellsJson]).length === 0) {
+      violations.push('no backup');
+    }
+    if (!isEqual(getStoredTable('previous_table'), expectedPreviousTable))
+      violations.push('wrong previous map');
+  }
+
+  const unsubscribers = [
+    getStore().subscribe(checkTag),
+    app.simulator.optionsStore.subscribe((state, previousState) => {
+      if (state.trimTable === previousState.trimTable) return;
+      checkTag();
+      checkPreviousMap();
+    }),
+  ];
+  return () => {
+    checkTag();
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  };
+}
+
+// 21 rounds of the 56 cases are 1,176 writes.
+test.each([
+  { seed: 1, mtu: 23, columnCount: 3, rowCount: 2, roundCount: 9 },
+  { seed: 2, mtu: 247, columnCount: 4, rowCount: 7, roundCount: 10 },
+  { seed: 3, mtu: 247, columnCount: 16, rowCount: 16, roundCount: 1 },
+  { seed: 4, mtu: 23, columnCount: 16, rowCount: 16, roundCount: 1 },
+])(
+  'no fault causes a false success or tag, or loses the previous map: $columnCount × $rowCount at MTU $mtu',
+  async ({ seed, mtu, columnCount, rowCount, roundCount }) => {
+    const random = createRandom(seed);
+    const getInteger = (min, max) => Math.floor(random.getUniform(min, max + 1));
+    const createTable = () => ({
+      rpmBreakpoints: range(columnCount).map((index) => 1000 + 500 * index),
+      tpsBreakpoints: range(rowCount).map((index) => 6.25 * index),
+      cells: range(rowCount).map(() => range(columnCount).map(() => getInteger(-49, 49))),
+    });
+    const options = {
+      mtu,
+      telemetryRateHz: 5,
+      sensorOverrides: { rpm: 0 },
+      shouldCorruptWrites: false,
+    };
+    const app = await startConnectedApp(
+      { ...options, engineMode: 'off', trimTable: createTable() },
+      { seed },
+    );
+    const getControllerTable = () => app.simulator.getState().trimTable;
+    const outcomeKinds = new Set();
+    let previousTable = null;
+    let hasUnverifiedWrite = false;
+
+    for (const [writeIndex, faultCase] of range(roundCount)
+      .flatMap(() => FAULT_CASES)
+      .entries()) {
+      const isRestore = previousTable !== null && getInteger(1, 4) === 1;
+      const table = isRestore ? previousTable : createTable();
+      const fuelMap = isRestore
+        ? null
+        : await app.services.mapLibrary.addMap(table, `Map ${writeIndex}`);
+      const request = isRestore ? { source: 'previous' } : { source: 'library', mapId: fuelMap.id };
+      const initialTable = getControllerTable();
+      const expectedPreviousTable = hasUnverifiedWrite ? previousTable : initialTable;
+      const violations = [];
+      const stopMonitoring = monitorInvariants(app, expectedPreviousTable, violations);
+      app.phone.state.playedHaptics = [];
+
+      const outcome = await writeWithFault(app, request, faultCase, getInteger);
+
+      const isVerified = outcome?.isVerified ?? false;
+      if (isVerified && !isEqual(getControllerTable(), table)) violations.push('false success');
+      if (!outcome && getControllerTable() !== initialTable) violations.push('unreported write');
+      if (outcome) [previousTable, hasUnverifiedWrite] = [expectedPreviousTable, !isVerified];
+      outcomeKinds.add(outcome?.readBack ?? 'notSent');
+
+      app.simulator.setFaults({});
+      app.simulator.setOptions(options);
+      await app.time.advanceUntil(() => app.services.guards.getBlockReason('mapWrite') === null);
+      // Drains the read of a reconnection, which the next case would take for its review.
+      await app.time.waitFor(app.services.link.send('getInfo', {}));
+      stopMonitoring();
+
+      expect({ writeIndex, faultCase, violations }).toEqual({
+        writeIndex,
+        faultCase,
+        violations: [],
+      });
+      expect(await getControllerRecord(app)).toMatchObject({ previousTable, hasUnverifiedWrite });
+      expect(app.phone.state.playedHaptics.includes('success')).toBe(isVerified);
+      if (fuelMap) {
+        const { lastWrittenAt } = await app.services.repositories.fuelMaps.find(fuelMap.id);
+        expect(lastWrittenAt !== null).toBe(isVerified);
+      }
+    }
+
+    expect([...outcomeKinds].sort()).toEqual([
+      'notSent',
+      'other',
+      'replaced',
+      'unavailable',
+      'written',
+    ]);
+    expect((await writeMap(app, { source: 'previous' })).isVerified).toBe(true);
+    expect(getControllerTable()).toEqual(previousTable);
+  },
+);

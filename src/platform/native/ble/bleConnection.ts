@@ -7,7 +7,8 @@ import {
   TELEMETRY_CHARACTERISTIC_UUID,
 } from '../../../domain/protocol/gatt';
 import type { ConnectionListener, TransportConnection } from '../../ecuTransport';
-import { convertBleError, isLinkLoss } from './bleErrors';
+import { TransportError } from '../../transportError';
+import { convertBleError, isAmbiguousSubscriptionFailure, isLinkLoss } from './bleErrors';
 import { catchListenerErrors } from './catchListenerErrors';
 import type { OperationScope } from './operationScope';
 
@@ -20,6 +21,7 @@ export function openConnection(
 ): TransportConnection {
   let hasReceived = false;
   let hasWritten = false;
+  let subscriptionFailure: BleError | null = null;
 
   const handleFailure = catchListenerErrors((cause?: unknown) => {
     if (!scope.isActive()) return;
@@ -35,7 +37,8 @@ export function openConnection(
   });
 
   function handleMonitorEvent(error: BleError | null, characteristic: Characteristic | null) {
-    if (error) handleFailure(error);
+    if (error && isAmbiguousSubscriptionFailure(error)) subscriptionFailure = error;
+    else if (error) handleFailure(error);
     if (!characteristic?.value || !scope.isActive()) return;
     hasReceived = true;
     listener.onFragment(toByteArray(characteristic.value));
@@ -59,6 +62,9 @@ export function openConnection(
       if (isLinkLoss(cause)) handleFailure(cause);
       throw convertBleError(cause, 'writeFailed');
     }
+    // The acknowledgement shows that the link is up, so the controller refused the subscription.
+    if (subscriptionFailure)
+      throw new TransportError('pairingRefused', { cause: subscriptionFailure });
   }
 
   const subscriptions = [

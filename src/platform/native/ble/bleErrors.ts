@@ -36,6 +36,11 @@ export function isLinkLoss(error: unknown): boolean {
   return error instanceof BleError && LINK_LOSS_CODES.includes(error.errorCode);
 }
 
+/** Android drops the cause of a failed subscription, which is a refused pairing or a lost link. */
+export function isAmbiguousSubscriptionFailure({ errorCode, attErrorCode }: BleError): boolean {
+  return errorCode === BleErrorCode.CharacteristicNotifyChangeFailed && attErrorCode === null;
+}
+
 function getSpecificCode(error: BleError): TransportErrorCode | undefined {
   // For a disconnect, Android puts the HCI reason in `attErrorCode`. There, 8 means out of range.
   const statusCodes = isLinkLoss(error) ? HCI_DISCONNECT_REASONS : ATT_CODES;

@@ -1,0 +1,49 @@
+import { BatteryState, getPowerStateAsync } from 'expo-battery';
+import { notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Vibration } from 'react-native';
+import { nativePhone } from '../nativePhone';
+
+jest.mock('expo-battery', () => ({
+  ...jest.requireActual('expo-battery'),
+  getPowerStateAsync: jest.fn(),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn().mockResolvedValue(),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn().mockResolvedValue(),
+  deactivateKeepAwake: jest.fn().mockResolvedValue(),
+}));
+
+test.each([
+  [-1, 'UNKNOWN', { chargeFraction: null, isCharging: false }],
+  [0, 'CHARGING', { chargeFraction: 0, isCharging: true }],
+  [Math.fround(0.35), 'UNPLUGGED', { chargeFraction: 0.35, isCharging: false }],
+  [0.8, 'NOT_CHARGING', { chargeFraction: 0.8, isCharging: true }],
+  [1, 'FULL', { chargeFraction: 1, isCharging: true }],
+])('battery level %p in state %s is %j', async (batteryLevel, stateName, expected) => {
+  const batteryState = BatteryState[stateName];
+  jest.mocked(getPowerStateAsync).mockResolvedValue({ batteryLevel, batteryState });
+
+  expect(await nativePhone.getBatteryStatus()).toEqual(expected);
+});
+
+test('an alert uses the vibrator, and the other patterns the haptic engine', () => {
+  for (const pattern of ['success', 'rejection', 'alert']) nativePhone.playHaptic(pattern);
+
+  expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success'], ['error']]);
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+});
+
+test('overlapping keep-awake requests are released independently', () => {
+  const releaseFirst = nativePhone.keepScreenAwake();
+  nativePhone.keepScreenAwake();
+
+  releaseFirst();
+
+  const [[firstTag], [secondTag]] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+  expect(secondTag).not.toBe(firstTag);
+  expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([[firstTag]]);
+});

@@ -1,0 +1,25 @@
+import { NativeModules } from 'react-native';
+
+const createEventModule = () => ({ addListener() {}, removeListeners() {} });
+
+// Each library keeps the module object that it finds on import. The fakes add the methods.
+NativeModules.RNBackgroundActions = createEventModule();
+NativeModules.BlePlx = {
+  ...createEventModule(),
+  ScanEvent: 'ScanEvent',
+  ReadEvent: 'ReadEvent',
+  StateChangeEvent: 'StateChangeEvent',
+  DisconnectionEvent: 'DisconnectionEvent',
+};
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

@@ -8,35 +8,39 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   'd3-random',
 ];
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
-const NATIVE_TEST_PATTERNS = ['/src/platform/native/.*\\.test\\.ts$', '\\.test\\.tsx$'];
-
-const sharedConfig = {
-  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-};
+/** Tests that need React Native. Each runs as Android and as iOS, unless named `*.<platform>.test.*`. */
+const createPlatformProject = (platform, otherPlatform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/src/platform/native/**/*.test.ts', '**/*.test.tsx'],
+  testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.`],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns,
+  resolver: 'react-native-worklets/jest/resolver',
+  // expo-font imports expo-asset, which npm nests under expo. Metro also falls back to this path.
+  modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/native/setup.ts'],
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+});
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
-      ...sharedConfig,
       displayName: 'logic',
       testRegex: '\\.test\\.ts$',
-      testPathIgnorePatterns: ['/node_modules/', ...NATIVE_TEST_PATTERNS],
+      testPathIgnorePatterns: ['/node_modules/', '/src/platform/native/', '<rootDir>/test/native/'],
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      transformIgnorePatterns,
     },
-    {
-      ...sharedConfig,
-      displayName: 'native',
-      preset: 'jest-expo',
-      testRegex: NATIVE_TEST_PATTERNS,
-      transform: { '\\.mjs$': 'babel-jest' },
-      resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      moduleNameMapper: {
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-      },
-    },
+    createPlatformProject('android', 'ios'),
+    createPlatformProject('ios', 'android'),
+    // Tests of what the Expo CLI generates.
+    { displayName: 'build', testMatch: ['<rootDir>/test/native/*.test.ts'] },
   ],
 };

@@ -34,6 +34,8 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     );
 
     expect(projectSources).toContain('/src/platform/native/ble/bleTransport.ts');
-    expect(projectSources.filter((source) => !/^\/(src|assets)\//.test(source))).toEqual(['/index.ts']);
+    expect(projectSources.filter((source) => !/^\/(src|assets)\//.test(source))).toEqual([
+      '/index.ts',
+    ]);
   });
 });

@@ -23,11 +23,13 @@ beforeAll(() => {
 }, PREBUILD_TIMEOUT_MS);
 
 describe('Android', () => {
-  const getManifestPath = (sourceSet) => getPath(`android/app/src/${sourceSet}/AndroidManifest.xml`);
+  const getManifestPath = (sourceSet) =>
+    getPath(`android/app/src/${sourceSet}/AndroidManifest.xml`);
   const getResourcePath = (name) => getPath(`android/app/src/main/res/${name}`);
   const getPermissions = (buildType) =>
     mergePermissions([...[buildType, 'main'].map(getManifestPath), ...getLibraryManifestPaths()]);
-  const readApplication = async () => (await readXml(getManifestPath('main'))).manifest.application[0];
+  const readApplication = async () =>
+    (await readXml(getManifestPath('main'))).manifest.application[0];
 
   test('has the application id, version, icons and splash screen', () => {
     expect(readText('android/app/build.gradle')).toContain(`applicationId '${APPLICATION_ID}'`);
@@ -75,7 +77,9 @@ describe('Android', () => {
   });
 
   test('the service that react-native-background-actions declares is connectedDevice', async () => {
-    const libraryPath = getLibraryManifestPaths().find((name) => name.includes('background-actions'));
+    const libraryPath = getLibraryManifestPaths().find((name) =>
+      name.includes('background-actions'),
+    );
     const { manifest: library } = await readXml(libraryPath);
     const serviceName = library.$.package + library.application[0].service[0].$['android:name'];
 
@@ -96,7 +100,9 @@ describe('Android', () => {
     expect(attributes['android:allowBackup']).toBe('false');
     expect(rules.exclude).toContainEqual({ $: { domain: 'file', path: '.' } });
     expect(
-      readText('node_modules/expo-sqlite/android/src/main/java/expo/modules/sqlite/SQLiteModule.kt'),
+      readText(
+        'node_modules/expo-sqlite/android/src/main/java/expo/modules/sqlite/SQLiteModule.kt',
+      ),
     ).toMatch(/"defaultDatabaseDirectory"\) {\s*context\.filesDir/);
   });
 });

@@ -38,7 +38,9 @@ export function installFakeAndroidPermissions(
   }
 
   jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async (name) => isGranted(name));
-  jest.spyOn(PermissionsAndroid, 'request').mockImplementation((name) => requestPermissions([name]));
+  jest
+    .spyOn(PermissionsAndroid, 'request')
+    .mockImplementation((name) => requestPermissions([name]));
   jest.spyOn(PermissionsAndroid, 'requestMultiple').mockImplementation(async (names) => {
     const result = await requestPermissions(names);
     return Object.fromEntries(names.map((name) => [name, result]));

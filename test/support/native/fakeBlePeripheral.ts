@@ -132,9 +132,11 @@ export function createFakeBlePeripheral(simulator: Simulator, clock: Clock, emit
     },
     async writeCharacteristicForDevice(id, serviceUuid, characteristicUuid, value) {
       assertCharacteristic(id, serviceUuid, characteristicUuid, COMMAND_CHARACTERISTIC_UUID);
-      await link.connection.write(Uint8Array.from(Buffer.from(value, 'base64'))).catch(({ code }) => {
-        throw createBleRejection(NATIVE_BLE_ERRORS[code]);
-      });
+      await link.connection
+        .write(Uint8Array.from(Buffer.from(value, 'base64')))
+        .catch(({ code }) => {
+          throw createBleRejection(NATIVE_BLE_ERRORS[code]);
+        });
       return { value };
     },
   };

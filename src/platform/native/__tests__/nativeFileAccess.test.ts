@@ -4,7 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { nativeFileAccess as files } from '../nativeFileAccess';
 
 const getSharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall[0]);
-const shareText = (fileName, text) => files.shareCsvFile(fileName, (appendText) => appendText(text));
+const shareText = (fileName, text) =>
+  files.shareCsvFile(fileName, (appendText) => appendText(text));
 const expectFailure = (promise, title) =>
   expect(promise).rejects.toMatchObject({ userMessage: { title } });
 

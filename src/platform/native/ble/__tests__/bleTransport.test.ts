@@ -35,7 +35,9 @@ describe.each(SYSTEM_VERSIONS)('$name', ({ apiLevel }) => {
     await openConnection(fixture);
 
     const expectedNames = ['stopDeviceScan', ...CONNECTION_STEPS, ...CONNECTION_STEPS];
-    expect(ble.getCallNames().filter((name) => expectedNames.includes(name))).toEqual(expectedNames);
+    expect(ble.getCallNames().filter((name) => expectedNames.includes(name))).toEqual(
+      expectedNames,
+    );
     expect(ble.getCalls('startDeviceScan')[0][0]).toEqual([SERVICE_UUID]);
     expect(ble.getCalls('requestMTUForDevice')[0][1]).toBe(247);
     expect(ble.getCalls('requestConnectionPriorityForDevice')[0][1]).toBe(1);
@@ -48,7 +50,9 @@ describe.each(SYSTEM_VERSIONS)('$name', ({ apiLevel }) => {
   ])('connects by id without a scan, converting %j to %j', async (options, expectedOptions) => {
     await openConnection(fixture, options);
 
-    expect(ble.getCalls('connectToDevice')).toStrictEqual([[CONTROLLER_DEVICE_ID, expectedOptions]]);
+    expect(ble.getCalls('connectToDevice')).toStrictEqual([
+      [CONTROLLER_DEVICE_ID, expectedOptions],
+    ]);
     expect(ble.getCalls('startDeviceScan')).toEqual([]);
   });
 
@@ -171,16 +175,19 @@ describe.each(SYSTEM_VERSIONS)('$name', ({ apiLevel }) => {
     expect(scan.onAdvertisement.mock.calls).toEqual([[{ deviceId: 'B', name, rssiDbm }]]);
   });
 
-  test.each([0, 1, 2, 3, 200])('a scan stopped after %i ms leaves none running', async (delayMs) => {
-    const scan = startScan(fixture);
-    await time.advance(delayMs);
+  test.each([0, 1, 2, 3, 200])(
+    'a scan stopped after %i ms leaves none running',
+    async (delayMs) => {
+      const scan = startScan(fixture);
+      await time.advance(delayMs);
 
-    scan.stop();
-    await time.advance(100);
+      scan.stop();
+      await time.advance(100);
 
-    expect(ble.isScanning()).toBe(false);
-    expect(ble.getListenerCount()).toBe(0);
-  });
+      expect(ble.isScanning()).toBe(false);
+      expect(ble.getListenerCount()).toBe(0);
+    },
+  );
 
   test('an exception in any listener is logged and does not reach the event emitter', async () => {
     const logError = jest.spyOn(console, 'error').mockImplementation(() => {});

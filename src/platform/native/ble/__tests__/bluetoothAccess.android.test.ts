@@ -8,7 +8,10 @@ import {
   startServices,
 } from '../../../../../test/support/native/transportFixture';
 
-const NEARBY_DEVICES = ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT'];
+const NEARBY_DEVICES = [
+  'android.permission.BLUETOOTH_SCAN',
+  'android.permission.BLUETOOTH_CONNECT',
+];
 
 describe.each([
   [30, ['android.permission.ACCESS_FINE_LOCATION']],

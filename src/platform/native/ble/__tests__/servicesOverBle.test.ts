@@ -144,20 +144,20 @@ describe.each(SYSTEM_VERSIONS)('$name', ({ apiLevel }) => {
     ['pairingRefused', 'the monitor', () => ble.failMonitor(NATIVE_BLE_ERRORS.subscriptionRefused)],
     ['staleBond', 'a disconnect', () => ble.endLink(NATIVE_BLE_ERRORS.staleBond)],
   ])('%s reported by %s', (failureCode, _source, injectFailure) => {
-    test.each([['pending', 5], ['acknowledged', 1000]])(
-      'ends the attempts when the first write is %s',
-      async (_writeStatus, delayMs) => {
-        simulator.setOptions({ isStreaming: false, isResponding: false });
-        await reconnectUntilFirstWrite();
-        await time.advance(delayMs);
+    test.each([
+      ['pending', 5],
+      ['acknowledged', 1000],
+    ])('ends the attempts when the first write is %s', async (_writeStatus, delayMs) => {
+      simulator.setOptions({ isStreaming: false, isResponding: false });
+      await reconnectUntilFirstWrite();
+      await time.advance(delayMs);
 
-        injectFailure();
-        await time.advance(10_000);
+      injectFailure();
+      await time.advance(10_000);
 
-        expect(getState()).toMatchObject({ status: 'disconnected', failureCode });
-        expect(getAttemptCount()).toBe(1);
-      },
-    );
+      expect(getState()).toMatchObject({ status: 'disconnected', failureCode });
+      expect(getAttemptCount()).toBe(1);
+    });
   });
 
   test('a subscription that fails because the link is lost is retried', async () => {

@@ -1,15 +1,12 @@
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { SAMPLE_RATES_HZ } from '../../domain/preferences';
 import { PreferenceControl } from './PreferenceControl';
+import { SettingsCard } from './SettingsCard';
 
 export function PreferenceCards() {
   return (
     <>
-      <Card>
-        <AppText variant="label" tone="secondary">
-          Display
-        </AppText>
+      <SettingsCard title="Display">
         <PreferenceControl
           name="tempUnit"
           label="Temperature"
@@ -35,11 +32,8 @@ export function PreferenceCards() {
             { value: 'system', label: 'System' },
           ]}
         />
-      </Card>
-      <Card>
-        <AppText variant="label" tone="secondary">
-          Rides
-        </AppText>
+      </SettingsCard>
+      <SettingsCard title="Rides">
         <PreferenceControl
           name="sampleRateHz"
           label="Sample rate"
@@ -48,7 +42,7 @@ export function PreferenceCards() {
         <AppText variant="caption" tone="secondary">
           Readings saved each second. A ride keeps the rate that it started with.
         </AppText>
-      </Card>
+      </SettingsCard>
     </>
   );
 }

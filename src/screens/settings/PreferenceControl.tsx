@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  label: { minWidth: 100 },
+  label: { minWidth: 106 },
   control: { flexGrow: 1, flexBasis: 180, maxWidth: 360 },
 });

@@ -1,10 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { ControllerCard } from './ControllerCard';
+import { DataCard } from './DataCard';
 import { PreferenceCards } from './PreferenceCards';
 
 export function SettingsScreen() {
+  const { phone } = useServices();
+  const isLinked = usePreferences(({ linkedDeviceId }) => linkedDeviceId !== null);
   return (
     <Screen title="Settings">
       <PreferenceCards />
+      {isLinked && <ControllerCard />}
+      <DataCard />
+      <AppText variant="caption" tone="secondary" style={styles.version}>
+        Mainjet · Version {phone.appVersion}
+      </AppText>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  version: { textAlign: 'center', paddingVertical: 6 },
+});

@@ -1,5 +1,38 @@
+import type { ExclusiveOperation } from '../../domain/guards';
+import { waitForState } from '../../store/waitForState';
 import type { CoreServices } from '../createCoreServices';
+import type { Recorder } from '../recording/recorder';
 
-export function createSettingsServices(services: CoreServices) {
-  return {};
+/** A disconnect during such an operation would leave the controller in an unverified state. */
+export const isChangingController = (operation: ExclusiveOperation | null) =>
+  operation !== null && operation !== 'recording';
+
+export function createSettingsServices(services: CoreServices & { recorder: Recorder }) {
+  const { recorder, operationLock, connection, preferences, repositories, files, database } =
+    services;
+
+  async function releaseController() {
+    await recorder.stop();
+    await waitForState(operationLock.store, (operation) => !isChangingController(operation));
+    connection.disconnect();
+  }
+
+  /** Disconnects and unlinks the controller. Rides and maps stay. */
+  async function forgetDevice() {
+    await releaseController();
+    const { linkedDeviceId } = preferences.store.getState();
+    if (linkedDeviceId === null) return;
+    await repositories.devices.delete(linkedDeviceId);
+    await preferences.update({ linkedDeviceId: null });
+  }
+
+  /** Leaves the database closed: the caller restarts the app, which also discards its memory. */
+  async function deleteAllData() {
+    await releaseController();
+    // The files go first, because erasing the database may need their space.
+    await files.deleteCachedFiles();
+    await database.eraseAndClose();
+  }
+
+  return { settings: { forgetDevice, deleteAllData } };
 }

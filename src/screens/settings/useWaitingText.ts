@@ -1,0 +1,11 @@
+import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
+import { isChangingController } from '../../services/settings/createSettingsServices';
+
+/** Appends to a dialog's `detail` that its action is delayed, if a write or update is running. */
+export function useWaitingText(detail: string): string {
+  const mustWait = useStore(useServices().operationLock.store, isChangingController);
+  return mustWait
+    ? `${detail} Mainjet waits for the running write or update to finish first.`
+    : detail;
+}

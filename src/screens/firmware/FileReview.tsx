@@ -27,7 +27,7 @@ function SelectedFile({ fileName, image, refusal }: FirmwareSelection) {
         tone="accent"
         label="File version"
         version={image.version}
-        detail={`${formatCount(image.bytes.length, 'byte')} · ${fileName}`}
+        detail={`${formatCount(image.bytes.length, 'byte')}\n${fileName}`}
       />
       <Notice
         tone="secondary"

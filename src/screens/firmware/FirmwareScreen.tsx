@@ -19,15 +19,17 @@ export function FirmwareScreen() {
   const { selection, job } = useStore(firmwareUpdater.store);
 
   useEffect(() => firmwareUpdater.clearSelection, [firmwareUpdater]);
-  useLeaveGuard(isJobActive(job), () =>
-    dialogs.confirm({
+  useLeaveGuard(isJobActive(job), async () => {
+    const shouldLeave = await dialogs.confirm({
       title: 'Leave during the update?',
       detail:
         'It carries on, and Mainjet tells you how it ended. Keep the ignition on and the app open.',
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',
-    }),
-  );
+    });
+    // If the job ended behind the dialog, the screen stays to show the result.
+    return shouldLeave && isJobActive(firmwareUpdater.store.getState().job);
+  });
 
   return (
     <Screen

@@ -16,7 +16,7 @@ export function getJobSteps(job: FirmwareJob): Step[] {
     { state: 'idle', title: 'Back up the map', detail: describeBackup(job) },
     { state: 'transferring', title: 'Send the file', detail: sentText },
     { state: 'verifying', title: 'Verify', detail: 'The controller checks every byte' },
-    { state: 'rebooting', title: 'Reboot', detail: 'Mainjet reconnects and reads the version' },
+    { state: 'rebooting', title: 'Reboot', detail: 'The new version is read back' },
   ].filter(({ state }) => state !== 'idle' || isFirmwareSupported(job.fromVersion));
 
   const currentState = job.error?.failedState ?? job.state;

@@ -63,7 +63,8 @@ export async function installImage(
   connection.requestGattRefresh();
   const endError = await endTransfer(services, scope);
 
-  updateJob({ state: 'rebooting' });
+  // Without a reply, the image counts as verified only once its version has been read.
+  if (endError === null) updateJob({ state: 'rebooting' });
   const controller = await waitForReboot(services, scope.controller, signal);
   if (!controller) {
     if (endError instanceof GuardError && endError.reason === 'engineRunning') throw endError;

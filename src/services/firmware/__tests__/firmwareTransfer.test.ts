@@ -97,7 +97,7 @@ test.each([
   ['readMap', 'idle'],
   ['fwBegin', 'transferring'],
   ['fwChunk', 'transferring'],
-  ['fwEnd', 'rebooting'],
+  ['fwEnd', 'verifying'],
 ])(
   'a drop at %s fails the job, and an immediate retry succeeds',
   async (commandName, failedState) => {

@@ -14,13 +14,13 @@ import { createThemedStyles } from '../../theme/paletteContext';
 export function DiagnosticList({ isLoading, isStale }: { isLoading: boolean; isStale: boolean }) {
   const styles = useStyles();
   const readings = useDiagnostics((state) => state.readings) ?? [];
-  const tpsRange = useTpsCalibration().range;
+  const { isKnown: isCalibrationKnown, range: tpsRange } = useTpsCalibration();
   const temperatureUnit = usePreferences(({ tempUnit }) => TEMPERATURE_UNITS[tempUnit]);
   const rows = readings.map((reading) =>
     buildDiagnosticRow(reading, { tpsRange, temperatureUnit }),
   );
 
-  if (rows.length === 0) {
+  if (rows.length === 0 || !isCalibrationKnown) {
     return isLoading ? (
       <LoadingState label="Reading the sensors" />
     ) : (

@@ -69,7 +69,8 @@ function describeCalibration(hasCalibration: boolean, capturedAt: string | null)
 
 export function CalibrationCard() {
   const navigation = useNavigation();
-  const { range, capturedAt } = useTpsCalibration();
+  const { isKnown, range, capturedAt } = useTpsCalibration();
+  if (!isKnown) return null;
   const hasCalibration = isCalibrated(range);
   return (
     <SectionCard

@@ -3,6 +3,7 @@ import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { EngineBadge } from '../../components/connection/EngineBadge';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
 import { Screen } from '../../components/Screen';
+import { SplitLayout } from '../../components/SplitLayout';
 import { useBlockReason } from '../../hooks/useBlockReason';
 import { useLinkedDevice } from '../../hooks/useConnection';
 import { useSpoofForm } from '../../hooks/useSpoofForm';
@@ -33,8 +34,11 @@ export function TpsAndSpoofScreen() {
       footer={footer}
     >
       <ConnectionNotice />
-      {isFirmwareUnsupported ? <UnsupportedFirmwareNotice /> : <CalibrationCard />}
-      <SpoofCard form={form} />
+      <SplitLayout
+        leading={isFirmwareUnsupported ? <UnsupportedFirmwareNotice /> : <CalibrationCard />}
+      >
+        <SpoofCard form={form} />
+      </SplitLayout>
     </Screen>
   );
 }

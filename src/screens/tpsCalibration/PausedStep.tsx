@@ -6,6 +6,7 @@ import type { BlockReason } from '../../domain/guards';
 import type { CalibrationStep } from '../../store/calibrationWizardStore';
 import { CountsTile, RangeTiles } from './CountsTile';
 import { StepLayout } from './StepLayout';
+import { WriteOutcome } from './WriteOutcome';
 
 function PauseNotice({ reason }: { reason: BlockReason }) {
   if (reason === 'notConnected') return <ConnectionNotice />;
@@ -19,6 +20,7 @@ export function PausedStep({ reason, step }: { reason: BlockReason; step: Calibr
     <StepLayout
       title="Paused"
       instruction={`Let go of the throttle. This step continues by itself${keptCaptures}.`}
+      notice={<WriteOutcome />}
     >
       <PauseNotice reason={reason} />
       {step.name === 'open' && <CountsTile label="Closed" counts={step.closedRaw} />}

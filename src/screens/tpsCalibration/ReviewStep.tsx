@@ -1,37 +1,52 @@
 import { Notice } from '../../components/Notice';
 import { computeMaxShiftPct, LARGE_SHIFT_PCT, type TpsRange } from '../../domain/tpsCalibration';
 import { useController } from '../../hooks/useConnection';
+import type { SettingWriteState } from '../../store/settingWriteStore';
 import { formatNumber } from '../../utils/format';
+import { RangeTiles } from './CountsTile';
 import { RangeComparison } from './RangeComparison';
 import { StepLayout } from './StepLayout';
+import { WriteOutcome } from './WriteOutcome';
+
+const ROW_SHIFT_WARNING = 'A large change shifts the map’s throttle rows';
 
 function ShiftNotice({ shiftPct }: { shiftPct: number | null }) {
-  const title = 'A large change shifts the map’s throttle rows';
-  if (shiftPct === null) {
-    const detail =
-      'There is no valid calibration to compare with. Check the mixture on your next ride.';
-    return <Notice tone="secondary" title={title} detail={detail} />;
-  }
-  const shift = `the same grip position reads up to ${formatNumber(shiftPct, 1)} % differently`;
+  const advice = `${ROW_SHIFT_WARNING}, so check the mixture on your next ride.`;
+  if (shiftPct === null)
+    return <Notice tone="secondary" title="First calibration" detail={advice} />;
+
+  const title = `Throttle reading moves by up to ${formatNumber(shiftPct, 1)}\u00A0%`;
   return shiftPct >= LARGE_SHIFT_PCT ? (
-    <Notice
-      tone="warning"
-      title={title}
-      detail={`This one is large: ${shift}. Check the mixture on your next ride.`}
-    />
+    <Notice tone="warning" title={title} detail={advice} />
   ) : (
-    <Notice tone="secondary" title={title} detail={`This one is small: ${shift}.`} />
+    <Notice tone="secondary" title={title} detail={`${ROW_SHIFT_WARNING}. This one is small.`} />
   );
 }
 
-export function ReviewStep({ range, hasFailed }: { range: TpsRange; hasFailed: boolean }) {
+interface ReviewStepProps {
+  range: TpsRange;
+  writeStatus: SettingWriteState['status'];
+}
+
+export function ReviewStep({ range, writeStatus }: ReviewStepProps) {
   const controllerRange = useController()?.tpsCalibration ?? null;
   const ranges = { controllerRange, capturedRange: range };
-  if (hasFailed) {
+  if (writeStatus === 'writing') {
+    return (
+      <StepLayout
+        title="Writing"
+        instruction="Leave the ignition on and the engine off while Mainjet writes the values and reads them back."
+      >
+        <RangeTiles range={range} />
+      </StepLayout>
+    );
+  }
+  if (writeStatus === 'failed') {
     return (
       <StepLayout
         title="Write again"
         instruction="Until a write is verified, the bike runs on the values that the controller holds."
+        notice={<WriteOutcome />}
       >
         <RangeComparison headings={['Controller', 'Captured']} {...ranges} />
       </StepLayout>

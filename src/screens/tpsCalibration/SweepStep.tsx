@@ -6,12 +6,14 @@ import type { TpsRange } from '../../domain/tpsCalibration';
 import { RangeTiles } from './CountsTile';
 import { ReadoutCard } from './ReadoutCard';
 import { StepLayout } from './StepLayout';
+import { WriteOutcome } from './WriteOutcome';
 
 export function SweepStep({ range }: { range: TpsRange }) {
   return (
     <StepLayout
       title="Test sweep"
       instruction="Roll the throttle slowly to its stop and back. The bar should run smoothly from 0 to 100 %."
+      notice={<WriteOutcome />}
     >
       <ReadoutCard
         label="Throttle"

@@ -1,5 +1,4 @@
 import { EngineBadge } from '../../components/connection/EngineBadge';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import { useCalibrationWizard } from '../../hooks/useCalibrationWizard';
@@ -38,7 +37,7 @@ export function TpsCalibrationScreen() {
       case 'open':
         return <CaptureStep closedRaw={step.closedRaw} rejection={rejection} />;
       case 'review':
-        return <ReviewStep range={step.range} hasFailed={writeState.status === 'failed'} />;
+        return <ReviewStep range={step.range} writeStatus={writeState.status} />;
       case 'sweep':
         return <SweepStep range={step.range} />;
     }
@@ -49,17 +48,15 @@ export function TpsCalibrationScreen() {
       title="Calibrate throttle"
       subtitle={step.name === 'sweep' ? 'Finished' : `Step ${stepNumber} of ${STEP_COUNT}`}
       headerRight={<EngineBadge />}
-      footer={<WizardActions stepName={step.name} writeStatus={writeState.status} />}
+      footer={
+        <WizardActions
+          isPaused={pauseReason !== null}
+          stepName={step.name}
+          writeStatus={writeState.status}
+        />
+      }
     >
       <StepProgress stepNumber={stepNumber} stepCount={STEP_COUNT} />
-      {writeState.failure && <Notice tone="danger" {...writeState.failure} />}
-      {step.name === 'sweep' && (
-        <Notice
-          tone="success"
-          title="Calibration verified"
-          detail="Written to the controller and read back."
-        />
-      )}
       {renderStep()}
     </Screen>
   );

@@ -14,9 +14,10 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 interface WizardActionsProps {
   stepName: CalibrationStep['name'];
   writeStatus: SettingWriteState['status'];
+  isPaused: boolean;
 }
 
-export function WizardActions({ stepName, writeStatus }: WizardActionsProps) {
+export function WizardActions({ stepName, writeStatus, isPaused }: WizardActionsProps) {
   const { calibrationWizard } = useServices();
   const navigation = useNavigation();
   const isLandscape = useIsLandscape();
@@ -38,10 +39,17 @@ export function WizardActions({ stepName, writeStatus }: WizardActionsProps) {
       isDisabled: !canWrite,
       onPress: write.run,
     },
-    sweep: { label: 'Done', isDisabled: !canFinish, onPress: () => navigation.goBack() },
+    sweep: {
+      label: 'Done',
+      variant: 'primary',
+      isDisabled: !canFinish,
+      onPress: () => navigation.goBack(),
+    },
   };
 
-  const primaryButton = <Button variant="primary" {...propsByStep[stepName]} />;
+  const primaryButton = (
+    <Button variant={isPaused ? 'secondary' : 'primary'} {...propsByStep[stepName]} />
+  );
   const restartButton = (
     <Button label="Start again" isDisabled={isWriting} onPress={calibrationWizard.restart} />
   );

@@ -7,6 +7,7 @@ import { getUserMessage, type UserMessage } from '../../utils/appError';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { CommandRejectedError } from '../ecu/link/commandErrors';
 import { runWhileConnected } from '../ecu/runWhileConnected';
+import { GuardError } from '../guards/guardError';
 import type { OperationScope } from '../guards/guards';
 
 /** Each command's guard, and the field of `getInfo` that reports what it stored. */
@@ -17,13 +18,27 @@ const SETTING_COMMANDS = {
 
 const MISMATCH_MESSAGE: UserMessage = {
   title: 'Write not verified',
-  detail: 'The controller holds other values than the ones sent.',
+  detail: 'The controller does not hold the values that were sent.',
 };
 
 const NO_READ_BACK_MESSAGE: UserMessage = {
   title: 'Write not verified',
   detail: 'The controller did not respond. Mainjet checks what it holds as soon as it reconnects.',
 };
+
+const ENGINE_STARTED_MESSAGE: UserMessage = {
+  title: 'Write stopped',
+  detail: 'The engine started, or its live data stopped, during the write.',
+};
+
+/** A failure stays on screen after its cause has gone, so it must not repeat a guard's request. */
+function describeSendError(error: unknown): UserMessage {
+  const isRejectedForEngine =
+    error instanceof CommandRejectedError && error.code === 'engineRunning';
+  return isRejectedForEngine || error instanceof GuardError
+    ? ENGINE_STARTED_MESSAGE
+    : getUserMessage(error);
+}
 
 export interface SettingWriter<Value> {
   store: ReadonlyStore<SettingWriteState>;
@@ -88,13 +103,13 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
 
     const controller = await readBack(scope.controller);
     // After `storageFailure`, matching values may be in the controller's RAM only.
-    if (sendError instanceof CommandRejectedError) return sendError.userMessage;
+    if (sendError instanceof CommandRejectedError) return describeSendError(sendError);
     if (!controller) {
       unverifiedWrite = { value, deviceId: scope.controller.deviceId };
       return NO_READ_BACK_MESSAGE;
     }
     if (await verifyValue(value, controller)) return null;
-    return sendError ? getUserMessage(sendError) : MISMATCH_MESSAGE;
+    return sendError ? describeSendError(sendError) : MISMATCH_MESSAGE;
   }
 
   async function verifyAfterReconnect(controller: ConnectedController) {

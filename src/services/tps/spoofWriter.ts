@@ -1,7 +1,7 @@
 import type { SpoofSettings } from '../../domain/spoofSettings';
 import type { EngineState } from '../../domain/telemetry';
-import { AppError } from '../../utils/appError';
 import type { EcuServices } from '../ecu/createEcuServices';
+import { GuardError } from '../guards/guardError';
 import { createSettingWriter, type SettingWriter } from './settingWriter';
 
 export interface SpoofWriter extends Omit<SettingWriter<SpoofSettings>, 'write'> {
@@ -19,10 +19,10 @@ export function createSpoofWriter(services: EcuServices): SpoofWriter {
   function assertEngineStopped() {
     const engineState = liveData.getEngineState();
     if (engineState === 'stopped') return;
-    throw new AppError(`engineState became ${engineState} during an unconfirmed setSpoof`, {
-      title: 'Write stopped',
-      detail: 'The engine may have started. Tap Write again to confirm.',
-    });
+    throw new GuardError(
+      'spoofWrite',
+      engineState === 'running' ? 'engineRunning' : 'engineStateUnknown',
+    );
   }
 
   return {

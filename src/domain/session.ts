@@ -1,3 +1,4 @@
+import { formatCount, formatDateTime, formatDuration } from '../utils/format';
 import type { SpoofSettings } from './spoofSettings';
 import type { SensorValues } from './telemetry';
 import type { TpsRange } from './tpsCalibration';
@@ -38,7 +39,15 @@ export interface SessionHeader {
 
 export interface Session extends SessionHeader, ControllerSnapshot {}
 
-/** Null until the session has ended. */
-export function getSessionDurationMs({ startedAt, endedAt }: SessionHeader): number | null {
-  return endedAt === null ? null : Date.parse(endedAt) - Date.parse(startedAt);
+/** Such as "22:34 · 20,317 samples". Null until the session has ended. */
+export function formatSessionSize({ startedAt, endedAt, sampleCount }: SessionHeader) {
+  if (endedAt === null) return null;
+  const durationMs = Date.parse(endedAt) - Date.parse(startedAt);
+  return `${formatDuration(durationMs)} · ${formatCount(sampleCount, 'sample')}`;
+}
+
+/** The start time to show under the name; undefined if the name is that same text, as by default. */
+export function formatSessionSubtitle({ name, startedAt }: SessionHeader): string | undefined {
+  const startText = formatDateTime(startedAt);
+  return startText === name ? undefined : startText;
 }

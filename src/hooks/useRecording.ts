@@ -21,9 +21,11 @@ export function useEndRide(): () => Promise<void> {
 
   return async () => {
     const { status, sessionId } = recorder.store.getState();
-    await recorder.stop();
-    if (status !== 'recording' || sessionId === null) return;
-    const session = await repositories.sessions.find(sessionId);
+    const shouldPrompt = status === 'recording' && sessionId !== null;
+    const [session] = await Promise.all([
+      shouldPrompt ? repositories.sessions.find(sessionId) : null,
+      recorder.stop(),
+    ]);
     if (session) promptForName(session, NAME_PROMPT_WORDING);
   };
 }

@@ -36,3 +36,9 @@ export function formatDuration(durationMs: number): string {
   const duration = dayjs.duration(durationMs);
   return duration.format(duration.asHours() < 1 ? 'm:ss' : 'H:mm:ss');
 }
+
+/** "4:07.25": fine enough to distinguish two samples at 20 Hz. */
+export function formatPreciseDuration(durationMs: number): string {
+  const hundredths = Math.floor((durationMs % 1000) / 10);
+  return `${formatDuration(durationMs)}.${String(hundredths).padStart(2, '0')}`;
+}

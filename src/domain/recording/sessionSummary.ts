@@ -37,3 +37,8 @@ export function createSessionSummarizer(durationMs: number) {
 
   return { addSamples, getSummary };
 }
+
+/** The first sample's position in the ride, from 0 to 1. Every sample has an RPM. */
+export function getFirstSampleFraction({ channels, durationMs }: SessionSummary): number {
+  return (channels.rpm?.points[0]?.[0] ?? 0) / Math.max(durationMs, 1);
+}

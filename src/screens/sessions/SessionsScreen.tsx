@@ -1,5 +1,50 @@
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import type { SessionHeader } from '../../domain/session';
+import { useSessionList } from '../../hooks/useSessions';
+import { CARD_GAP } from '../../theme/metrics';
+import { SessionRow } from './SessionRow';
+
+const renderRow: ListRenderItem<SessionHeader> = ({ item }) => <SessionRow session={item} />;
 
 export function SessionsScreen() {
-  return <Screen title="Sessions">{null}</Screen>;
+  const query = useSessionList();
+
+  function loadNextPage() {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <Screen
+      title="Sessions"
+      subtitle={query.data?.length ? 'Swipe a ride left to remove it' : undefined}
+      isScrollable={false}
+    >
+      <QueryContent query={query}>
+        {(sessions) => (
+          <FlatList
+            data={sessions}
+            renderItem={renderRow}
+            windowSize={5}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={1}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={
+              <EmptyState
+                icon="chart-line"
+                title="No rides recorded yet."
+                detail="Connect to your controller and tap Record on the Dashboard before you set off."
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: CARD_GAP, paddingBottom: CARD_GAP },
+});

@@ -1,0 +1,9 @@
+import type { ChannelKey } from '../../constants/channels';
+import type { DisplayUnit } from '../../domain/units';
+import { useChannelUnit } from '../../hooks/usePreferences';
+
+/** A ride is studied rather than glanced at, so it gets one more decimal than the live readouts. */
+export function useReviewUnit(channelKey: ChannelKey): DisplayUnit {
+  const unit = useChannelUnit(channelKey);
+  return channelKey === 'rpm' ? unit : { ...unit, decimalPlaces: unit.decimalPlaces + 1 };
+}

@@ -1,4 +1,4 @@
-import { parseNumberInput, toggleInputSign } from '../numberInput';
+import { parseNumberInput, stepNumberInput, toggleInputSign } from '../numberInput';
 import { TRIM_RULE } from '../trimTable';
 
 const OFFSET_RULE = { min: -20, max: 20, decimalPlaces: 1 };
@@ -58,4 +58,15 @@ test.each([
   ['', '-'],
 ])('toggles the sign of %j to %j', (text, expectedText) => {
   expect(toggleInputSign(text)).toBe(expectedText);
+});
+
+test.each([
+  ['−3', 5, 2],
+  ['', -1, -1],
+  ['-', 1, 1],
+  ['1,1', -1, 0.1],
+  ['18', 5, 20],
+  ['60', -5, undefined],
+])('steps %j by %d to %s', (text, step, expectedValue) => {
+  expect(stepNumberInput(text, step, OFFSET_RULE).value).toBe(expectedValue);
 });

@@ -1,4 +1,4 @@
-import { interpolateTrim } from '../interpolation';
+import { findNearestIndex, interpolateTrim } from '../interpolation';
 import { hashTrimTable } from '../trimTable';
 import { findTrimTableViolation } from '../trimTableRules';
 
@@ -71,4 +71,14 @@ test.each([
   [9000, 0, 12],
 ])('interpolates %d rpm at %d percent throttle to %d', (rpm, tpsPct, expectedTrim) => {
   expect(interpolateTrim(TABLE, rpm, tpsPct)).toBeCloseTo(expectedTrim);
+});
+
+test.each([
+  [0, 0],
+  [2999, 0],
+  [3000, 1],
+  [4000, 1],
+  [9000, 2],
+])('the breakpoint nearest to %d rpm has index %d', (rpm, expectedIndex) => {
+  expect(findNearestIndex(TABLE.rpmBreakpoints, rpm)).toBe(expectedIndex);
 });

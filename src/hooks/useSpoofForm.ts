@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { BLOCK_MESSAGES } from '../constants/blockMessages';
 import {
@@ -34,12 +34,19 @@ export function useSpoofForm() {
   const hasChanges = editedDraft !== null && hasSpoofChanges(editedDraft, settings);
   const isWriting = writeState.status === 'writing';
 
-  function editDraft(changes: Partial<SpoofDraft>) {
-    if (!draft) return;
-    const nextDraft = { ...draft, ...changes };
-    setEditedDraft(nextDraft);
-    if (wasSubmitRejected && parseSpoofDraft(nextDraft).settings) setWasSubmitRejected(false);
-  }
+  if (wasSubmitRejected && parsedDraft?.settings) setWasSubmitRejected(false);
+
+  // Null after the first edit, so that a read-back does not change the identity of `editDraft`.
+  const initialSettings = editedDraft ? null : settings;
+  const editDraft = useCallback(
+    (getChanges: (currentDraft: SpoofDraft) => Partial<SpoofDraft>) =>
+      setEditedDraft((previousDraft) => {
+        const currentDraft =
+          previousDraft ?? (initialSettings && createSpoofDraft(initialSettings));
+        return currentDraft && { ...currentDraft, ...getChanges(currentDraft) };
+      }),
+    [initialSettings],
+  );
 
   const submit = useAction(async () => {
     if (!parsedDraft?.settings) {

@@ -1,19 +1,17 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { NumberField } from '../../components/NumberField';
 import type { InputResult } from '../../domain/inputResult';
 import {
   appendEmptyRow,
   MAX_CORRECTION_ROW_COUNT,
-  SPOOF_RULES,
   type CorrectionDraft,
   type ParsedCorrection,
 } from '../../domain/spoofDraft';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { getElement } from '../../utils/getElement';
+import { CorrectionHeadings, CorrectionRow } from './CorrectionRow';
 
 /** A field that is empty, or holds only a sign, is still being typed. */
 const UNFINISHED_TEXT_PATTERN = /^[+-]?$/;
@@ -22,51 +20,27 @@ interface CorrectionTableProps {
   rows: CorrectionDraft[];
   parsedRows: ParsedCorrection[];
   shouldFlagEmptyFields: boolean;
-  onChange: (rows: CorrectionDraft[]) => void;
+  editDraft: SpoofForm['editDraft'];
 }
 
 export function CorrectionTable(props: CorrectionTableProps) {
-  const { rows, parsedRows, shouldFlagEmptyFields, onChange } = props;
+  const { rows, parsedRows, shouldFlagEmptyFields, editDraft } = props;
   const styles = useStyles();
 
   const getErrorMessage = (text: string, { message }: InputResult<number>) =>
     shouldFlagEmptyFields || !UNFINISHED_TEXT_PATTERN.test(text) ? message : undefined;
 
-  function renderRow({ id, rpmText, offsetText }: CorrectionDraft, rowIndex: number) {
+  function renderRow(row: CorrectionDraft, rowIndex: number) {
     const { rpm, offsetPct } = getElement(parsedRows, rowIndex);
-    const rowName = `row ${rowIndex + 1}`;
-    const editRow = (changes: Partial<CorrectionDraft>) =>
-      onChange(rows.map((row) => (row.id === id ? { ...row, ...changes } : row)));
     return (
-      <View key={id} testID="correction-row" style={styles.row}>
-        <View style={styles.rpmColumn}>
-          <NumberField
-            isLabelHidden
-            label={`RPM of ${rowName}`}
-            rule={SPOOF_RULES.rpm}
-            value={rpmText}
-            errorMessage={getErrorMessage(rpmText, rpm)}
-            onChangeText={(text) => editRow({ rpmText: text })}
-          />
-        </View>
-        <View style={styles.offsetColumn}>
-          <NumberField
-            isLabelHidden
-            label={`Offset of ${rowName}`}
-            rule={SPOOF_RULES.offsetPct}
-            value={offsetText}
-            errorMessage={getErrorMessage(offsetText, offsetPct)}
-            onChangeText={(text) => editRow({ offsetText: text })}
-          />
-        </View>
-        <View style={styles.removeColumn}>
-          <IconButton
-            icon="times"
-            label={`Remove ${rowName}`}
-            onPress={() => onChange(rows.filter((row) => row.id !== id))}
-          />
-        </View>
-      </View>
+      <CorrectionRow
+        key={row.id}
+        {...row}
+        rowNumber={rowIndex + 1}
+        rpmError={getErrorMessage(row.rpmText, rpm)}
+        offsetError={getErrorMessage(row.offsetText, offsetPct)}
+        editDraft={editDraft}
+      />
     );
   }
 
@@ -83,15 +57,7 @@ export function CorrectionTable(props: CorrectionTableProps) {
           Add a row to offset the spoofed signal at an engine speed.
         </AppText>
       ) : (
-        <View aria-hidden style={styles.row}>
-          <AppText variant="label" tone="secondary" style={styles.rpmColumn}>
-            RPM
-          </AppText>
-          <AppText variant="label" tone="secondary" style={styles.offsetColumn}>
-            Offset %
-          </AppText>
-          <View style={styles.removeColumn} />
-        </View>
+        <CorrectionHeadings />
       )}
       {rows.map(renderRow)}
       <Button
@@ -99,7 +65,7 @@ export function CorrectionTable(props: CorrectionTableProps) {
         label="Add row"
         icon="plus"
         isDisabled={rows.length >= MAX_CORRECTION_ROW_COUNT}
-        onPress={() => onChange(appendEmptyRow(rows))}
+        onPress={() => editDraft((draft) => ({ rows: appendEmptyRow(draft.rows) }))}
       />
     </View>
   );
@@ -113,8 +79,4 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
-  row: { flexDirection: 'row', gap: 8 },
-  rpmColumn: { flex: 2 },
-  offsetColumn: { flex: 3 },
-  removeColumn: { width: MIN_TOUCH_SIZE, paddingTop: 2 },
 }));

@@ -14,7 +14,7 @@ export function SpoofCard({ form }: { form: SpoofForm }) {
       <SwitchRow
         label="Spoofing enabled"
         isOn={draft.enabled}
-        onChange={(enabled) => editDraft({ enabled })}
+        onChange={(enabled) => editDraft(() => ({ enabled }))}
       />
       <NumberField
         testID="throttle-cap-input"
@@ -23,7 +23,7 @@ export function SpoofCard({ form }: { form: SpoofForm }) {
         unitSymbol="%"
         value={draft.throttleCapText}
         errorMessage={parsedDraft.throttleCap.message}
-        onChangeText={(throttleCapText) => editDraft({ throttleCapText })}
+        onChangeText={(throttleCapText) => editDraft(() => ({ throttleCapText }))}
       />
       <AppText variant="caption" tone="secondary">
         The highest value of the spoofed signal. The real throttle still opens all the way.
@@ -32,7 +32,7 @@ export function SpoofCard({ form }: { form: SpoofForm }) {
         rows={draft.rows}
         parsedRows={parsedDraft.rows}
         shouldFlagEmptyFields={wasSubmitRejected}
-        onChange={(rows) => editDraft({ rows })}
+        editDraft={editDraft}
       />
     </SectionCard>
   );

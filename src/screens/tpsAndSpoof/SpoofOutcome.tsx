@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import zip from 'lodash/zip';
 import { Notice } from '../../components/Notice';
 import type { ParsedSpoofDraft } from '../../domain/spoofDraft';
 import type { SpoofSettings } from '../../domain/spoofSettings';
@@ -5,10 +7,18 @@ import { useController } from '../../hooks/useConnection';
 import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { formatSigned } from '../../utils/format';
 
-function describeSettings({ enabled, throttleCap, rpmCorrection }: SpoofSettings) {
-  const rows = rpmCorrection.map(({ rpm, offsetPct }) => `${formatSigned(offsetPct)} at ${rpm}`);
-  const correction = rows.length === 0 ? 'no offsets' : `offsets ${rows.join(', ')} rpm`;
-  return `spoofing ${enabled ? 'on' : 'off'}, cap ${throttleCap} %, ${correction}`;
+/** Names the first held value that differs, since a whole table would fill the screen. */
+function describeHeldValue(held: SpoofSettings, typed: SpoofSettings) {
+  if (held.enabled !== typed.enabled) return `spoofing ${held.enabled ? 'on' : 'off'}`;
+  if (held.throttleCap !== typed.throttleCap) return `a cap of ${held.throttleCap} %`;
+  const rowIndex = zip(held.rpmCorrection, typed.rpmCorrection).findIndex(
+    ([heldRow, typedRow]) => !isEqual(heldRow, typedRow),
+  );
+  if (rowIndex < 0) return 'the values in the form';
+  const row = held.rpmCorrection[rowIndex];
+  return row
+    ? `${formatSigned(row.offsetPct)} % at ${row.rpm} rpm in row ${rowIndex + 1}`
+    : `no row ${rowIndex + 1}`;
 }
 
 function findFirstInvalidField({ throttleCap, rows }: ParsedSpoofDraft) {
@@ -27,7 +37,11 @@ export function SpoofOutcome({ form }: { form: SpoofForm }) {
   }
   if (writeState.failure) {
     const { title, detail } = writeState.failure;
-    const heldText = heldSettings ? ` On the controller: ${describeSettings(heldSettings)}.` : '';
+    const typedSettings = parsedDraft?.settings;
+    const heldText =
+      heldSettings && typedSettings
+        ? ` The read-back shows ${describeHeldValue(heldSettings, typedSettings)}.`
+        : '';
     return <Notice tone="danger" title={title} detail={detail + heldText} />;
   }
   if (writeState.status === 'verified' && !hasChanges) {

@@ -48,16 +48,18 @@ export function DiagnosticList({ isLoading, isStale }: { isLoading: boolean; isS
               </AppText>
             )}
           </View>
-          <Readout
-            label={label}
-            text={valueText}
-            unitSymbol={unitSymbol}
-            isStale={isStale}
-            style={styles.value}
-          />
-          <AppText aria-hidden variant="caption" tone="secondary" style={styles.unit}>
-            {unitSymbol}
-          </AppText>
+          <View style={styles.reading}>
+            <Readout
+              label={label}
+              text={valueText}
+              unitSymbol={unitSymbol}
+              isStale={isStale}
+              style={styles.value}
+            />
+            <AppText aria-hidden variant="caption" tone="secondary" style={styles.unit}>
+              {unitSymbol}
+            </AppText>
+          </View>
         </View>
       ))}
     </Card>
@@ -66,9 +68,19 @@ export function DiagnosticList({ isLoading, isStale }: { isLoading: boolean; isS
 
 const useStyles = createThemedStyles((palette) => ({
   card: { paddingVertical: 2, gap: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 52, paddingVertical: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+    minHeight: 52,
+    paddingVertical: 6,
+  },
   dividedRow: { borderTopWidth: 1, borderTopColor: palette.border },
-  name: { flex: 1 },
-  value: { fontSize: 20, maxWidth: '45%' },
-  unit: { minWidth: 44, maxWidth: '25%' },
+  name: { flexGrow: 1, flexBasis: '45%' },
+  reading: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  value: { fontSize: 20 },
+  unit: { minWidth: 44, flexShrink: 1 },
 }));

@@ -3,8 +3,11 @@ import { UnsupportedFirmwareNotice } from '../../components/connection/Unsupport
 import { Notice } from '../../components/Notice';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import type { BlockReason } from '../../domain/guards';
+import type { TpsRange } from '../../domain/tpsCalibration';
+import { useController } from '../../hooks/useConnection';
 import type { CalibrationStep } from '../../store/calibrationWizardStore';
 import { CountsTile, RangeTiles } from './CountsTile';
+import { RangeComparison } from './RangeComparison';
 import { StepLayout } from './StepLayout';
 import { WriteOutcome } from './WriteOutcome';
 
@@ -12,6 +15,13 @@ function PauseNotice({ reason }: { reason: BlockReason }) {
   if (reason === 'notConnected') return <ConnectionNotice />;
   if (reason === 'firmwareUnsupported') return <UnsupportedFirmwareNotice />;
   return <Notice tone="warning" {...BLOCK_MESSAGES[reason]} />;
+}
+
+/** After a failed write the engine may be running on other values than the captured ones. */
+function UnverifiedRange({ range }: { range: TpsRange }) {
+  const controller = useController();
+  if (!controller) return <RangeTiles range={range} />;
+  return <RangeComparison controllerRange={controller.tpsCalibration} capturedRange={range} />;
 }
 
 export function PausedStep({ reason, step }: { reason: BlockReason; step: CalibrationStep }) {
@@ -24,7 +34,8 @@ export function PausedStep({ reason, step }: { reason: BlockReason; step: Calibr
     >
       <PauseNotice reason={reason} />
       {step.name === 'open' && <CountsTile label="Closed" counts={step.closedRaw} />}
-      {'range' in step && <RangeTiles range={step.range} />}
+      {step.name === 'review' && <UnverifiedRange range={step.range} />}
+      {step.name === 'sweep' && <RangeTiles range={step.range} />}
     </StepLayout>
   );
 }

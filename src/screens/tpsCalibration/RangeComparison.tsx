@@ -12,13 +12,13 @@ const ROWS: { key: string; label: string; getCounts: (range: TpsRange) => number
 ];
 
 interface RangeComparisonProps {
-  headings: [controller: string, captured: string];
+  headings?: [controller: string, captured: string];
   controllerRange: TpsRange | null;
   capturedRange: TpsRange;
 }
 
 export function RangeComparison({
-  headings,
+  headings = ['Controller', 'Captured'],
   controllerRange,
   capturedRange,
 }: RangeComparisonProps) {

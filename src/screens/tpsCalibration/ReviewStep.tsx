@@ -48,7 +48,7 @@ export function ReviewStep({ range, writeStatus }: ReviewStepProps) {
         instruction="Until a write is verified, the bike runs on the values that the controller holds."
         notice={<WriteOutcome />}
       >
-        <RangeComparison headings={['Controller', 'Captured']} {...ranges} />
+        <RangeComparison {...ranges} />
       </StepLayout>
     );
   }

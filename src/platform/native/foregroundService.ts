@@ -2,7 +2,6 @@ import { Mutex } from 'async-mutex';
 import noop from 'lodash/noop';
 import { PermissionsAndroid } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
-import { AppError } from '../../utils/appError';
 import type { BackgroundTask } from '../backgroundTask';
 import { raceTimeout, TIMED_OUT, type Clock } from '../clock';
 import { requestBluetoothPermissions } from './ble/androidPermissions';
@@ -12,14 +11,9 @@ const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 const SERVICE_TYPE_CHECK_API_LEVEL = 34;
 const START_TIMEOUT_MS = 10_000;
 
-const START_FAILURE_MESSAGE = {
-  title: 'Recording needs the screen on',
-  detail: 'Your phone did not let Mainjet run in the background. Keep it open while you ride.',
-};
-
 async function requestServicePermissions(apiLevel: number) {
   if (apiLevel >= SERVICE_TYPE_CHECK_API_LEVEL && !(await requestBluetoothPermissions(apiLevel))) {
-    throw new Error('Bluetooth permissions are denied');
+    throw new Error(`a connectedDevice service needs the Bluetooth permissions on API ${apiLevel}`);
   }
   // A denial only hides the notification; the service runs regardless.
   if (apiLevel >= NOTIFICATION_PERMISSION_API_LEVEL) {
@@ -52,14 +46,10 @@ export function createForegroundService(clock: Clock, apiLevel: number): Backgro
 
   async function startService() {
     if (BackgroundService.isRunning()) return;
-    try {
-      await requestServicePermissions(apiLevel);
-      if ((await raceTimeout(clock, START_TIMEOUT_MS, startHeadlessTask())) === TIMED_OUT) {
-        throw new Error(`headless task did not start within ${START_TIMEOUT_MS} ms`);
-      }
-    } catch (cause) {
+    await requestServicePermissions(apiLevel);
+    if ((await raceTimeout(clock, START_TIMEOUT_MS, startHeadlessTask())) === TIMED_OUT) {
       await BackgroundService.stop();
-      throw new AppError('foreground service failed to start', START_FAILURE_MESSAGE, { cause });
+      throw new Error(`headless task did not start within ${START_TIMEOUT_MS} ms`);
     }
   }
 

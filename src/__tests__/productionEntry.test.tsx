@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { CONTROLLER_DEVICE_ID } from '../../dev/simulator/options';
 import {
-  advanceTime,
   launchProductionApp,
+  unmountApp,
   waitForResult,
 } from '../../test/support/native/productionApp';
 
@@ -48,8 +48,7 @@ test('unmounting releases the controller and every listener', async () => {
   const app = await launchProductionApp();
   await app.connectController();
 
-  screen.unmount();
-  await advanceTime(1000);
+  await unmountApp();
 
   expect(app.simulator.isConnected()).toBe(false);
   expect(app.ble.getListenerCount()).toBe(0);

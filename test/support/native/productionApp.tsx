@@ -1,42 +1,78 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import once from 'lodash/once';
-import { AppRegistry, Platform } from 'react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppRegistry, Platform, type AppStateStatus } from 'react-native';
 import { createSimulator } from '../../../dev/simulator/createSimulator';
 import type { SimulatorOptions } from '../../../dev/simulator/options';
 import { systemClock } from '../../../src/platform/native/systemClock';
 import { createTestStorage } from '../testStorage';
+import { assertNativeTree } from './assertNativeTree';
 import { installFakeExpoSqlite } from './fakeExpoSqlite';
 import { installFakeNativeModules } from './fakeNativeModules';
 
 const ANDROID_API_LEVEL = 36;
-const POLL_INTERVAL_MS = 100;
+const VIEW_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };
+const STEP_DURATION_MS = 100;
 const WAIT_TIMEOUT_MS = 30_000;
 /** Longer than a screen transition or the bottom sheet's animation. */
 const TRANSITION_DURATION_MS = 600;
+/** Caused by importing @react-navigation/stack. */
+const NAVIGATOR_IMPORT_WARNING = /^InteractionManager has been deprecated/;
 
-/** Evaluates index.ts once per test file, so its adapters outlive a launch as they do an activity. */
-const loadRootComponent = once(() => {
+const consoleMessages: unknown[][] = [];
+
+for (const level of ['warn', 'error'] as const) {
+  jest.spyOn(console, level).mockImplementation((...parts) => {
+    if (!NAVIGATOR_IMPORT_WARNING.test(String(parts[0]))) consoleMessages.push(parts);
+  });
+}
+
+function loadRootComponent() {
   if (Platform.OS === 'android') {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(ANDROID_API_LEVEL);
   }
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../../index');
-  const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
+  const [, getComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
   return getComponent();
-});
+}
 
-export const advanceTime = (durationMs: number) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** index.ts is evaluated once per test file, so its adapters outlive a launch. */
+const RootComponent = loadRootComponent();
+
+// With an empty cache, the first render also transforms React Native's lazily loaded modules.
+jest.setTimeout(240_000);
+
+const advanceTimers = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+const laidOutElements = new WeakSet();
+
+/** The test renderer computes no layout, and gauges, grids and charts wait for their size. */
+function emitLayoutEvents() {
+  const isPending = (element) =>
+    element.type === 'View' && element.props.onLayout && !laidOutElements.has(element);
+  for (const element of screen.UNSAFE_root.findAll(isPending)) {
+    laidOutElements.add(element);
+    fireEvent(element, 'layout', { nativeEvent: { layout: VIEW_LAYOUT }, persist() {} });
+  }
+}
+
+/** Advances in steps, because React renders only at the end of each. Checks every rendered tree. */
+export async function advanceTime(durationMs: number) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_DURATION_MS) {
+    await advanceTimers(STEP_DURATION_MS);
+    emitLayoutEvents();
+    assertNativeTree(screen.toJSON());
+  }
+}
 
 /** Advances time until `query`, such as `() => screen.getByText('Saved')`, stops throwing. */
 export async function waitForResult<Result>(query: () => Result): Promise<Result> {
-  for (let elapsedMs = 0; ; elapsedMs += POLL_INTERVAL_MS) {
+  for (let elapsedMs = 0; ; elapsedMs += STEP_DURATION_MS) {
     try {
       return query();
     } catch (error) {
       if (elapsedMs >= WAIT_TIMEOUT_MS) throw error;
     }
-    await advanceTime(POLL_INTERVAL_MS);
+    await advanceTime(STEP_DURATION_MS);
   }
 }
 
@@ -51,20 +87,21 @@ export const pressButton = (name: string | RegExp) =>
 /** Presses the first visible element that has `testId`. */
 export const pressTestId = (testId: string) => pressElement(() => screen.getAllByTestId(testId)[0]);
 
-let consoleMessages: unknown[][];
+async function renderRootComponent() {
+  render(<RootComponent />);
+  await advanceTime(STEP_DURATION_MS);
+}
 
-beforeEach(() => {
-  consoleMessages = [];
-  for (const level of ['warn', 'error'] as const) {
-    jest.spyOn(console, level).mockImplementation((...parts) => void consoleMessages.push(parts));
-  }
-});
+/** Also waits until the services have released their native resources. */
+export async function unmountApp() {
+  await cleanupAsync();
+  await advanceTimers(1000);
+}
 
 afterEach(async () => {
-  // Testing Library has unmounted the app; the services release their native resources.
-  await advanceTime(1000);
+  await unmountApp();
   jest.useRealTimers();
-  expect(consoleMessages).toEqual([]);
+  expect(consoleMessages.splice(0)).toEqual([]);
 });
 
 /**
@@ -75,19 +112,18 @@ export async function launchProductionApp(
   initialOptions: Partial<SimulatorOptions> = {},
   databaseFile?: Uint8Array,
 ) {
-  const RootComponent = loadRootComponent();
   const storage = await createTestStorage(databaseFile);
   jest.useFakeTimers();
   const simulator = createSimulator({ clock: systemClock, seed: 1, initialOptions });
   installFakeExpoSqlite(storage);
   const nativeModules = installFakeNativeModules(simulator, systemClock);
-  render(<RootComponent />);
-  await advanceTime(0);
+  await renderRootComponent();
 
   return {
     ...nativeModules,
     simulator,
     storage,
+    setAppState: (state: AppStateStatus) => act(() => nativeModules.setAppState(state)),
     /** Scans, selects the controller and waits for the Dashboard. */
     async connectController() {
       await pressButton('Scan');
@@ -96,10 +132,8 @@ export async function launchProductionApp(
     },
     /** Unmounts the app and renders it again, with the same database and controller. */
     async relaunch() {
-      screen.unmount();
-      await advanceTime(1000);
-      render(<RootComponent />);
-      await advanceTime(0);
+      await unmountApp();
+      await renderRootComponent();
     },
   };
 }

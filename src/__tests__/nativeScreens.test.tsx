@@ -1,0 +1,114 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { buildFirmwareImage } from '../../dev/simulator/firmwareImage';
+import {
+  advanceTime,
+  launchProductionApp,
+  pressButton,
+  pressTestId,
+  waitForResult,
+} from '../../test/support/native/productionApp';
+
+jest.mock('expo-battery', () => ({
+  ...jest.requireActual('expo-battery'),
+  getPowerStateAsync: async () => ({ batteryLevel: 0.8, batteryState: 1 }),
+}));
+
+const waitForText = (text) => waitForResult(() => screen.getByText(text));
+const waitForTestId = (testId) => waitForResult(() => screen.getByTestId(testId));
+const enterText = async (testId, text) => fireEvent.changeText(await waitForTestId(testId), text);
+
+async function launchConnectedApp(options) {
+  const app = await launchProductionApp({ engineMode: 'off', ...options });
+  await app.connectController();
+  return app;
+}
+
+test('reads, edits and writes a map', async () => {
+  const app = await launchConnectedApp();
+  await pressTestId('nav-maps');
+  await pressButton('Read from ECU');
+  await pressTestId('map-row');
+
+  await pressTestId('cell-1-2');
+  await enterText('cell-input', '-12');
+  await pressButton('Apply');
+  await pressButton('Save');
+  await pressButton('Write');
+  await pressTestId('confirm-button');
+
+  await waitForText('Write verified');
+  expect(app.simulator.getState().trimTable.cells[1][2]).toBe(-12);
+});
+
+test('records in the background, then shows and exports the ride', async () => {
+  const app = await launchConnectedApp({ engineMode: 'ride' });
+  await pressButton('Record');
+  await advanceTime(500);
+  app.setAppState('background');
+  await advanceTime(3000);
+  expect(app.foregroundService.status).toBe(Platform.OS === 'android' ? 'running' : 'stopped');
+
+  app.setAppState('active');
+  await pressButton('Stop');
+  await enterText('dialog-input', 'Test ride');
+  await pressTestId('confirm-button');
+  await pressTestId('nav-sessions');
+  await pressTestId('session-row');
+  await pressButton('Export');
+
+  const exportedText = await new File(jest.mocked(shareAsync).mock.lastCall[0]).text();
+  const [[sampleCount]] = app.storage.query('select count(*) from samples');
+  expect(sampleCount).toBeGreaterThanOrEqual(35);
+  expect(exportedText.trimEnd().split('\n')).toHaveLength(1 + sampleCount);
+  expect(app.foregroundService.status).toBe('stopped');
+});
+
+test('calibrates the throttle and shows it in the diagnostics', async () => {
+  const app = await launchConnectedApp({ tpsCalibration: null });
+  await pressTestId('nav-tps');
+  await pressButton('Calibrate');
+
+  for (const tpsRaw of [200, 900]) {
+    app.simulator.setOptions({ sensorOverrides: { tpsRaw } });
+    await advanceTime(2500);
+    await pressButton('Capture');
+  }
+  await pressTestId('confirm-button');
+  await pressButton('Done');
+  await pressButton('Back');
+  await pressTestId('nav-diagnostics');
+
+  expect(await waitForTestId('diagnostic-tps')).toHaveTextContent(/100/);
+  expect(app.simulator.getState().tpsCalibration).toEqual({ closedRaw: 200, openRaw: 900 });
+});
+
+test('installs a picked firmware file', async () => {
+  const app = await launchConnectedApp();
+  const file = new File(Paths.cache, 'firmware.bin');
+  file.write(buildFirmwareImage({ version: '0.43.0', bodyByteCount: 6000 }));
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValueOnce({ assets: [{ name: file.name, uri: file.uri }] });
+
+  await pressTestId('nav-firmware');
+  await pressButton('Choose file');
+  await pressButton('Update');
+
+  await waitForText('Firmware updated');
+  expect(app.simulator.getState().firmwareVersion).toBe('0.43.0');
+});
+
+test('forgets the controller in Settings', async () => {
+  const app = await launchConnectedApp();
+  await pressTestId('nav-settings');
+
+  await pressButton('Forget device');
+  await pressTestId('confirm-button');
+
+  expect(app.simulator.isConnected()).toBe(false);
+  expect(app.ble.getListenerCount()).toBe(0);
+});

@@ -53,7 +53,7 @@ export function ConnectScreen() {
   const results = (
     <>
       <View style={styles.list}>
-        {!hasResults && !problemCode && <ScanChecklist />}
+        {!hasResults && (isLandscape || !problemCode) && <ScanChecklist />}
         {advertisements.map((advertisement) => (
           <DeviceRow
             key={advertisement.deviceId}

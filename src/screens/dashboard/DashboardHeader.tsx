@@ -1,38 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
+import { RecordButton } from '../../components/recording/RecordButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useEngineWarnings } from '../../hooks/useTelemetry';
 import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
 import { useDeviceSummary } from './useDeviceSummary';
 import { WarningBanner } from './WarningBanner';
 
 /** A warning replaces the controller's name, so that no instrument moves when it appears. */
-export function DashboardHeader() {
+function TitleOrWarning() {
   const device = useDeviceSummary();
   const warnings = useEngineWarnings();
-  if (warnings.length > 0) {
-    return (
-      <View style={styles.warningRow}>
-        <WarningBanner warnings={warnings} />
-        <ConnectionBadge />
-      </View>
-    );
-  }
+  if (warnings.length > 0) return <WarningBanner warnings={warnings} />;
+  if (!device) return <ScreenHeader title="Dashboard" />;
+  return <ScreenHeader title={device.name} subtitle={`Firmware ${device.firmwareVersion}`} />;
+}
+
+/** In landscape it holds Record too, which leaves the whole height to the instruments. */
+export function DashboardHeader() {
   return (
-    <ScreenHeader
-      title={device?.name ?? 'Dashboard'}
-      subtitle={device ? `Firmware ${device.firmwareVersion}` : undefined}
-      headerRight={<ConnectionBadge />}
-    />
+    <View style={styles.row}>
+      <View style={styles.title}>
+        <TitleOrWarning />
+      </View>
+      <ConnectionBadge />
+      {useIsLandscape() && (
+        <View style={styles.action}>
+          <RecordButton />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  warningRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: CARD_GAP,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: 5,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SCREEN_PADDING },
+  title: { flex: 1 },
+  action: { minWidth: 160, marginLeft: CARD_GAP },
 });

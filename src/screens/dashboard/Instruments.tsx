@@ -10,9 +10,9 @@ import { TemperatureTiles } from './TemperatureTiles';
 import { ThrottleCard } from './ThrottleCard';
 
 /** The heights at which the dial has its full size. The links get the rest of the screen. */
-const PREFERRED_HEIGHTS = { portrait: 530, landscape: 280 };
+const PREFERRED_HEIGHTS = { portrait: 530, landscape: 240 };
 
-/** The values and Record, within `availableHeight` unless large text needs more. */
+/** Stays within `availableHeight` unless large text needs more. */
 export function Instruments({ availableHeight }: { availableHeight: number }) {
   const isLandscape = useIsLandscape();
   const preferredHeight = PREFERRED_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
@@ -23,7 +23,6 @@ export function Instruments({ availableHeight }: { availableHeight: number }) {
         <ConnectionNotice />
         <UnsupportedFirmwareNotice />
         <RpmGauge />
-        {isLandscape && <RecordButton />}
       </View>
       <View style={isLandscape ? styles.column : styles.stack}>
         <MixtureCard />

@@ -9,7 +9,7 @@ import { useLayoutSize, type Size } from './useLayoutSize';
 import { useRpmScale } from './useRpmScale';
 
 /** A smaller dial is illegible, so a bar replaces it. */
-const MIN_DIAL_RADIUS = 92;
+const MIN_DIAL_RADIUS = 100;
 const BAR_FONT_SIZE = 40;
 /** Five digits at this multiple of the radius clear the tick labels. */
 const FONT_SIZE_RATIO = 0.39;

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import type { EngineWarning } from '../../domain/engineWarnings';
-import { CONTROL_RADIUS } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/paletteContext';
+import { CARD_GAP, CONTROL_RADIUS, SCREEN_PADDING } from '../../theme/metrics';
+import { DARK_PALETTE } from '../../theme/palette';
 import type { UserMessage } from '../../utils/appError';
 
 const WARNING_MESSAGES: Record<EngineWarning, UserMessage> = {
@@ -12,7 +12,7 @@ const WARNING_MESSAGES: Record<EngineWarning, UserMessage> = {
   coolantHot: { title: 'Coolant too hot', detail: 'Stop and let it cool' },
 };
 
-const TEXT_PROPS = { tone: 'background', maxFontSizeMultiplier: 1.2 } as const;
+const TEXT_PROPS = { tone: 'onFill', maxFontSizeMultiplier: 1.2 } as const;
 
 function WarningText({ warning, hasDetail }: { warning: EngineWarning; hasDetail: boolean }) {
   const { title, detail } = WARNING_MESSAGES[warning];
@@ -33,12 +33,11 @@ function WarningText({ warning, hasDetail }: { warning: EngineWarning; hasDetail
   );
 }
 
-/** Two lines high: one warning with its advice, or both titles. */
+/** As high as a screen header: one warning with its advice, or both titles. */
 export function WarningBanner({ warnings }: { warnings: EngineWarning[] }) {
-  const styles = useStyles();
   return (
     <View accessible role="alert" style={styles.banner}>
-      <Icon name="exclamation-triangle" tone="background" size={20} />
+      <Icon name="exclamation-triangle" tone="onFill" size={20} />
       <View style={styles.text}>
         {warnings.map((warning) => (
           <WarningText key={warning} warning={warning} hasDetail={warnings.length === 1} />
@@ -48,16 +47,19 @@ export function WarningBanner({ warnings }: { warnings: EngineWarning[] }) {
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   banner: {
-    flex: 1,
+    marginLeft: SCREEN_PADDING,
+    marginRight: CARD_GAP,
+    marginVertical: 5,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     minHeight: 50,
     paddingHorizontal: 12,
     borderRadius: CONTROL_RADIUS,
-    backgroundColor: palette.danger,
+    // Bright amber in both palettes: in red it would merge with the recording banner above it.
+    backgroundColor: DARK_PALETTE.warning,
   },
   text: { flex: 1 },
-}));
+});

@@ -1,7 +1,7 @@
 import { STALE_AGE_MS, type Telemetry } from './telemetry';
 import { getElapsedMs } from './timestamp';
 
-export const ENGINE_WARNINGS = ['leanUnderLoad', 'coolantHot'] as const;
+const ENGINE_WARNINGS = ['leanUnderLoad', 'coolantHot'] as const;
 
 export type EngineWarning = (typeof ENGINE_WARNINGS)[number];
 

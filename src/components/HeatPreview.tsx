@@ -36,10 +36,11 @@ export const HeatPreview = memo(function HeatPreview(props: HeatPreviewProps) {
   const rowPitch = (height + gap) / cells.length;
   const outline = buildCellOutline(columnPitch - gap, rowPitch - gap, 1.5 * gap);
 
+  const shadeStep = fullScaleTrim / SHADE_COUNT;
   const pathsByShade = new Map<number, string>();
   cells.forEach((row, rowIndex) =>
     row.forEach((trim, columnIndex) => {
-      const shade = Math.sign(trim) * Math.ceil((Math.abs(trim) / fullScaleTrim) * SHADE_COUNT);
+      const shade = Math.sign(trim) * Math.ceil(Math.abs(trim) / shadeStep);
       const cellPath = `M${columnIndex * columnPitch} ${rowIndex * rowPitch}${outline}`;
       pathsByShade.set(shade, (pathsByShade.get(shade) ?? '') + cellPath);
     }),
@@ -51,7 +52,9 @@ export const HeatPreview = memo(function HeatPreview(props: HeatPreviewProps) {
         <Path
           key={shade}
           d={path}
-          fill={shade === 0 ? palette.raised : getHeatColor(palette, shade, SHADE_COUNT)}
+          fill={
+            shade === 0 ? palette.raised : getHeatColor(palette, shade * shadeStep, fullScaleTrim)
+          }
         />
       ))}
     </Svg>

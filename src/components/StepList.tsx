@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/paletteContext';
 import { AppText } from './AppText';
@@ -17,31 +18,37 @@ const STATUS_CHIPS = {
   failed: { icon: 'times', tone: 'danger' },
 } as const;
 
-/** The progress of a write or update, one row per check. */
-export function StepList({ steps }: { steps: Step[] }) {
+const StepRow = memo(function StepRow({ title, detail, status }: Step) {
   const palette = usePalette();
   return (
+    <View style={styles.row}>
+      <View accessible role="img" aria-label={status} style={styles.indicator}>
+        {status === 'running' ? (
+          <ActivityIndicator aria-hidden color={palette.accent} />
+        ) : (
+          <IconChip {...STATUS_CHIPS[status]} />
+        )}
+      </View>
+      <View style={styles.text}>
+        <AppText variant="strong" tone={status === 'waiting' ? 'secondary' : 'text'}>
+          {title}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" tone="secondary">
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+});
+
+/** The progress of a write or update, one row per check. A step keeps its index as its text changes. */
+export function StepList({ steps }: { steps: Step[] }) {
+  return (
     <Card style={styles.card}>
-      {steps.map(({ title, detail, status }) => (
-        <View key={title} style={styles.row}>
-          <View accessible role="img" aria-label={status} style={styles.indicator}>
-            {status === 'running' ? (
-              <ActivityIndicator aria-hidden color={palette.accent} />
-            ) : (
-              <IconChip {...STATUS_CHIPS[status]} />
-            )}
-          </View>
-          <View style={styles.text}>
-            <AppText variant="strong" tone={status === 'waiting' ? 'secondary' : 'text'}>
-              {title}
-            </AppText>
-            {detail !== undefined && (
-              <AppText variant="caption" tone="secondary">
-                {detail}
-              </AppText>
-            )}
-          </View>
-        </View>
+      {steps.map((step, index) => (
+        <StepRow key={index} {...step} />
       ))}
     </Card>
   );

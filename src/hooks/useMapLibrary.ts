@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { ControllerMapRecord } from '../db/repositories/controllerMapRepository';
@@ -7,7 +8,13 @@ import { useServices } from './useServices';
 /** Every saved map, most recently saved first. */
 export function useFuelMaps() {
   const { fuelMaps } = useServices().repositories;
-  return useQuery({ queryKey: ['fuelMaps', 'list'], queryFn: fuelMaps.list });
+  // Under a covered screen, each step of a write would wait for a refetch of the whole library.
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: ['fuelMaps', 'list'],
+    queryFn: fuelMaps.list,
+    subscribed: isFocused,
+  });
 }
 
 /** Whether `hash` is that of the map last read from the linked controller. */
@@ -22,6 +29,7 @@ export function useControllerMapRecord(): ControllerMapRecord | null {
   const query = useQuery({
     queryKey: ['controllerMaps', deviceId],
     queryFn: () => (deviceId === null ? null : controllerMaps.get(deviceId)),
+    subscribed: useIsFocused(),
   });
   return query.data ?? null;
 }

@@ -12,7 +12,7 @@ export interface WriteReview {
   table: TrimTable;
   /** The controller's map. An invalid one can be neither compared nor backed up. */
   replaced:
-    | { isValid: true; table: TrimTable; diff: TableDiff }
+    | { isValid: true; table: TrimTable; hash: string; diff: TableDiff }
     | { isValid: false; violation: TrimTableViolation };
 }
 

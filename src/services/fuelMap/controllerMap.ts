@@ -10,6 +10,7 @@ import type { OperationScope } from '../guards/guards';
 
 export interface ControllerMapReading {
   table: TrimTable;
+  hash: string;
   /** Non-null if the controller holds a table that violates the map rules. */
   violation: TrimTableViolation | null;
 }
@@ -28,6 +29,8 @@ export interface ControllerMap {
     previousTable: TrimTable | null,
     scope: OperationScope,
   ) => Promise<{ sendError: unknown }>;
+  /** As `read`, and clears the unverified mark if the table has `verifyingHash`. */
+  readBack: (verifyingHash: string | null) => Promise<ControllerMapReading>;
 }
 
 export async function loadControllerMap(services: EcuServices): Promise<ControllerMap> {
@@ -36,25 +39,26 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
   const store = createControllerMapStore();
   let isSending = false;
 
-  function publishTable(table: TrimTable | null, connectionNumber: number | null) {
-    store.setState({ lastRead: table && { table, hash: hashTrimTable(table), connectionNumber } });
-  }
+  const clearLastRead = () => store.setState({ lastRead: null });
 
-  const storeLastRead = (deviceId: string, lastReadTable: TrimTable | null) =>
-    controllerMaps.update(deviceId, { lastReadTable }).catch(backgroundErrors.emit);
-
-  async function read() {
+  async function readBack(verifyingHash: string | null) {
     const { controller } = connection.store.getState();
     if (!controller) throw new TransportError('disconnected');
+    const { deviceId, connectionNumber } = controller;
     const table = await link.send('readMap', {});
+    const hash = hashTrimTable(table);
     const violation = findTrimTableViolation(table);
     // A read that was queued ahead of `writeMap` returns the table that is being replaced.
     if (!isSending) {
-      const lastReadTable = violation ? null : table;
-      publishTable(lastReadTable, controller.connectionNumber);
-      await storeLastRead(controller.deviceId, lastReadTable);
+      store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
+      await controllerMaps
+        .update(deviceId, {
+          lastReadTable: violation ? null : table,
+          ...(hash === verifyingHash && { hasUnverifiedWrite: false }),
+        })
+        .catch(backgroundErrors.emit);
     }
-    return { table, violation };
+    return { table, hash, violation };
   }
 
   const send: ControllerMap['send'] = async (table, previousTable, scope) => {
@@ -67,7 +71,7 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
         previousTable,
         hasUnverifiedWrite: true,
       });
-      publishTable(null, null);
+      clearLastRead();
       return await link
         .send('writeMap', parameters, { assertPrecondition: scope.assertStillAllowed })
         .then(
@@ -81,25 +85,28 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
 
   const { linkedDeviceId } = preferences.store.getState();
   if (linkedDeviceId !== null) {
-    publishTable((await controllerMaps.get(linkedDeviceId)).lastReadTable, null);
+    const table = (await controllerMaps.get(linkedDeviceId)).lastReadTable;
+    store.setState({
+      lastRead: table && { table, hash: hashTrimTable(table), connectionNumber: null },
+    });
   }
 
   onDispose(
     runWhileConnected(connection, ({ deviceId, firmwareVersion }) => {
       // Another phone may have written since the last connection. If this read fails, no map
       // matches until the rider's next read, which reports its own error.
-      publishTable(null, null);
-      void storeLastRead(deviceId, null);
-      if (isFirmwareSupported(firmwareVersion)) read().catch(() => null);
+      clearLastRead();
+      controllerMaps.update(deviceId, { lastReadTable: null }).catch(backgroundErrors.emit);
+      if (isFirmwareSupported(firmwareVersion)) readBack(null).catch(() => null);
       return undefined;
     }),
   );
   onDispose(
     preferences.store.subscribe((state, previousState) => {
       const isForgotten = state.linkedDeviceId === null && previousState.linkedDeviceId !== null;
-      if (isForgotten) publishTable(null, null);
+      if (isForgotten) clearLastRead();
     }),
   );
 
-  return { store, read, send };
+  return { store, read: () => readBack(null), send, readBack };
 }

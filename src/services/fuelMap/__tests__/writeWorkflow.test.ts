@@ -88,6 +88,7 @@ test('a matching read-back does not verify a write that the controller failed to
   });
 
   expect(await workflow.confirmReview()).toEqual({ isVerified: false, readBack: 'written' });
+  expect((await getControllerRecord(app)).hasUnverifiedWrite).toBe(true);
 });
 
 test('an engine start aborts the frame that is being sent', async () => {

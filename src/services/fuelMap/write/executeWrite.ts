@@ -46,14 +46,19 @@ async function backUpReplacedMap(
   };
 }
 
-function classifyReadBack(
-  table: TrimTable,
-  expectedHash: string,
-  { replaced }: WriteReview,
-): WriteOutcome['readBack'] {
-  const hash = hashTrimTable(table);
-  if (hash === expectedHash) return 'written';
-  return replaced.isValid && hash === hashTrimTable(replaced.table) ? 'replaced' : 'other';
+function assertReviewedHash(
+  subject: string,
+  hash: string | undefined,
+  reviewedHash: string | undefined,
+) {
+  if (hash === reviewedHash) return;
+  throw new AppError(
+    `hash of the ${subject} is ${String(hash)}, expected ${String(reviewedHash)}`,
+    {
+      title: 'The map changed after you reviewed it',
+      detail: 'Check the changes again.',
+    },
+  );
 }
 
 /** Saves, backs up, sends and reads back the reviewed table. Rejects only if nothing was sent. */
@@ -64,18 +69,15 @@ export async function executeWrite(
 ): Promise<WriteOutcome> {
   const { controllerMap, repositories, clock, backgroundErrors } = services;
   const { review, onProgress } = job;
-  const { deviceId, connectionNumber } = review.controller;
-  if (scope.controller.connectionNumber !== connectionNumber)
-    throw new TransportError('disconnected');
-
   const hash = hashTrimTable(review.table);
-  const savedMap = await saveSourceMap(services, job);
-  if (!savedMap || hashTrimTable(savedMap) !== hash) {
-    throw new AppError(`saved map does not have the reviewed hash ${hash}`, {
-      title: 'The map changed after you reviewed it',
-      detail: 'Check the changes again.',
-    });
+  const replacedHash = review.replaced.isValid ? review.replaced.hash : undefined;
+  if (scope.controller.connectionNumber !== review.controller.connectionNumber) {
+    throw new TransportError('disconnected');
   }
+  assertReviewedHash('last read map', controllerMap.store.getState().lastRead?.hash, replacedHash);
+
+  const savedMap = await saveSourceMap(services, job);
+  assertReviewedHash('saved map', savedMap ? hashTrimTable(savedMap) : undefined, hash);
   // The backup follows the save, which can overwrite the only copy of the replaced map.
   const { backupName, previousTable } = await backUpReplacedMap(services, review);
 
@@ -83,18 +85,19 @@ export async function executeWrite(
   const { sendError } = await controllerMap.send(review.table, previousTable, scope);
 
   onProgress({ step: 'readBack', sendFailure: sendError ? getUserMessage(sendError) : null });
-  const reading = await controllerMap.read().catch(() => null);
-  const readBack = reading ? classifyReadBack(reading.table, hash, review) : 'unavailable';
   // After an `err` such as `storageFailure`, a table that reads back may not survive a power cycle.
-  const isVerified = readBack === 'written' && !(sendError instanceof CommandRejectedError);
-  if (isVerified) {
-    await Promise.all([
-      repositories.controllerMaps.update(deviceId, { hasUnverifiedWrite: false }),
-      repositories.fuelMaps.update(savedMap.id, {
-        lastWrittenAt: getIsoDateTime(clock),
-        ecuHash: hash,
-      }),
-    ]).catch(backgroundErrors.emit);
+  const isRejected = sendError instanceof CommandRejectedError;
+  const reading = await controllerMap.readBack(isRejected ? null : hash).catch(() => null);
+  if (!reading) return { isVerified: false, readBack: 'unavailable' };
+  if (reading.hash !== hash) {
+    return { isVerified: false, readBack: reading.hash === replacedHash ? 'replaced' : 'other' };
   }
-  return { isVerified, readBack };
+
+  if (savedMap && !isRejected) {
+    // The outcome does not depend on this update, and every later query runs after it.
+    repositories.fuelMaps
+      .update(savedMap.id, { lastWrittenAt: getIsoDateTime(clock), ecuHash: hash })
+      .catch(backgroundErrors.emit);
+  }
+  return { isVerified: !isRejected, readBack: 'written' };
 }

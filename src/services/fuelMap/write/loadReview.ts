@@ -33,7 +33,7 @@ export async function loadReview(
   request: MapWriteSource,
   controller: ConnectedController,
 ): Promise<WriteReview> {
-  const [sourceMap, { table: controllerTable, violation }] = await Promise.all([
+  const [sourceMap, { table: controllerTable, hash, violation }] = await Promise.all([
     findSourceMap(services, request, controller.deviceId),
     services.controllerMap.read(),
   ]);
@@ -61,6 +61,6 @@ export async function loadReview(
     table,
     replaced: violation
       ? { isValid: false, violation }
-      : { isValid: true, table: controllerTable, diff: diffTables(controllerTable, table) },
+      : { isValid: true, table: controllerTable, hash, diff: diffTables(controllerTable, table) },
   };
 }

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useControllerMapRecord } from '../../hooks/useMapLibrary';
+import type { RouteProps } from '../../navigation/routes';
+import type { WriteOutcome, WriteProgress } from '../../store/mapWriteStore';
+import { CARD_GAP } from '../../theme/metrics';
+import { LandscapeColumns } from './LandscapeColumns';
+import { describeOutcome } from './writeMessages';
+
+function RecoveryButtons({ onRetry }: { onRetry: () => void }) {
+  const navigation = useNavigation<RouteProps<'MapWrite'>['navigation']>();
+  const canRestore = Boolean(useControllerMapRecord()?.previousTable);
+  return (
+    <View style={styles.actions}>
+      {canRestore && (
+        <Button
+          label="Restore previous map"
+          onPress={() => navigation.replace('MapWrite', { source: 'previous' })}
+          style={styles.action}
+        />
+      )}
+      <Button label="Retry" variant="primary" onPress={onRetry} style={styles.action} />
+    </View>
+  );
+}
+
+interface OutcomePanelProps {
+  outcome: WriteOutcome;
+  progress: WriteProgress;
+  onRetry: () => void;
+}
+
+export function OutcomePanel({ outcome, progress, onRetry }: OutcomePanelProps) {
+  const navigation = useNavigation();
+  return (
+    <LandscapeColumns>
+      <Notice
+        tone={outcome.isVerified ? 'success' : 'danger'}
+        {...describeOutcome(outcome, progress)}
+      />
+      {outcome.isVerified ? (
+        <Button label="Done" variant="primary" onPress={() => navigation.goBack()} />
+      ) : (
+        <RecoveryButtons onRetry={onRetry} />
+      )}
+    </LandscapeColumns>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

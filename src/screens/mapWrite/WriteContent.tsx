@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { useBlockReason } from '../../hooks/useBlockReason';
+import { UnwritableMapError } from '../../services/fuelMap/write/loadReview';
+import type { WriteWorkflow } from '../../services/fuelMap/write/writeWorkflow';
+import { BlockedState } from './BlockedState';
+import { WriteDetails } from './WriteDetails';
+
+export function WriteContent({ workflow }: { workflow: WriteWorkflow }) {
+  const state = useStore(workflow.store);
+  const blockReason = useBlockReason('mapWrite');
+
+  if (state.status === 'writing' || state.status === 'finished') return <WriteDetails {...state} />;
+  if (state.status === 'reviewFailed' && state.error instanceof UnwritableMapError) {
+    return <EmptyState icon="ban" tone="danger" {...state.error.userMessage} />;
+  }
+  if (blockReason) return <BlockedState reason={blockReason} />;
+  if (state.status === 'reading') return <LoadingState label="Reading the controller’s map" />;
+  if (state.status === 'reviewing') return <WriteDetails review={state.review} />;
+  return <ErrorState error={state.error} onRetry={workflow.retry} />;
+}

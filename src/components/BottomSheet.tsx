@@ -5,6 +5,7 @@ import RBSheet from 'react-native-raw-bottom-sheet';
 import Animated, { css, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, SCREEN_PADDING } from '../theme/metrics';
+import { applyOpacity } from '../theme/palette';
 import { createThemedStyles } from '../theme/paletteContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -119,17 +120,21 @@ const animations = css.create({
 });
 
 const useStyles = createThemedStyles((palette) => ({
-  scrim: { backgroundColor: palette.scrim },
+  // Lighter than a dialog's scrim, since the screen behind is the context for the input.
+  scrim: { backgroundColor: applyOpacity('#03060D', 0.3) },
   container: { height: 'auto', flexShrink: 1, backgroundColor: 'transparent' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.border,
     backgroundColor: palette.card,
   },
   body: { flexShrink: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12, gap: CARD_GAP },
   twoColumns: { flexDirection: 'row', gap: SCREEN_PADDING },
-  sideColumn: { width: 240, justifyContent: 'space-between', gap: CARD_GAP },
+  sideColumn: { width: 260, justifyContent: 'space-between', gap: CARD_GAP },
   header: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
   content: { gap: CARD_GAP },
   fill: { flex: 1 },

@@ -46,6 +46,7 @@ export function setCell(cells: number[][], position: CellPosition, trim: number)
 }
 
 export interface TrimChange {
+  position: CellPosition;
   oldTrim: number;
   newTrim: number;
 }
@@ -53,6 +54,7 @@ export interface TrimChange {
 /** The cells that differ between two grids of one size, row by row. */
 export function listTrimChanges(oldCells: number[][], newCells: number[][]): TrimChange[] {
   return mapCells(oldCells, (oldTrim, position) => ({
+    position,
     oldTrim,
     newTrim: getCell(newCells, position),
   }))

@@ -12,8 +12,8 @@ import type { Palette } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
 import { formatCount, formatShortDateTime, formatSigned } from '../../utils/format';
 import { EditorLayout } from './EditorLayout';
-import type { CellAppearance } from './grid/GridCell';
 import { MapGrid, type MapGridHandle } from './grid/MapGrid';
+import type { CellAppearance } from './grid/useCellStore';
 import { LiveStrip } from './LiveStrip';
 import { SaveAndWriteButtons } from './SaveAndWriteButtons';
 import { SelectionBar } from './SelectionBar';
@@ -71,6 +71,13 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
     closeSheet();
   }
 
+  /** The cells that an undo or redo changes may have been scrolled out of view. */
+  function stepHistory(direction: 'undo' | 'redo') {
+    mapEditor[direction]();
+    const changes = listTrimChanges(history.present, mapEditor.getEditedMap().cells);
+    gridRef.current?.revealCells(changes.map(({ position }) => position));
+  }
+
   const sheetProps = { table, onApply: applyCells, onClose: closeSheet };
   return (
     <>
@@ -83,19 +90,17 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
               icon="undo"
               label="Undo"
               isDisabled={history.past.length === 0}
-              onPress={mapEditor.undo}
+              onPress={() => stepHistory('undo')}
             />
             <IconButton
               icon="redo"
               label="Redo"
               isDisabled={history.future.length === 0}
-              onPress={mapEditor.redo}
+              onPress={() => stepHistory('redo')}
             />
           </>
         }
-        liveStrip={
-          <LiveStrip axes={savedMap} onLocate={(cell) => gridRef.current?.centerCell(cell)} />
-        }
+        liveStrip={<LiveStrip axes={savedMap} gridRef={gridRef} />}
         grid={
           <MapGrid
             ref={gridRef}

@@ -1,3 +1,4 @@
+import { memo, type RefObject } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -5,12 +6,13 @@ import { LiveValue } from '../../components/LiveValue';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
 import type { ChannelKey } from '../../constants/channels';
-import type { CellPosition, TableAxes } from '../../domain/trimTable';
+import type { TableAxes } from '../../domain/trimTable';
 import { useController } from '../../hooks/useConnection';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { useIsTelemetryStale } from '../../hooks/useTelemetry';
 import { CARD_RADIUS, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';
+import type { MapGridHandle } from './grid/MapGrid';
 import { useLiveCell } from './grid/useLiveCell';
 
 const DIGIT_WIDTH = 9;
@@ -42,10 +44,10 @@ function getPill(isConnected: boolean, isStale: boolean, isCalibrated: boolean):
 
 interface LiveStripProps {
   axes: TableAxes;
-  onLocate: (liveCell: CellPosition) => void;
+  gridRef: RefObject<MapGridHandle | null>;
 }
 
-export function LiveStrip({ axes, onLocate }: LiveStripProps) {
+export const LiveStrip = memo(function LiveStrip({ axes, gridRef }: LiveStripProps) {
   const styles = useStyles();
   const isConnected = useController() !== null;
   const isStale = useIsTelemetryStale();
@@ -62,7 +64,7 @@ export function LiveStrip({ axes, onLocate }: LiveStripProps) {
       {liveCell && (
         <Touchable
           aria-label="Show live cell"
-          onPress={() => onLocate(liveCell)}
+          onPress={() => gridRef.current?.revealCells([liveCell])}
           style={styles.locateButton}
         >
           <Icon name="crosshairs" tone="live" />
@@ -70,7 +72,7 @@ export function LiveStrip({ axes, onLocate }: LiveStripProps) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((palette) => ({
   strip: {

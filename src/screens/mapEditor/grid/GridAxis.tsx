@@ -2,9 +2,8 @@ import { memo, type Dispatch } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import type { CellSelection, SelectionAction } from '../../../domain/cellSelection';
+import type { SelectionAction } from '../../../domain/cellSelection';
 import type { TableAxes } from '../../../domain/trimTable';
-import { getElement } from '../../../utils/getElement';
 import { useLiveCell } from './useLiveCell';
 
 interface AxisLabelProps {
@@ -12,21 +11,20 @@ interface AxisLabelProps {
   index: number;
   breakpoint: number;
   isLive: boolean;
-  isSelected: boolean;
   dispatch: Dispatch<SelectionAction>;
 }
 
 const AxisLabel = memo(function AxisLabel(props: AxisLabelProps) {
-  const { isRow, index, breakpoint, isLive, isSelected, dispatch } = props;
+  const { isRow, index, breakpoint, isLive, dispatch } = props;
   return (
     <Touchable
-      aria-label={`${isSelected ? 'Deselect' : 'Select'} ${breakpoint} ${isRow ? '% row' : 'rpm column'}`}
+      aria-label={`Select ${breakpoint} ${isRow ? '% row' : 'rpm column'}`}
       onPress={() => dispatch({ type: isRow ? 'toggleRow' : 'toggleColumn', index })}
       style={styles.label}
     >
       <AppText
         variant="number"
-        tone={isLive ? 'live' : isSelected ? 'text' : 'secondary'}
+        tone={isLive ? 'live' : 'secondary'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
         style={styles.text}
@@ -40,12 +38,11 @@ const AxisLabel = memo(function AxisLabel(props: AxisLabelProps) {
 interface GridAxisProps {
   axis: 'rpm' | 'tps';
   axes: TableAxes;
-  selection: CellSelection;
   dispatch: Dispatch<SelectionAction>;
 }
 
 /** The labels of one axis, which share their parent's length. Each selects its row or column. */
-export function GridAxis({ axis, axes, selection, dispatch }: GridAxisProps) {
+export function GridAxis({ axis, axes, dispatch }: GridAxisProps) {
   const liveCell = useLiveCell(axes);
   const isRow = axis === 'tps';
   return (isRow ? axes.tpsBreakpoints : axes.rpmBreakpoints).map((breakpoint, index) => (
@@ -55,15 +52,27 @@ export function GridAxis({ axis, axes, selection, dispatch }: GridAxisProps) {
       index={index}
       breakpoint={breakpoint}
       isLive={index === (isRow ? liveCell?.rowIndex : liveCell?.columnIndex)}
-      isSelected={
-        isRow ? getElement(selection, index).every(Boolean) : selection.every((row) => row[index])
-      }
       dispatch={dispatch}
     />
   ));
 }
 
+export function AxisTitles() {
+  return (
+    <AppText
+      aria-hidden
+      variant="tag"
+      tone="secondary"
+      maxFontSizeMultiplier={1.1}
+      style={styles.titles}
+    >
+      {'RPM →\nTPS ↓'}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   label: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   text: { fontSize: 12 },
+  titles: { alignSelf: 'center', fontSize: 11, lineHeight: 15 },
 });

@@ -1,18 +1,39 @@
-import { useImperativeHandle, useRef, useState, type Dispatch, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
+import { memo, useImperativeHandle, useState, type Dispatch, type Ref } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { CellSelection, SelectionAction } from '../../../domain/cellSelection';
-import { getCell, type CellPosition, type TableAxes } from '../../../domain/trimTable';
-import { GridAxis } from './GridAxis';
-import { GridCell, type CellAppearance } from './GridCell';
-import { AXIS_SIZE, computeCellPitch, type Size } from './gridMetrics';
+import type { TableAxes } from '../../../domain/trimTable';
+import { AxisTitles, GridAxis } from './GridAxis';
+import { GridCells } from './GridCells';
+import type { Size } from './gridMetrics';
 import { LiveMarker } from './LiveMarker';
-import { PinnedAxesLayout, type PinnedAxesHandle } from './PinnedAxesLayout';
+import { PinnedAxesLayout } from './PinnedAxesLayout';
+import { useCellStore, type CellAppearance, type CellStore } from './useCellStore';
+import { useGridViewport, type GridViewport } from './useGridViewport';
 
-export interface MapGridHandle {
-  centerCell: (position: CellPosition) => void;
+export type MapGridHandle = Pick<GridViewport, 'revealCells'>;
+
+/** None of these changes with an edit, a selection or a save. */
+interface GridStructureProps {
+  viewport: GridViewport;
+  store: CellStore;
+  dispatch: Dispatch<SelectionAction>;
 }
+
+const GridStructure = memo(function GridStructure(props: GridStructureProps) {
+  const { viewport, store, dispatch } = props;
+  const { axes, cellPitch } = viewport;
+  return (
+    <PinnedAxesLayout
+      viewport={viewport}
+      corner={<AxisTitles />}
+      topAxis={<GridAxis axis="rpm" axes={axes} dispatch={dispatch} />}
+      leftAxis={<GridAxis axis="tps" axes={axes} dispatch={dispatch} />}
+    >
+      <GridCells axes={axes} cellPitch={cellPitch} store={store} dispatch={dispatch} />
+      <LiveMarker axes={axes} cellPitch={cellPitch} />
+    </PinnedAxesLayout>
+  );
+});
 
 interface MapGridProps {
   ref: Ref<MapGridHandle>;
@@ -24,80 +45,37 @@ interface MapGridProps {
   dispatch: Dispatch<SelectionAction>;
 }
 
-export function MapGrid({ ref, axes, layer, selection, dispatch }: MapGridProps) {
-  const layoutRef = useRef<PinnedAxesHandle>(null);
-  const [gridSize, setGridSize] = useState<Size>({ width: 0, height: 0 });
-  const cellPitch = computeCellPitch(gridSize, axes);
+function MeasuredGrid({
+  ref,
+  size,
+  axes,
+  layer,
+  selection,
+  dispatch,
+}: MapGridProps & { size: Size }) {
+  const viewport = useGridViewport(size, axes);
+  const store = useCellStore(layer, selection, viewport);
+  useImperativeHandle(ref, () => viewport, [viewport]);
+  return <GridStructure viewport={viewport} store={store} dispatch={dispatch} />;
+}
 
-  useImperativeHandle(ref, () => ({
-    centerCell({ rowIndex, columnIndex }) {
-      const getOffset = (dimension: keyof Size, index: number) =>
-        Math.max(0, (index + 0.5) * cellPitch[dimension] - (gridSize[dimension] - AXIS_SIZE) / 2);
-      layoutRef.current?.scrollToOffset(
-        getOffset('width', columnIndex),
-        getOffset('height', rowIndex),
-      );
-    },
-  }));
+/** Fills its parent. The number of rows and columns must not change while it is mounted. */
+export function MapGrid(props: MapGridProps) {
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+
+  function updateSize({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout;
+    // A covered screen can report an empty layout.
+    if (width > 0 && (width !== size.width || height !== size.height)) setSize({ width, height });
+  }
 
   return (
-    <View
-      testID="map-grid"
-      style={styles.grid}
-      onLayout={({ nativeEvent }) => setGridSize(nativeEvent.layout)}
-    >
-      <PinnedAxesLayout
-        ref={layoutRef}
-        contentSize={{
-          width: cellPitch.width * axes.rpmBreakpoints.length,
-          height: cellPitch.height * axes.tpsBreakpoints.length,
-        }}
-        corner={
-          <Touchable
-            aria-label="Whole table"
-            onPress={() => dispatch({ type: 'toggleAll' })}
-            style={styles.corner}
-          >
-            <AppText
-              variant="tag"
-              tone="secondary"
-              maxFontSizeMultiplier={1.1}
-              style={styles.cornerText}
-            >
-              {'RPM →\nTPS ↓'}
-            </AppText>
-          </Touchable>
-        }
-        topAxis={<GridAxis axis="rpm" axes={axes} selection={selection} dispatch={dispatch} />}
-        leftAxis={<GridAxis axis="tps" axes={axes} selection={selection} dispatch={dispatch} />}
-      >
-        {axes.tpsBreakpoints.map((tpsPct, rowIndex) => (
-          <View key={tpsPct} style={styles.row}>
-            {axes.rpmBreakpoints.map((rpm, columnIndex) => {
-              const position = { rowIndex, columnIndex };
-              return (
-                <GridCell
-                  key={rpm}
-                  {...position}
-                  {...getCell(layer, position)}
-                  rpm={rpm}
-                  tpsPct={tpsPct}
-                  isSelected={getCell(selection, position)}
-                  dispatch={dispatch}
-                />
-              );
-            })}
-          </View>
-        ))}
-        <LiveMarker axes={axes} cellPitch={cellPitch} />
-      </PinnedAxesLayout>
+    <View testID="map-grid" style={styles.grid} onLayout={updateSize}>
+      {size.width > 0 && <MeasuredGrid {...props} size={size} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
-  row: { flex: 1, flexDirection: 'row' },
-  corner: { flex: 1, justifyContent: 'center' },
-  cornerText: { fontSize: 11, lineHeight: 15 },
 });

@@ -1,19 +1,11 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, {
-  scrollTo,
-  useAnimatedRef,
-  useAnimatedScrollHandler,
-} from 'react-native-reanimated';
-import { AXIS_SIZE, type Size } from './gridMetrics';
-
-export interface PinnedAxesHandle {
-  scrollToOffset: (x: number, y: number) => void;
-}
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { scrollTo, useAnimatedReaction, useAnimatedRef } from 'react-native-reanimated';
+import { AXIS_SIZE } from './gridMetrics';
+import type { GridViewport } from './useGridViewport';
 
 interface PinnedAxesLayoutProps {
-  ref: Ref<PinnedAxesHandle>;
-  contentSize: Size;
+  viewport: GridViewport;
   corner: ReactNode;
   topAxis: ReactNode;
   leftAxis: ReactNode;
@@ -25,61 +17,47 @@ const SCROLL_PROPS = {
   bounces: false,
   overScrollMode: 'never',
   showsVerticalScrollIndicator: false,
+  style: { flex: 1 },
 } as const;
 
 /**
  * Scrolls `children` both ways between two axes that stay in view. The top axis shares their
  * horizontal scroll view; the left axis follows their vertical offset on the UI thread.
  */
-export function PinnedAxesLayout({
-  ref,
-  contentSize,
-  corner,
-  topAxis,
-  leftAxis,
-  children,
-}: PinnedAxesLayoutProps) {
-  const horizontalRef = useRef<ScrollView>(null);
-  const verticalRef = useAnimatedRef<Animated.ScrollView>();
+export function PinnedAxesLayout(props: PinnedAxesLayoutProps) {
+  const { viewport, corner, topAxis, leftAxis, children } = props;
+  const { axes, cellPitch, horizontalRef, verticalRef, offsetY } = viewport;
+  const width = cellPitch.width * axes.rpmBreakpoints.length;
+  const height = cellPitch.height * axes.tpsBreakpoints.length;
   const leftAxisRef = useAnimatedRef<Animated.ScrollView>();
-  const syncLeftAxis = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollTo(leftAxisRef, 0, contentOffset.y, false);
-  });
 
-  useImperativeHandle(ref, () => ({
-    scrollToOffset(x, y) {
-      horizontalRef.current?.scrollTo({ x });
-      verticalRef.current?.scrollTo({ y });
-    },
-  }));
+  useAnimatedReaction(
+    () => offsetY.get(),
+    (y) => scrollTo(leftAxisRef, 0, y, false),
+  );
 
   return (
     <View style={styles.container}>
       <View style={styles.leftColumn}>
         <View style={styles.topRow}>{corner}</View>
-        <Animated.ScrollView
-          ref={leftAxisRef}
-          {...SCROLL_PROPS}
-          scrollEnabled={false}
-          style={styles.fill}
-        >
-          <View style={{ height: contentSize.height }}>{leftAxis}</View>
+        <Animated.ScrollView ref={leftAxisRef} {...SCROLL_PROPS} scrollEnabled={false}>
+          <View style={{ height }}>{leftAxis}</View>
         </Animated.ScrollView>
       </View>
-      <ScrollView ref={horizontalRef} {...SCROLL_PROPS} horizontal style={styles.fill}>
-        <View style={{ width: contentSize.width }}>
+      <Animated.ScrollView
+        ref={horizontalRef}
+        {...SCROLL_PROPS}
+        horizontal
+        // A cell that is cut off on the left would lose its sign.
+        snapToInterval={cellPitch.width}
+      >
+        <View style={{ width }}>
           <View style={styles.topRow}>{topAxis}</View>
-          <Animated.ScrollView
-            ref={verticalRef}
-            {...SCROLL_PROPS}
-            nestedScrollEnabled
-            onScroll={syncLeftAxis}
-            style={styles.fill}
-          >
-            <View style={contentSize}>{children}</View>
+          <Animated.ScrollView ref={verticalRef} {...SCROLL_PROPS} nestedScrollEnabled>
+            <View style={{ height }}>{children}</View>
           </Animated.ScrollView>
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
     </View>
   );
 }
@@ -88,5 +66,4 @@ const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },
   leftColumn: { width: AXIS_SIZE },
   topRow: { height: AXIS_SIZE, flexDirection: 'row' },
-  fill: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
@@ -11,6 +12,7 @@ import {
   type TableOperation,
 } from '../../../domain/tableOperations';
 import { listTrimChanges, type TrimTable } from '../../../domain/trimTable';
+import { CARD_GAP } from '../../../theme/metrics';
 import { formatCount } from '../../../utils/format';
 import {
   AMOUNT_LABELS,
@@ -65,24 +67,26 @@ export function AdjustSheet({ table, selection, onApply, onClose }: AdjustSheetP
       onClose={onClose}
     >
       <SegmentedControl label="Operation" options={KIND_OPTIONS} value={kind} onChange={setKind} />
-      {hasAmount ? (
-        <AmountField
-          label={AMOUNT_LABELS[kind]}
-          input={input}
-          operationError={result?.message}
-          onSubmit={submitOperation}
-        />
-      ) : (
-        <AppText tone="secondary">{BLEND_DESCRIPTIONS[kind]}</AppText>
-      )}
-      {kind === 'interpolate' && (
-        <SegmentedControl
-          label="Direction"
-          options={DIRECTION_OPTIONS}
-          value={direction}
-          onChange={setDirection}
-        />
-      )}
+      <View style={styles.parameters}>
+        {hasAmount ? (
+          <AmountField
+            label={AMOUNT_LABELS[kind]}
+            input={input}
+            operationError={result?.message}
+            onSubmit={submitOperation}
+          />
+        ) : (
+          <AppText tone="secondary">{BLEND_DESCRIPTIONS[kind]}</AppText>
+        )}
+        {kind === 'interpolate' && (
+          <SegmentedControl
+            label="Direction"
+            options={DIRECTION_OPTIONS}
+            value={direction}
+            onChange={setDirection}
+          />
+        )}
+      </View>
       <OperationPreview
         changes={result?.isValid ? listTrimChanges(table.cells, result.value) : []}
         emptyText={getEmptyPreviewText()}
@@ -90,3 +94,8 @@ export function AdjustSheet({ table, selection, onApply, onClose }: AdjustSheetP
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of an `AmountField`, so that switching operations does not move their buttons.
+  parameters: { minHeight: 123, justifyContent: 'center', gap: CARD_GAP },
+});

@@ -34,7 +34,8 @@ export const HeatPreview = memo(function HeatPreview(props: HeatPreviewProps) {
   const palette = usePalette();
   const columnPitch = (width + gap) / (cells[0]?.length ?? 1);
   const rowPitch = (height + gap) / cells.length;
-  const outline = buildCellOutline(columnPitch - gap, rowPitch - gap, 1.5 * gap);
+  const radius = Math.min(1.5 * gap, (rowPitch - gap) / 3);
+  const outline = buildCellOutline(columnPitch - gap, rowPitch - gap, radius);
 
   const shadeStep = fullScaleTrim / SHADE_COUNT;
   const pathsByShade = new Map<number, string>();

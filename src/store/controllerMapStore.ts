@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { TrimTable } from '../domain/trimTable';
 
-export interface LastReadMap {
+interface LastReadMap {
   table: TrimTable;
   /** A saved map "matches ECU" if its hash equals this one. */
   hash: string;

@@ -8,7 +8,7 @@ import type { EcuServices } from '../ecu/createEcuServices';
 import { runWhileConnected } from '../ecu/runWhileConnected';
 import type { OperationScope } from '../guards/guards';
 
-export interface ControllerMapReading {
+interface ControllerMapReading {
   table: TrimTable;
   hash: string;
   /** Non-null if the controller holds a table that violates the map rules. */

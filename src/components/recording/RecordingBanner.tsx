@@ -12,6 +12,7 @@ const TEXT_PROPS = { tone: 'background', maxFontSizeMultiplier: 1.3 } as const;
 
 function RecordingProgressText() {
   const styles = useStyles();
+  const isRecording = useRecording(({ status }) => status === 'recording');
   const hasSaveFailed = useRecording((state) => state.hasSaveFailed);
   const elapsedText = useRecording(({ elapsedMs }) => formatDuration(elapsedMs));
   const sampleCount = useRecording((state) => state.sampleCount);
@@ -19,7 +20,7 @@ function RecordingProgressText() {
     <View accessible style={styles.progress}>
       <Icon name={hasSaveFailed ? 'exclamation-triangle' : 'circle'} tone="background" size={11} />
       <AppText {...TEXT_PROPS} variant="label">
-        Rec
+        {isRecording ? 'Rec' : 'Saving'}
       </AppText>
       <AppText {...TEXT_PROPS} variant="number" testID="recording-elapsed">
         {elapsedText}

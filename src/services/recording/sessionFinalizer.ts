@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import {
   createSessionSummarizer,
   type SessionSummary,
@@ -15,20 +14,28 @@ export interface SessionFinalizer {
 
 export function createSessionFinalizer({ repositories }: ServiceContext): SessionFinalizer {
   const { samples, sessions, sessionSummaries } = repositories;
-  const summaryMutex = new Mutex();
+  /** Opening a ride just after its end joins the computation that is already running. */
+  const pendingSummaries = new Map<string, Promise<SessionSummary>>();
 
-  async function storeSummary(sessionId: string) {
+  async function loadSummary(sessionId: string) {
+    const storedSummary = await sessionSummaries.find(sessionId);
+    if (storedSummary) return storedSummary;
+
     const summarizer = createSessionSummarizer(await samples.getLastTimeMs(sessionId));
     await samples.readPages(sessionId, summarizer.addSamples);
     const summary = summarizer.getSummary();
-    await sessionSummaries.insert(sessionId, summary);
+    // The summary can be recomputed, so a ride still opens while storage is full.
+    await sessionSummaries.insert(sessionId, summary).catch(() => null);
     return summary;
   }
 
-  const ensureSummary = (sessionId: string) =>
-    summaryMutex.runExclusive(
-      async () => (await sessionSummaries.find(sessionId)) ?? storeSummary(sessionId),
-    );
+  function ensureSummary(sessionId: string) {
+    const pendingSummary =
+      pendingSummaries.get(sessionId) ??
+      loadSummary(sessionId).finally(() => pendingSummaries.delete(sessionId));
+    pendingSummaries.set(sessionId, pendingSummary);
+    return pendingSummary;
+  }
 
   return {
     ensureSummary,

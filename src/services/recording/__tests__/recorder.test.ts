@@ -123,7 +123,7 @@ test('after a kill, the ride is interrupted and its notice lasts until it is see
   expect(await sessions.findUnseenStopReason()).toBeNull();
 });
 
-test('after a kill with full storage, the app starts and exports the ride', async () => {
+test('after a kill with full storage, the ride opens and exports', async () => {
   const { app } = await startObservedApp();
   const sessionId = await startRecording(app);
   await app.time.advance(1500);
@@ -133,6 +133,7 @@ test('after a kill with full storage, the app starts and exports the ride', asyn
   await app.services.sessionLibrary.exportCsv(sessionId, jest.fn());
 
   expect(app.phone.state.sharedFiles[0].text.trimEnd().split('\n')).toHaveLength(11);
+  expect((await app.services.sessionLibrary.getSummary(sessionId)).channels.rpm?.max).toBe(0);
 });
 
 test('disposal releases every timer, listener and the background task', async () => {

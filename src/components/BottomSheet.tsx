@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** From this window width the content sits beside the action, to fit above a landscape keyboard. */
-const MIN_TWO_COLUMN_WIDTH = 600;
+const MIN_TWO_COLUMN_WIDTH = 640;
 
 const MODAL_PROPS: ModalProps = {
   statusBarTranslucent: true,

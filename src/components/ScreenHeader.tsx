@@ -1,6 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { SCREEN_PADDING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,17 +17,29 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
   const navigation = useNavigation();
   const routeKey = useRoute().key;
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === routeKey);
+  // Height is scarce in landscape.
+  const maxLineCount = useIsLandscape() ? 1 : 2;
   return (
     <View style={styles.header}>
       {!isFirstScreen && (
         <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
       )}
       <View style={styles.text}>
-        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={maxLineCount}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="caption"
+            tone="secondary"
+            numberOfLines={maxLineCount}
+            maxFontSizeMultiplier={1.3}
+          >
             {subtitle}
           </AppText>
         )}

@@ -40,6 +40,8 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
 const useStyles = createThemedStyles((palette) => ({
   group: {
     flexDirection: 'row',
+    // With large text, a second row is more legible than broken words.
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,

@@ -58,6 +58,12 @@ export function AdjustSheet({ table, selection, onApply, onClose }: AdjustSheetP
     else input.rejectText();
   }
 
+  const preview = (
+    <OperationPreview
+      changes={result?.isValid ? listTrimChanges(table.cells, result.value) : []}
+      emptyText={getEmptyPreviewText()}
+    />
+  );
   return (
     <BottomSheet
       title={`Adjust ${formatCount(countSelectedCells(selection), 'cell')}`}
@@ -74,9 +80,13 @@ export function AdjustSheet({ table, selection, onApply, onClose }: AdjustSheetP
             input={input}
             operationError={result?.message}
             onSubmit={submitOperation}
+            preview={preview}
           />
         ) : (
-          <AppText tone="secondary">{BLEND_DESCRIPTIONS[kind]}</AppText>
+          <>
+            <AppText tone="secondary">{BLEND_DESCRIPTIONS[kind]}</AppText>
+            {preview}
+          </>
         )}
         {kind === 'interpolate' && (
           <SegmentedControl
@@ -87,15 +97,11 @@ export function AdjustSheet({ table, selection, onApply, onClose }: AdjustSheetP
           />
         )}
       </View>
-      <OperationPreview
-        changes={result?.isValid ? listTrimChanges(table.cells, result.value) : []}
-        emptyText={getEmptyPreviewText()}
-      />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   // The height of an `AmountField`, so that switching operations does not move their buttons.
-  parameters: { minHeight: 123, justifyContent: 'center', gap: CARD_GAP },
+  parameters: { minHeight: 193, justifyContent: 'space-evenly', gap: CARD_GAP },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { NumberField } from '../../../components/NumberField';
@@ -12,10 +13,12 @@ interface AmountFieldProps {
   /** Why a valid amount cannot be applied. */
   operationError?: string;
   onSubmit: () => void;
+  /** Shown before the steppers, so that it stays in view above the keyboard. */
+  preview?: ReactNode;
 }
 
 /** A number field with steppers, so that most edits need no keyboard. */
-export function AmountField({ label, input, operationError, onSubmit }: AmountFieldProps) {
+export function AmountField({ label, input, operationError, onSubmit, preview }: AmountFieldProps) {
   return (
     <>
       <NumberField
@@ -29,6 +32,7 @@ export function AmountField({ label, input, operationError, onSubmit }: AmountFi
         onChangeText={input.setText}
         onSubmitEditing={onSubmit}
       />
+      {preview}
       <EqualColumns>
         {STEPS.map((step) => (
           <Button

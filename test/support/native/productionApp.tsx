@@ -1,5 +1,5 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppRegistry, Platform, type AppStateStatus } from 'react-native';
+import { AppRegistry, Platform, ScrollView, type AppStateStatus } from 'react-native';
 import { createSimulator } from '../../../dev/simulator/createSimulator';
 import type { SimulatorOptions } from '../../../dev/simulator/options';
 import { systemClock } from '../../../src/platform/native/systemClock';
@@ -14,16 +14,23 @@ const STEP_DURATION_MS = 100;
 const WAIT_TIMEOUT_MS = 30_000;
 /** Longer than a screen transition or the bottom sheet's animation. */
 const TRANSITION_DURATION_MS = 600;
-/** Caused by importing @react-navigation/stack. */
-const NAVIGATOR_IMPORT_WARNING = /^InteractionManager has been deprecated/;
+const IGNORED_WARNINGS = [
+  // Caused by importing @react-navigation/stack.
+  'InteractionManager has been deprecated',
+  '[Reanimated] scrollTo() is not supported with Jest',
+];
 
 const consoleMessages: unknown[][] = [];
 
 for (const level of ['warn', 'error'] as const) {
   jest.spyOn(console, level).mockImplementation((...parts) => {
-    if (!NAVIGATOR_IMPORT_WARNING.test(String(parts[0]))) consoleMessages.push(parts);
+    const isIgnored = IGNORED_WARNINGS.some((prefix) => String(parts[0]).startsWith(prefix));
+    if (!isIgnored) consoleMessages.push(parts);
   });
 }
+
+// Reanimated subscribes to scroll events by view tag, which the mocked ScrollView lacks.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 function loadRootComponent() {
   if (Platform.OS === 'android') {

@@ -21,6 +21,9 @@ export interface FirmwareJob {
   error: (UserMessage & { failedState: FirmwareJobState }) | null;
 }
 
+/** The fields that stay constant during the transfer. */
+export type JobStatus = Omit<FirmwareJob, 'bytesSent' | 'transferDurationMs'>;
+
 export function isJobActive(job: FirmwareJob | null): boolean {
   return job !== null && job.state !== 'done' && job.state !== 'failed';
 }

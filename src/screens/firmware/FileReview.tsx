@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import { useBlockReason } from '../../hooks/useBlockReason';
+import { useFirmware } from '../../hooks/useFirmware';
 import type { FirmwareSelection } from '../../store/firmwareStore';
 import { formatCount } from '../../utils/format';
 import { InstalledFirmwareCard } from './InstalledFirmwareCard';
@@ -39,7 +40,8 @@ function SelectedFile({ fileName, image, refusal }: FirmwareSelection) {
 }
 
 /** The screen before a job starts: the installed version beside the chosen file. */
-export function FileReview({ selection }: { selection: FirmwareSelection | null }) {
+export function FileReview() {
+  const selection = useFirmware((state) => state.selection);
   const isUnsupported = useBlockReason('read') === 'firmwareUnsupported';
   return (
     <>

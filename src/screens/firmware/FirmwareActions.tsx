@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
-import { isJobActive } from '../../domain/firmwareJob';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useFirmware } from '../../hooks/useFirmware';
 import { useServices } from '../../hooks/useServices';
-import type { FirmwareState } from '../../store/firmwareStore';
 import { getJobMessage } from './jobMessage';
 import { getWarningDialog } from './warningDialog';
 
-export function FirmwareActions({ selection, job }: FirmwareState) {
+export function FirmwareActions() {
   const { firmwareUpdater } = useServices();
   const dialogs = useDialogs();
   const navigation = useNavigation();
-  const hasFailed = job?.state === 'failed';
+  const hasImage = useFirmware(({ selection }) => selection?.image !== undefined);
+  const jobState = useFirmware(({ job }) => job?.state);
+  const hasFailed = jobState === 'failed';
 
   const chooseFile = useAction(firmwareUpdater.chooseFile);
   const update = useAction(async () => {
@@ -24,21 +25,21 @@ export function FirmwareActions({ selection, job }: FirmwareState) {
     if (endedJob && !isResultInView) dialogs.showMessage(getJobMessage(endedJob));
   });
 
-  if (isJobActive(job)) return null;
-  if (job?.state === 'done') {
+  if (jobState === 'done') {
     return <Button label="Done" variant="primary" onPress={() => navigation.goBack()} />;
   }
+  if (jobState && !hasFailed) return null;
   return (
     <EqualColumns>
       <Button
         label="Choose file"
         icon="folder-open"
-        variant={selection?.image ? 'secondary' : 'primary'}
+        variant={hasImage ? 'secondary' : 'primary'}
         isBusy={chooseFile.isPending}
         isDisabled={update.isPending}
         onPress={chooseFile.run}
       />
-      {selection?.image && (
+      {hasImage && (
         <Button
           label={hasFailed ? 'Retry' : 'Update'}
           icon={hasFailed ? 'redo' : 'upload'}

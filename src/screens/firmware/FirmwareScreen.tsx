@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
 import { EngineBadge } from '../../components/connection/EngineBadge';
 import { Screen } from '../../components/Screen';
 import { isJobActive } from '../../domain/firmwareJob';
 import { useController } from '../../hooks/useConnection';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useFirmware } from '../../hooks/useFirmware';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { FileReview } from './FileReview';
@@ -16,10 +16,11 @@ export function FirmwareScreen() {
   const { firmwareUpdater } = useServices();
   const dialogs = useDialogs();
   const controller = useController();
-  const { selection, job } = useStore(firmwareUpdater.store);
+  const hasJob = useFirmware(({ job }) => job !== null);
+  const isUpdating = useFirmware(({ job }) => isJobActive(job));
 
   useEffect(() => firmwareUpdater.clearSelection, [firmwareUpdater]);
-  useLeaveGuard(isJobActive(job), async () => {
+  useLeaveGuard(isUpdating, async () => {
     const shouldLeave = await dialogs.confirm({
       title: 'Leave during the update?',
       detail:
@@ -35,9 +36,9 @@ export function FirmwareScreen() {
     <Screen
       title="Firmware"
       headerRight={controller ? <EngineBadge /> : <ConnectionBadge />}
-      footer={<FirmwareActions selection={selection} job={job} />}
+      footer={<FirmwareActions />}
     >
-      {job ? <JobProgress job={job} /> : <FileReview selection={selection} />}
+      {hasJob ? <JobProgress /> : <FileReview />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { estimateRemainingMs, getSentPct, type FirmwareJob } from '../../domain/firmwareJob';
+import { useFirmware } from '../../hooks/useFirmware';
 import type { ColorName } from '../../theme/palette';
 import { formatDuration } from '../../utils/format';
 
@@ -16,7 +17,10 @@ const STATE_STYLES: Record<FirmwareJob['state'], { label: string; tone?: ColorNa
   failed: { label: 'Stopped', tone: 'danger' },
 };
 
-export function TransferCard({ job }: { job: FirmwareJob }) {
+export function TransferCard() {
+  const job = useFirmware((state) => state.job);
+  if (!job) return null;
+
   const { label, tone } = STATE_STYLES[job.state];
   const sentPct = getSentPct(job);
   const remainingMs = job.state === 'transferring' ? estimateRemainingMs(job) : null;

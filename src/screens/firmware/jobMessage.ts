@@ -1,11 +1,11 @@
-import type { FirmwareJob } from '../../domain/firmwareJob';
+import type { JobStatus } from '../../domain/firmwareJob';
 import type { UserMessage } from '../../utils/appError';
 
 interface JobMessage extends UserMessage {
   tone: 'danger' | 'success' | 'secondary';
 }
 
-export function getJobMessage({ state, error, toVersion }: FirmwareJob): JobMessage {
+export function getJobMessage({ state, error, toVersion }: JobStatus): JobMessage {
   if (error) {
     return { tone: 'danger', title: 'Update failed', detail: `${error.title}. ${error.detail}` };
   }

@@ -1,20 +1,19 @@
 import type { Step } from '../../components/StepList';
-import type { FirmwareJob } from '../../domain/firmwareJob';
+import type { JobStatus } from '../../domain/firmwareJob';
 import { isFirmwareSupported } from '../../domain/firmwareVersion';
 import { formatCount } from '../../utils/format';
 
-function describeBackup({ state, error, backupName }: FirmwareJob) {
+function describeBackup({ state, error, backupName }: JobStatus) {
   if (backupName !== null) return `Kept as “${backupName}”`;
   const isPending = (error?.failedState ?? state) === 'idle';
   return isPending ? 'A copy stays in Maps' : 'Skipped: the controller holds no valid map';
 }
 
 /** One step for each state that a running job passes through. */
-export function getJobSteps(job: FirmwareJob): Step[] {
-  const sentText = `${job.bytesSent.toLocaleString('en-US')} of ${formatCount(job.fileSize, 'byte')}`;
+export function getJobSteps(job: JobStatus): Step[] {
   const steps = [
     { state: 'idle', title: 'Back up the map', detail: describeBackup(job) },
-    { state: 'transferring', title: 'Send the file', detail: sentText },
+    { state: 'transferring', title: 'Send the file', detail: formatCount(job.fileSize, 'byte') },
     { state: 'verifying', title: 'Verify', detail: 'The controller checks every byte' },
     { state: 'rebooting', title: 'Reboot', detail: 'The new version is read back' },
   ].filter(({ state }) => state !== 'idle' || isFirmwareSupported(job.fromVersion));

@@ -49,12 +49,12 @@ export async function installImage(
   { image, scope, signal }: Installation,
   updateJob: (changes: Partial<FirmwareJob>) => void,
 ): Promise<void> {
-  const { link, connection, clock } = services;
+  const { connection, clock } = services;
   const backupName = await backUpMap(services, scope);
 
   updateJob({ state: 'transferring', backupName });
   const startMs = clock.getMonotonicMs();
-  await sendImage(link, scope, image, (bytesSent) =>
+  await sendImage(services, scope, image, (bytesSent) =>
     updateJob({ bytesSent, transferDurationMs: clock.getMonotonicMs() - startMs }),
   );
 

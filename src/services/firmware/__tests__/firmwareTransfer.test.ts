@@ -52,6 +52,26 @@ test('estimates the remaining time to within 5 %', async () => {
   expect(estimateRemainingMs(partialJob)! / actualRemainingMs).toBeCloseTo(1, 1);
 });
 
+test('needs 16 writes for a full chunk at MTU 247', async () => {
+  const app = await startFirmwareApp();
+  const fragmentCounts: number[] = [];
+  let fragmentCount = 0;
+  app.simulator.setFaults({
+    shouldLoseFragment(direction) {
+      if (direction === 'toController') fragmentCount++;
+      return false;
+    },
+    onCommand({ cmd }) {
+      if (cmd === 'fwChunk') fragmentCounts.push(fragmentCount);
+      fragmentCount = 0;
+    },
+  });
+
+  await app.runUpdate();
+
+  expect(fragmentCounts).toEqual([16, 16, 16, 16, 7]);
+});
+
 describe('the map backup', () => {
   test('is stored before fwBegin', async () => {
     const app = await startFirmwareApp();

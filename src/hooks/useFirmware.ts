@@ -1,0 +1,15 @@
+import omit from 'lodash/omit';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { JobStatus } from '../domain/firmwareJob';
+import type { FirmwareState } from '../store/firmwareStore';
+import { useServices } from './useServices';
+
+export function useFirmware<Selection>(select: (state: FirmwareState) => Selection): Selection {
+  return useStore(useServices().firmwareUpdater.store, select);
+}
+
+/** Does not re-render for each chunk, since a long render slows the transfer. */
+export function useJobStatus(): JobStatus | null {
+  return useFirmware(useShallow(({ job }) => job && omit(job, 'bytesSent', 'transferDurationMs')));
+}

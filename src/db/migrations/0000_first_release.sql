@@ -66,7 +66,8 @@ CREATE TABLE `sessions` (
 	`state` text NOT NULL,
 	`trim_table` text,
 	`tps_calibration` text,
-	`spoof_settings` text
+	`spoof_settings` text,
+	`unseen_stop_reason` text
 );
 --> statement-breakpoint
 CREATE INDEX `sessions_started_at` ON `sessions` (`started_at`);--> statement-breakpoint

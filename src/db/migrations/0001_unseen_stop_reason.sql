@@ -1,1 +1,0 @@
-ALTER TABLE `sessions` ADD `unseen_stop_reason` text;

@@ -1,0 +1,53 @@
+import type { Sample } from '../session';
+import type { TrimTable } from '../trimTable';
+import { interpolateTrim } from '../interpolation';
+import { forEachInBatches } from './checkpoint';
+import { createObservationCollector, type Observation } from './observations';
+import { createRejectionCounts, type RejectionCounts } from './rejectionReasons';
+import { createSampleFilter } from './sampleFilter';
+
+export interface RecordedRide {
+  /** The controller's table during the ride. */
+  trimTable: TrimTable;
+  /** In time order: all at once, or in pages so that a long ride is never in memory. */
+  samples: readonly Sample[] | AsyncIterable<readonly Sample[]>;
+}
+
+/** Rides condensed onto one grid. A change of targets needs only this, not the samples. */
+export interface RideEvidence {
+  /** The latest ride's table, interpolated at the grid's breakpoints. */
+  riddenTable: TrimTable;
+  observations: Observation[];
+  rejectionCounts: RejectionCounts;
+}
+
+/** `rides` are oldest first. `reportProgress` is awaited after each batch of samples. */
+export async function collectEvidence(
+  editedTable: TrimTable,
+  rides: readonly RecordedRide[],
+  reportProgress: (readSampleCount: number) => Promise<void>,
+): Promise<RideEvidence> {
+  const observations: Observation[] = [];
+  const rejectionCounts = createRejectionCounts();
+  let readSampleCount = 0;
+  const checkpoint = () => reportProgress(readSampleCount);
+
+  for (const { trimTable, samples } of rides) {
+    const collectSample = createObservationCollector(observations, editedTable, trimTable);
+    const filter = createSampleFilter(collectSample, rejectionCounts);
+    for await (const page of 'length' in samples ? [samples] : samples) {
+      await forEachInBatches(page, checkpoint, (sample) => {
+        filter.add(sample);
+        readSampleCount++;
+      });
+    }
+    filter.flush();
+  }
+
+  const { rpmBreakpoints, tpsBreakpoints } = editedTable;
+  const latestTable = rides.at(-1)?.trimTable ?? editedTable;
+  const cells = tpsBreakpoints.map((tpsPct) =>
+    rpmBreakpoints.map((rpm) => interpolateTrim(latestTable, rpm, tpsPct)),
+  );
+  return { riddenTable: { rpmBreakpoints, tpsBreakpoints, cells }, observations, rejectionCounts };
+}

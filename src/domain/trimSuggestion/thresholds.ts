@@ -1,0 +1,74 @@
+/** Every tunable value of the trim suggestion. */
+
+/** Exhaust gas reaches the sensor after `rpmMilliseconds / rpm`. */
+export const SENSOR_DELAY = { rpmMilliseconds: 750_000, minMs: 80, maxMs: 600 };
+
+/** A longer interval between samples is a gap. One lost sample at 5 Hz is not. */
+export const MAX_SAMPLE_INTERVAL_MS = 450;
+
+export const WARM_UP = {
+  /** Below this the engine is stopped or cranking. */
+  minRunningRpm: 500,
+  afterStartMs: 20_000,
+  minCoolantC: 60,
+  /** Replaces `minCoolantC` on a bike without a coolant sensor. */
+  minRunningMs: 300_000,
+};
+
+export const TRANSIENT = {
+  /** The throttle is moving if it changes by more than `maxChangePct` within `windowMs`. */
+  maxChangePct: 2.5,
+  windowMs: 250,
+  settlingMs: 400,
+};
+
+export const OVERRUN = {
+  closedThrottlePct: 1.5,
+  minRpm: 2000,
+  /** Some engines cut fuel with the throttle slightly open, which only the AFR reveals. */
+  fuelCutThrottlePct: 10,
+  fuelCutAfr: 17.5,
+  /** The AFR rises for this long before it reaches `fuelCutAfr`. */
+  onsetMs: 500,
+  recoveryMs: 1000,
+};
+
+export const AFR_READING = {
+  /** Common widebands clip at 10, and at 18 to 22. The limits themselves count as saturated. */
+  richLimit: 10,
+  leanLimit: 18,
+  /** A sensor that is heating or has failed repeats one value. */
+  constantMs: 2000,
+};
+
+/** Seconds of usable riding that a cell needs, weighted by its share of the interpolation. */
+export const COVERAGE = {
+  minSeconds: 0.2,
+  /** The sum over the cell and its eight neighbours, which the fit pools with it. */
+  minNeighbourhoodSeconds: 3,
+  /** Needed to remove fuel under load. */
+  strongSeconds: 8,
+};
+
+/** Trim points, relative to the latest ride's map. */
+export const CHANGE_LIMITS = { maxGain: 15, maxLoss: 8 };
+
+export const HIGH_LOAD_TPS_PCT = 50;
+
+export const FIT = {
+  /** Noise is correlated for about this long, so shorter observations add no information. */
+  maxObservationSeconds: 1,
+  /** The standard deviation, in trim points, of a one-second observation is at least this. */
+  minNoiseTrim: 1,
+  /** Residuals beyond this many standard deviations lose weight (Huber's function). */
+  outlierThreshold: 1.5,
+  reweightingCount: 4,
+  /** Penalty weights in seconds of data. The marginal likelihood selects the smoothness. */
+  ridgeWeight: 0.01,
+  smoothnessWeights: [0.002, 0.006, 0.02, 0.06, 0.2, 0.6, 3],
+  initialSmoothness: { rpm: 0.02, tps: 0.06 },
+  curvatureToSlopeRatio: 5,
+  /** Smoothness is measured on these scales. Airflow changes fastest at small throttle openings. */
+  getRpmPosition: (rpm: number) => rpm / 1000,
+  getTpsPosition: (tpsPct: number) => Math.sqrt(tpsPct + 5),
+};

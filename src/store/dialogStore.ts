@@ -32,11 +32,11 @@ export interface MenuItem {
   onPress: () => void;
 }
 
-export interface MenuOptions extends DialogText {
+interface MenuOptions extends DialogText {
   items: MenuItem[];
 }
 
-export type DialogRequest =
+type DialogRequest =
   | ({ kind: 'message' } & DialogText)
   | ({ kind: 'confirm' } & ConfirmOptions)
   | ({ kind: 'prompt' } & PromptOptions)

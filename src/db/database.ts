@@ -5,7 +5,6 @@ import once from 'lodash/once';
 import type { SqlConnection, SqlValue } from '../platform/sqlConnection';
 import { AppError, type UserMessage } from '../utils/appError';
 import { createEmitter, type Subscribe } from '../utils/emitter';
-import { eraseDatabase } from './eraseDatabase';
 import { migrateDatabase } from './migrate';
 
 /** Names a change event. It is also the first element of the query keys that the event invalidates. */
@@ -47,7 +46,7 @@ const WRITE_FAILURE_MESSAGE: UserMessage = {
 
 const ERASE_FAILURE_MESSAGE: UserMessage = {
   title: 'Not everything was deleted',
-  detail: 'Free a little space on your phone and try again.',
+  detail: 'Restart Mainjet and try again.',
 };
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
@@ -83,8 +82,9 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       changes.emit(entityName);
     },
     onChange: changes.subscribe,
+    // Unlike any SQL statement, deleting the file needs no free space.
     eraseAndClose: () =>
-      runExclusive(() => eraseDatabase(connection).then(closeConnection), ERASE_FAILURE_MESSAGE),
+      runExclusive(() => closeConnection().then(connection.deleteFile), ERASE_FAILURE_MESSAGE),
     close: () => mutex.runExclusive(closeConnection),
   };
 }

@@ -6,7 +6,7 @@ export type TestStorage = Awaited<ReturnType<typeof createTestStorage>>;
 /** A real SQLite database that outlives its connections, as a file does. */
 export async function createTestStorage(fileContents?: Uint8Array) {
   const { Database } = await initSqlJs();
-  const database = new Database(fileContents);
+  let database = new Database(fileContents);
   let shouldFail: ((sql: string) => boolean) | null = null;
 
   const query = (sql: string, parameters?: SqlValue[]) =>
@@ -23,6 +23,7 @@ export async function createTestStorage(fileContents?: Uint8Array) {
       runStatement,
       runScript: async (sql) => void (await runStatement(sql)),
       close: async () => void (isOpen = false),
+      deleteFile: async () => void (database = new Database()),
     };
   }
 

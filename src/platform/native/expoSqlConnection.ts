@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../sqlConnection';
 
 const DATABASE_FILE_NAME = 'mainjet.db';
@@ -18,5 +18,6 @@ export async function openExpoSqlConnection(): Promise<SqlConnection> {
     },
     runScript: (sql) => database.execAsync(sql),
     close: () => database.closeAsync(),
+    deleteFile: () => deleteDatabaseAsync(DATABASE_FILE_NAME),
   };
 }

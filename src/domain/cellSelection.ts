@@ -4,7 +4,7 @@ import { mapCells, type CellPosition } from './trimTable';
 export type CellSelection = boolean[][];
 
 /** What a tap on a cell selects: that cell, or one corner of a rectangle. */
-export type SelectionTool = 'cell' | 'rectangle';
+type SelectionTool = 'cell' | 'rectangle';
 
 export interface SelectionState {
   selection: CellSelection;

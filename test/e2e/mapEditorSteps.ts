@@ -1,7 +1,7 @@
 import type { SimulatorOptions } from '../../dev/simulator/options';
 import type { AppDriver } from '../../scripts/appDriver';
 
-export const SMALL_TABLE = {
+const SMALL_TABLE = {
   rpmBreakpoints: [2000, 3000, 6000],
   tpsBreakpoints: [0, 50],
   cells: [

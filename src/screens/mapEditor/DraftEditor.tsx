@@ -1,4 +1,4 @@
-import { useReducer, useRef, useState } from 'react';
+import { useCallback, useReducer, useRef, useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { createSelectionState, reduceSelection } from '../../domain/cellSelection';
 import type { FuelMap } from '../../domain/fuelMap';
@@ -46,6 +46,7 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
     createSelectionState,
   );
   const [isAdjusting, setIsAdjusting] = useState(false);
+  const openAdjustSheet = useCallback(() => setIsAdjusting(true), []);
   const { selection, tool, openCell } = selectionState;
   const table = { ...savedMap, cells: history.present };
   const unsavedCount = listTrimChanges(savedMap.cells, history.present).length;
@@ -112,11 +113,7 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
         }
         controls={
           <>
-            <SelectionBar
-              state={selectionState}
-              dispatch={dispatch}
-              onAdjust={() => setIsAdjusting(true)}
-            />
+            <SelectionBar state={selectionState} dispatch={dispatch} onAdjust={openAdjustSheet} />
             <SaveAndWriteButtons hasUnsavedEdits={unsavedCount > 0} isSelecting={tool !== null} />
           </>
         }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { useAction } from '../../hooks/useAction';
@@ -11,7 +12,10 @@ interface SaveAndWriteButtonsProps {
   isSelecting: boolean;
 }
 
-export function SaveAndWriteButtons({ hasUnsavedEdits, isSelecting }: SaveAndWriteButtonsProps) {
+export const SaveAndWriteButtons = memo(function SaveAndWriteButtons({
+  hasUnsavedEdits,
+  isSelecting,
+}: SaveAndWriteButtonsProps) {
   const navigation = useNavigation();
   const saveMap = useAction(useServices().mapEditor.save);
   const isCompact = useIsLandscape();
@@ -33,4 +37,4 @@ export function SaveAndWriteButtons({ hasUnsavedEdits, isSelecting }: SaveAndWri
       />
     </EqualColumns>
   );
-}
+});

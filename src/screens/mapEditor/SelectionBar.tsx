@@ -1,4 +1,4 @@
-import type { Dispatch } from 'react';
+import { memo, type Dispatch } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -29,31 +29,37 @@ interface SelectionBarProps {
   onAdjust: () => void;
 }
 
-/** Both of its forms have one line and one row of controls, so the grid keeps its size. */
-export function SelectionBar({ state, dispatch, onAdjust }: SelectionBarProps) {
-  if (state.tool === null) {
-    return (
-      <View style={styles.bar}>
-        <HeatLegend />
-        <View style={styles.controls}>
-          <Button
-            isCompact
-            label="Select cells"
-            icon="vector-square"
-            style={styles.wideControl}
-            onPress={() => dispatch({ type: 'setTool', tool: 'cell' })}
-          />
-          <Button
-            isCompact
-            label="Select all"
-            icon="th"
-            style={styles.wideControl}
-            onPress={() => dispatch({ type: 'toggleAll' })}
-          />
-        </View>
+const IdleBar = memo(function IdleBar({ dispatch }: Pick<SelectionBarProps, 'dispatch'>) {
+  return (
+    <View style={styles.bar}>
+      <HeatLegend />
+      <View style={styles.controls}>
+        <Button
+          isCompact
+          label="Select cells"
+          icon="vector-square"
+          style={styles.wideControl}
+          onPress={() => dispatch({ type: 'setTool', tool: 'cell' })}
+        />
+        <Button
+          isCompact
+          label="Select all"
+          icon="th"
+          style={styles.wideControl}
+          onPress={() => dispatch({ type: 'toggleAll' })}
+        />
       </View>
-    );
-  }
+    </View>
+  );
+});
+
+/** Both of its forms have one line and one row of controls, so the grid keeps its size. */
+export const SelectionBar = memo(function SelectionBar({
+  state,
+  dispatch,
+  onAdjust,
+}: SelectionBarProps) {
+  if (state.tool === null) return <IdleBar dispatch={dispatch} />;
 
   const selectedCount = countSelectedCells(state.selection);
   return (
@@ -87,7 +93,7 @@ export function SelectionBar({ state, dispatch, onAdjust }: SelectionBarProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { gap: 8 },

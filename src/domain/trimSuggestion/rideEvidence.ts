@@ -6,11 +6,14 @@ import { createObservationCollector, type Observation } from './observations';
 import { createRejectionCounts, type RejectionCounts } from './rejectionReasons';
 import { createSampleFilter } from './sampleFilter';
 
+/** Passes each page of samples to `onPage`, and awaits it before reading the next. */
+type PageReader = (onPage: (page: readonly Sample[]) => Promise<void>) => Promise<void>;
+
 export interface RecordedRide {
   /** The controller's table during the ride. */
   trimTable: TrimTable;
   /** In time order: all at once, or in pages so that a long ride is never in memory. */
-  samples: readonly Sample[] | AsyncIterable<readonly Sample[]>;
+  samples: readonly Sample[] | PageReader;
 }
 
 /** Rides condensed onto one grid. A change of targets needs only this, not the samples. */
@@ -35,12 +38,12 @@ export async function collectEvidence(
   for (const { trimTable, samples } of rides) {
     const collectSample = createObservationCollector(observations, editedTable, trimTable);
     const filter = createSampleFilter(collectSample, rejectionCounts);
-    for await (const page of 'length' in samples ? [samples] : samples) {
-      await forEachInBatches(page, checkpoint, (sample) => {
+    const addPage = (page: readonly Sample[]) =>
+      forEachInBatches(page, checkpoint, (sample) => {
         filter.add(sample);
         readSampleCount++;
       });
-    }
+    await (typeof samples === 'function' ? samples(addPage) : addPage(samples));
     filter.flush();
   }
 

@@ -102,11 +102,11 @@ test('refuses a target list of the wrong length', async () => {
 
 test('pages give the same result as one array', async () => {
   const ride = createRide(0, [30, { afr: 14.4 }], [30, { tpsPct: 45, afr: 13 }]);
-  async function* readPages() {
-    yield ride.samples.slice(0, 301);
-    yield ride.samples.slice(301);
+  async function readPages(onPage) {
+    await onPage(ride.samples.slice(0, 301));
+    await onPage(ride.samples.slice(301));
   }
-  expect(await suggest([{ ...ride, samples: readPages() }])).toEqual(await suggest([ride]));
+  expect(await suggest([{ ...ride, samples: readPages }])).toEqual(await suggest([ride]));
 });
 
 test('stops after the batch in which it is aborted', async () => {

@@ -3,6 +3,7 @@ import { createControllerMapRepository } from './repositories/controllerMapRepos
 import { createDeviceRepository } from './repositories/deviceRepository';
 import { createFuelMapRepository } from './repositories/fuelMapRepository';
 import { createPreferencesRepository } from './repositories/preferencesRepository';
+import { createRowTargetRepository } from './repositories/rowTargetRepository';
 import { createSampleRepository } from './repositories/sampleRepository';
 import { createSessionRepository } from './repositories/sessionRepository';
 import { createSessionSummaryRepository } from './repositories/sessionSummaryRepository';
@@ -17,6 +18,7 @@ export function createRepositories(database: Database) {
     devices: createDeviceRepository(database),
     fuelMaps: createFuelMapRepository(database),
     preferences: createPreferencesRepository(database),
+    rowTargets: createRowTargetRepository(database),
     samples: createSampleRepository(database),
     sessions: createSessionRepository(database),
     sessionSummaries: createSessionSummaryRepository(database),

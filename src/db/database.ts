@@ -17,6 +17,7 @@ export type EntityName =
   | 'sessions'
   | 'samples'
   | 'sessionSummaries'
+  | 'rowTargets'
   | 'preferences';
 
 type Query<Result> = (orm: BaseSQLiteDatabase<'async', SqliteRemoteResult>) => Promise<Result>;

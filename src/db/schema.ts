@@ -106,6 +106,13 @@ export const sessionSummaries = sqliteTable('session_summaries', {
   summary: defineJson<SessionSummary>().notNull(),
 });
 
+/** Keyed by throttle position and not by map, so that targets carry over to any other map. */
+export const rowTargets = sqliteTable('row_targets', {
+  tpsPct: real().primaryKey(),
+  afr: real().notNull(),
+  isEnabled: defineBoolean().notNull(),
+});
+
 /** Has at most one row. */
 export const preferences = sqliteTable('preferences', {
   id: integer().primaryKey(),

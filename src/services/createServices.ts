@@ -9,6 +9,7 @@ import { createRecordingServices } from './recording/createRecordingServices';
 import type { ServiceContext } from './serviceContext';
 import { createSettingsServices } from './settings/createSettingsServices';
 import { createTpsServices } from './tps/createTpsServices';
+import { createRideTuner } from './tuning/rideTuner';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
@@ -18,6 +19,7 @@ async function wireServices(context: ServiceContext) {
   return {
     ...coreServices,
     ...recordingServices,
+    rideTuner: createRideTuner(coreServices),
     ...createTpsServices(coreServices),
     ...createFirmwareServices(coreServices),
     ...createSettingsServices({ ...coreServices, ...recordingServices }),

@@ -1,10 +1,17 @@
 import { desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Session, SessionHeader } from '../../domain/session';
+import type { RideCandidate } from '../../domain/trimSuggestion/rideConflict';
 import type { Database } from '../database';
 import { sessions } from '../schema';
 
 const { id, name, deviceId, startedAt, endedAt, sampleRateHz, sampleCount, state } = sessions;
 const HEADER_COLUMNS = { id, name, deviceId, startedAt, endedAt, sampleRateHz, sampleCount, state };
+const CANDIDATE_COLUMNS = {
+  ...HEADER_COLUMNS,
+  tpsCalibration: sessions.tpsCalibration,
+  spoofSettings: sessions.spoofSettings,
+  hasTrimTable: isNotNull(sessions.trimTable).mapWith(Boolean),
+};
 const NEWEST_FIRST = [desc(startedAt), desc(sql`rowid`)];
 const HAS_UNSEEN_STOP = isNotNull(sessions.unseenStopReason);
 
@@ -19,6 +26,15 @@ export function createSessionRepository({ read, write }: Database) {
           .orderBy(...NEWEST_FIRST)
           .limit(limit)
           .offset(offset),
+      ),
+
+    /** Newest first. */
+    listTuningCandidates: (): Promise<RideCandidate[]> =>
+      read((orm) =>
+        orm
+          .select(CANDIDATE_COLUMNS)
+          .from(sessions)
+          .orderBy(...NEWEST_FIRST),
       ),
 
     listUnfinished: (): Promise<SessionHeader[]> =>

@@ -1,13 +1,12 @@
 import chunk from 'lodash/chunk';
 import { getElement } from '../../utils/getElement';
-import { hasSupport, proposeTrim, type CellAnalysis } from './cellAnalysis';
+import { hasSupport, isHighLoadRow, proposeTrim, type CellAnalysis } from './cellAnalysis';
 import { forEachInBatches, type Checkpoint } from './checkpoint';
 import { fitTrimChanges, type Equation } from './fitTrimChanges';
 import { getCellWeights } from './observations';
 import type { RejectionCounts } from './rejectionReasons';
 import type { RideEvidence } from './rideEvidence';
 import { interpolateTargetAfr, type TargetAfrByRow } from './targetAfr';
-import { HIGH_LOAD_TPS_PCT } from './thresholds';
 
 export interface RideAnalysis {
   cellAnalyses: CellAnalysis[][];
@@ -74,9 +73,7 @@ export async function analyzeEvidence(
   );
 
   const cellAnalyses = cells.map((row, rowIndex) => {
-    // The last row applies up to full throttle, whatever its breakpoint.
-    const isHighLoad =
-      getElement(tpsBreakpoints, rowIndex) >= HIGH_LOAD_TPS_PCT || rowIndex === rowCount - 1;
+    const isHighLoad = isHighLoadRow(tpsBreakpoints, rowIndex);
     return row.map((riddenTrim, columnIndex): CellAnalysis => {
       const cellIndex = rowIndex * rpmBreakpoints.length + columnIndex;
       const { seconds: coverageSeconds, afrSeconds } = getElement(cellTotals, cellIndex);

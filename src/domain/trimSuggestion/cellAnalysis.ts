@@ -1,7 +1,9 @@
 import clamp from 'lodash/clamp';
 import sum from 'lodash/sum';
+import { getElement } from '../../utils/getElement';
+import { countSelectedCells, type CellSelection } from '../cellSelection';
 import { getCell, mapCells, TRIM_RULE, type CellPosition } from '../trimTable';
-import { CHANGE_LIMITS, COVERAGE } from './thresholds';
+import { CHANGE_LIMITS, COVERAGE, HIGH_LOAD_TPS_PCT } from './thresholds';
 
 export interface TrimProposal {
   trim: number;
@@ -29,6 +31,12 @@ export function hasSupport(coverageSeconds: number[][], position: CellPosition):
     getCell(coverageSeconds, position) >= COVERAGE.minSeconds &&
     sum(neighbourhood) >= COVERAGE.minNeighbourhoodSeconds
   );
+}
+
+/** The last row applies up to full throttle, whatever its breakpoint. */
+export function isHighLoadRow(tpsBreakpoints: number[], rowIndex: number): boolean {
+  const isLastRow = rowIndex === tpsBreakpoints.length - 1;
+  return isLastRow || getElement(tpsBreakpoints, rowIndex) >= HIGH_LOAD_TPS_PCT;
 }
 
 interface ProposalInputs {
@@ -60,4 +68,17 @@ export function applyProposals(cells: number[][], analyses: CellAnalysis[][]): n
     if (!proposal) return trim;
     return proposal.canRemoveFuel ? proposal.trim : Math.max(trim, proposal.trim);
   });
+}
+
+/** Applies the proposals of the selected cells, or of all cells if none is selected. */
+export function applySelectedProposals(
+  cells: number[][],
+  analyses: CellAnalysis[][],
+  selection: CellSelection,
+): number[][] {
+  const suggestedCells = applyProposals(cells, analyses);
+  if (countSelectedCells(selection) === 0) return suggestedCells;
+  return mapCells(selection, (isSelected, position) =>
+    getCell(isSelected ? suggestedCells : cells, position),
+  );
 }

@@ -17,3 +17,11 @@ export function createRejectionCounts() {
     rowDisabled: 0,
   };
 }
+
+/** The reasons that occurred, most frequent first. */
+export function listRejections(counts: RejectionCounts) {
+  return (Object.keys(counts) as RejectionReason[])
+    .map((reason) => ({ reason, sampleCount: counts[reason] }))
+    .filter(({ sampleCount }) => sampleCount > 0)
+    .sort((first, second) => second.sampleCount - first.sampleCount);
+}

@@ -55,6 +55,12 @@ export const CHANGE_LIMITS = { maxGain: 15, maxLoss: 8 };
 
 export const HIGH_LOAD_TPS_PCT = 50;
 
+/** The targets that a rider may set. A lean mixture under load overheats the engine. */
+export const TARGET_AFR_LIMITS = { min: 11, max: 15, highLoadMax: 14 };
+
+/** Earlier rides stay usable after a recalibration that moves readings by half the finest row step. */
+export const MAX_RECALIBRATION_SHIFT_PCT = 1;
+
 export const FIT = {
   /** Noise is correlated for about this long, so shorter observations add no information. */
   maxObservationSeconds: 1,

@@ -1,0 +1,84 @@
+import type { RejectionReason } from '../domain/trimSuggestion/rejectionReasons';
+import type { RideConflict } from '../domain/trimSuggestion/rideConflict';
+import type { UserMessage } from '../utils/appError';
+
+export const RIDE_CONFLICT_MESSAGES: Record<RideConflict, UserMessage> = {
+  recording: {
+    title: 'Still being recorded',
+    detail: 'End the ride first, then tune from it.',
+  },
+  noTrimTable: {
+    title: 'No map stored with this ride',
+    detail:
+      'Its AFR means nothing without the map it was ridden on. Either the map could not be read, or the controller’s settings changed on the way. Record a new ride.',
+  },
+  linkedControllerDiffers: {
+    title: 'From another controller',
+    detail:
+      'Its trims would be wrong for the bike that is linked now. Link the controller that recorded it, or choose another ride.',
+  },
+  linkedCalibrationDiffers: {
+    title: 'Throttle calibration has changed since',
+    detail: 'Its throttle readings now point to other rows of the map. Record a new ride.',
+  },
+  linkedSpoofDiffers: {
+    title: 'Spoof settings have changed since',
+    detail:
+      'Spoofing changes how much fuel the bike gives, so this ride no longer shows what it needs. Record a new ride.',
+  },
+  selectedControllerDiffers: {
+    title: 'Controller differs from the chosen rides',
+    detail: 'Rides from two controllers cannot be combined. Untick the others to use this one.',
+  },
+  selectedCalibrationDiffers: {
+    title: 'Throttle calibration differs from the chosen rides',
+    detail:
+      'Their throttle readings do not line up, so they cannot be combined. Untick the others to use this one.',
+  },
+  selectedSpoofDiffers: {
+    title: 'Spoof settings differ from the chosen rides',
+    detail:
+      'Spoofing changes how much fuel the bike gives, so they cannot be combined. Untick the others to use this one.',
+  },
+};
+
+export const REJECTION_MESSAGES: Record<RejectionReason, UserMessage> = {
+  engineStopped: { title: 'Engine stopped', detail: 'There was no exhaust to measure.' },
+  engineCold: {
+    title: 'Engine not warm',
+    detail: 'A cold engine runs rich on purpose. Warm it up fully, then ride on.',
+  },
+  engineJustStarted: {
+    title: 'Engine just started',
+    detail: 'The bike adds fuel for a while after each start.',
+  },
+  throttleUncalibrated: {
+    title: 'Throttle not calibrated',
+    detail: 'Calibrate it in TPS and Spoof, then record a new ride.',
+  },
+  afrMissing: {
+    title: 'No wideband reading',
+    detail: 'If this is most of the ride, check the sensor and its wiring.',
+  },
+  overrun: {
+    title: 'Engine braking or fuel cut',
+    detail: 'Rolling off reads lean whatever the map says.',
+  },
+  afrSaturated: {
+    title: 'Wideband at its limit',
+    detail: 'The mixture was outside what the sensor can measure.',
+  },
+  afrConstant: {
+    title: 'Wideband reading stuck',
+    detail: 'The sensor was still heating up, or has failed.',
+  },
+  throttleTransient: {
+    title: 'Throttle moving',
+    detail: 'The mixture needs a moment to settle. Hold the throttle steady for longer.',
+  },
+  gap: {
+    title: 'Just after a gap',
+    detail: 'The recording does not show what the engine did a moment earlier.',
+  },
+  rowDisabled: { title: 'Row switched off', detail: 'Switch it on in Targets to tune it.' },
+};

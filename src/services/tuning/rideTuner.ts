@@ -1,0 +1,126 @@
+import omit from 'lodash/omit';
+import sumBy from 'lodash/sumBy';
+import type { CellSelection } from '../../domain/cellSelection';
+import { analyzeEvidence } from '../../domain/trimSuggestion/analyzeEvidence';
+import { applySelectedProposals } from '../../domain/trimSuggestion/cellAnalysis';
+import {
+  getTargetAfrByRow,
+  resolveRowTargets,
+  type RowTarget,
+} from '../../domain/trimSuggestion/rowTargets';
+import { suggestTrims } from '../../domain/trimSuggestion/suggestTrims';
+import type { ReadonlyStore } from '../../store/readonlyStore';
+import { createTuningStore, type Tuning, type TuningState } from '../../store/tuningStore';
+import type { CoreServices } from '../createCoreServices';
+import { loadRides } from './loadRides';
+import { createTimeSlicer } from './timeSlicer';
+
+/** Suggests trims for the map that is open in the editor. It sends nothing to the controller. */
+export interface RideTuner {
+  store: ReadonlyStore<TuningState>;
+  /** Resolves to null if it is cancelled, which leaves the previous tuning in place. */
+  analyzeRides: (sessionIds: string[]) => Promise<Tuning | null>;
+  cancelAnalysis: () => void;
+  /** Stores `targets` and updates the tuning, without reading the rides again. */
+  saveTargets: (targets: RowTarget[]) => Promise<void>;
+  /** Edits the selected cells, or all if none is selected, as one undo step. */
+  applySuggestion: (selection: CellSelection) => void;
+  close: () => void;
+}
+
+export function createRideTuner(services: CoreServices): RideTuner {
+  const { clock, mapEditor, repositories, onDispose } = services;
+  const store = createTuningStore();
+  let analysisController = new AbortController();
+
+  const getActiveDraft = () => mapEditor.store.getState().drafts.at(-1);
+
+  function getTuning() {
+    const { tuning } = store.getState();
+    if (!tuning) throw new Error('tuning is null: no rides have been analysed');
+    return tuning;
+  }
+
+  async function computeTuning(sessionIds: string[], signal: AbortSignal): Promise<Tuning> {
+    const draft = getActiveDraft();
+    if (!draft) throw new Error('drafts is empty: there is no map to tune');
+    const trimTable = draft.savedMap;
+    const sessions = await loadRides(services, sessionIds);
+    const sampleCount = Math.max(1, sumBy(sessions, 'sampleCount'));
+    const targets = resolveRowTargets(
+      await repositories.rowTargets.list(),
+      trimTable.tpsBreakpoints,
+    );
+    const yieldIfDue = createTimeSlicer(clock);
+
+    function onProgress(readSampleCount: number) {
+      if (signal.aborted) return;
+      store.setState({ progressPct: Math.floor((readSampleCount / sampleCount) * 100) });
+      return yieldIfDue();
+    }
+
+    const targetAfrByRow = getTargetAfrByRow(targets);
+    const suggestion = await suggestTrims({
+      trimTable,
+      sessions,
+      targetAfrByRow,
+      signal,
+      onProgress,
+    });
+    return { ...omit(suggestion, 'cells'), draftId: draft.id, sessionIds, targets };
+  }
+
+  function cancelAnalysis() {
+    analysisController.abort();
+    store.setState({ progressPct: null });
+  }
+
+  function close() {
+    cancelAnalysis();
+    store.setState({ tuning: null });
+  }
+
+  onDispose(cancelAnalysis);
+  onDispose(
+    mapEditor.store.subscribe((_state, previousState) => {
+      if (getActiveDraft()?.id !== previousState.drafts.at(-1)?.id) close();
+    }),
+  );
+
+  return {
+    store,
+    async analyzeRides(sessionIds) {
+      analysisController.abort();
+      analysisController = new AbortController();
+      const { signal } = analysisController;
+      store.setState({ progressPct: 0 });
+      try {
+        const tuning = await computeTuning(sessionIds, signal);
+        store.setState({ tuning, progressPct: null });
+        return tuning;
+      } catch (error) {
+        if (signal.aborted) return null;
+        store.setState({ progressPct: null });
+        throw error;
+      }
+    },
+    cancelAnalysis,
+    async saveTargets(targets) {
+      const tuning = getTuning();
+      const { evidence } = tuning;
+      await repositories.rowTargets.save(targets);
+      const analysis = await analyzeEvidence(
+        evidence,
+        getTargetAfrByRow(targets),
+        createTimeSlicer(clock),
+      );
+      const isCurrent = store.getState().tuning?.evidence === evidence;
+      if (isCurrent) store.setState({ tuning: { ...tuning, ...analysis, targets } });
+    },
+    applySuggestion(selection) {
+      const { cells } = mapEditor.getEditedMap();
+      mapEditor.applyCells(applySelectedProposals(cells, getTuning().cellAnalyses, selection));
+    },
+    close,
+  };
+}

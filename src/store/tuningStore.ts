@@ -1,0 +1,21 @@
+import { createStore } from 'zustand/vanilla';
+import type { RideAnalysis } from '../domain/trimSuggestion/analyzeEvidence';
+import type { RideEvidence } from '../domain/trimSuggestion/rideEvidence';
+import type { RowTarget } from '../domain/trimSuggestion/rowTargets';
+
+/** What some rides say about the grid of one draft. No edit of its cells invalidates it. */
+export interface Tuning extends RideAnalysis {
+  draftId: string;
+  sessionIds: string[];
+  evidence: RideEvidence;
+  targets: RowTarget[];
+}
+
+export interface TuningState {
+  tuning: Tuning | null;
+  /** The share of the samples that has been read. Null unless rides are being analysed. */
+  progressPct: number | null;
+}
+
+export const createTuningStore = () =>
+  createStore<TuningState>(() => ({ tuning: null, progressPct: null }));

@@ -1,3 +1,4 @@
+/** Readable until the next `pickFile`. */
 export interface PickedFile {
   name: string;
   byteCount: number;

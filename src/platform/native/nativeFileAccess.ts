@@ -50,7 +50,13 @@ function runWithHandle<Result>(file: File, mode: FileMode, run: (handle: FileHan
   }
 }
 
+function deleteCacheDirectory(name: string) {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
 async function pickFile(): Promise<PickedFile | null> {
+  deleteCacheDirectory(PICKER_DIRECTORY_NAME);
   // A MIME filter hides valid files on Android, so the caller checks the contents.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
   const asset = assets?.[0];
@@ -87,16 +93,12 @@ function appendText(file: File, text: string) {
   }
 }
 
-function deleteCacheDirectories() {
-  for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-    const directory = new Directory(Paths.cache, name);
-    if (directory.exists) directory.delete();
-  }
-}
-
 export const nativeFileAccess: FileAccess = {
   pickFile: () => runOperation('read', pickFile),
-  deleteCachedFiles: () => runOperation('delete', deleteCacheDirectories),
+  deleteCachedFiles: () =>
+    runOperation('delete', () =>
+      [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME].forEach(deleteCacheDirectory),
+    ),
   async shareCsvFile(fileName, writeContent) {
     const file = await runOperation('write', () => createExportFile(fileName));
     try {

@@ -9,13 +9,14 @@ const shareText = (fileName, text) =>
 const expectFailure = (promise, title) =>
   expect(promise).rejects.toMatchObject({ userMessage: { title } });
 
-function preparePickedFile(bytes) {
-  const copy = new File(Paths.cache, 'DocumentPicker', 'copy.bin');
-  copy.create({ intermediates: true });
-  copy.write(bytes);
-  // Android's providers may omit the size.
-  const assets = [{ name: 'MJ1 0.43.bin', uri: copy.uri }];
-  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
+function preparePickedFile(bytes, copyName = 'copy.bin') {
+  const copy = new File(Paths.cache, 'DocumentPicker', copyName);
+  jest.mocked(getDocumentAsync).mockImplementationOnce(async () => {
+    copy.create({ intermediates: true });
+    copy.write(bytes);
+    // Android's providers may omit the size.
+    return { canceled: false, assets: [{ name: 'MJ1 0.43.bin', uri: copy.uri }] };
+  });
   return copy;
 }
 
@@ -33,6 +34,17 @@ test('picks a file of any type and reads ranges of it', async () => {
   expect(file).toMatchObject({ name: 'MJ1 0.43.bin', byteCount: 5 });
   expect([...(await file.readBytes(3, 10))]).toEqual([4, 5]);
   expect([...(await file.readBytes(0, 2))]).toEqual([1, 2]);
+});
+
+test('only the latest picked file stays in the cache', async () => {
+  const copies = ['first.bin', 'second.bin'].map((name) =>
+    preparePickedFile(Uint8Array.of(1), name),
+  );
+
+  await files.pickFile();
+  await files.pickFile();
+
+  expect(copies.map((copy) => copy.exists)).toEqual([false, true]);
 });
 
 test('a cancelled picker resolves to null', async () => {
@@ -112,6 +124,7 @@ test('deleteCachedFiles deletes exports and picked copies only', async () => {
   const font = new File(Paths.cache, 'font.ttf');
   font.create();
   const copy = preparePickedFile(Uint8Array.of(1));
+  await files.pickFile();
   await shareText('ride.csv', '1\n');
 
   await files.deleteCachedFiles();

@@ -6,6 +6,7 @@ import type { SqlConnection, SqlValue } from '../platform/sqlConnection';
 import { AppError, type UserMessage } from '../utils/appError';
 import { createEmitter, type Subscribe } from '../utils/emitter';
 import { migrateDatabase } from './migrate';
+import { runInTransaction } from './transaction';
 
 /** Names a change event. It is also the first element of the query keys that the event invalidates. */
 export type EntityName =
@@ -79,7 +80,10 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   return {
     read: (query) => runExclusive(() => query(orm), READ_FAILURE_MESSAGE),
     async write(entityName, query) {
-      await runExclusive(() => orm.transaction(query), WRITE_FAILURE_MESSAGE);
+      await runExclusive(
+        () => runInTransaction(connection, () => query(orm)),
+        WRITE_FAILURE_MESSAGE,
+      );
       changes.emit(entityName);
     },
     onChange: changes.subscribe,

@@ -1,23 +1,20 @@
 import type { SqlConnection } from '../platform/sqlConnection';
 import { AppError } from '../utils/appError';
 import migrationBundle from './migrations/migrations';
+import { runInTransaction } from './transaction';
 
 /** The script at index `n` upgrades format version `n` to `n + 1`. */
-export const MIGRATION_SCRIPTS = Object.values<string>(migrationBundle.migrations);
+const MIGRATION_SCRIPTS = Object.values<string>(migrationBundle.migrations);
 
-async function applyMigration(connection: SqlConnection, script: string, targetVersion: number) {
-  await connection.runScript('BEGIN');
-  try {
+function applyMigration(connection: SqlConnection, script: string, targetVersion: number) {
+  return runInTransaction(connection, async () => {
     await connection.runScript(script);
     const violations = await connection.runStatement('PRAGMA foreign_key_check');
     if (violations.length > 0) {
       throw new Error(`migration ${targetVersion} left ${violations.length} orphaned rows`);
     }
-    await connection.runScript(`PRAGMA user_version = ${targetVersion}; COMMIT`);
-  } catch (error) {
-    await connection.runScript('ROLLBACK');
-    throw error;
-  }
+    await connection.runScript(`PRAGMA user_version = ${targetVersion}`);
+  });
 }
 
 /** Upgrades the database to version `scripts.length`, one transaction per version. */

@@ -18,7 +18,9 @@ export function formatSigned(value: number): string {
 
 /** `formatCount(1, 'cell')` is "1 cell"; `formatCount(1200, 'cell')` is "1,200 cells". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+  // `toLocaleString` loads locale data on its first call, which delays a frame.
+  const groupedDigits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${groupedDigits} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 /** "7 Jan 2027, 14:32", in the phone's time zone. */

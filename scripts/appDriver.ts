@@ -30,6 +30,15 @@ export function createAppDriver(page: Page) {
       await getElement('device-row').first().click();
       await getElement('value-rpm').filter({ hasText: /\d/ }).waitFor();
     },
+    /** Taps the button that opens the file picker, and picks a file that holds `content`. */
+    async pickFile(buttonName: string, fileName: string, content: string | Uint8Array) {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        getButton(buttonName).click(),
+      ]);
+      const buffer = Buffer.from(content);
+      await fileChooser.setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer });
+    },
     setOptions: (options: Partial<SimulatorOptions>) =>
       page.evaluate((changes) => simulator.setOptions(changes), options),
     getSimulatorState: () => page.evaluate(() => simulator.getState()),

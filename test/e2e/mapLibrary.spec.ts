@@ -1,11 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { importMapFile, readControllerMap, tapMapAction } from '../../scripts/mapSteps';
+import { readControllerMap, tapMapAction } from '../../scripts/mapSteps';
 import { expect, test } from './fixtures';
 
-test('imports, duplicates, renames and deletes maps without a controller', async ({
-  app,
-  page,
-}) => {
+test('imports, duplicates, renames and deletes maps without a controller', async ({ app }) => {
   await app.open();
   await app.tapElement('nav-maps');
   await expect(app.getText('No maps saved yet.')).toBeVisible();
@@ -13,12 +10,12 @@ test('imports, duplicates, renames and deletes maps without a controller', async
   await expect(app.getText('No controller connected')).toBeVisible();
   await app.tapButton('OK');
 
-  await importMapFile(page, 'Dyno.csv', ';2000;4000\n0;1;60');
+  await app.pickFile('Import', 'Dyno.csv', ';2000;4000\n0;1;60');
   await expect(
     app.getText('Cell C2 is “60”. A trim is a whole number from -50 to 50.'),
   ).toBeVisible();
   await app.tapButton('OK');
-  await importMapFile(page, 'Dyno.csv', ';2000;4000\n0;1;6');
+  await app.pickFile('Import', 'Dyno.csv', ';2000;4000\n0;1;6');
   await tapMapAction(app, 'Duplicate');
   await expect(app.getElement('map-row')).toHaveText([/^Dyno copy.*2 × 1/, /^Dyno\d/]);
 
@@ -50,8 +47,8 @@ test('an exported map matches the ECU after a spreadsheet has saved it', async (
     tapMapAction(app, 'Export'),
   ]);
   const exportedText = new TextDecoder().decode(await readFile(await download.path()));
-  await importMapFile(
-    page,
+  await app.pickFile(
+    'Import',
     'saved.csv',
     `\uFEFFMy bike;;\r\n;;\r\n${exportedText.replace(/,(?! )/g, ';')};;\r\n`,
   );

@@ -1,21 +1,28 @@
 import { expect, test } from './fixtures';
 
-const LOG_ROWS = Array.from({ length: 2000 }, (_element, index) => `${index * 67},5917,37,12.8,64,25`);
+const LOG_ROWS = Array.from(
+  { length: 2000 },
+  (_element, index) => `${index * 67},5917,37,12.8,64,25`,
+);
 const LOG_CSV = ['t_ms,rpm,tps_pct,afr,clt_c,iat_c', ...LOG_ROWS].join('\n');
 
-test('the panel replays a log on the Dashboard until an engine mode is chosen', async ({ app, page }) => {
+test('the panel replays a log on the Dashboard until an engine mode is chosen', async ({
+  app,
+  page,
+}) => {
   await app.openConnected();
   await page.goto('/');
   await app.tapButton('Simulator');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.tapButton('Replay CSV');
-  await (await fileChooser).setFiles({ name: 'ride.csv', mimeType: 'text/csv', buffer: Buffer.from(LOG_CSV) });
+  await app.pickFile('Replay CSV', 'ride.csv', LOG_CSV);
 
   await expect(app.getElement('value-rpm')).toHaveText('5917');
   await expect(app.getElement('value-tps')).toHaveText('37');
   await expect(app.getElement('value-afr')).toHaveText('12.8');
 
-  await page.getByRole('radiogroup', { name: 'Engine' }).getByRole('radio', { name: 'off' }).click();
+  await page
+    .getByRole('radiogroup', { name: 'Engine' })
+    .getByRole('radio', { name: 'off' })
+    .click();
   await expect(app.getElement('value-rpm')).toHaveText('0');
 });

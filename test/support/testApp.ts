@@ -6,7 +6,7 @@ import type { AppDependencies } from '../../src/platform/appDependencies';
 import { createServices } from '../../src/services/createServices';
 import { createFakePhone } from './fakePhone';
 import { createTestStorage } from './testStorage';
-import { createVirtualTime } from './virtualTime';
+import { createVirtualTime, type VirtualTime } from './virtualTime';
 
 interface TestAppConfig {
   seed?: number;
@@ -14,6 +14,8 @@ interface TestAppConfig {
   databaseFile?: Uint8Array;
   /** False behaves as iOS does. */
   canRunBackgroundTimers?: boolean;
+  /** Returns the adapters that replace those in `defaults`. */
+  createOverrides?: (defaults: AppDependencies, time: VirtualTime) => Partial<AppDependencies>;
 }
 
 export type TestApp = Awaited<ReturnType<typeof startApp>>;
@@ -21,14 +23,20 @@ export type TestApp = Awaited<ReturnType<typeof startApp>>;
 /** The real services, link and SQLite against the simulator, on virtual time. */
 export async function startApp(
   initialOptions: Partial<SimulatorOptions> = {},
-  { seed = 1, engineConfig, databaseFile, canRunBackgroundTimers = true }: TestAppConfig = {},
+  {
+    seed = 1,
+    engineConfig,
+    databaseFile,
+    canRunBackgroundTimers = true,
+    createOverrides,
+  }: TestAppConfig = {},
 ) {
   const time = createVirtualTime();
   const clock = time.controllerClock;
   const simulator = createSimulator({ clock, seed, initialOptions, engineConfig });
   const storage = await createTestStorage(databaseFile);
   const phone = createFakePhone(simulator.getPhoneBatteryStatus, canRunBackgroundTimers);
-  const dependencies: AppDependencies = {
+  const defaults: AppDependencies = {
     ...phone.adapters,
     transport: simulator.transport,
     bluetooth: simulator.bluetooth,
@@ -36,6 +44,7 @@ export async function startApp(
     openSqlConnection: storage.openConnection,
     createUuid: randomUUID,
   };
+  const dependencies = { ...defaults, ...createOverrides?.(defaults, time) };
 
   const app = {
     time,

@@ -4,7 +4,6 @@ import {
   findUpdateWarnings,
   type UpdateWarning,
 } from '../../domain/firmwareUpdateRules';
-import { TransportError } from '../../platform/transportError';
 import {
   createFirmwareStore,
   type FirmwareSelection,
@@ -13,6 +12,7 @@ import {
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { getUserMessage } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
+import { assertSameConnection } from '../guards/assertSameConnection';
 import { readFirmwareFile } from './readFirmwareFile';
 import { restoreConnection } from './restoreConnection';
 import { runFirmwareJob } from './runFirmwareJob';
@@ -28,7 +28,7 @@ export interface FirmwareUpdater {
   /** Opens the file picker, and publishes the verified image or the reason for its refusal. */
   chooseFile: () => Promise<void>;
   startUpdate: RunUpdate;
-  /** Reconnects if needed, then starts again at byte 0. */
+  /** Reconnects if needed, then starts again at byte 0. Discards the job of another controller. */
   retryUpdate: RunUpdate;
   /** Releases the image and the last result, unless a job is running. */
   clearSelection: () => void;
@@ -77,10 +77,7 @@ export function createFirmwareUpdater(services: CoreServices): FirmwareUpdater {
     if (store.getState().selection !== selection) return null;
 
     return guards.runExclusive('firmwareUpdate', (scope) => {
-      // The checks and confirmations above hold only for the connection that they were made on.
-      if (scope.controller.connectionNumber !== controller.connectionNumber) {
-        throw new TransportError('disconnected');
-      }
+      assertSameConnection(scope.controller, controller);
       const onJobChange = (job: FirmwareJob) => store.setState({ job });
       return runFirmwareJob(services, { image, scope, signal: disposal.signal }, onJobChange);
     });
@@ -91,8 +88,10 @@ export function createFirmwareUpdater(services: CoreServices): FirmwareUpdater {
     chooseFile,
     startUpdate,
     async retryUpdate(confirmWarning) {
-      const { selection } = store.getState();
+      const { selection, job } = store.getState();
       await restoreConnection(services);
+      const { controller } = connection.store.getState();
+      if (job && controller && controller.deviceId !== job.deviceId) setSelection(null);
       return store.getState().selection === selection ? startUpdate(confirmWarning) : null;
     },
     clearSelection: () => setSelection(null),

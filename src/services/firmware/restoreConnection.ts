@@ -7,6 +7,7 @@ export async function restoreConnection(services: EcuServices): Promise<void> {
   const { connection, liveData, clock } = services;
   connection.reconnect();
   await waitForState(connection.store, ({ attemptNumber }) => attemptNumber === 0);
+  if (!connection.store.getState().controller) return;
 
   const frameTimeout = new AbortController();
   const cancelTimer = clock.startTimer(STALE_AGE_MS, () => frameTimeout.abort());

@@ -4,11 +4,11 @@ import {
   type ExclusiveOperation,
   type GuardedOperation,
 } from '../../domain/guards';
-import { TransportError } from '../../platform/transportError';
 import type { ConnectedController } from '../../store/connectionStore';
 import type { Subscribe } from '../../utils/emitter';
 import type { ConnectionManager } from '../ecu/connectionManager';
 import type { LiveData } from '../ecu/liveData';
+import { assertSameConnection } from './assertSameConnection';
 import { GuardError } from './guardError';
 import type { OperationLock } from './operationLock';
 
@@ -71,9 +71,7 @@ export function createGuards({ connection, liveData, operationLock }: GuardDepen
     async runExclusive(operation, task) {
       const controller = assertAllowed(operation);
       const assertStillAllowed = () => {
-        if (getController()?.connectionNumber !== controller.connectionNumber) {
-          throw new TransportError('disconnected');
-        }
+        assertSameConnection(getController(), controller);
         assertAllowed(operation, null);
       };
 

@@ -106,7 +106,11 @@ export function createCalibrationWizard(
     async write() {
       assertNotPaused();
       const { step } = store.getState();
-      if (step.name === 'review') await writer.write(step.range);
+      if (step.name !== 'review') return;
+      const { deviceId } = connection.store.getState();
+      await writer.write(step.range);
+      // During the write, a change of device could not discard the captures.
+      if (connection.store.getState().deviceId !== deviceId) restart();
     },
     goBack() {
       const { step } = store.getState();

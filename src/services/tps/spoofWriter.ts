@@ -1,6 +1,7 @@
 import type { SpoofSettings } from '../../domain/spoofSettings';
 import type { EngineState } from '../../domain/telemetry';
 import type { EcuServices } from '../ecu/createEcuServices';
+import { assertSameConnection } from '../guards/assertSameConnection';
 import { GuardError } from '../guards/guardError';
 import { createSettingWriter, type SettingWriter } from './settingWriter';
 
@@ -28,10 +29,14 @@ export function createSpoofWriter(services: EcuServices): SpoofWriter {
   return {
     ...writer,
     async write(settings, confirmWrite) {
-      guards.assertAllowed('spoofWrite');
+      const controller = guards.assertAllowed('spoofWrite');
       const engineState = liveData.getEngineState();
-      if (engineState === 'stopped') await writer.write(settings, assertEngineStopped);
-      else if (await confirmWrite(engineState)) await writer.write(settings);
+      if (engineState === 'stopped') {
+        await writer.write(settings, assertEngineStopped);
+      } else if (await confirmWrite(engineState)) {
+        assertSameConnection(guards.assertAllowed('spoofWrite'), controller);
+        await writer.write(settings);
+      }
     },
   };
 }

@@ -1,12 +1,21 @@
 import chunk from 'lodash/chunk';
 import { getElement } from '../../utils/getElement';
-import { hasSupport, isHighLoadRow, proposeTrim, type CellAnalysis } from './cellAnalysis';
+import { interpolateAxis } from '../interpolation';
+import { getCell, mapCells } from '../trimTable';
+import {
+  analyzeCell,
+  createCellTotals,
+  getNeighbourhood,
+  isHighLoadRow,
+  type CellAnalysis,
+} from './cellAnalysis';
 import { forEachInBatches, type Checkpoint } from './checkpoint';
 import { fitTrimChanges, type Equation } from './fitTrimChanges';
 import { getCellWeights } from './observations';
 import type { RejectionCounts } from './rejectionReasons';
 import type { RideEvidence } from './rideEvidence';
 import { interpolateTargetAfr, type TargetAfrByRow } from './targetAfr';
+import { HIGH_LOAD_TPS_PCT } from './thresholds';
 
 export interface RideAnalysis {
   cellAnalyses: CellAnalysis[][];
@@ -21,7 +30,7 @@ async function buildEquations(
 ) {
   const riddenTrims = evidence.riddenTable.cells.flat();
   const columnCount = evidence.riddenTable.rpmBreakpoints.length;
-  const cellTotals = riddenTrims.map(() => ({ seconds: 0, afrSeconds: 0 }));
+  const cellTotals = riddenTrims.map(createCellTotals);
   const rejectionCounts = { ...evidence.rejectionCounts };
   const equations: Equation[] = [];
   let usedSampleCount = 0;
@@ -35,12 +44,17 @@ async function buildEquations(
     }
 
     const cellWeights = getCellWeights(observation, columnCount);
+    const tpsPct = interpolateAxis(evidence.riddenTable.tpsBreakpoints, observation.rows);
     let requiredChange = airFlowIndex / targetAfr - 100;
+    for (const { cellIndex, weight } of cellWeights) {
+      requiredChange -= weight * getElement(riddenTrims, cellIndex);
+    }
     for (const { cellIndex, weight } of cellWeights) {
       const totals = getElement(cellTotals, cellIndex);
       totals.seconds += weight * seconds;
       totals.afrSeconds += weight * seconds * afr;
-      requiredChange -= weight * getElement(riddenTrims, cellIndex);
+      totals.changeSeconds += weight * seconds * requiredChange;
+      if (tpsPct >= HIGH_LOAD_TPS_PCT) totals.highLoadSeconds += weight * seconds;
     }
     equations.push({ cellWeights, requiredChange, seconds });
     usedSampleCount += sampleCount;
@@ -67,26 +81,18 @@ export async function analyzeEvidence(
     checkpoint,
   );
   const changes = await fitTrimChanges(equations, evidence.riddenTable, checkpoint);
-  const coverageGrid = chunk(
-    cellTotals.map(({ seconds }) => seconds),
-    rpmBreakpoints.length,
-  );
+  const totalsGrid = chunk(cellTotals, rpmBreakpoints.length);
+  const changeGrid = chunk(changes, rpmBreakpoints.length);
 
-  const cellAnalyses = cells.map((row, rowIndex) => {
-    const isHighLoad = isHighLoadRow(tpsBreakpoints, rowIndex);
-    return row.map((riddenTrim, columnIndex): CellAnalysis => {
-      const cellIndex = rowIndex * rpmBreakpoints.length + columnIndex;
-      const { seconds: coverageSeconds, afrSeconds } = getElement(cellTotals, cellIndex);
-      if (!hasSupport(coverageGrid, { rowIndex, columnIndex }))
-        return { coverageSeconds, measuredAfr: null, proposal: null };
-
-      const fittedChange = getElement(changes, cellIndex);
-      const proposal =
-        targets[rowIndex] === null
-          ? null
-          : proposeTrim({ riddenTrim, fittedChange, coverageSeconds, isHighLoad });
-      return { coverageSeconds, measuredAfr: afrSeconds / coverageSeconds, proposal };
+  const cellAnalyses = mapCells(cells, (riddenTrim, position) => {
+    const analysis = analyzeCell({
+      riddenTrim,
+      fittedChange: getCell(changeGrid, position),
+      totals: getCell(totalsGrid, position),
+      neighbourhood: getNeighbourhood(totalsGrid, position),
+      isInHighLoadRow: isHighLoadRow(tpsBreakpoints, position.rowIndex),
     });
+    return targets[position.rowIndex] === null ? { ...analysis, proposal: null } : analysis;
   });
   return { cellAnalyses, ...sampleCounts };
 }

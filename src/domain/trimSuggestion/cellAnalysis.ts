@@ -1,11 +1,11 @@
 import clamp from 'lodash/clamp';
-import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
 import { getElement } from '../../utils/getElement';
 import { countSelectedCells, type CellSelection } from '../cellSelection';
 import { getCell, mapCells, TRIM_RULE, type CellPosition } from '../trimTable';
 import { CHANGE_LIMITS, COVERAGE, HIGH_LOAD_TPS_PCT } from './thresholds';
 
-export interface TrimProposal {
+interface TrimProposal {
   trim: number;
   /** False under load with little data: the proposal then never lowers the cell. */
   canRemoveFuel: boolean;
@@ -20,16 +20,20 @@ export interface CellAnalysis {
   proposal: TrimProposal | null;
 }
 
+type CellTotals = ReturnType<typeof createCellTotals>;
+
+/** Sums over the observations, each weighted by its duration and the cell's share of it. */
+export function createCellTotals() {
+  return { seconds: 0, highLoadSeconds: 0, afrSeconds: 0, changeSeconds: 0 };
+}
+
 const sliceAround = <Element>(elements: Element[], index: number) =>
   elements.slice(Math.max(0, index - 1), index + 2);
 
-export function hasSupport(coverageSeconds: number[][], position: CellPosition): boolean {
-  const neighbourhood = sliceAround(coverageSeconds, position.rowIndex).flatMap((row) =>
+/** The cell at `position` and up to eight cells around it. */
+export function getNeighbourhood<Cell>(cells: Cell[][], position: CellPosition): Cell[] {
+  return sliceAround(cells, position.rowIndex).flatMap((row) =>
     sliceAround(row, position.columnIndex),
-  );
-  return (
-    getCell(coverageSeconds, position) >= COVERAGE.minSeconds &&
-    sum(neighbourhood) >= COVERAGE.minNeighbourhoodSeconds
   );
 }
 
@@ -43,21 +47,46 @@ interface ProposalInputs {
   /** The latest ride's trim at this cell; fractional if its map had other breakpoints. */
   riddenTrim: number;
   fittedChange: number;
-  coverageSeconds: number;
-  isHighLoad: boolean;
+  totals: CellTotals;
+  neighbourhood: CellTotals[];
+  isInHighLoadRow: boolean;
+}
+
+/** At the edge of the data the fit extrapolates, so a cell there loses no more than was measured nearby. */
+function getMaxLoss({ totals, neighbourhood }: ProposalInputs): number {
+  if (totals.seconds >= COVERAGE.strongSeconds) return CHANGE_LIMITS.maxLoss;
+  const measuredLosses = neighbourhood
+    .filter(({ seconds }) => seconds >= COVERAGE.minSeconds)
+    .map(({ seconds, changeSeconds }) => Math.round(-changeSeconds / seconds));
+  return clamp(Math.max(...measuredLosses), 0, CHANGE_LIMITS.maxLoss);
 }
 
 /** Applies the safety limits to a fitted change. */
-export function proposeTrim(inputs: ProposalInputs): TrimProposal {
-  const { riddenTrim, fittedChange, coverageSeconds, isHighLoad } = inputs;
-  const canRemoveFuel = !isHighLoad || coverageSeconds >= COVERAGE.strongSeconds;
-  const maxLoss = canRemoveFuel ? CHANGE_LIMITS.maxLoss : 0;
+function proposeTrim(inputs: ProposalInputs): TrimProposal {
+  const { riddenTrim, fittedChange, totals, isInHighLoadRow } = inputs;
+  // A short pull must not remove fuel through the row just below half throttle either.
+  const isHighLoad = isInHighLoadRow || totals.highLoadSeconds > totals.seconds / 2;
+  const canRemoveFuel = !isHighLoad || totals.seconds >= COVERAGE.strongSeconds;
+  const maxLoss = canRemoveFuel ? getMaxLoss(inputs) : 0;
   const minTrim = Math.max(TRIM_RULE.min, Math.ceil(riddenTrim - maxLoss));
   const maxTrim = Math.min(TRIM_RULE.max, Math.floor(riddenTrim + CHANGE_LIMITS.maxGain));
   // Adding 0 turns -0 into 0.
   return {
     trim: clamp(Math.round(riddenTrim + fittedChange), minTrim, maxTrim) + 0,
     canRemoveFuel,
+  };
+}
+
+export function analyzeCell(inputs: ProposalInputs): CellAnalysis {
+  const { seconds: coverageSeconds, afrSeconds } = inputs.totals;
+  const hasSupport =
+    coverageSeconds >= COVERAGE.minSeconds &&
+    sumBy(inputs.neighbourhood, 'seconds') >= COVERAGE.minNeighbourhoodSeconds;
+  if (!hasSupport) return { coverageSeconds, measuredAfr: null, proposal: null };
+  return {
+    coverageSeconds,
+    measuredAfr: afrSeconds / coverageSeconds,
+    proposal: proposeTrim(inputs),
   };
 }
 

@@ -52,7 +52,7 @@ export function createSampleFilter(
     if (afr !== previousSample?.afr) lastAfrChangeMs = t;
     if (t - lastAfrChangeMs >= AFR_READING.constantMs)
       rejectHeldSince(lastAfrChangeMs, 'afrConstant');
-    if (tpsPct === null) return;
+    if (tpsPct === null || !Number.isFinite(rpm + tpsPct)) return;
 
     const point = { t, rpm, tpsPct };
     history.add(point);
@@ -70,7 +70,7 @@ export function createSampleFilter(
     const warmUpReason = checkWarmUp(sample);
     if (warmUpReason) return warmUpReason;
     if (sample.tpsPct === null) return 'throttleUncalibrated';
-    if (afr === null) return 'afrMissing';
+    if (afr === null || !Number.isFinite(afr)) return 'afrMissing';
     if (combustionMs - lastOverrunMs < OVERRUN.recoveryMs) return 'overrun';
     if (afr <= AFR_READING.richLimit || afr >= AFR_READING.leanLimit) return 'afrSaturated';
     if (t - lastAfrChangeMs >= AFR_READING.constantMs) return 'afrConstant';

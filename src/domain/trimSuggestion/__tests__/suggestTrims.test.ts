@@ -69,6 +69,26 @@ test.each([
   },
 );
 
+test('a short rich pull at half throttle removes no fuel through the row below it', async () => {
+  const ride = createRide(0, [5, { tpsPct: 50, afr: TARGET_AFR * 0.9 }]);
+  expect((await suggest([ride])).cells).toEqual(createTable().cells);
+});
+
+test.each(['rpm', 'tpsPct', 'afr'])('one NaN %s does not spread to the cells', async (key) => {
+  const leanSegment = [30, { afr: TARGET_AFR * 1.1 }];
+  const ride = createRide(0, leanSegment, [0.1, { [key]: NaN }], leanSegment);
+  expect((await suggest([ride])).cells[1]).toEqual([0, 10, 0, 0]);
+});
+
+test('a slope in a lean area is not extrapolated into removing fuel', async () => {
+  const ride = createRide(
+    0,
+    [60, { afr: TARGET_AFR * 1.12 }],
+    [15, { rpm: 4600, afr: TARGET_AFR * 1.04 }],
+  );
+  expect(Math.min(...(await suggest([ride])).cells.flat())).toBe(0);
+});
+
 test('two isolated seconds change nothing', async () => {
   expect((await suggest([createRide(0, [2, { afr: 15 }])])).cells).toEqual(createTable().cells);
 });
@@ -86,6 +106,14 @@ test('a row that is switched off stays as it is, and its samples are counted', a
     usedSampleCount: 0,
     rejectionCounts: { rowDisabled: 598 },
   });
+});
+
+test('a row that is switched off is not changed by samples beside it', async () => {
+  const { cells } = await suggest([createRide(0, [60, { tpsPct: 45, afr: 15 }])], {
+    targetAfrByRow: [13.7, null, 13.2],
+  });
+  expect(cells[1]).toEqual([0, 0, 0, 0]);
+  expect(cells[2][1]).toBeGreaterThan(0);
 });
 
 test.each([[[]], [[createRide(0)]]])('no samples suggest nothing (case %#)', async (sessions) => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -65,6 +65,37 @@ test('records in the background, then shows and exports the ride', async () => {
   expect(sampleCount).toBeGreaterThanOrEqual(35);
   expect(exportedText.trimEnd().split('\n')).toHaveLength(1 + sampleCount);
   expect(app.foregroundService.status).toBe('stopped');
+});
+
+test('tunes a map from a ride', async () => {
+  const app = await launchConnectedApp({ engineMode: 'ride' });
+  await pressButton('Record');
+  act(() => app.simulator.sendBurst(2400));
+  await advanceTime(100);
+  await pressButton('Stop');
+  await pressTestId('confirm-button');
+  await pressTestId('nav-maps');
+  await pressButton('Read from ECU');
+  await pressTestId('map-row');
+
+  await pressButton('Tune from rides');
+  await pressTestId('session-row');
+  await pressButton('Analyse 1 ride');
+  await pressTestId('tuning-summary');
+  await waitForText('Throttle moving');
+  await pressButton('Back');
+  await pressButton('Targets');
+  fireEvent.changeText(screen.getByLabelText('Target at 20 % throttle'), '13.1');
+  await pressButton('Save');
+  for (const layerName of ['Measured AFR', 'Coverage', 'Trim']) {
+    fireEvent.press(await waitForText(layerName));
+    await advanceTime(100);
+  }
+  await pressButton('Apply');
+
+  await waitForText('Nothing to change');
+  await waitForText(/\d+ unsaved changes/);
+  expect(app.storage.query('select afr from row_targets where tps_pct = 20')).toEqual([[13.1]]);
 });
 
 test('calibrates the throttle and shows it in the diagnostics', async () => {

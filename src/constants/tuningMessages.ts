@@ -66,7 +66,8 @@ export const REJECTION_MESSAGES: Record<RejectionReason, UserMessage> = {
   },
   afrSaturated: {
     title: 'Wideband at its limit',
-    detail: 'The mixture was outside what the sensor can measure.',
+    detail:
+      'Too rich or too lean to measure. If this is frequent, find the cause before you ride hard.',
   },
   afrConstant: {
     title: 'Wideband reading stuck',

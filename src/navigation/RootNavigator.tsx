@@ -13,6 +13,9 @@ import { SessionsScreen } from '../screens/sessions/SessionsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TpsAndSpoofScreen } from '../screens/tpsAndSpoof/TpsAndSpoofScreen';
 import { TpsCalibrationScreen } from '../screens/tpsCalibration/TpsCalibrationScreen';
+import { RidePickerScreen } from '../screens/tuning/RidePickerScreen';
+import { SampleUsageScreen } from '../screens/tuning/SampleUsageScreen';
+import { TargetsScreen } from '../screens/tuning/TargetsScreen';
 import { usePalette } from '../theme/paletteContext';
 import type { RouteParams } from './routes';
 
@@ -35,6 +38,9 @@ export function RootNavigator() {
         <Stack.Screen name="MapLibrary" component={MapLibraryScreen} />
         <Stack.Screen name="MapEditor" component={MapEditorScreen} />
         <Stack.Screen name="MapWrite" component={MapWriteScreen} />
+        <Stack.Screen name="RidePicker" component={RidePickerScreen} />
+        <Stack.Screen name="SampleUsage" component={SampleUsageScreen} />
+        <Stack.Screen name="Targets" component={TargetsScreen} />
         <Stack.Screen name="TpsAndSpoof" component={TpsAndSpoofScreen} />
         <Stack.Screen name="TpsCalibration" component={TpsCalibrationScreen} />
         <Stack.Screen name="Sessions" component={SessionsScreen} />

@@ -10,6 +10,9 @@ export type RouteParams = {
   MapLibrary: undefined;
   MapEditor: { mapId: string };
   MapWrite: MapWriteParams;
+  RidePicker: undefined;
+  SampleUsage: undefined;
+  Targets: undefined;
   TpsAndSpoof: undefined;
   TpsCalibration: undefined;
   Sessions: undefined;

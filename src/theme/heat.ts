@@ -6,8 +6,8 @@ import { applyOpacity, type Palette } from './palette';
 
 /** The colours at full intensity. The palette's `text` keeps a contrast of 4.5 on them. */
 const HEAT_COLORS = {
-  dark: { lessFuel: '#2260CC', moreFuel: '#AA4A08' },
-  light: { lessFuel: '#6FA8F8', moreFuel: '#FF8A3D' },
+  dark: { lessFuel: '#2260CC', moreFuel: '#AA4A08', coverage: '#0B6B62' },
+  light: { lessFuel: '#6FA8F8', moreFuel: '#FF8A3D', coverage: '#4FD1C2' },
 };
 
 /** A table of small trims is shaded on this scale, so that ±1 does not look extreme. */
@@ -36,6 +36,14 @@ export function getHeatColor(palette: Palette, trim: number, fullScaleTrim: numb
   return applyOpacity(color, intensity);
 }
 
+function blendOverCard(palette: Palette, color: string, intensity: number): string {
+  const cardChannels = hexToBytes(palette.card.slice(1));
+  const channels = hexToBytes(color.slice(1)).map((channel, index) =>
+    Math.round(channel * intensity + getElement(cardChannels, index) * (1 - intensity)),
+  );
+  return `#${bytesToHex(channels)}`;
+}
+
 /**
  * Returns the function from a trim to the opaque shade of its cell. The scale is the whole trim
  * range, not the table's own, so an edit changes the shade of no other cell.
@@ -43,10 +51,12 @@ export function getHeatColor(palette: Palette, trim: number, fullScaleTrim: numb
 export const getTrimColorScale = memoize((palette: Palette): ((trim: number) => string) =>
   memoize((trim: number) => {
     const { color, intensity } = getHeat(palette, trim, TRIM_RULE.max);
-    const cardChannels = hexToBytes(palette.card.slice(1));
-    const channels = hexToBytes(color.slice(1)).map((channel, index) =>
-      Math.round(channel * intensity + getElement(cardChannels, index) * (1 - intensity)),
-    );
-    return `#${bytesToHex(channels)}`;
+    return blendOverCard(palette, color, intensity);
   }),
 );
+
+/** The opaque shade of a cell that has `coverageFraction` of the ride data that it should have. */
+export function getCoverageShade(palette: Palette, coverageFraction: number): string {
+  const { coverage } = HEAT_COLORS[palette.isDark ? 'dark' : 'light'];
+  return blendOverCard(palette, coverage, Math.sqrt(Math.min(1, coverageFraction)));
+}

@@ -1,33 +1,31 @@
 import { useCallback, useReducer, useRef, useState } from 'react';
 import { IconButton } from '../../components/IconButton';
-import { createSelectionState, reduceSelection } from '../../domain/cellSelection';
+import {
+  createSelectionState,
+  reduceSelection,
+  type SelectionAction,
+  type SelectionState,
+} from '../../domain/cellSelection';
 import type { FuelMap } from '../../domain/fuelMap';
-import { getCell, listTrimChanges, mapCells } from '../../domain/trimTable';
+import { getCell, listTrimChanges } from '../../domain/trimTable';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useChannelUnit } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import { useTuning } from '../../hooks/useTuning';
 import type { MapDraft } from '../../store/mapDraftStore';
-import { getTrimColorScale } from '../../theme/heat';
-import type { Palette } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
-import { formatCount, formatShortDateTime, formatSigned } from '../../utils/format';
+import { formatCount, formatShortDateTime } from '../../utils/format';
 import { EditorLayout } from './EditorLayout';
 import { MapGrid, type MapGridHandle } from './grid/MapGrid';
-import type { CellAppearance } from './grid/useCellStore';
+import { createTrimLayer, LAYER_FACTORIES, type LayerName } from './layers';
 import { LiveStrip } from './LiveStrip';
 import { SaveAndWriteButtons } from './SaveAndWriteButtons';
 import { SelectionBar } from './SelectionBar';
 import { AdjustSheet } from './sheets/AdjustSheet';
 import { CellSheet } from './sheets/CellSheet';
-
-function createTrimLayer({ savedMap, history }: MapDraft, palette: Palette): CellAppearance[][] {
-  const getShade = getTrimColorScale(palette);
-  return mapCells(history.present, (trim, position) => ({
-    text: formatSigned(trim),
-    shade: getShade(trim),
-    isEdited: trim !== getCell(savedMap.cells, position),
-  }));
-}
+import { LayerSwitch } from './tuning/LayerSwitch';
+import { TuningControls } from './tuning/TuningControls';
 
 function describeSaveState({ source, updatedAt }: FuelMap, unsavedCount: number): string {
   if (unsavedCount > 0) return formatCount(unsavedCount, 'unsaved change');
@@ -39,9 +37,14 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
   const { mapEditor } = useServices();
   const dialogs = useDialogs();
   const palette = usePalette();
+  const mixtureUnit = useChannelUnit('afr');
+  const tuning = useTuning((state) => (state.tuning?.draftId === draft.id ? state.tuning : null));
+  const [layerName, setLayerName] = useState<LayerName>('change');
   const gridRef = useRef<MapGridHandle>(null);
   const [selectionState, dispatch] = useReducer(
-    reduceSelection,
+    // While tuning, a tap always selects a cell instead of opening it.
+    (state: SelectionState, action: SelectionAction) =>
+      reduceSelection(tuning && !state.anchor ? { ...state, tool: 'cell' } : state, action),
     savedMap.cells,
     createSelectionState,
   );
@@ -79,6 +82,9 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
     gridRef.current?.revealCells(changes.map(({ position }) => position));
   }
 
+  const layer = tuning
+    ? LAYER_FACTORIES[layerName]({ draft, palette, tuning, mixtureUnit })
+    : createTrimLayer({ draft, palette });
   const sheetProps = { table, onApply: applyCells, onClose: closeSheet };
   return (
     <>
@@ -101,21 +107,37 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
             />
           </>
         }
-        liveStrip={<LiveStrip axes={savedMap} gridRef={gridRef} />}
+        strip={
+          tuning ? (
+            <LayerSwitch value={layerName} onChange={setLayerName} />
+          ) : (
+            <LiveStrip axes={savedMap} gridRef={gridRef} />
+          )
+        }
         grid={
           <MapGrid
             ref={gridRef}
             axes={savedMap}
-            layer={createTrimLayer(draft, palette)}
+            layer={layer}
             selection={selection}
             dispatch={dispatch}
           />
         }
         controls={
-          <>
-            <SelectionBar state={selectionState} dispatch={dispatch} onAdjust={openAdjustSheet} />
-            <SaveAndWriteButtons hasUnsavedEdits={unsavedCount > 0} isSelecting={tool !== null} />
-          </>
+          tuning ? (
+            <TuningControls
+              tuning={tuning}
+              layerName={layerName}
+              cells={history.present}
+              selection={selection}
+              onClearSelection={() => dispatch({ type: 'clear' })}
+            />
+          ) : (
+            <>
+              <SelectionBar state={selectionState} dispatch={dispatch} onAdjust={openAdjustSheet} />
+              <SaveAndWriteButtons hasUnsavedEdits={unsavedCount > 0} isSelecting={tool !== null} />
+            </>
+          )
         }
       />
       {openCell && (

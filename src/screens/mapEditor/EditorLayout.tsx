@@ -6,14 +6,15 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { CARD_GAP } from '../../theme/metrics';
 
 interface EditorLayoutProps extends ScreenHeaderProps {
-  liveStrip: ReactNode;
+  /** The live readings, or the layer switch. */
+  strip: ReactNode;
   grid: ReactNode;
   controls: ReactNode;
 }
 
-/** In landscape the live strip joins the header and the controls move aside, to leave room for rows. */
+/** In landscape the strip joins the header and the controls move aside, to leave room for rows. */
 export function EditorLayout({
-  liveStrip,
+  strip,
   grid,
   controls,
   headerRight,
@@ -26,12 +27,12 @@ export function EditorLayout({
       isScrollable={false}
       headerRight={
         <>
-          {isLandscape && <View style={styles.headerStrip}>{liveStrip}</View>}
+          {isLandscape && <View style={styles.headerStrip}>{strip}</View>}
           {headerRight}
         </>
       }
     >
-      {!isLandscape && liveStrip}
+      {!isLandscape && strip}
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         {grid}
         <ScrollView

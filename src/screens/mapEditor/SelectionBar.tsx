@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type Dispatch } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -30,23 +31,28 @@ interface SelectionBarProps {
 }
 
 const IdleBar = memo(function IdleBar({ dispatch }: Pick<SelectionBarProps, 'dispatch'>) {
+  const navigation = useNavigation();
   return (
     <View style={styles.bar}>
-      <HeatLegend />
+      <HeatLegend layerName="trim" />
       <View style={styles.controls}>
         <Button
           isCompact
           label="Select cells"
-          icon="vector-square"
-          style={styles.wideControl}
+          style={styles.idleControl}
           onPress={() => dispatch({ type: 'setTool', tool: 'cell' })}
         />
         <Button
           isCompact
           label="Select all"
-          icon="th"
-          style={styles.wideControl}
+          style={styles.idleControl}
           onPress={() => dispatch({ type: 'toggleAll' })}
+        />
+        <Button
+          isCompact
+          label="Tune from rides"
+          style={styles.idleControl}
+          onPress={() => navigation.navigate('RidePicker')}
         />
       </View>
     </View>
@@ -99,5 +105,6 @@ const styles = StyleSheet.create({
   bar: { gap: 8 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   control: { flexGrow: 1, minHeight: 50 },
+  idleControl: { flexGrow: 1, minHeight: 50, paddingHorizontal: 4 },
   wideControl: { flexGrow: 1, flexBasis: 150, minHeight: 50 },
 });

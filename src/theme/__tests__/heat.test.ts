@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { getHeatColor, getTrimColorScale } from '../heat';
+import { getCoverageShade, getHeatColor, getTrimColorScale } from '../heat';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../palette';
 import { blendColors, computeContrastRatio } from '../../../test/support/contrast';
 
@@ -11,11 +11,12 @@ describe.each([
 ])('the %s heat shades', (_name, palette) => {
   const getShade = getTrimColorScale(palette);
 
-  test('text has a contrast of 4.5 on the shade of every trim', () => {
+  test('text has a contrast of 4.5 on every shade', () => {
     const blendOverCard = (color) =>
       blendColors(color, palette.card, parseInt(color.slice(7), 16) / 255);
     const shades = TRIMS.flatMap((trim) => [
       getShade(trim),
+      getCoverageShade(palette, Math.abs(trim) / 25),
       blendOverCard(getHeatColor(palette, trim, 15)),
     ]);
     expect(shades.filter((shade) => computeContrastRatio(palette.text, shade) < 4.5)).toEqual([]);

@@ -12,6 +12,8 @@ import type { CellStore } from './useCellStore';
 
 const BORDER_WIDTH = 2;
 const LINE_HEIGHT = 20;
+/** Longer text, such as an AFR, would wrap in the narrowest cell at a large font scale. */
+const MAX_FULL_SIZE_LENGTH = 3;
 
 interface CellContentProps {
   store: CellStore;
@@ -29,8 +31,13 @@ function CellContent({ store, position, spokenPosition, styles }: CellContentPro
     <>
       <Text
         aria-label={`${spokenPosition}: ${text}${isEdited ? ', edited' : ''}${isSelected ? ', selected' : ''}`}
-        maxFontSizeMultiplier={1.3}
-        style={[styles.content, isSelected && styles.selectedContent, { backgroundColor: shade }]}
+        maxFontSizeMultiplier={1.25}
+        style={[
+          styles.content,
+          text.length > MAX_FULL_SIZE_LENGTH && styles.longContent,
+          isSelected && styles.selectedContent,
+          { backgroundColor: shade },
+        ]}
       >
         {text}
       </Text>
@@ -93,6 +100,7 @@ function createStyles(palette: Palette, cellPitch: Size) {
       lineHeight: LINE_HEIGHT,
       textAlign: 'center',
     },
+    longContent: { fontSize: 13 },
     selectedContent: { borderColor: palette.text },
     editedDot: {
       position: 'absolute',

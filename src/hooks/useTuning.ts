@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { TuningState } from '../store/tuningStore';
+import { useServices } from './useServices';
+
+export function useTuning<Selection>(select: (state: TuningState) => Selection) {
+  return useStore(useServices().rideTuner.store, select);
+}

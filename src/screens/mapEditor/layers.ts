@@ -1,0 +1,96 @@
+import { applyProposals, type CellAnalysis } from '../../domain/trimSuggestion/cellAnalysis';
+import { COVERAGE } from '../../domain/trimSuggestion/thresholds';
+import { getCell, mapCells } from '../../domain/trimTable';
+import { formatInUnit, type DisplayUnit } from '../../domain/units';
+import type { MapDraft } from '../../store/mapDraftStore';
+import type { Tuning } from '../../store/tuningStore';
+import { getCoverageShade, getTrimColorScale } from '../../theme/heat';
+import type { Palette } from '../../theme/palette';
+import { formatSigned, MISSING_VALUE } from '../../utils/format';
+import { getElement } from '../../utils/getElement';
+import type { CellAppearance } from './grid/useCellStore';
+
+export type LayerName = keyof typeof LAYER_FACTORIES;
+
+interface LayerInputs {
+  draft: MapDraft;
+  palette: Palette;
+  tuning: Tuning;
+  mixtureUnit: DisplayUnit;
+}
+
+export function createTrimLayer({
+  draft,
+  palette,
+}: Pick<LayerInputs, 'draft' | 'palette'>): CellAppearance[][] {
+  const getShade = getTrimColorScale(palette);
+  return mapCells(draft.history.present, (trim, position) => ({
+    text: formatSigned(trim),
+    shade: getShade(trim),
+    isEdited: trim !== getCell(draft.savedMap.cells, position),
+  }));
+}
+
+type RideCell = CellAnalysis & { targetAfr: number; suggestedChange: number };
+
+/** `describeCell` is called for the enabled rows, and returns null if it has nothing to show. */
+function createRideLayer(
+  { draft, palette, tuning }: LayerInputs,
+  describeCell: (cell: RideCell) => Omit<CellAppearance, 'isEdited'> | null,
+): CellAppearance[][] {
+  const suggestedCells = applyProposals(draft.history.present, tuning.cellAnalyses);
+  return mapCells(draft.history.present, (trim, position) => {
+    const { afr: targetAfr, isEnabled } = getElement(tuning.targets, position.rowIndex);
+    const suggestedChange = getCell(suggestedCells, position) - trim;
+    const cell = { ...getCell(tuning.cellAnalyses, position), targetAfr, suggestedChange };
+    return {
+      text: isEnabled ? MISSING_VALUE : 'off',
+      shade: palette.card,
+      ...(isEnabled && describeCell(cell)),
+      isEdited: trim !== getCell(draft.savedMap.cells, position),
+    };
+  });
+}
+
+/** Shaded by the fuel that is missing, so a lean cell has the colour of the change that it needs. */
+function createMeasuredLayer(inputs: LayerInputs) {
+  const getShade = getTrimColorScale(inputs.palette);
+  return createRideLayer(inputs, ({ measuredAfr, targetAfr }) => {
+    if (measuredAfr === null) return null;
+    const shade = getShade(Math.round((measuredAfr / targetAfr - 1) * 100));
+    return { text: formatInUnit(measuredAfr, inputs.mixtureUnit), shade };
+  });
+}
+
+function formatCoverage(seconds: number): string {
+  if (seconds < 1) return '<1s';
+  return seconds < 100 ? `${Math.floor(seconds)}s` : `${Math.round(seconds / 60)}m`;
+}
+
+/** A cell with too little data for a suggestion stays blank, as in the other ride layers. */
+function createCoverageLayer(inputs: LayerInputs) {
+  return createRideLayer(
+    inputs,
+    ({ coverageSeconds, proposal }) =>
+      proposal && {
+        text: formatCoverage(coverageSeconds),
+        shade: getCoverageShade(inputs.palette, coverageSeconds / COVERAGE.strongSeconds),
+      },
+  );
+}
+
+function createChangeLayer(inputs: LayerInputs) {
+  const getShade = getTrimColorScale(inputs.palette);
+  return createRideLayer(
+    inputs,
+    ({ proposal, suggestedChange }) =>
+      proposal && { text: formatSigned(suggestedChange), shade: getShade(suggestedChange) },
+  );
+}
+
+export const LAYER_FACTORIES = {
+  trim: createTrimLayer,
+  measured: createMeasuredLayer,
+  coverage: createCoverageLayer,
+  change: createChangeLayer,
+};

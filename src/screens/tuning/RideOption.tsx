@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { RIDE_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
+import { formatSessionSize, formatSessionSubtitle, type SessionHeader } from '../../domain/session';
+import type { RideConflict } from '../../domain/trimSuggestion/rideConflict';
+import { createThemedStyles } from '../../theme/paletteContext';
+
+interface RideOptionProps {
+  ride: SessionHeader;
+  isSelected: boolean;
+  isDisabled: boolean;
+  conflict: RideConflict | null;
+  onPress: () => void;
+}
+
+export function RideOption({ ride, isSelected, isDisabled, conflict, onPress }: RideOptionProps) {
+  const styles = useStyles();
+  const details = [formatSessionSubtitle(ride), formatSessionSize(ride)].filter(Boolean);
+  return (
+    <Touchable
+      role="checkbox"
+      testID="session-row"
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+    >
+      <Card style={[styles.card, isSelected && styles.selectedCard]}>
+        <View
+          style={[
+            styles.marker,
+            !conflict && styles.checkbox,
+            isSelected && styles.checkedCheckbox,
+          ]}
+        >
+          {isSelected && <Icon name="check" tone="onFill" size={13} />}
+          {conflict && <Icon name="ban" tone="secondary" size={20} />}
+        </View>
+        <View style={styles.text}>
+          <AppText variant="strong" tone={conflict ? 'secondary' : 'text'} numberOfLines={3}>
+            {ride.name}
+          </AppText>
+          {details.map((detail) => (
+            <AppText key={detail} variant="caption" tone="secondary">
+              {detail}
+            </AppText>
+          ))}
+          {conflict && (
+            <AppText variant="caption" tone="warning">
+              {RIDE_CONFLICT_MESSAGES[conflict].title}
+            </AppText>
+          )}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 12 },
+  selectedCard: { borderColor: palette.accent },
+  marker: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center' },
+  checkbox: { borderRadius: 7, borderWidth: 2, borderColor: palette.secondary },
+  checkedCheckbox: { borderColor: palette.accentFill, backgroundColor: palette.accentFill },
+  text: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,82 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useRideSelection } from '../../hooks/useRideSelection';
+import { useServices } from '../../hooks/useServices';
+import { useTuning } from '../../hooks/useTuning';
+import type { RouteProps } from '../../navigation/routes';
+import { CARD_GAP } from '../../theme/metrics';
+import { formatCount } from '../../utils/format';
+import { AnalysisProgress } from './AnalysisProgress';
+import { RideOption } from './RideOption';
+
+export function RidePickerScreen({ navigation }: RouteProps<'RidePicker'>) {
+  const { rideTuner } = useServices();
+  const { query, selectedIds, findConflict, toggleRide } = useRideSelection();
+  const isAnalyzing = useTuning(({ progressPct }) => progressPct !== null);
+  const hasSelection = selectedIds.length > 0;
+
+  const analyzeRides = useAction(async () => {
+    const tuning = await rideTuner.analyzeRides(selectedIds);
+    if (!tuning) return;
+    if (tuning.usedSampleCount > 0) navigation.goBack();
+    else navigation.replace('SampleUsage');
+  });
+
+  useFocusEffect(useCallback(() => rideTuner.cancelAnalysis, [rideTuner]));
+
+  const footer = isAnalyzing ? (
+    <AnalysisProgress />
+  ) : (
+    <Button
+      testID="confirm-button"
+      variant="primary"
+      label={hasSelection ? `Analyse ${formatCount(selectedIds.length, 'ride')}` : 'Analyse'}
+      isDisabled={!hasSelection}
+      onPress={analyzeRides.run}
+    />
+  );
+  return (
+    <Screen
+      title="Tune from rides"
+      subtitle="Choose one or more"
+      isScrollable={false}
+      footer={Boolean(query.data?.length) && footer}
+    >
+      <QueryContent query={query}>
+        {(rides) => (
+          <FlatList
+            data={rides}
+            renderItem={({ item: ride }) => (
+              <RideOption
+                ride={ride}
+                isSelected={selectedIds.includes(ride.id)}
+                isDisabled={isAnalyzing}
+                conflict={findConflict(ride)}
+                onPress={() => toggleRide(ride)}
+              />
+            )}
+            windowSize={5}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={
+              <EmptyState
+                icon="motorcycle"
+                title="Record a ride first"
+                detail="Warm the engine, tap Record on the Dashboard and ride for ten minutes or more. Mainjet then works out which cells need more or less fuel."
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: CARD_GAP, paddingBottom: CARD_GAP },
+});

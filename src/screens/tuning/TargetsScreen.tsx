@@ -1,0 +1,51 @@
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EqualColumns } from '../../components/EqualColumns';
+import { Screen } from '../../components/Screen';
+import { SplitLayout } from '../../components/SplitLayout';
+import type { RowTarget } from '../../domain/trimSuggestion/rowTargets';
+import { useTargetForm } from '../../hooks/useTargetForm';
+import { useTuning } from '../../hooks/useTuning';
+import { TargetRow } from './TargetRow';
+
+function TargetForm({ savedTargets }: { savedTargets: RowTarget[] }) {
+  const { unit, drafts, editDraft, resetDrafts, save } = useTargetForm(savedTargets);
+  return (
+    <Screen
+      title="Target mixture"
+      subtitle="Shared by all your maps"
+      footer={
+        <EqualColumns>
+          <Button label="Reset" onPress={resetDrafts} />
+          <Button label="Save" variant="primary" isBusy={save.isPending} onPress={save.run} />
+        </EqualColumns>
+      }
+    >
+      <SplitLayout
+        leading={
+          <AppText variant="caption" tone="secondary">
+            Lower is richer. Switch a row off where the bike corrects its own mixture (closed loop),
+            or where secondary air makes the wideband read lean.
+          </AppText>
+        }
+      >
+        <Card>
+          {drafts.map((draft) => (
+            <TargetRow
+              key={draft.tpsPct}
+              draft={draft}
+              unit={unit}
+              onChange={(changes) => editDraft(draft.tpsPct, changes)}
+            />
+          ))}
+        </Card>
+      </SplitLayout>
+    </Screen>
+  );
+}
+
+export function TargetsScreen() {
+  const savedTargets = useTuning(({ tuning }) => tuning?.targets);
+  return savedTargets ? <TargetForm savedTargets={savedTargets} /> : null;
+}

@@ -1,41 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
 import { Card } from './Card';
+import { InfoRow, type InfoRowProps } from './InfoRow';
 import { Touchable } from './Touchable';
 
-interface ListRowProps {
-  title: string;
-  subtitle?: string;
-  leading?: ReactNode;
-  /** Part of the tappable area, after the text. */
-  trailing?: ReactNode;
+interface ListRowProps extends InfoRowProps {
   /** A control of its own, outside the tappable area. */
   accessory?: ReactNode;
-  /** Shown under the subtitle. */
-  children?: ReactNode;
   onPress: () => void;
   testID?: string;
 }
 
-export function ListRow(props: ListRowProps) {
-  const { title, subtitle, leading, trailing, accessory, children, onPress, testID } = props;
+export function ListRow({ accessory, onPress, testID, ...rowProps }: ListRowProps) {
   return (
     <Card style={styles.card}>
       <Touchable testID={testID} onPress={onPress} style={styles.content}>
-        {leading}
-        <View style={styles.text}>
-          <AppText variant="strong" numberOfLines={3}>
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" tone="secondary">
-              {subtitle}
-            </AppText>
-          )}
-          {children}
-        </View>
-        {trailing}
+        <InfoRow {...rowProps} />
       </Touchable>
       {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
     </Card>
@@ -44,14 +24,6 @@ export function ListRow(props: ListRowProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    padding: 12,
-    minHeight: 60,
-  },
-  text: { flex: 1, gap: 2 },
+  content: { flex: 1, justifyContent: 'center', padding: 12, minHeight: 60 },
   accessory: { paddingRight: 10 },
 });

@@ -13,7 +13,7 @@ const TONE_ICONS = {
   danger: 'exclamation-circle',
 };
 
-interface NoticeProps {
+export interface NoticeProps {
   tone: keyof typeof TONE_ICONS;
   title: string;
   detail?: string;

@@ -1,6 +1,7 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useGoBack } from '../hooks/useGoBack';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { SCREEN_PADDING } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -14,16 +15,14 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const routeKey = useRoute().key;
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === routeKey);
   // Height is scarce in landscape.
   const maxLineCount = useIsLandscape() ? 1 : 2;
   return (
     <View style={styles.header}>
-      {!isFirstScreen && (
-        <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
-      )}
+      {!isFirstScreen && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
       <View style={styles.text}>
         <AppText
           role="heading"

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '../theme/palette';
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconChip } from './IconChip';
+import { LabeledValue } from './LabeledValue';
 
 interface StatTileProps {
   icon: string;
@@ -19,17 +19,9 @@ export function StatTile({ icon, tone, label, unitSymbol, children, style }: Sta
   return (
     <Card style={[styles.tile, style]}>
       <IconChip icon={icon} tone={tone} size={32} />
-      <View style={styles.text}>
-        <AppText variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
-          {label}
-        </AppText>
-        <View style={styles.valueRow}>
-          {children}
-          <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
-            {unitSymbol}
-          </AppText>
-        </View>
-      </View>
+      <LabeledValue label={label} unitSymbol={unitSymbol} style={styles.text}>
+        {children}
+      </LabeledValue>
     </Card>
   );
 }
@@ -43,5 +35,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
   },
   text: { flex: 1 },
-  valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 4 },
 });

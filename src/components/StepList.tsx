@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/paletteContext';
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconChip } from './IconChip';
+import { InfoRow } from './InfoRow';
 
 export interface Step {
   title: string;
@@ -20,26 +20,22 @@ const STATUS_CHIPS = {
 
 const StepRow = memo(function StepRow({ title, detail, status }: Step) {
   const palette = usePalette();
-  return (
-    <View style={styles.row}>
-      <View accessible role="img" aria-label={status} style={styles.indicator}>
-        {status === 'running' ? (
-          <ActivityIndicator aria-hidden color={palette.accent} />
-        ) : (
-          <IconChip {...STATUS_CHIPS[status]} />
-        )}
-      </View>
-      <View style={styles.text}>
-        <AppText variant="strong" tone={status === 'waiting' ? 'secondary' : 'text'}>
-          {title}
-        </AppText>
-        {detail !== undefined && (
-          <AppText variant="caption" tone="secondary">
-            {detail}
-          </AppText>
-        )}
-      </View>
+  const indicator = (
+    <View accessible role="img" aria-label={status} style={styles.indicator}>
+      {status === 'running' ? (
+        <ActivityIndicator aria-hidden color={palette.accent} />
+      ) : (
+        <IconChip {...STATUS_CHIPS[status]} />
+      )}
     </View>
+  );
+  return (
+    <InfoRow
+      leading={indicator}
+      title={title}
+      titleTone={status === 'waiting' ? 'secondary' : 'text'}
+      subtitle={detail}
+    />
   );
 });
 
@@ -56,7 +52,5 @@ export function StepList({ steps }: { steps: Step[] }) {
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   indicator: { width: 34, height: 34, justifyContent: 'center' },
-  text: { flex: 1 },
 });

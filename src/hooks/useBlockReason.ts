@@ -7,3 +7,8 @@ export function useBlockReason(operation: GuardedOperation): BlockReason | null 
   const { guards } = useServices();
   return useSyncExternalStore(guards.onInputChange, () => guards.getBlockReason(operation));
 }
+
+/** False while no controller is connected. */
+export function useIsFirmwareUnsupported(): boolean {
+  return useBlockReason('read') === 'firmwareUnsupported';
+}

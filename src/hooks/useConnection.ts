@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Device } from '../domain/device';
 import type { ConnectedController, ConnectionState } from '../store/connectionStore';
-import { usePreferences } from './usePreferences';
+import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';
 
 export function useConnection<Selection>(select: (state: ConnectionState) => Selection) {
@@ -17,10 +16,5 @@ export function useController(): ConnectedController | null {
 /** The linked controller as of its last connection. */
 export function useLinkedDevice(): Device | null {
   const { devices } = useServices().repositories;
-  const deviceId = usePreferences((preferences) => preferences.linkedDeviceId);
-  const query = useQuery({
-    queryKey: ['devices', deviceId],
-    queryFn: () => (deviceId === null ? null : devices.find(deviceId)),
-  });
-  return query.data ?? null;
+  return useLinkedDeviceQuery('devices', devices.find).data ?? null;
 }

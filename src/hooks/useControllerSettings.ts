@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import type { SpoofSettings } from '../domain/spoofSettings';
 import { isSameTpsRange, type TpsRange } from '../domain/tpsCalibration';
 import { useController } from './useConnection';
-import { usePreferences } from './usePreferences';
+import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';
 
 interface CurrentCalibration {
@@ -15,12 +14,11 @@ interface CurrentCalibration {
 /** The connected controller's calibration, or else the linked one's as of its last connection. */
 export function useTpsCalibration(): CurrentCalibration {
   const { tpsCalibrations } = useServices().repositories;
-  const deviceId = usePreferences(({ linkedDeviceId }) => linkedDeviceId);
   const controller = useController();
-  const { data: stored = null, isSuccess } = useQuery({
-    queryKey: ['tpsCalibrations', deviceId],
-    queryFn: () => (deviceId === null ? null : tpsCalibrations.find(deviceId)),
-  });
+  const { data: stored = null, isSuccess } = useLinkedDeviceQuery(
+    'tpsCalibrations',
+    tpsCalibrations.find,
+  );
   const range = controller ? controller.tpsCalibration : stored;
   return {
     isKnown: controller !== null || isSuccess,
@@ -32,11 +30,7 @@ export function useTpsCalibration(): CurrentCalibration {
 /** The connected controller's spoof settings, or else the linked one's as of its last connection. */
 export function useSpoofSettings(): SpoofSettings | null {
   const { spoofSettings } = useServices().repositories;
-  const deviceId = usePreferences(({ linkedDeviceId }) => linkedDeviceId);
   const controller = useController();
-  const { data: stored = null } = useQuery({
-    queryKey: ['spoofSettings', deviceId],
-    queryFn: () => (deviceId === null ? null : spoofSettings.find(deviceId)),
-  });
+  const { data: stored = null } = useLinkedDeviceQuery('spoofSettings', spoofSettings.find);
   return controller ? controller.spoofSettings : stored;
 }

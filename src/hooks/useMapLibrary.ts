@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { ControllerMapRecord } from '../db/repositories/controllerMapRepository';
-import { usePreferences } from './usePreferences';
+import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';
 
 /** Every saved map, most recently saved first. */
@@ -25,11 +25,5 @@ export function useIsControllerMapHash(hash: string | null): boolean {
 /** Null while it loads, and if no controller is linked. */
 export function useControllerMapRecord(): ControllerMapRecord | null {
   const { controllerMaps } = useServices().repositories;
-  const deviceId = usePreferences(({ linkedDeviceId }) => linkedDeviceId);
-  const query = useQuery({
-    queryKey: ['controllerMaps', deviceId],
-    queryFn: () => (deviceId === null ? null : controllerMaps.get(deviceId)),
-    subscribed: useIsFocused(),
-  });
-  return query.data ?? null;
+  return useLinkedDeviceQuery('controllerMaps', controllerMaps.get, useIsFocused()).data ?? null;
 }

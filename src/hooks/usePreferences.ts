@@ -8,6 +8,10 @@ export function usePreferences<Selection>(select: (preferences: Preferences) => 
   return useStore(useServices().preferences.store, select);
 }
 
+export function useIsLinked(): boolean {
+  return usePreferences(({ linkedDeviceId }) => linkedDeviceId !== null);
+}
+
 export function useChannelUnit(channelKey: ChannelKey): DisplayUnit {
   return usePreferences(CHANNELS[channelKey].getUnit);
 }

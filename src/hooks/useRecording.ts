@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { AutomaticStopReason } from '../domain/session';
 import type { RecordingState } from '../store/recordingStore';
+import { useEntityDialogs } from './useEntityDialogs';
 import { useServices } from './useServices';
-import { useSessionNamePrompt } from './useSessionDialogs';
 
-const NAME_PROMPT_WORDING = {
+const NAME_PROMPT_MESSAGE = {
   title: 'Name this ride',
   detail: 'If you cancel, the ride is kept under its date and time.',
 };
@@ -17,7 +17,7 @@ export function useRecording<Selection>(select: (state: RecordingState) => Selec
 /** Returns a function that ends the recording and then opens the name prompt. */
 export function useEndRide(): () => Promise<void> {
   const { recorder, repositories } = useServices();
-  const promptForName = useSessionNamePrompt();
+  const { promptForName } = useEntityDialogs('sessions');
 
   return async () => {
     const { status, sessionId } = recorder.store.getState();
@@ -26,7 +26,7 @@ export function useEndRide(): () => Promise<void> {
       shouldPrompt ? repositories.sessions.find(sessionId) : null,
       recorder.stop(),
     ]);
-    if (session) promptForName(session, NAME_PROMPT_WORDING);
+    if (session) void promptForName(session, NAME_PROMPT_MESSAGE);
   };
 }
 

@@ -1,6 +1,6 @@
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import { useConnection } from '../../hooks/useConnection';
-import { usePreferences } from '../../hooks/usePreferences';
+import { useIsLinked } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { MAX_ATTEMPT_COUNT } from '../../services/ecu/connectionManager';
 import { Button } from '../Button';
@@ -11,7 +11,7 @@ import { TransportProblemNotice } from './TransportProblemNotice';
 export function ConnectionNotice() {
   const { connection } = useServices();
   const { status, attemptNumber, failureCode } = useConnection((state) => state);
-  const isLinked = usePreferences(({ linkedDeviceId }) => linkedDeviceId !== null);
+  const isLinked = useIsLinked();
 
   if (status === 'connected') return null;
   if (status === 'connecting') {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
-import { useBlockReason } from '../../hooks/useBlockReason';
+import { useIsFirmwareUnsupported } from '../../hooks/useBlockReason';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
 /** Leads to the Firmware screen. Empty unless the connected controller's firmware is unsupported. */
 export function UnsupportedFirmwareNotice() {
   const navigation = useNavigation();
-  if (useBlockReason('read') !== 'firmwareUnsupported') return null;
+  if (!useIsFirmwareUnsupported()) return null;
   return (
     <Notice tone="warning" {...BLOCK_MESSAGES.firmwareUnsupported}>
       <Button

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { MenuItem, OpenDialog } from '../../store/dialogStore';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -11,14 +12,16 @@ interface MenuContentProps {
 }
 
 export function MenuContent({ items, close }: MenuContentProps) {
+  // One column is higher than a phone in landscape.
+  const width = useIsLandscape() ? '50%' : '100%';
   return (
     <>
-      <View>
+      <View style={styles.items}>
         {items.map(({ label, icon, isDestructive, onPress }) => (
           <Touchable
             key={label}
             aria-label={label}
-            style={styles.item}
+            style={[styles.item, { width }]}
             onPress={() => {
               close(true);
               onPress();
@@ -37,6 +40,7 @@ export function MenuContent({ items, close }: MenuContentProps) {
 }
 
 const styles = StyleSheet.create({
+  items: { flexDirection: 'row', flexWrap: 'wrap' },
   item: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48 },
   label: { flex: 1 },
 });

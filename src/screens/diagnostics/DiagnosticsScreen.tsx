@@ -7,6 +7,7 @@ import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { SplitLayout } from '../../components/SplitLayout';
 import { SwitchRow } from '../../components/SwitchRow';
 import { COMMAND_TIMEOUT_MS } from '../../domain/protocol/commands';
 import { useAction } from '../../hooks/useAction';
@@ -28,6 +29,23 @@ export function DiagnosticsScreen() {
   const isAwaitingReply = canRead && isAutoRefreshOn && isStale;
   const hasTimedOut = useDelayedFlag(isAwaitingReply, COMMAND_TIMEOUT_MS);
 
+  const status = (
+    <>
+      <ConnectionNotice />
+      <UnsupportedFirmwareNotice />
+      {hasTimedOut && (
+        <Notice
+          tone="warning"
+          title="No fresh readings"
+          detail="The controller is not answering. Check that the ignition is on, and move closer."
+        />
+      )}
+      <Card style={styles.switchCard}>
+        <SwitchRow label="Auto-refresh" isOn={isAutoRefreshOn} onChange={setIsAutoRefreshOn} />
+      </Card>
+    </>
+  );
+
   return (
     <Screen
       title="Diagnostics"
@@ -43,19 +61,9 @@ export function DiagnosticsScreen() {
         />
       }
     >
-      <ConnectionNotice />
-      <UnsupportedFirmwareNotice />
-      {hasTimedOut && (
-        <Notice
-          tone="warning"
-          title="No fresh readings"
-          detail="The controller is not answering. Check that the ignition is on, and move closer."
-        />
-      )}
-      <Card style={styles.switchCard}>
-        <SwitchRow label="Auto-refresh" isOn={isAutoRefreshOn} onChange={setIsAutoRefreshOn} />
-      </Card>
-      <DiagnosticList isLoading={isAwaitingReply && !hasTimedOut} isStale={isStale} />
+      <SplitLayout leading={status} growingSection="trailing">
+        <DiagnosticList isLoading={isAwaitingReply && !hasTimedOut} isStale={isStale} />
+      </SplitLayout>
     </Screen>
   );
 }

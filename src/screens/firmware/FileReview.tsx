@@ -2,8 +2,9 @@ import { AppText } from '../../components/AppText';
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
+import { SplitLayout } from '../../components/SplitLayout';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
-import { useBlockReason } from '../../hooks/useBlockReason';
+import { useIsFirmwareUnsupported } from '../../hooks/useBlockReason';
 import { useFirmware } from '../../hooks/useFirmware';
 import type { FirmwareSelection } from '../../store/firmwareStore';
 import { formatCount } from '../../utils/format';
@@ -15,7 +16,7 @@ function SelectedFile({ fileName, image, refusal }: FirmwareSelection) {
     return (
       <Notice tone="danger" {...refusal}>
         <AppText variant="caption" numberOfLines={2}>
-          File: {fileName}
+          {fileName}
         </AppText>
       </Notice>
     );
@@ -42,12 +43,16 @@ function SelectedFile({ fileName, image, refusal }: FirmwareSelection) {
 /** The screen before a job starts: the installed version beside the chosen file. */
 export function FileReview() {
   const selection = useFirmware((state) => state.selection);
-  const isUnsupported = useBlockReason('read') === 'firmwareUnsupported';
-  return (
+  const isUnsupported = useIsFirmwareUnsupported();
+  const controllerStatus = (
     <>
       <ConnectionNotice />
       {isUnsupported && <Notice tone="warning" {...BLOCK_MESSAGES.firmwareUnsupported} />}
       <InstalledFirmwareCard />
+    </>
+  );
+  return (
+    <SplitLayout leading={controllerStatus} growingSection="trailing">
       {selection ? (
         <SelectedFile {...selection} />
       ) : (
@@ -57,6 +62,6 @@ export function FileReview() {
           detail="Save the firmware from your controller’s maker on this phone. Mainjet checks the whole file before it sends anything."
         />
       )}
-    </>
+    </SplitLayout>
   );
 }

@@ -4,6 +4,7 @@ import { EqualColumns } from '../../components/EqualColumns';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFirmware } from '../../hooks/useFirmware';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { getJobMessage } from './jobMessage';
 import { getWarningDialog } from './warningDialog';
@@ -12,6 +13,7 @@ export function FirmwareActions() {
   const { firmwareUpdater } = useServices();
   const dialogs = useDialogs();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const hasImage = useFirmware(({ selection }) => selection?.image !== undefined);
   const jobState = useFirmware(({ job }) => job?.state);
   const hasFailed = jobState === 'failed';
@@ -26,7 +28,7 @@ export function FirmwareActions() {
   });
 
   if (jobState === 'done') {
-    return <Button label="Done" variant="primary" onPress={() => navigation.goBack()} />;
+    return <Button label="Done" variant="primary" onPress={goBack} />;
   }
   if (jobState && !hasFailed) return null;
   return (

@@ -2,6 +2,7 @@ import ceil from 'lodash/ceil';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { LabeledValue } from '../../components/LabeledValue';
 import { ProgressBar } from '../../components/ProgressBar';
 import { estimateRemainingMs, getSentPct, type FirmwareJob } from '../../domain/firmwareJob';
 import { useFirmware } from '../../hooks/useFirmware';
@@ -26,13 +27,12 @@ export function TransferCard() {
   const remainingMs = job.state === 'transferring' ? estimateRemainingMs(job) : null;
   return (
     <Card>
-      <AppText variant="label" tone="secondary">
-        From {job.fromVersion} to {job.toVersion}
-      </AppText>
       <View style={styles.row}>
-        <AppText variant="readout" style={styles.percent}>
-          {sentPct}%
-        </AppText>
+        <LabeledValue label={`From ${job.fromVersion} to ${job.toVersion}`} unitSymbol="%">
+          <AppText variant="readout" style={styles.percent}>
+            {sentPct}
+          </AppText>
+        </LabeledValue>
         <AppText variant="strong" tone="secondary" style={styles.status}>
           {remainingMs === null ? label : `${formatDuration(ceil(remainingMs, -3))} left`}
         </AppText>
@@ -46,9 +46,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
   percent: { fontSize: 36 },
-  status: { fontVariant: ['tabular-nums'] },
+  status: { marginBottom: 6, fontVariant: ['tabular-nums'] },
 });

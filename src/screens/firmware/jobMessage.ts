@@ -1,11 +1,8 @@
+import type { NoticeProps } from '../../components/Notice';
 import type { JobStatus } from '../../domain/firmwareJob';
 import type { UserMessage } from '../../utils/appError';
 
-interface JobMessage extends UserMessage {
-  tone: 'danger' | 'success' | 'secondary';
-}
-
-export function getJobMessage({ state, error, toVersion }: JobStatus): JobMessage {
+export function getJobMessage({ state, error, toVersion }: JobStatus): NoticeProps & UserMessage {
   if (error) {
     return { tone: 'danger', title: 'Update failed', detail: `${error.title}. ${error.detail}` };
   }

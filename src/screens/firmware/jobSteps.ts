@@ -4,7 +4,7 @@ import { isFirmwareSupported } from '../../domain/firmwareVersion';
 import { formatCount } from '../../utils/format';
 
 function describeBackup({ state, error, backupName }: JobStatus) {
-  if (backupName !== null) return `Kept as “${backupName}”`;
+  if (backupName !== null) return `Saved as “${backupName}”`;
   const isPending = (error?.failedState ?? state) === 'idle';
   return isPending ? 'A copy stays in Maps' : 'Skipped: the controller holds no valid map';
 }

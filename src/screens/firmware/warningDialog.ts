@@ -6,7 +6,7 @@ export function getWarningDialog(warning: UpdateWarning): ConfirmOptions {
   if (warning.kind === 'lowBattery') {
     return {
       title: 'Your phone’s battery is low',
-      detail: `It is at ${warning.chargePct}% and not charging. The update stops if the phone turns off, so plug it in if you can.`,
+      detail: `It is at ${warning.chargePct}\u00A0% and not charging. The update stops if the phone turns off, so plug it in if you can.`,
       confirmLabel: 'Continue',
     };
   }

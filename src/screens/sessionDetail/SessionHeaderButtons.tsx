@@ -1,23 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../components/IconButton';
 import type { SessionHeader } from '../../domain/session';
-import { useDeleteSession, useSessionNamePrompt } from '../../hooks/useSessionDialogs';
+import { useEntityDialogs } from '../../hooks/useEntityDialogs';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useDeleteSession } from '../../hooks/useDeleteSession';
 
 export function SessionHeaderButtons({ session }: { session: SessionHeader }) {
-  const navigation = useNavigation();
-  const promptForName = useSessionNamePrompt();
-  const deleteSession = useDeleteSession(session, () => {
-    // The rider may have gone back while a long ride was being deleted.
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const goBack = useGoBack();
+  const { promptForName } = useEntityDialogs('sessions');
+  const deleteSession = useDeleteSession(session, goBack);
 
   return (
     <>
-      <IconButton
-        icon="pen"
-        label="Rename"
-        onPress={() => promptForName(session, { title: 'Rename ride' })}
-      />
+      <IconButton icon="pen" label="Rename" onPress={() => void promptForName(session)} />
       <IconButton
         icon="trash"
         label="Delete"

@@ -11,7 +11,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useSessionSummary } from '../../hooks/useSessions';
 import { createScrubberStore } from '../../store/scrubberStore';
 import { CARD_GAP } from '../../theme/metrics';
-import { ChannelCard } from './ChannelCard';
+import { ChartCard } from './ChartCard';
 import { ExportButton } from './ExportButton';
 import { ScrubberPanel } from './ScrubberPanel';
 
@@ -35,7 +35,7 @@ export function SessionReview({ session }: { session: SessionHeader }) {
       );
     }
     return CHANNEL_KEYS.map((channelKey) => (
-      <ChannelCard
+      <ChartCard
         key={channelKey}
         channelKey={channelKey}
         summary={summary}

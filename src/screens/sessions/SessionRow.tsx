@@ -9,7 +9,7 @@ import { IconChip } from '../../components/IconChip';
 import { ListRow } from '../../components/ListRow';
 import { SessionStatePill } from '../../components/recording/SessionStatePill';
 import { formatSessionSize, formatSessionSubtitle, type SessionHeader } from '../../domain/session';
-import { useDeleteSession } from '../../hooks/useSessionDialogs';
+import { useDeleteSession } from '../../hooks/useDeleteSession';
 import { CARD_GAP } from '../../theme/metrics';
 
 export const SessionRow = memo(function SessionRow({ session }: { session: SessionHeader }) {

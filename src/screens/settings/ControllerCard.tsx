@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
 import { IconChip } from '../../components/IconChip';
+import { InfoRow } from '../../components/InfoRow';
+import { SectionCard } from '../../components/SectionCard';
 import { useAction } from '../../hooks/useAction';
 import { useLinkedDevice } from '../../hooks/useConnection';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
-import { SettingsCard } from './SettingsCard';
-import { useWaitingText } from './useWaitingText';
+import { useDetailWithDelayNote } from './useDetailWithDelayNote';
 
 export function ControllerCard() {
   const { settings } = useServices();
   const dialogs = useDialogs();
   const navigation = useNavigation();
   const device = useLinkedDevice();
-  const detail = useWaitingText(
+  const detail = useDetailWithDelayNote(
     'This disconnects it and ends any recording. Your rides and maps stay on this phone.',
   );
 
@@ -25,25 +24,17 @@ export function ControllerCard() {
     if (!(await dialogs.confirm({ title, detail, confirmLabel: 'Forget', isDestructive: true })))
       return;
     await settings.forgetDevice();
-    navigation.reset({ index: 0, routes: [{ name: 'Connect' }] });
+    navigation.reset({ routes: [{ name: 'Connect' }] });
   });
 
   return (
-    <SettingsCard title="Controller">
-      <View style={styles.row}>
-        <IconChip icon="microchip" tone="live" />
-        <View style={styles.text}>
-          <AppText variant="strong" numberOfLines={2}>
-            {device?.name ?? 'Linked controller'}
-          </AppText>
-          {device && (
-            <AppText variant="caption" tone="secondary" numberOfLines={2}>
-              Serial {device.serial}
-            </AppText>
-          )}
-        </View>
-        <ConnectionBadge />
-      </View>
+    <SectionCard title="Controller">
+      <InfoRow
+        leading={<IconChip icon="microchip" tone="live" />}
+        title={device?.name ?? 'Linked controller'}
+        subtitle={device ? `Serial ${device.serial}` : undefined}
+        trailing={<ConnectionBadge />}
+      />
       <Button
         isCompact
         label="Forget device"
@@ -51,11 +42,6 @@ export function ControllerCard() {
         isBusy={forgetDevice.isPending}
         onPress={forgetDevice.run}
       />
-    </SettingsCard>
+    </SectionCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
-});

@@ -1,17 +1,17 @@
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { SectionCard } from '../../components/SectionCard';
 import { DELETE_KEYWORD, parseDeleteConfirmation } from '../../domain/deleteConfirmation';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useRestartApp } from '../../hooks/useServicesLifecycle';
-import { SettingsCard } from './SettingsCard';
-import { useWaitingText } from './useWaitingText';
+import { useDetailWithDelayNote } from './useDetailWithDelayNote';
 
 export function DataCard() {
   const { settings } = useServices();
   const dialogs = useDialogs();
   const restartApp = useRestartApp();
-  const detail = useWaitingText(
+  const detail = useDetailWithDelayNote(
     'Every ride, map, backup and setting on this phone is erased for good. The controller keeps its tune.',
   );
 
@@ -28,17 +28,17 @@ export function DataCard() {
     });
 
   return (
-    <SettingsCard title="Your data">
+    <SectionCard title="Your data">
       <AppText variant="caption" tone="secondary">
         Rides, maps and settings are stored only on this phone.
       </AppText>
       <Button
         isCompact
         label="Delete all data"
-        icon="trash-alt"
+        icon="trash"
         variant="danger"
         onPress={openDeletePrompt}
       />
-    </SettingsCard>
+    </SectionCard>
   );
 }

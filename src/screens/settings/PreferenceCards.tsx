@@ -1,12 +1,12 @@
 import { AppText } from '../../components/AppText';
+import { SectionCard } from '../../components/SectionCard';
 import { SAMPLE_RATES_HZ } from '../../domain/preferences';
 import { PreferenceControl } from './PreferenceControl';
-import { SettingsCard } from './SettingsCard';
 
 export function PreferenceCards() {
   return (
     <>
-      <SettingsCard title="Display">
+      <SectionCard title="Display">
         <PreferenceControl
           name="tempUnit"
           label="Temperature"
@@ -32,8 +32,8 @@ export function PreferenceCards() {
             { value: 'system', label: 'System' },
           ]}
         />
-      </SettingsCard>
-      <SettingsCard title="Rides">
+      </SectionCard>
+      <SectionCard title="Rides">
         <PreferenceControl
           name="sampleRateHz"
           label="Sample rate"
@@ -42,7 +42,7 @@ export function PreferenceCards() {
         <AppText variant="caption" tone="secondary">
           Readings saved each second. A ride keeps the rate that it started with.
         </AppText>
-      </SettingsCard>
+      </SectionCard>
     </>
   );
 }

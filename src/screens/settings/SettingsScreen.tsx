@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
-import { usePreferences } from '../../hooks/usePreferences';
+import { SplitLayout } from '../../components/SplitLayout';
+import { useIsLinked } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { ControllerCard } from './ControllerCard';
 import { DataCard } from './DataCard';
@@ -9,15 +10,16 @@ import { PreferenceCards } from './PreferenceCards';
 
 export function SettingsScreen() {
   const { phone } = useServices();
-  const isLinked = usePreferences(({ linkedDeviceId }) => linkedDeviceId !== null);
+  const isLinked = useIsLinked();
   return (
     <Screen title="Settings">
-      <PreferenceCards />
-      {isLinked && <ControllerCard />}
-      <DataCard />
-      <AppText variant="caption" tone="secondary" style={styles.version}>
-        Mainjet · Version {phone.appVersion}
-      </AppText>
+      <SplitLayout leading={<PreferenceCards />}>
+        {isLinked && <ControllerCard />}
+        <DataCard />
+        <AppText variant="caption" tone="secondary" style={styles.version}>
+          Mainjet · Version {phone.appVersion}
+        </AppText>
+      </SplitLayout>
     </Screen>
   );
 }

@@ -1,46 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { LabeledValue } from '../../components/LabeledValue';
 import { LiveThrottleBar } from '../../components/LiveThrottleBar';
 import { LiveValue, Readout } from '../../components/LiveValue';
+import { SectionCard } from '../../components/SectionCard';
 import { COUNTS_SYMBOL } from '../../domain/diagnostics';
 import { isCalibrated } from '../../domain/tpsCalibration';
 import { useTpsCalibration } from '../../hooks/useControllerSettings';
 import { useRawThrottle } from '../../hooks/useRawThrottle';
 import { formatDateTime, formatNumber } from '../../utils/format';
-import { SectionCard } from './SectionCard';
-
-interface StatProps {
-  label: string;
-  unitSymbol: string;
-  children: ReactNode;
-}
-
-function Stat({ label, unitSymbol, children }: StatProps) {
-  return (
-    <View style={styles.stat}>
-      <AppText variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
-        {label}
-      </AppText>
-      <View style={styles.valueRow}>
-        {children}
-        <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
-          {unitSymbol}
-        </AppText>
-      </View>
-    </View>
-  );
-}
 
 function CountsStat({ label, counts, testID }: { label: string; counts: number; testID: string }) {
   return (
-    <Stat label={label} unitSymbol={COUNTS_SYMBOL}>
+    <LabeledValue style={styles.stat} label={label} unitSymbol={COUNTS_SYMBOL}>
       <AppText testID={testID} variant="readout" maxFontSizeMultiplier={1.2}>
         {counts}
       </AppText>
-    </Stat>
+    </LabeledValue>
   );
 }
 
@@ -48,14 +26,14 @@ function RawThrottleStat() {
   const { tpsRaw, isStale } = useRawThrottle();
   const labelProps = { label: 'Throttle', unitSymbol: COUNTS_SYMBOL };
   return (
-    <Stat {...labelProps}>
+    <LabeledValue style={styles.stat} {...labelProps}>
       <Readout
         testID="live-throttle"
         text={formatNumber(tpsRaw)}
         isStale={isStale}
         {...labelProps}
       />
-    </Stat>
+    </LabeledValue>
   );
 }
 
@@ -83,9 +61,9 @@ export function CalibrationCard() {
     >
       <View style={styles.stats}>
         {hasCalibration ? (
-          <Stat label="Throttle" unitSymbol="%">
+          <LabeledValue style={styles.stat} label="Throttle" unitSymbol="%">
             <LiveValue testID="live-throttle" channelKey="tpsPct" />
-          </Stat>
+          </LabeledValue>
         ) : (
           <RawThrottleStat />
         )}
@@ -110,5 +88,4 @@ export function CalibrationCard() {
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', gap: 6 },
   stat: { flex: 1 },
-  valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 4 },
 });

@@ -1,16 +1,19 @@
 import { AppText } from '../../components/AppText';
 import { NumberField } from '../../components/NumberField';
+import { SectionCard } from '../../components/SectionCard';
 import { SwitchRow } from '../../components/SwitchRow';
 import { SPOOF_RULES } from '../../domain/spoofDraft';
 import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { CorrectionTable } from './CorrectionTable';
-import { SectionCard } from './SectionCard';
 
 export function SpoofCard({ form }: { form: SpoofForm }) {
   const { draft, parsedDraft, hasChanges, wasSubmitRejected, editDraft } = form;
   if (!draft || !parsedDraft) return null;
   return (
-    <SectionCard title="Spoof" status={hasChanges ? { label: 'Edited', tone: 'warning' } : null}>
+    <SectionCard
+      title="Spoof"
+      status={hasChanges ? { label: 'Edited', tone: 'warning' } : undefined}
+    >
       <SwitchRow
         label="Spoofing enabled"
         isOn={draft.enabled}

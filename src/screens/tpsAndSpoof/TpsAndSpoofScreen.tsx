@@ -1,30 +1,33 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { EngineBadge } from '../../components/connection/EngineBadge';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SplitLayout } from '../../components/SplitLayout';
-import { useBlockReason } from '../../hooks/useBlockReason';
-import { useLinkedDevice } from '../../hooks/useConnection';
+import { useIsFirmwareUnsupported } from '../../hooks/useBlockReason';
+import { useController, useLinkedDevice } from '../../hooks/useConnection';
 import { useSpoofForm } from '../../hooks/useSpoofForm';
 import { CalibrationCard } from './CalibrationCard';
 import { SpoofCard } from './SpoofCard';
-import { SpoofOutcome } from './SpoofOutcome';
+import { describeSpoofOutcome } from './spoofMessages';
 
 export function TpsAndSpoofScreen() {
   const form = useSpoofForm();
-  const isFirmwareUnsupported = useBlockReason('read') === 'firmwareUnsupported';
+  const isFirmwareUnsupported = useIsFirmwareUnsupported();
+  const outcome = describeSpoofOutcome(form, useController()?.spoofSettings ?? null);
   const footer = form.draft && (
-    <>
-      <SpoofOutcome form={form} />
+    <SplitLayout leading={outcome && <Notice {...outcome} />}>
       <Button
         label="Write"
         icon="upload"
         variant={form.hasChanges ? 'primary' : 'secondary'}
         isBusy={form.writeState.status === 'writing'}
         onPress={form.submit.run}
+        style={styles.button}
       />
-    </>
+    </SplitLayout>
   );
   return (
     <Screen
@@ -42,3 +45,7 @@ export function TpsAndSpoofScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -6,10 +6,10 @@ import type { BlockReason } from '../../domain/guards';
 import type { TpsRange } from '../../domain/tpsCalibration';
 import { useController } from '../../hooks/useConnection';
 import type { CalibrationStep } from '../../store/calibrationWizardStore';
+import { CalibrationOutcome } from './CalibrationOutcome';
 import { CountsTile, RangeTiles } from './CountsTile';
 import { RangeComparison } from './RangeComparison';
 import { StepLayout } from './StepLayout';
-import { WriteOutcome } from './WriteOutcome';
 
 function PauseNotice({ reason }: { reason: BlockReason }) {
   if (reason === 'notConnected') return <ConnectionNotice />;
@@ -30,7 +30,7 @@ export function PausedStep({ reason, step }: { reason: BlockReason; step: Calibr
     <StepLayout
       title="Paused"
       instruction={`Let go of the throttle. This step continues by itself${keptCaptures}.`}
-      notice={<WriteOutcome />}
+      notice={<CalibrationOutcome />}
     >
       <PauseNotice reason={reason} />
       {step.name === 'open' && <CountsTile label="Closed" counts={step.closedRaw} />}

@@ -3,10 +3,10 @@ import { computeMaxShiftPct, LARGE_SHIFT_PCT, type TpsRange } from '../../domain
 import { useController } from '../../hooks/useConnection';
 import type { SettingWriteState } from '../../store/settingWriteStore';
 import { formatNumber } from '../../utils/format';
+import { CalibrationOutcome } from './CalibrationOutcome';
 import { RangeTiles } from './CountsTile';
 import { RangeComparison } from './RangeComparison';
 import { StepLayout } from './StepLayout';
-import { WriteOutcome } from './WriteOutcome';
 
 const ROW_SHIFT_WARNING = 'A large change shifts the map’s throttle rows';
 
@@ -46,7 +46,7 @@ export function ReviewStep({ range, writeStatus }: ReviewStepProps) {
       <StepLayout
         title="Write again"
         instruction="Until a write is verified, the bike runs on the values that the controller holds."
-        notice={<WriteOutcome />}
+        notice={<CalibrationOutcome />}
       >
         <RangeComparison {...ranges} />
       </StepLayout>

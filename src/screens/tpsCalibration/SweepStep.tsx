@@ -3,17 +3,17 @@ import { AppText } from '../../components/AppText';
 import { LiveThrottleBar } from '../../components/LiveThrottleBar';
 import { LiveValue } from '../../components/LiveValue';
 import type { TpsRange } from '../../domain/tpsCalibration';
+import { CalibrationOutcome } from './CalibrationOutcome';
 import { RangeTiles } from './CountsTile';
 import { ReadoutCard } from './ReadoutCard';
 import { StepLayout } from './StepLayout';
-import { WriteOutcome } from './WriteOutcome';
 
 export function SweepStep({ range }: { range: TpsRange }) {
   return (
     <StepLayout
       title="Test sweep"
       instruction="Roll the throttle slowly to its stop and back. The bar should run smoothly from 0 to 100 %."
-      notice={<WriteOutcome />}
+      notice={<CalibrationOutcome />}
     >
       <ReadoutCard
         label="Throttle"

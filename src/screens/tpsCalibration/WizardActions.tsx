@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/gestures';
 import { useAction } from '../../hooks/useAction';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import type { CalibrationStep } from '../../store/calibrationWizardStore';
 import type { SettingWriteState } from '../../store/settingWriteStore';
-
-/** Capture, Write and Done share one position, so a double tap would otherwise skip a step. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface WizardActionsProps {
   stepName: CalibrationStep['name'];
@@ -19,11 +17,12 @@ interface WizardActionsProps {
 
 export function WizardActions({ stepName, writeStatus, isPaused }: WizardActionsProps) {
   const { calibrationWizard } = useServices();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const isLandscape = useIsLandscape();
   const capture = useAction(calibrationWizard.capture);
   const write = useAction(calibrationWizard.write);
   const isWriting = writeStatus === 'writing';
+  // Capture, Write and Done share one position, so a double tap would otherwise skip a step.
   const canWrite = useDelayedFlag(stepName === 'review', DOUBLE_TAP_INTERVAL_MS);
   const canFinish = useDelayedFlag(stepName === 'sweep', DOUBLE_TAP_INTERVAL_MS);
 
@@ -34,7 +33,7 @@ export function WizardActions({ stepName, writeStatus, isPaused }: WizardActions
     review: {
       testID: 'confirm-button',
       label: writeStatus === 'failed' ? 'Retry' : 'Write',
-      icon: 'upload',
+      icon: writeStatus === 'failed' ? 'redo' : 'upload',
       isBusy: isWriting,
       isDisabled: !canWrite,
       onPress: write.run,
@@ -43,7 +42,7 @@ export function WizardActions({ stepName, writeStatus, isPaused }: WizardActions
       label: 'Done',
       variant: 'primary',
       isDisabled: !canFinish,
-      onPress: () => navigation.goBack(),
+      onPress: goBack,
     },
   };
 

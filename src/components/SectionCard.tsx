@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { StatusPill, type StatusPillProps } from './StatusPill';
 
 interface SectionCardProps {
   title: string;
-  status: StatusPillProps | null;
+  status?: StatusPillProps;
   children: ReactNode;
 }
 

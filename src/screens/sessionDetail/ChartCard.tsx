@@ -15,7 +15,7 @@ import { useReviewUnit } from './useReviewUnit';
 const STATISTIC_NAMES = ['min', 'mean', 'max'] as const;
 const CARD_BORDER_WIDTH = 1;
 
-interface ChannelCardProps {
+interface ChartCardProps {
   channelKey: ChannelKey;
   summary: SessionSummary;
   scrubber: ScrubberStore;
@@ -23,7 +23,7 @@ interface ChannelCardProps {
   width: number;
 }
 
-export const ChannelCard = memo(function ChannelCard(props: ChannelCardProps) {
+export const ChartCard = memo(function ChartCard(props: ChartCardProps) {
   const { channelKey, summary, scrubber, width } = props;
   const styles = useStyles();
   const unit = useReviewUnit(channelKey);

@@ -1,9 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import zip from 'lodash/zip';
-import { Notice } from '../../components/Notice';
+import type { NoticeProps } from '../../components/Notice';
 import type { ParsedSpoofDraft } from '../../domain/spoofDraft';
 import type { SpoofSettings } from '../../domain/spoofSettings';
-import { useController } from '../../hooks/useConnection';
 import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { formatSigned } from '../../utils/format';
 
@@ -27,13 +26,15 @@ function findFirstInvalidField({ throttleCap, rows }: ParsedSpoofDraft) {
 }
 
 /** The result of the latest tap on Write. */
-export function SpoofOutcome({ form }: { form: SpoofForm }) {
+export function describeSpoofOutcome(
+  form: SpoofForm,
+  heldSettings: SpoofSettings | null,
+): NoticeProps | null {
   const { parsedDraft, wasSubmitRejected, writeState, hasChanges } = form;
-  const heldSettings = useController()?.spoofSettings;
 
   if (wasSubmitRejected && parsedDraft?.settings === null) {
     const detail = `Correct ${findFirstInvalidField(parsedDraft)} first.`;
-    return <Notice tone="danger" title="Nothing was sent" detail={detail} />;
+    return { tone: 'danger', title: 'Nothing was sent', detail };
   }
   if (writeState.failure) {
     const { title, detail } = writeState.failure;
@@ -42,12 +43,10 @@ export function SpoofOutcome({ form }: { form: SpoofForm }) {
       heldSettings && typedSettings
         ? ` The read-back shows ${describeHeldValue(heldSettings, typedSettings)}.`
         : '';
-    return <Notice tone="danger" title={title} detail={detail + heldText} />;
+    return { tone: 'danger', title, detail: detail + heldText };
   }
   if (writeState.status === 'verified' && !hasChanges) {
-    return (
-      <Notice tone="success" title="Spoof settings written" detail="Read back and verified." />
-    );
+    return { tone: 'success', title: 'Spoof settings written', detail: 'Read back and verified.' };
   }
   return null;
 }

@@ -3,7 +3,7 @@ import { useServices } from '../../hooks/useServices';
 import { isChangingController } from '../../services/settings/createSettingsServices';
 
 /** Appends to a dialog's `detail` that its action is delayed, if a write or update is running. */
-export function useWaitingText(detail: string): string {
+export function useDetailWithDelayNote(detail: string): string {
   const mustWait = useStore(useServices().operationLock.store, isChangingController);
   return mustWait
     ? `${detail} Mainjet waits for the running write or update to finish first.`

@@ -3,7 +3,7 @@ import { Notice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
 
 /** Empty until a write has ended. */
-export function WriteOutcome() {
+export function CalibrationOutcome() {
   const { store, writeStore } = useServices().calibrationWizard;
   const isVerified = useStore(store, ({ step }) => step.name === 'sweep');
   const failure = useStore(writeStore, (state) => state.failure);

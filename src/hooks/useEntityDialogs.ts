@@ -1,0 +1,53 @@
+import { MAX_MAP_NAME_LENGTH } from '../domain/fuelMap';
+import { parseNameInput } from '../domain/nameInput';
+import { MAX_SESSION_NAME_LENGTH } from '../domain/session';
+import type { UserMessage } from '../utils/appError';
+import { useDialogs } from './useDialogs';
+import { useServices } from './useServices';
+
+const NAMED_ENTITIES = {
+  fuelMaps: {
+    noun: 'map',
+    fieldLabel: 'Map name',
+    maxNameLength: MAX_MAP_NAME_LENGTH,
+    deletionNote: 'The map on the controller does not change.',
+  },
+  sessions: {
+    noun: 'ride',
+    fieldLabel: 'Ride name',
+    maxNameLength: MAX_SESSION_NAME_LENGTH,
+    deletionNote: 'Export it first to keep its data.',
+  },
+};
+
+interface NamedRow {
+  id: string;
+  name: string;
+}
+
+/** The dialogs that saved maps and rides share. Each resolves to false if the rider cancels. */
+export function useEntityDialogs(entityName: keyof typeof NAMED_ENTITIES) {
+  const repository = useServices().repositories[entityName];
+  const dialogs = useDialogs();
+  const { noun, fieldLabel, maxNameLength, deletionNote } = NAMED_ENTITIES[entityName];
+  return {
+    /** Stores the name that the rider enters. `message` replaces the prompt's default title. */
+    promptForName: ({ id, name }: NamedRow, message?: UserMessage) =>
+      dialogs.prompt({
+        title: `Rename ${noun}`,
+        ...message,
+        fieldLabel,
+        initialText: name,
+        confirmLabel: 'Save',
+        parseText: (text) => parseNameInput(text, maxNameLength),
+        submit: (newName) => repository.update(id, { name: newName }),
+      }),
+    confirmDeletion: ({ name }: NamedRow) =>
+      dialogs.confirm({
+        title: `Delete this ${noun}?`,
+        detail: `“${name}” will be removed from this phone for good. ${deletionNote}`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      }),
+  };
+}

@@ -4,6 +4,7 @@ import type { FirmwareImage } from '../../domain/protocol/firmwareImage';
 import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
 import { CommandRejectedError } from '../ecu/link/commandErrors';
+import { getBackupBaseName } from '../fuelMap/mapLibrary';
 import { GuardError } from '../guards/guardError';
 import type { OperationScope } from '../guards/guards';
 import { sendImage } from './sendImage';
@@ -20,7 +21,9 @@ export interface Installation {
 async function backUpMap({ controllerMap, mapLibrary }: CoreServices, scope: OperationScope) {
   if (!isFirmwareSupported(scope.controller.firmwareVersion)) return null;
   const { table, violation } = await controllerMap.read();
-  return violation ? null : (await mapLibrary.ensureBackup(table)).name;
+  if (violation) return null;
+  const record = await controllerMap.getRecord(scope.controller.deviceId);
+  return (await mapLibrary.ensureBackup(table, getBackupBaseName(record))).name;
 }
 
 /**

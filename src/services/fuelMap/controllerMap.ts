@@ -1,3 +1,4 @@
+import type { ControllerMapRecord } from '../../db/repositories/controllerMapRepository';
 import { isFirmwareSupported } from '../../domain/firmwareVersion';
 import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/trimTable';
 import { findTrimTableViolation, type TrimTableViolation } from '../../domain/trimTableRules';
@@ -5,6 +6,7 @@ import { TransportError } from '../../platform/transportError';
 import { createControllerMapStore, type ControllerMapState } from '../../store/controllerMapStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { EcuServices } from '../ecu/createEcuServices';
+import { createPersistentWriteSender } from '../ecu/link/persistentWriteSender';
 import { runWhileConnected } from '../ecu/runWhileConnected';
 import type { OperationScope } from '../guards/guards';
 
@@ -18,6 +20,8 @@ interface ControllerMapReading {
 /** Tracks the map on the linked controller, and reads it on every connection. */
 export interface ControllerMap {
   store: ReadonlyStore<ControllerMapState>;
+  /** The stored record, with any verification that could not be stored applied to it. */
+  getRecord: (deviceId: string) => Promise<ControllerMapRecord>;
   /** Sends `readMap`, then publishes and stores the result. */
   read: () => Promise<ControllerMapReading>;
   /**
@@ -37,9 +41,18 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
   const { link, connection, preferences, backgroundErrors, onDispose } = services;
   const { controllerMaps } = services.repositories;
   const store = createControllerMapStore();
+  const sendWrite = createPersistentWriteSender(link);
+  /** The devices whose latest write has verified. Each read stores this again, in case that failed. */
+  const verifiedDeviceIds = new Set<string>();
   let isSending = false;
 
   const clearLastRead = () => store.setState({ lastRead: null });
+  const getVerification = (deviceId: string) =>
+    verifiedDeviceIds.has(deviceId) && { hasUnverifiedWrite: false };
+  const getRecord = async (deviceId: string) => ({
+    ...(await controllerMaps.get(deviceId)),
+    ...getVerification(deviceId),
+  });
 
   async function readBack(verifyingHash: string | null) {
     const { controller } = connection.store.getState();
@@ -50,12 +63,10 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
     const violation = findTrimTableViolation(table);
     // A read that was queued ahead of `writeMap` returns the table that is being replaced.
     if (!isSending) {
+      if (hash === verifyingHash) verifiedDeviceIds.add(deviceId);
       store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
       await controllerMaps
-        .update(deviceId, {
-          lastReadTable: violation ? null : table,
-          ...(hash === verifyingHash && { hasUnverifiedWrite: false }),
-        })
+        .update(deviceId, { lastReadTable: violation ? null : table, ...getVerification(deviceId) })
         .catch(backgroundErrors.emit);
     }
     return { table, hash, violation };
@@ -71,13 +82,13 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
         previousTable,
         hasUnverifiedWrite: true,
       });
+      verifiedDeviceIds.delete(scope.controller.deviceId);
       clearLastRead();
-      return await link
-        .send('writeMap', parameters, { assertPrecondition: scope.assertStillAllowed })
-        .then(
-          () => ({ sendError: null }),
-          (sendError: unknown) => ({ sendError }),
-        );
+      const options = { assertPrecondition: scope.assertStillAllowed };
+      return await sendWrite('writeMap', parameters, options).then(
+        () => ({ sendError: null }),
+        (sendError: unknown) => ({ sendError }),
+      );
     } finally {
       isSending = false;
     }
@@ -108,5 +119,5 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
     }),
   );
 
-  return { store, read: () => readBack(null), send, readBack };
+  return { store, getRecord, read: () => readBack(null), send, readBack };
 }

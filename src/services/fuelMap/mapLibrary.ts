@@ -1,3 +1,4 @@
+import type { ControllerMapRecord } from '../../db/repositories/controllerMapRepository';
 import { MAX_MAP_NAME_LENGTH, type FuelMap } from '../../domain/fuelMap';
 import { createUniqueName } from '../../domain/nameInput';
 import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/trimTable';
@@ -20,6 +21,10 @@ export interface MapLibrary {
   /** Returns a saved map equal to `controllerTable`, which is first saved if there is none. */
   ensureBackup: (controllerTable: TrimTable, baseName?: string) => Promise<FuelMap>;
 }
+
+/** What an unverified write left may be damaged, so it must not pass for a known good map. */
+export const getBackupBaseName = ({ hasUnverifiedWrite }: ControllerMapRecord) =>
+  hasUnverifiedWrite ? 'Unverified backup' : 'Backup';
 
 function assertValidTable(table: TrimTable) {
   const violation = findTrimTableViolation(table);

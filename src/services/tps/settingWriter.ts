@@ -6,6 +6,7 @@ import { createSettingWriteStore, type SettingWriteState } from '../../store/set
 import { getUserMessage, type UserMessage } from '../../utils/appError';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { CommandRejectedError } from '../ecu/link/commandErrors';
+import { createPersistentWriteSender } from '../ecu/link/persistentWriteSender';
 import { runWhileConnected } from '../ecu/runWhileConnected';
 import { GuardError } from '../guards/guardError';
 import type { OperationScope } from '../guards/guards';
@@ -61,6 +62,7 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
   const { link, connection, guards, phone, backgroundErrors, onDispose } = services;
   const { operation, infoField } = SETTING_COMMANDS[commandName];
   const store = createSettingWriteStore();
+  const sendWrite = createPersistentWriteSender(link);
   let unverifiedWrite: { value: Value; deviceId: string } | null = null;
 
   function publishOutcome(failure: UserMessage | null) {
@@ -90,7 +92,7 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
   async function sendAndVerify(value: Value, scope: OperationScope, assertExtra?: () => void) {
     let sendError: unknown = null;
     try {
-      await link.send(commandName, value, {
+      await sendWrite(commandName, value, {
         assertPrecondition() {
           scope.assertStillAllowed();
           assertExtra?.();

@@ -1,11 +1,12 @@
 import type { FuelMap, MapWriteSource } from '../../../domain/fuelMap';
 import { hashTrimTable, type TrimTable } from '../../../domain/trimTable';
 import { getIsoDateTime } from '../../../platform/clock';
-import { TransportError } from '../../../platform/transportError';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../../store/mapWriteStore';
 import { AppError, getUserMessage } from '../../../utils/appError';
 import { CommandRejectedError } from '../../ecu/link/commandErrors';
 import type { OperationScope } from '../../guards/guards';
+import { assertSameConnection } from '../../guards/assertSameConnection';
+import { getBackupBaseName } from '../mapLibrary';
 import type { WriteServices } from './writeServices';
 
 interface WriteJob {
@@ -31,17 +32,14 @@ function saveSourceMap(
 
 /** Backs up the replaced map, and selects the table that Restore writes back after this write. */
 async function backUpReplacedMap(
-  { repositories, mapLibrary }: WriteServices,
+  { controllerMap, mapLibrary }: WriteServices,
   { controller, replaced }: WriteReview,
 ): Promise<{ backupName: string | null; previousTable: TrimTable | null }> {
-  const { previousTable, hasUnverifiedWrite } = await repositories.controllerMaps.get(
-    controller.deviceId,
-  );
+  const record = await controllerMap.getRecord(controller.deviceId);
+  const { previousTable, hasUnverifiedWrite } = record;
   if (!replaced.isValid) return { backupName: null, previousTable };
-  // What an unverified write left may be damaged, so it must not pass for a known good map.
-  const baseName = hasUnverifiedWrite ? 'Unverified backup' : 'Backup';
   return {
-    backupName: (await mapLibrary.ensureBackup(replaced.table, baseName)).name,
+    backupName: (await mapLibrary.ensureBackup(replaced.table, getBackupBaseName(record))).name,
     previousTable: hasUnverifiedWrite ? previousTable : replaced.table,
   };
 }
@@ -71,9 +69,7 @@ export async function executeWrite(
   const { review, onProgress } = job;
   const hash = hashTrimTable(review.table);
   const replacedHash = review.replaced.isValid ? review.replaced.hash : undefined;
-  if (scope.controller.connectionNumber !== review.controller.connectionNumber) {
-    throw new TransportError('disconnected');
-  }
+  assertSameConnection(scope.controller, review.controller);
   assertReviewedHash('last read map', controllerMap.store.getState().lastRead?.hash, replacedHash);
 
   const savedMap = await saveSourceMap(services, job);

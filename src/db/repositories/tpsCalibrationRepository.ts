@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import type { TpsCalibration } from '../../domain/tpsCalibration';
+import { eq, ne, or } from 'drizzle-orm';
+import type { TpsCalibration, TpsRange } from '../../domain/tpsCalibration';
 import type { Database } from '../database';
 import { tpsCalibrations } from '../schema';
 
@@ -20,7 +20,19 @@ export function createTpsCalibrationRepository({ read, write }: Database) {
           .onConflictDoUpdate({ target: tpsCalibrations.deviceId, set: calibration }),
       ),
 
-    delete: (deviceId: string) =>
-      write('tpsCalibrations', (orm) => orm.delete(tpsCalibrations).where(matchDevice(deviceId))),
+    /** Keeps `capturedAt` if the stored range equals `range`. Null deletes the calibration. */
+    saveReportedRange: (deviceId: string, range: TpsRange | null) =>
+      write('tpsCalibrations', (orm) => {
+        if (!range) return orm.delete(tpsCalibrations).where(matchDevice(deviceId));
+        const { closedRaw, openRaw } = tpsCalibrations;
+        return orm
+          .insert(tpsCalibrations)
+          .values({ deviceId, ...range })
+          .onConflictDoUpdate({
+            target: tpsCalibrations.deviceId,
+            set: { ...range, capturedAt: null },
+            setWhere: or(ne(closedRaw, range.closedRaw), ne(openRaw, range.openRaw)),
+          });
+      }),
   };
 }

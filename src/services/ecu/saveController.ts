@@ -1,5 +1,5 @@
 import { isFirmwareSupported } from '../../domain/firmwareVersion';
-import { isCalibrated, isSameTpsRange } from '../../domain/tpsCalibration';
+import { isCalibrated } from '../../domain/tpsCalibration';
 import { getIsoDateTime } from '../../platform/clock';
 import type { ConnectedController } from '../../store/connectionStore';
 import type { ServiceContext } from '../serviceContext';
@@ -10,20 +10,18 @@ export async function saveController(
   controller: ConnectedController,
 ): Promise<void> {
   const { deviceId, name, firmwareVersion, serial, tpsCalibration, spoofSettings } = controller;
-  await repositories.devices.save({
-    id: deviceId,
-    name,
-    firmwareVersion,
-    serial,
-    lastConnectedAt: getIsoDateTime(clock),
-    tpsCalibrated: isCalibrated(tpsCalibration),
-  });
-  if (!isFirmwareSupported(firmwareVersion)) return;
-
-  if (spoofSettings) await repositories.spoofSettings.save(deviceId, spoofSettings);
-  if (!tpsCalibration) {
-    await repositories.tpsCalibrations.delete(deviceId);
-  } else if (!isSameTpsRange(tpsCalibration, await repositories.tpsCalibrations.find(deviceId))) {
-    await repositories.tpsCalibrations.save({ deviceId, ...tpsCalibration, capturedAt: null });
-  }
+  // The writes are queued together, so that a deletion of the device cannot run between them.
+  await Promise.all([
+    repositories.devices.save({
+      id: deviceId,
+      name,
+      firmwareVersion,
+      serial,
+      lastConnectedAt: getIsoDateTime(clock),
+      tpsCalibrated: isCalibrated(tpsCalibration),
+    }),
+    spoofSettings && repositories.spoofSettings.save(deviceId, spoofSettings),
+    isFirmwareSupported(firmwareVersion) &&
+      repositories.tpsCalibrations.saveReportedRange(deviceId, tpsCalibration),
+  ]);
 }

@@ -7,6 +7,10 @@ export interface PreferencesService {
   store: ReadonlyStore<Preferences>;
   /** The store changes only after the database has. */
   update: (changes: Partial<Preferences>) => Promise<void>;
+  /** The store changes at once: reconnection and Forget device must work while storage is full. */
+  linkDevice: (linkedDeviceId: string) => Promise<void>;
+  /** The store changes at once, so that nothing reconnects meanwhile. A failure restores it. */
+  unlinkDevice: () => Promise<void>;
 }
 
 export async function loadPreferencesService({
@@ -18,6 +22,20 @@ export async function loadPreferencesService({
     async update(changes) {
       await repositories.preferences.update(changes);
       store.setState(changes);
+    },
+    linkDevice(linkedDeviceId) {
+      store.setState({ linkedDeviceId });
+      return repositories.preferences.update({ linkedDeviceId });
+    },
+    async unlinkDevice() {
+      const previousDeviceId = store.getState().linkedDeviceId;
+      store.setState({ linkedDeviceId: null });
+      try {
+        await repositories.preferences.update({ linkedDeviceId: null });
+      } catch (error) {
+        store.setState((state) => ({ linkedDeviceId: state.linkedDeviceId ?? previousDeviceId }));
+        throw error;
+      }
     },
   };
 }

@@ -22,8 +22,7 @@ export function createSettingsServices(services: CoreServices & { recorder: Reco
     await releaseController();
     const { linkedDeviceId } = preferences.store.getState();
     if (linkedDeviceId === null) return;
-    await repositories.devices.delete(linkedDeviceId);
-    await preferences.update({ linkedDeviceId: null });
+    await Promise.all([repositories.devices.delete(linkedDeviceId), preferences.unlinkDevice()]);
   }
 
   /** Leaves the database closed: the caller restarts the app, which also discards its memory. */

@@ -1,0 +1,104 @@
+import attempt from 'lodash/attempt';
+import { writeMap } from '../support/mapWrites';
+import type { Oracles } from './oracles/createOracles';
+import type { SoakContext } from './soakContext';
+
+/** Longer than a reboot of the controller, and than the retry interval of a failed save. */
+const RECOVERY_DURATION_MS = 2000;
+
+/** The steps that end all actions and faults, after which the oracles check the whole state. */
+export function createAppControl(context: SoakContext, oracles: Oracles, { rider, faults }) {
+  const { app, logEvent, pickElement, createTable } = context;
+  const { mapOracle, rideOracle, writeOracle, resourceOracle } = oracles;
+  const { time, storage } = app;
+  const runners = [rider, faults];
+
+  function observeServices() {
+    // `resourceOracle` is last, so that it does not count the subscriptions of the others.
+    for (const oracle of [rideOracle, writeOracle, resourceOracle]) oracle.observeServices();
+  }
+
+  async function endActions() {
+    runners.forEach((runner) => runner.abortActions());
+    for (const runner of runners) await runner.waitForActions();
+  }
+
+  function checkStoredData() {
+    mapOracle.checkSavedMaps();
+    rideOracle.checkEndedRides();
+    expect(storage.query(`SELECT id FROM sessions WHERE state = 'recording'`)).toEqual([]);
+    expect(storage.query('PRAGMA foreign_key_check')).toEqual([]);
+  }
+
+  /** As after a kill, no further statement runs, and an open transaction is rolled back. */
+  async function killApp() {
+    faults.abortActions();
+    await faults.waitForActions();
+    storage.failStatements(() => true);
+    attempt(storage.query, 'ROLLBACK');
+    const disposal = app.services.dispose();
+    await endActions();
+    await time.waitFor(disposal);
+    storage.failStatements(null);
+    rideOracle.reportKill();
+    resourceOracle.assertReleased('disposed');
+  }
+
+  async function launchApp() {
+    await time.waitFor(app.restart().then(observeServices));
+    checkStoredData();
+    runners.forEach((runner) => runner.resumeActions());
+  }
+
+  observeServices();
+
+  return {
+    async restartApp() {
+      logEvent('restart');
+      await killApp();
+      await launchApp();
+    },
+
+    async deleteAllData() {
+      logEvent('deleteAllData');
+      rider.abortActions();
+      await time.waitFor(app.services.settings.deleteAllData(), 300_000);
+      rideOracle.reportDeletion();
+      await killApp();
+      mapOracle.expectedHashes.clear();
+      rideOracle.expectedSamples.clear();
+      await launchApp();
+      for (const [name] of storage.query(`SELECT name FROM sqlite_schema WHERE type = 'table'`)) {
+        expect(storage.query(`SELECT '${name}' FROM ${name}`)).toEqual([]);
+      }
+    },
+
+    /** Once the faults end, the same services must verify a write and then hold nothing. */
+    async checkRecovery() {
+      logEvent('checkRecovery');
+      const { recorder, connection, mapLibrary } = app.services;
+      await endActions();
+      await time.waitFor(recorder.stop());
+      connection.disconnect();
+      await time.advance(RECOVERY_DURATION_MS);
+
+      const deviceId = pickElement(Object.keys(app.simulators));
+      const table = createTable();
+      app.simulators[deviceId].setOptions({ firmwareVersion: '0.42.0' });
+      await app.connectDevice(deviceId);
+      const fuelMap = await time.waitFor(mapLibrary.addMap(table, 'Recovery'));
+      mapOracle.expectMap(fuelMap);
+      writeOracle.expectWrite('trimTable', deviceId, table);
+      const outcome = await writeMap(app, { source: 'library', mapId: fuelMap.id });
+      writeOracle.checkMapOutcome(outcome);
+      expect(outcome.isVerified).toBe(true);
+
+      connection.disconnect();
+      await time.advance(0);
+      resourceOracle.assertReleased('idle');
+      checkStoredData();
+      connection.reconnect();
+      runners.forEach((runner) => runner.resumeActions());
+    },
+  };
+}

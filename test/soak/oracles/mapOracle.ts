@@ -1,0 +1,50 @@
+import { hashTrimTable } from '../../../src/domain/trimTable';
+import type { SoakContext } from '../soakContext';
+
+/** Checks that no saved map is lost or changed, and that "matches ECU" is true. */
+export function createMapOracle({ app, checkInvariant }: SoakContext) {
+  /** The hashes that each saved map may have: two while a save is pending, otherwise one. */
+  const expectedHashes = new Map<string, string[]>();
+  /** Tables that another phone has replaced, which the app cannot detect while disconnected. */
+  const externallyReplacedHashes = new Set<string>();
+
+  function readStoredHashes() {
+    const rows = app.storage.query(
+      'SELECT id, rpm_breakpoints, tps_breakpoints, cells FROM fuel_maps',
+    );
+    return new Map(
+      rows.map(([id, ...columns]) => {
+        const [rpmBreakpoints, tpsBreakpoints, cells] = JSON.parse(`[${columns.join()}]`);
+        return [id, hashTrimTable({ rpmBreakpoints, tpsBreakpoints, cells })];
+      }),
+    );
+  }
+
+  function checkMatchTag() {
+    const { controllerMap, connection, preferences } = app.services;
+    const { lastRead } = controllerMap.store.getState();
+    const { controller } = connection.store.getState();
+    const { linkedDeviceId } = preferences.store.getState();
+    checkInvariant(
+      !controller || controller.deviceId === linkedDeviceId,
+      `connected to ${controller?.deviceId}, but linkedDeviceId is ${linkedDeviceId}`,
+    );
+    if (!lastRead || (!controller && externallyReplacedHashes.has(lastRead.hash))) return;
+    const table = app.simulators[linkedDeviceId]?.getState().trimTable;
+    checkInvariant(table && hashTrimTable(table) === lastRead.hash, '"matches ECU" is false');
+  }
+
+  return {
+    expectedHashes,
+    expectMap: (fuelMap) => void expectedHashes.set(fuelMap.id, [hashTrimTable(fuelMap)]),
+    reportExternalWrite: (oldTable) => void externallyReplacedHashes.add(hashTrimTable(oldTable)),
+    isTableSaved: (table) => [...readStoredHashes().values()].includes(hashTrimTable(table)),
+    checkMatchTag,
+    checkSavedMaps() {
+      const storedHashes = readStoredHashes();
+      for (const [mapId, hashes] of expectedHashes) {
+        checkInvariant(hashes.includes(storedHashes.get(mapId)), `map ${mapId} is lost or changed`);
+      }
+    },
+  };
+}

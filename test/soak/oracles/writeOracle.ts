@@ -1,0 +1,101 @@
+import attempt from 'lodash/attempt';
+import isEqual from 'lodash/isEqual';
+import { isFirmwareSupported } from '../../../src/domain/firmwareVersion';
+import type { SoakContext } from '../soakContext';
+
+/** The age limit of a frame, plus the radio's delay in both directions. */
+const MAX_ENGINE_DETECTION_MS = 1200;
+const STOPPED_ENGINE_COMMANDS = ['writeMap', 'calTps', 'fwBegin', 'fwEnd'];
+
+/** The simulator option that each command changes. */
+const WRITTEN_OPTIONS = {
+  writeMap: 'trimTable',
+  calTps: 'tpsCalibration',
+  setSpoof: 'spoofSettings',
+  fwBegin: 'firmwareVersion',
+  fwChunk: 'firmwareVersion',
+  fwEnd: 'firmwareVersion',
+};
+
+/** Checks each write where it arrives, and each reported success against the controller's state. */
+export function createWriteOracle(context: SoakContext, mapOracle) {
+  const { app, checkInvariant, logEvent, getNowMs } = context;
+  /** The rider's latest request for each of `WRITTEN_OPTIONS`. */
+  const requests = {};
+  /** By device id; absent while the engine is stopped. */
+  const engineStartTimesMs = new Map<string, number>();
+  /** By device id: what Restore must write after the next `writeMap`. Unknown after a restart. */
+  const restoreTargets = new Map<string, 'replacedTable' | object | null>();
+
+  function readPreviousTable(deviceId: string) {
+    const sql = 'SELECT previous_table FROM controller_maps WHERE device_id = ?';
+    return JSON.parse(String(app.storage.query(sql, [deviceId])[0]?.[0] ?? null));
+  }
+
+  function checkSuccess(optionName: string, eventName: string) {
+    const { deviceId, value } = requests[optionName];
+    const storedValue = app.simulators[deviceId].getState()[optionName];
+    checkInvariant(isEqual(storedValue, value), `${optionName} was verified falsely`);
+    logEvent(eventName);
+  }
+
+  return {
+    engineStartTimesMs,
+
+    expectWrite(optionName: string, deviceId: string, value: unknown) {
+      requests[optionName] = { deviceId, value };
+    },
+
+    checkCommand(deviceId: string, commandName: string) {
+      if (!(commandName in WRITTEN_OPTIONS)) return;
+      const request = requests[WRITTEN_OPTIONS[commandName]];
+      checkInvariant(request?.deviceId === deviceId, `${commandName} reached the wrong controller`);
+
+      const runningMs = getNowMs() - (engineStartTimesMs.get(deviceId) ?? Infinity);
+      checkInvariant(
+        !STOPPED_ENGINE_COMMANDS.includes(commandName) || runningMs < MAX_ENGINE_DETECTION_MS,
+        `${commandName} reached an engine that has run for ${runningMs} ms`,
+      );
+
+      // By the time of a retry, the first attempt may have replaced the table.
+      if (!['writeMap', 'fwBegin'].includes(commandName) || request.hasArrived) return;
+      request.hasArrived = true;
+      const { trimTable, firmwareVersion } = app.simulators[deviceId].getState();
+      if (!isFirmwareSupported(firmwareVersion)) return;
+      checkInvariant(mapOracle.isTableSaved(trimTable), `${commandName} arrived without a backup`);
+      const target = restoreTargets.get(deviceId);
+      if (commandName !== 'writeMap' || !target) return;
+      checkInvariant(
+        isEqual(readPreviousTable(deviceId), target === 'replacedTable' ? trimTable : target),
+        'previous_table is not the table from before the last verified state',
+      );
+    },
+
+    checkMapOutcome({ isVerified }) {
+      const { deviceId } = requests['trimTable'];
+      // The query fails after Delete all data, whose restart then clears `restoreTargets`.
+      const target = isVerified ? 'replacedTable' : attempt(readPreviousTable, deviceId);
+      restoreTargets.set(deviceId, target);
+      if (isVerified) checkSuccess('trimTable', 'mapVerified');
+      else logEvent('mapUnverified');
+    },
+
+    observeServices() {
+      const { calibrationWizard, spoofWriter, firmwareUpdater } = app.services;
+      restoreTargets.clear();
+      const stores = { calTps: calibrationWizard.writeStore, setSpoof: spoofWriter.store };
+      for (const [commandName, store] of Object.entries(stores)) {
+        store.subscribe(({ status }, previousState) => {
+          if (previousState.status !== 'writing' || status === 'writing') return;
+          // The wizard's own listener runs first, and resets `verified` to `idle`.
+          if (status === 'failed') logEvent(`${commandName}Failed`);
+          else checkSuccess(WRITTEN_OPTIONS[commandName], `${commandName}Verified`);
+        });
+      }
+      firmwareUpdater.store.subscribe(({ job }) => {
+        if (job?.state === 'done') checkSuccess('firmwareVersion', 'firmwareDone');
+        if (job?.state === 'failed') logEvent('firmwareFailed');
+      });
+    },
+  };
+}

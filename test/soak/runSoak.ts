@@ -1,0 +1,57 @@
+import { createActionRunner } from './actions/actionRunner';
+import { createControllerActions } from './actions/controllerActions';
+import { createMapActions } from './actions/mapActions';
+import { createRideActions } from './actions/rideActions';
+import { createAppControl } from './appControl';
+import { startFaultInjection } from './faultInjection';
+import { createOracles } from './oracles/createOracles';
+import { createSoakContext } from './soakContext';
+
+const RIDE_FAULT_NAMES = ['failStorage', 'sendBurst', 'freezeTimers', 'loseController'];
+
+/** Runs `stepCount` random steps. Rejects at the first violation; otherwise returns event counts. */
+export async function runSoak(seed: number, stepCount: number) {
+  const context = await createSoakContext(seed);
+  const { app, getBoolean, getInteger, pickElement, violations } = context;
+  const oracles = createOracles(context);
+  const faults = startFaultInjection(context, oracles);
+  const rider = createActionRunner(context, {
+    ...createControllerActions(context, oracles),
+    ...createMapActions(context, oracles),
+    ...createRideActions(context, oracles),
+  });
+  const { restartApp, deleteAllData, checkRecovery } = createAppControl(context, oracles, {
+    rider,
+    faults,
+  });
+
+  const isRecording = () => app.services.recorder.store.getState().status === 'recording';
+
+  /** A short pause makes actions race. A long one lets a ride reach its timeout. */
+  function pickMaxPauseMs() {
+    if (isRecording() && getBoolean(0.03)) return 45_000;
+    return getBoolean(0.3) ? 30 : 1500;
+  }
+
+  async function runStep() {
+    if (getBoolean(0.01)) await restartApp();
+    else if (getBoolean(0.005)) await checkRecovery();
+    else if (getBoolean(0.002)) await deleteAllData();
+    else if (isRecording() && getBoolean(0.2)) faults.startAction(pickElement(RIDE_FAULT_NAMES));
+    else (getBoolean(0.1) ? faults : rider).startRandomAction();
+
+    const advanceTime = getBoolean(0.02) ? app.time.advanceAsleep : app.time.advance;
+    await advanceTime(getInteger(0, pickMaxPauseMs()));
+    oracles.mapOracle.checkMatchTag();
+    oracles.rideOracle.checkFlushDelay();
+  }
+
+  try {
+    for (let index = 0; index < stepCount && violations.length === 0; index++) await runStep();
+    if (violations.length === 0) await checkRecovery().then(restartApp);
+    expect(violations).toEqual([]);
+  } catch (cause) {
+    throw new Error(`seed ${seed} failed after:\n${context.trace.join('\n')}`, { cause });
+  }
+  return { ...context.eventCounts, virtualSeconds: Math.round(context.getNowMs() / 1000) };
+}

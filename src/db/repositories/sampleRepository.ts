@@ -65,13 +65,15 @@ export function createSampleRepository({ read, write }: Database) {
 
     /** Passes every sample to `onPage`, in time order. An exception from `onPage` ends the read. */
     async readPages(sessionId: string, onPage: (page: Sample[]) => Promise<void> | void) {
-      let lastTimeMs = -1;
-      for (;;) {
-        const page = await selectSamples(sessionId, gt(t, lastTimeMs), SAMPLE_PAGE_SIZE);
-        const lastSample = page.at(-1);
-        if (!lastSample) return;
-        lastTimeMs = lastSample.t;
-        await onPage(page);
+      const readPageAfter = (timeMs: number) =>
+        selectSamples(sessionId, gt(t, timeMs), SAMPLE_PAGE_SIZE);
+      let page = await readPageAfter(-1);
+      for (let lastSample = page.at(-1); lastSample; lastSample = page.at(-1)) {
+        // SQLite has its own thread, so it reads the next page while `onPage` handles this one.
+        [page] = await Promise.all([
+          readPageAfter(lastSample.t),
+          Promise.resolve(page).then(onPage),
+        ]);
       }
     },
 

@@ -1,7 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
 /** The map to write: the editor's draft, a saved map, or the controller's map before the last write. */
-export type MapWriteParams =
+type MapWriteParams =
   { source: 'editor' } | { source: 'library'; mapId: string } | { source: 'previous' };
 
 export type RouteParams = {

@@ -108,6 +108,31 @@ test('shows four layers, and applies the selected or all cells as one edit', asy
   await expect(app.getElement('cell-input')).toBeVisible();
 });
 
+test('Cancel ends an analysis and keeps the chosen ride', async ({ app, page }) => {
+  await app.openConnected();
+  await recordRide(app, () => page.evaluate(() => simulator.sendBurst(12_000)));
+  await openRidePicker(app);
+  // The analysis is too quick for a tap from outside the page.
+  const cancellation = await page.evaluateHandle(() => ({
+    promise: new Promise<void>((resolve) => {
+      new MutationObserver((_mutations, observer) => {
+        const cancelButton = document.querySelector<HTMLElement>('[aria-label="Cancel"]');
+        if (!cancelButton) return;
+        observer.disconnect();
+        resolve(cancelButton.click());
+      }).observe(document.body, { childList: true, subtree: true });
+    }),
+  }));
+
+  await analyzeLatestRide(app);
+  await cancellation.evaluate(({ promise }) => promise);
+  await expect(app.getElement('session-row')).toBeChecked();
+  await expect(page.getByTestId('tuning-summary')).toHaveCount(0);
+
+  await app.tapButton('Analyse 1 ride');
+  await expect(app.getElement('tuning-summary')).toContainText('cells to change');
+});
+
 test('targets are checked, stored and reset', async ({ app, page }) => {
   const riddenCells = page.getByTestId(/^cell-(1-1|2-2)$/);
   const targetField = page.getByLabel('Target at 60 % throttle');

@@ -19,6 +19,7 @@ export function RidePickerScreen({ navigation }: RouteProps<'RidePicker'>) {
   const { rideTuner } = useServices();
   const { query, selectedIds, findConflict, toggleRide } = useRideSelection();
   const isAnalyzing = useTuning(({ progressPct }) => progressPct !== null);
+  const hasRides = Boolean(query.data?.length);
   const hasSelection = selectedIds.length > 0;
 
   const analyzeRides = useAction(async () => {
@@ -44,9 +45,9 @@ export function RidePickerScreen({ navigation }: RouteProps<'RidePicker'>) {
   return (
     <Screen
       title="Tune from rides"
-      subtitle="Choose one or more"
+      subtitle={hasRides ? 'Choose one or more' : undefined}
       isScrollable={false}
-      footer={Boolean(query.data?.length) && footer}
+      footer={hasRides && footer}
     >
       <QueryContent query={query}>
         {(rides) => (

@@ -34,8 +34,6 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-export class StorageError extends AppError {}
-
 const READ_FAILURE_MESSAGE: UserMessage = {
   title: 'Could not read your data',
   detail: 'Try again. If it keeps happening, restart Mainjet.',
@@ -73,7 +71,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     try {
       return await mutex.runExclusive(task);
     } catch (cause) {
-      throw new StorageError('SQLite query failed', failureMessage, { cause });
+      throw new AppError('SQLite query failed', failureMessage, { cause });
     }
   }
 

@@ -1,15 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-
-/** The map to write: the editor's draft, a saved map, or the controller's map before the last write. */
-type MapWriteParams =
-  { source: 'editor' } | { source: 'library'; mapId: string } | { source: 'previous' };
+import type { MapWriteSource } from '../domain/fuelMap';
 
 export type RouteParams = {
   Connect: undefined;
   Dashboard: undefined;
   MapLibrary: undefined;
   MapEditor: { mapId: string };
-  MapWrite: MapWriteParams;
+  MapWrite: MapWriteSource;
   RidePicker: undefined;
   SampleUsage: undefined;
   Targets: undefined;

@@ -22,7 +22,7 @@ const WARM_COOLANT_C = 88;
 const IDEAL_AFR_CURVE = { throttlePcts: [20, 40, 60, 80], afrs: [13.7, 13.4, 13.2, 13] };
 
 /** The trim that this engine needs at an operating point. The app cannot read it. */
-export type RequiredTrimFunction = (rpm: number, throttlePct: number) => number;
+type RequiredTrimFunction = (rpm: number, throttlePct: number) => number;
 
 const getDefaultRequiredTrim: RequiredTrimFunction = (rpm, throttlePct) =>
   (5 + 10 * Math.min(1, throttlePct / 40)) * Math.exp(-(((rpm - 5200) / 2600) ** 2)) - 1;

@@ -7,7 +7,7 @@ import type {
 import type { OptionsStore, SimulatorOptions } from '../options';
 
 /** What a phone would show over the app now. The dev entry draws a stand-in for it. */
-export type SystemOverlay = 'permissionPrompt' | SettingsPage | null;
+type SystemOverlay = 'permissionPrompt' | SettingsPage | null;
 
 export interface SimulatedBluetoothAccess extends BluetoothAccess {
   overlayStore: StoreApi<SystemOverlay>;

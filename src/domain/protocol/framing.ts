@@ -1,5 +1,5 @@
 /** The limit for one line, without its "\n". */
-export const MAX_FRAME_BYTE_COUNT = 4096;
+const MAX_FRAME_BYTE_COUNT = 4096;
 
 const NEWLINE_BYTE = 0x0a;
 const CANCEL_BYTE = 0x18;

@@ -74,6 +74,6 @@ const useStyles = createThemedStyles((palette) => ({
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12 },
   primary: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },
   secondary: { backgroundColor: palette.raised, borderColor: palette.border },
-  danger: getTintStyle(palette.danger),
+  danger: getTintStyle(palette, 'danger'),
   label: { flexShrink: 1, textAlign: 'center' },
 }));

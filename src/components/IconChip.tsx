@@ -10,7 +10,7 @@ interface IconChipProps {
 }
 
 export function IconChip({ icon, tone = 'accent', size = 34 }: IconChipProps) {
-  const tintStyle = getTintStyle(usePalette()[tone]);
+  const tintStyle = getTintStyle(usePalette(), tone);
   return (
     <View style={[styles.chip, tintStyle, { width: size, height: size, borderRadius: size / 2 }]}>
       <Icon name={icon} tone={tone} size={Math.round(size * 0.42)} />

@@ -24,7 +24,7 @@ export interface NoticeProps {
 /** An inline message. Spread a `UserMessage` into it. */
 export function Notice({ tone, title, detail, children }: NoticeProps) {
   return (
-    <Card style={[styles.card, getTintStyle(usePalette()[tone])]}>
+    <Card style={[styles.card, getTintStyle(usePalette(), tone)]}>
       <View accessible role="alert" aria-live="polite" style={styles.message}>
         <Icon name={TONE_ICONS[tone]} tone={tone} size={18} />
         <View style={styles.text}>

@@ -9,11 +9,11 @@ export interface StatusPillProps {
 }
 
 export function StatusPill({ label, tone }: StatusPillProps) {
-  const color = usePalette()[tone];
+  const palette = usePalette();
   return (
     <View style={styles.container}>
-      <View style={[styles.pill, getTintStyle(color)]}>
-        <View style={[styles.dot, { backgroundColor: color }]} />
+      <View style={[styles.pill, getTintStyle(palette, tone)]}>
+        <View style={[styles.dot, { backgroundColor: palette[tone] }]} />
         <AppText variant="tag" tone={tone} maxFontSizeMultiplier={1.3}>
           {label}
         </AppText>

@@ -9,6 +9,8 @@ export interface Palette extends Record<ColorName, string> {
   isDark: boolean;
   /** Dims the screen behind a dialog or sheet. */
   scrim: string;
+  /** The opacity of the surface under text of the same tone. */
+  tintOpacity: number;
 }
 
 export const DARK_PALETTE: Palette = {
@@ -18,6 +20,7 @@ export const DARK_PALETTE: Palette = {
   raised: '#1A2744',
   border: '#243354',
   scrim: '#03060DB8',
+  tintOpacity: 0.1,
   accentFill: '#FF8A3D',
   onFill: '#0D1527',
   text: '#E2E8F0',
@@ -37,6 +40,7 @@ export const LIGHT_PALETTE: Palette = {
   raised: '#E4EAF3',
   border: '#CFD8E6',
   scrim: '#0D152780',
+  tintOpacity: 0.18,
   accentFill: '#FF8A3D',
   onFill: '#0D1527',
   text: '#0D1527',
@@ -49,9 +53,6 @@ export const LIGHT_PALETTE: Palette = {
   danger: '#A81A1A',
 };
 
-/** The opacity of a tone used as the surface under text of the same tone. */
-export const TINT_OPACITY = 0.1;
-
 /** Appends an alpha channel to a `#RRGGBB` colour. */
 export function applyOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
@@ -59,9 +60,11 @@ export function applyOpacity(hexColor: string, opacity: number): string {
 }
 
 /** The surface and outline of a pill, chip or notice. */
-export function getTintStyle(hexColor: string) {
+export function getTintStyle({ tintOpacity }: Palette, tone: Tone) {
+  // The light palette's tones are darkened for text, and turn grey as tints.
+  const color = DARK_PALETTE[tone];
   return {
-    backgroundColor: applyOpacity(hexColor, TINT_OPACITY),
-    borderColor: applyOpacity(hexColor, 0.4),
+    backgroundColor: applyOpacity(color, tintOpacity),
+    borderColor: applyOpacity(color, 4 * tintOpacity),
   };
 }

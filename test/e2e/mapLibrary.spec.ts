@@ -30,7 +30,7 @@ test('imports, duplicates, renames and deletes maps without a controller', async
   await tapMapAction(app, 'Delete');
   await app.tapButton('Cancel');
   await tapMapAction(app, 'Delete');
-  await expect(app.getText("Delete “Rider's map”?")).toBeVisible();
+  await expect(app.getText("“Rider's map” will be removed")).toBeVisible();
   await app.tapElement('confirm-button');
   await expect(app.getElement('map-row')).toHaveText([/^Dyno\d/]);
 

@@ -15,7 +15,7 @@ async function listAxeViolations() {
 }
 
 function listControlProblems(minSize: number) {
-  const controlRoles = ['button', 'radio', 'switch', 'slider', 'textbox'];
+  const controlRoles = ['button', 'checkbox', 'radio', 'switch', 'slider', 'textbox'];
   // The sheet library's backdrop accepts no props. The sheet's Cancel button has the same effect.
   const excludedSelector = '[aria-hidden=true], [aria-modal] [data-testid=TouchableOpacity]';
   axe.setup();

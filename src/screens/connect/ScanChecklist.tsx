@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconChip } from '../../components/IconChip';
+import { InfoRow } from '../../components/InfoRow';
 
 const CHECKS = [
   { icon: 'key', title: 'Turn the ignition on', detail: 'The engine can stay off.' },
@@ -14,21 +14,10 @@ export function ScanChecklist() {
   return (
     <Card>
       {CHECKS.map(({ icon, title, detail }) => (
-        <View key={title} accessible style={styles.row}>
-          <IconChip icon={icon} />
-          <View style={styles.text}>
-            <AppText variant="strong">{title}</AppText>
-            <AppText variant="caption" tone="secondary">
-              {detail}
-            </AppText>
-          </View>
+        <View key={title} accessible>
+          <InfoRow leading={<IconChip icon={icon} />} title={title} subtitle={detail} />
         </View>
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
-});

@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScreenLinks } from '../../components/ScreenLinks';
 import { useConnection } from '../../hooks/useConnection';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
 import { DashboardHeader } from './DashboardHeader';
 import { Instruments } from './Instruments';
-import { useLayoutSize } from './useLayoutSize';
 
 function useKeepAwakeWhileConnected() {
   const { phone } = useServices();
@@ -21,11 +21,20 @@ function useKeepAwakeWhileConnected() {
 export function DashboardScreen() {
   const isLandscape = useIsLandscape();
   const { size: viewport, handleLayout } = useLayoutSize();
+  const scrollRef = useRef<ScrollView>(null);
   useKeepAwakeWhileConnected();
+  // The rider scrolls down to reach a link, which would leave the dial and any notice out of view.
+  useFocusEffect(
+    useCallback(() => {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }, []),
+  );
+
   return (
     <View style={styles.fill}>
       <DashboardHeader />
       <ScrollView
+        ref={scrollRef}
         style={styles.fill}
         contentContainerStyle={styles.content}
         onLayout={handleLayout}

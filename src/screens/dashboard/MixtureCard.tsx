@@ -7,7 +7,7 @@ import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useIsTelemetryStale } from '../../hooks/useTelemetry';
-import { ChannelCard } from './ChannelCard';
+import { InstrumentCard } from './InstrumentCard';
 import { MixtureScale } from './MixtureScale';
 import { useWarningStyle } from './useWarningStyle';
 
@@ -29,7 +29,7 @@ function WidebandBadge() {
 
 export function MixtureCard() {
   return (
-    <ChannelCard
+    <InstrumentCard
       label={CHANNELS.afr.label}
       readout={<LiveValue testID="value-afr" channelKey="afr" style={styles.readout} />}
       unitText={useChannelUnit('afr').symbol}
@@ -37,7 +37,7 @@ export function MixtureCard() {
     >
       <WidebandBadge />
       <MixtureScale />
-    </ChannelCard>
+    </InstrumentCard>
   );
 }
 

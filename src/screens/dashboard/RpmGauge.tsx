@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { LiveBar } from '../../components/LiveBar';
 import { LiveValue } from '../../components/LiveValue';
+import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
 import { useIsTelemetryStale } from '../../hooks/useTelemetry';
 import { fitDial } from './dialGeometry';
-import { LiveBar } from './LiveBar';
 import { RpmDial } from './RpmDial';
-import { useLayoutSize, type Size } from './useLayoutSize';
 import { useRpmScale } from './useRpmScale';
 
 /** A smaller dial is illegible, so a bar replaces it. */

@@ -1,26 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { LiveBar } from '../../components/LiveBar';
 import { LiveValue, Readout } from '../../components/LiveValue';
 import { CHANNELS } from '../../constants/channels';
+import { COUNTS_SYMBOL } from '../../domain/diagnostics';
 import { isFirmwareSupported } from '../../domain/firmwareVersion';
 import { THROTTLE_RANGE } from '../../domain/gaugeScales';
 import { PERCENT_UNIT } from '../../domain/units';
 import { useRawThrottle } from '../../hooks/useRawThrottle';
 import { formatNumber } from '../../utils/format';
-import { ChannelCard } from './ChannelCard';
-import { LiveBar } from './LiveBar';
+import { InstrumentCard } from './InstrumentCard';
 import { useDeviceSummary } from './useDeviceSummary';
 
 function CalibratedThrottleCard() {
   return (
-    <ChannelCard
+    <InstrumentCard
       label={CHANNELS.tpsPct.label}
       readout={<LiveValue testID="value-tps" channelKey="tpsPct" style={styles.readout} />}
       unitText={PERCENT_UNIT.symbol}
     >
       <LiveBar testID="gauge-tps" channelKey="tpsPct" range={THROTTLE_RANGE} />
-    </ChannelCard>
+    </InstrumentCard>
   );
 }
 
@@ -31,7 +32,7 @@ function RawThrottleReadout() {
       testID="value-tps"
       label={CHANNELS.tpsPct.label}
       text={formatNumber(tpsRaw)}
-      unitSymbol="counts"
+      unitSymbol={COUNTS_SYMBOL}
       isStale={isStale}
       style={styles.readout}
     />
@@ -41,7 +42,7 @@ function RawThrottleReadout() {
 function UncalibratedThrottleCard() {
   const navigation = useNavigation();
   return (
-    <ChannelCard
+    <InstrumentCard
       label="Throttle counts"
       readout={<RawThrottleReadout />}
       unitText="uncalibrated"
@@ -53,7 +54,7 @@ function UncalibratedThrottleCard() {
         style={styles.button}
         onPress={() => navigation.navigate('TpsCalibration')}
       />
-    </ChannelCard>
+    </InstrumentCard>
   );
 }
 

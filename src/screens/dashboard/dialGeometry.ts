@@ -1,4 +1,4 @@
-import type { Size } from './useLayoutSize';
+import type { Size } from '../../hooks/useLayoutSize';
 
 const SWEEP_RADIANS = (220 * Math.PI) / 180;
 /** The following three are multiples of the radius. */

@@ -6,7 +6,7 @@ import { usePalette } from '../../theme/paletteContext';
 
 /** Highlights the card whose value caused `warning`, while that is active. */
 export function useWarningStyle(warning: EngineWarning): ViewStyle | null {
-  const { danger } = usePalette();
+  const palette = usePalette();
   const isActive = useEngineWarnings().includes(warning);
-  return isActive ? { ...getTintStyle(danger), borderColor: danger } : null;
+  return isActive ? { ...getTintStyle(palette, 'danger'), borderColor: palette.danger } : null;
 }

@@ -1,10 +1,11 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { HeatPreview } from '../../components/HeatPreview';
 import type { TableDiff } from '../../domain/tableDiff';
 import type { TrimTable } from '../../domain/trimTable';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Tone } from '../../theme/palette';
 import { formatSigned } from '../../utils/format';
 import { describeChangedRegion } from './writeMessages';
@@ -45,7 +46,7 @@ interface ChangeSummaryProps {
 
 /** How many cells a write changes, by how much, and where on the map. */
 export const ChangeSummary = memo(function ChangeSummary({ table, diff }: ChangeSummaryProps) {
-  const [gridWidth, setGridWidth] = useState(0);
+  const { size: plotSize, handleLayout } = useLayoutSize();
   const { cellChanges, deltas, largestAddition, largestRemoval } = diff;
   const availableHeight = Math.max(
     MIN_GRID_HEIGHT,
@@ -67,16 +68,13 @@ export const ChangeSummary = memo(function ChangeSummary({ table, diff }: Change
         <View style={[styles.tpsAxis, { height: gridHeight }]}>
           <AxisEnds breakpoints={table.tpsBreakpoints} unitSymbol="%" />
         </View>
-        <View
-          style={styles.plot}
-          onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
-        >
+        <View style={styles.plot} onLayout={handleLayout}>
           <View style={{ height: gridHeight }}>
-            {gridWidth > 0 && (
+            {plotSize && (
               <HeatPreview
                 cells={deltas}
                 fullScaleTrim={Math.max(1, ...deltas.flat().map(Math.abs))}
-                width={gridWidth}
+                width={plotSize.width}
                 height={gridHeight}
                 gap={2}
               />

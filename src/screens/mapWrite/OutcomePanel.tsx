@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { SplitLayout } from '../../components/SplitLayout';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useControllerMapRecord } from '../../hooks/useMapLibrary';
 import type { RouteProps } from '../../navigation/routes';
 import type { WriteOutcome, WriteProgress } from '../../store/mapWriteStore';
 import { CARD_GAP } from '../../theme/metrics';
-import { LandscapeColumns } from './LandscapeColumns';
 import { describeOutcome } from './writeMessages';
 
 function RecoveryButtons({ onRetry }: { onRetry: () => void }) {
@@ -33,23 +34,26 @@ interface OutcomePanelProps {
 }
 
 export function OutcomePanel({ outcome, progress, onRetry }: OutcomePanelProps) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const tone = outcome.isVerified ? 'success' : 'danger';
   return (
-    <LandscapeColumns>
-      <Notice
-        tone={outcome.isVerified ? 'success' : 'danger'}
-        {...describeOutcome(outcome, progress)}
-      />
+    <SplitLayout leading={<Notice tone={tone} {...describeOutcome(outcome, progress)} />}>
       {outcome.isVerified ? (
-        <Button label="Done" variant="primary" onPress={() => navigation.goBack()} />
+        <Button label="Done" variant="primary" onPress={goBack} style={styles.action} />
       ) : (
         <RecoveryButtons onRetry={onRetry} />
       )}
-    </LandscapeColumns>
+    </SplitLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  actions: {
+    flexGrow: 1,
+    alignContent: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: CARD_GAP,
+  },
   action: { flexGrow: 1, flexShrink: 1 },
 });

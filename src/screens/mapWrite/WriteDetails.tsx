@@ -1,10 +1,10 @@
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
+import { SplitLayout } from '../../components/SplitLayout';
 import { StepList } from '../../components/StepList';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../store/mapWriteStore';
 import { CellChangeList } from './CellChangeList';
 import { ChangeSummary } from './ChangeSummary';
-import { LandscapeColumns } from './LandscapeColumns';
 import { listSteps, listWarnings } from './writeMessages';
 
 interface WriteDetailsProps {
@@ -38,10 +38,9 @@ export function WriteDetails({ review, progress, outcome }: WriteDetailsProps) {
       {warnings.map((warning) => (
         <Notice key={warning.title} tone="warning" {...warning} />
       ))}
-      <LandscapeColumns>
-        <ChangeSummary table={table} diff={replaced.diff} />
+      <SplitLayout leading={<ChangeSummary table={table} diff={replaced.diff} />}>
         {stepList ?? <CellChangeList cellChanges={replaced.diff.cellChanges} />}
-      </LandscapeColumns>
+      </SplitLayout>
     </>
   );
 }

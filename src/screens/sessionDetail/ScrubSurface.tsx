@@ -1,8 +1,9 @@
 import clamp from 'lodash/clamp';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { ScrubberStore } from '../../store/scrubberStore';
 
 /** A drag that first moves this far sideways scrubs; one that first moves this far vertically scrolls. */
@@ -28,10 +29,10 @@ function Cursor({ scrubber, cursorStyle }: Pick<ScrubSurfaceProps, 'scrubber' | 
 
 /** Moves the shared scrubber on a tap or a sideways drag. Only its cursor re-renders meanwhile. */
 export function ScrubSurface({ scrubber, insets, cursorStyle, children }: ScrubSurfaceProps) {
-  const [trackWidth, setTrackWidth] = useState(0);
+  const { size: trackSize, handleLayout } = useLayoutSize();
   const gesture = useMemo(() => {
     function moveScrubber({ x }: { x: number }) {
-      if (trackWidth > 0) scrubber.setState(clamp((x - insets.left) / trackWidth, 0, 1));
+      if (trackSize) scrubber.setState(clamp((x - insets.left) / trackSize.width, 0, 1));
     }
     const drag = Gesture.Pan()
       .runOnJS(true)
@@ -41,16 +42,13 @@ export function ScrubSurface({ scrubber, insets, cursorStyle, children }: ScrubS
       .onUpdate(moveScrubber);
     const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(moveScrubber);
     return Gesture.Race(drag, tap);
-  }, [scrubber, insets.left, trackWidth]);
+  }, [scrubber, insets.left, trackSize]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
         {children}
-        <View
-          style={[styles.track, insets]}
-          onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
-        >
+        <View style={[styles.track, insets]} onLayout={handleLayout}>
           <Cursor scrubber={scrubber} cursorStyle={cursorStyle} />
         </View>
       </View>

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LabeledValue } from '../../components/LabeledValue';
-import { LiveThrottleBar } from '../../components/LiveThrottleBar';
+import { LiveBar } from '../../components/LiveBar';
 import { LiveValue, Readout } from '../../components/LiveValue';
 import { SectionCard } from '../../components/SectionCard';
 import { COUNTS_SYMBOL } from '../../domain/diagnostics';
+import { THROTTLE_RANGE } from '../../domain/gaugeScales';
 import { isCalibrated } from '../../domain/tpsCalibration';
 import { useTpsCalibration } from '../../hooks/useControllerSettings';
 import { useRawThrottle } from '../../hooks/useRawThrottle';
@@ -72,7 +73,7 @@ export function CalibrationCard() {
         )}
         {range && <CountsStat testID="calibration-open" label="Open" counts={range.openRaw} />}
       </View>
-      {hasCalibration && <LiveThrottleBar />}
+      {hasCalibration && <LiveBar channelKey="tpsPct" range={THROTTLE_RANGE} />}
       <AppText variant="caption" tone="secondary">
         {describeCalibration(hasCalibration, capturedAt)}
       </AppText>

@@ -36,9 +36,13 @@ export function TpsAndSpoofScreen() {
       headerRight={<EngineBadge />}
       footer={footer}
     >
-      <ConnectionNotice />
       <SplitLayout
-        leading={isFirmwareUnsupported ? <UnsupportedFirmwareNotice /> : <CalibrationCard />}
+        leading={
+          <>
+            <ConnectionNotice />
+            {isFirmwareUnsupported ? <UnsupportedFirmwareNotice /> : <CalibrationCard />}
+          </>
+        }
       >
         <SpoofCard form={form} />
       </SplitLayout>

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { LiveThrottleBar } from '../../components/LiveThrottleBar';
+import { LiveBar } from '../../components/LiveBar';
 import { LiveValue } from '../../components/LiveValue';
+import { THROTTLE_RANGE } from '../../domain/gaugeScales';
 import type { TpsRange } from '../../domain/tpsCalibration';
 import { CalibrationOutcome } from './CalibrationOutcome';
 import { RangeTiles } from './CountsTile';
@@ -26,7 +27,7 @@ export function SweepStep({ range }: { range: TpsRange }) {
           </View>
         )}
       >
-        <LiveThrottleBar height={16} />
+        <LiveBar channelKey="tpsPct" range={THROTTLE_RANGE} height={16} />
       </ReadoutCard>
       <RangeTiles range={range} />
     </StepLayout>

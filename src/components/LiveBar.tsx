@@ -1,19 +1,20 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { ProgressBar } from '../../components/ProgressBar';
-import { CHANNELS, type ChannelKey } from '../../constants/channels';
-import type { GaugeRange } from '../../domain/gaugeScales';
-import { useGaugePositionPct, useIsTelemetryStale } from '../../hooks/useTelemetry';
-import { DISABLED_OPACITY } from '../../theme/metrics';
+import { CHANNELS, type ChannelKey } from '../constants/channels';
+import type { GaugeRange } from '../domain/gaugeScales';
+import { useGaugePositionPct, useIsTelemetryStale } from '../hooks/useTelemetry';
+import { DISABLED_OPACITY } from '../theme/metrics';
+import { ProgressBar } from './ProgressBar';
 
 interface LiveBarProps {
   channelKey: ChannelKey;
   range: GaugeRange;
   style?: StyleProp<ViewStyle>;
-  testID: string;
+  height?: number;
+  testID?: string;
 }
 
 /** Hidden from screen readers, which read the number beside it. */
-export function LiveBar({ channelKey, range, style, testID }: LiveBarProps) {
+export function LiveBar({ channelKey, range, style, height = 12, testID }: LiveBarProps) {
   const { label, tone } = CHANNELS[channelKey];
   const isStale = useIsTelemetryStale();
   return (
@@ -22,7 +23,7 @@ export function LiveBar({ channelKey, range, style, testID }: LiveBarProps) {
         label={label}
         percent={useGaugePositionPct(channelKey, range) ?? 0}
         tone={isStale ? 'secondary' : tone}
-        height={12}
+        height={height}
       />
     </View>
   );

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { hashTrimTable } from '../../domain/trimTable';
+import { useBlockReason } from '../../hooks/useBlockReason';
+import { useControllerMapRecord, useIsControllerMapHash } from '../../hooks/useMapLibrary';
+
+/** Warns before a ride that a failed write may have left a map that the rider did not choose. */
+export function UnverifiedWriteNotice() {
+  const navigation = useNavigation();
+  const { hasUnverifiedWrite = false, previousTable = null } = useControllerMapRecord() ?? {};
+  const holdsPreviousMap = useIsControllerMapHash(
+    hasUnverifiedWrite && previousTable ? hashTrimTable(previousTable) : null,
+  );
+  // A connection or firmware notice takes precedence, since two would displace the instruments.
+  const canRead = useBlockReason('read') === null;
+  if (!hasUnverifiedWrite || holdsPreviousMap || !canRead) return null;
+  return (
+    <Notice
+      tone="danger"
+      title="Check the map before you ride"
+      detail="The last write was not verified."
+    >
+      <Button isCompact label="Go to Maps" onPress={() => navigation.navigate('MapLibrary')} />
+    </Notice>
+  );
+}

@@ -12,15 +12,20 @@ export async function openExpoSqlConnection(): Promise<SqlConnection> {
     async runStatement(sql, parameters = []) {
       const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
       statementsBySql.set(sql, statement);
-      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-      return result.getAllAsync();
+      try {
+        const result =
+          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+        return await result.getAllAsync();
+      } catch (error) {
+        // Resetting or finalizing a failed statement repeats its error, so it is not reused.
+        statementsBySql.delete(sql);
+        await statement.finalizeAsync().catch(() => null);
+        throw error;
+      }
     },
     runScript: (sql) => database.execAsync(sql),
     async close() {
-      // Finalizing a statement repeats the error of its last run.
-      await Promise.allSettled(
-        [...statementsBySql.values()].map((statement) => statement.finalizeAsync()),
-      );
+      for (const statement of statementsBySql.values()) await statement.finalizeAsync();
       await database.closeAsync();
     },
     deleteFile: () => deleteDatabaseAsync(DATABASE_FILE_NAME),

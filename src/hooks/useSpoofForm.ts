@@ -70,13 +70,7 @@ export function useSpoofForm() {
       dialogs.showMessage(BLOCK_MESSAGES.operationActive);
       return false;
     }
-    return dialogs.confirm({
-      title: 'Discard changes?',
-      detail: 'Your spoof changes have not been written to the controller.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+    return dialogs.confirmDiscard('Your spoof changes have not been written to the controller.');
   });
 
   return { draft, parsedDraft, hasChanges, wasSubmitRejected, writeState, editDraft, submit };

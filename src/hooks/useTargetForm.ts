@@ -52,13 +52,7 @@ export function useTargetForm(savedTargets: RowTarget[]) {
   }
 
   useLeaveGuard(!isSaved && !save.isPending && !isEqual(parsedTargets, savedTargets), () =>
-    dialogs.confirm({
-      title: 'Discard changes?',
-      detail: 'Your new targets have not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    }),
+    dialogs.confirmDiscard('Your new targets have not been saved.'),
   );
   useEffect(() => {
     if (isSaved && navigation.isFocused()) navigation.goBack();

@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { usePreferences } from '../hooks/usePreferences';
+import { useIsLinked } from '../hooks/usePreferences';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
@@ -25,7 +25,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: 
 
 export function RootNavigator() {
   const { isDark, background } = usePalette();
-  const isLinked = usePreferences(({ linkedDeviceId }) => linkedDeviceId !== null);
+  const isLinked = useIsLinked();
   const theme = { ...DarkTheme, dark: isDark, colors: { ...DarkTheme.colors, background } };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

@@ -56,6 +56,8 @@ export interface Dialogs {
   showMenu: (options: MenuOptions) => void;
   /** Resolves to false if the rider cancels. */
   confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** `detail` says what would be lost. */
+  confirmDiscard: (detail: string) => Promise<boolean>;
   /** Resolves to true after `submit` has succeeded, and to false if the rider cancels. */
   prompt: (options: PromptOptions) => Promise<boolean>;
 }
@@ -96,6 +98,15 @@ export function createDialogs(): Dialogs {
     showError: (error) => void openDialog({ kind: 'message', ...getUserMessage(error) }),
     showMenu: (options) => void openDialog({ kind: 'menu', ...options }),
     confirm: (options) => openDialog({ kind: 'confirm', ...options }),
+    confirmDiscard: (detail) =>
+      openDialog({
+        kind: 'confirm',
+        title: 'Discard changes?',
+        detail,
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }),
     prompt: openPrompt,
   };
 }

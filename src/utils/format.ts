@@ -16,11 +16,20 @@ export function formatSigned(value: number): string {
   return value > 0 ? `+${value}` : String(value);
 }
 
+/** Unlike `toLocaleString`, it loads no locale data on its first call, which would delay a frame. */
+export function groupDigits(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "2000–6000", or one number if all `values` are equal. */
+export function formatRange(values: number[]): string {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return min === max ? String(min) : `${min}–${max}`;
+}
+
 /** `formatCount(1, 'cell')` is "1 cell"; `formatCount(1200, 'cell')` is "1,200 cells". */
 export function formatCount(count: number, singularNoun: string): string {
-  // `toLocaleString` loads locale data on its first call, which delays a frame.
-  const groupedDigits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${groupedDigits} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${groupDigits(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 /** "7 Jan 2027, 14:32", in the phone's time zone. */

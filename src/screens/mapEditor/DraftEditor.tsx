@@ -55,13 +55,9 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
   const unsavedCount = listTrimChanges(savedMap.cells, history.present).length;
 
   useLeaveGuard(unsavedCount > 0, () =>
-    dialogs.confirm({
-      title: 'Discard changes?',
-      detail: `Your edits to ${formatCount(unsavedCount, 'cell')} have not been saved.`,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    }),
+    dialogs.confirmDiscard(
+      `Your edits to ${formatCount(unsavedCount, 'cell')} have not been saved.`,
+    ),
   );
 
   function closeSheet() {

@@ -3,11 +3,7 @@ import type { TableDiff, ValueChange } from '../../domain/tableDiff';
 import { formatGridSize } from '../../domain/trimTable';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../store/mapWriteStore';
 import type { UserMessage } from '../../utils/appError';
-
-function formatRange(values: number[]) {
-  const [min, max] = [Math.min(...values), Math.max(...values)];
-  return min === max ? String(min) : `${min}–${max}`;
-}
+import { formatRange } from '../../utils/format';
 
 export function describeChangedRegion({ cellChanges, rpmChanges, tpsChanges }: TableDiff): string {
   if (cellChanges.length === 0) {

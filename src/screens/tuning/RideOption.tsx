@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { InfoRow } from '../../components/InfoRow';
 import { Touchable } from '../../components/Touchable';
 import { RIDE_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
 import { formatSessionSize, formatSessionSubtitle, type SessionHeader } from '../../domain/session';
@@ -28,20 +29,22 @@ export function RideOption({ ride, isSelected, isDisabled, conflict, onPress }: 
       onPress={onPress}
     >
       <Card style={[styles.card, isSelected && styles.selectedCard]}>
-        <View
-          style={[
-            styles.marker,
-            !conflict && styles.checkbox,
-            isSelected && styles.checkedCheckbox,
-          ]}
+        <InfoRow
+          title={ride.name}
+          titleTone={conflict ? 'secondary' : 'text'}
+          leading={
+            <View
+              style={[
+                styles.marker,
+                !conflict && styles.checkbox,
+                isSelected && styles.checkedCheckbox,
+              ]}
+            >
+              {isSelected && <Icon name="check" tone="onFill" size={13} />}
+              {conflict && <Icon name="ban" tone="secondary" size={20} />}
+            </View>
+          }
         >
-          {isSelected && <Icon name="check" tone="onFill" size={13} />}
-          {conflict && <Icon name="ban" tone="secondary" size={20} />}
-        </View>
-        <View style={styles.text}>
-          <AppText variant="strong" tone={conflict ? 'secondary' : 'text'} numberOfLines={3}>
-            {ride.name}
-          </AppText>
           {details.map((detail) => (
             <AppText key={detail} variant="caption" tone="secondary">
               {detail}
@@ -52,17 +55,16 @@ export function RideOption({ ride, isSelected, isDisabled, conflict, onPress }: 
               {RIDE_CONFLICT_MESSAGES[conflict].title}
             </AppText>
           )}
-        </View>
+        </InfoRow>
       </Card>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 12 },
+  card: { paddingVertical: 12 },
   selectedCard: { borderColor: palette.accent },
   marker: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center' },
   checkbox: { borderRadius: 7, borderWidth: 2, borderColor: palette.secondary },
   checkedCheckbox: { borderColor: palette.accentFill, backgroundColor: palette.accentFill },
-  text: { flex: 1, gap: 2 },
 }));

@@ -13,7 +13,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { CARD_GAP } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palette';
 import type { UserMessage } from '../../utils/appError';
-import { formatCount } from '../../utils/format';
+import { formatCount, groupDigits } from '../../utils/format';
 
 interface SampleShareProps extends UserMessage {
   sampleCount: number;
@@ -28,7 +28,7 @@ function SampleShare({ title, detail, sampleCount, totalCount, tone }: SampleSha
         <AppText variant="strong" style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="number">{sampleCount.toLocaleString('en-US')}</AppText>
+        <AppText variant="number">{groupDigits(sampleCount)}</AppText>
       </View>
       <ProgressBar
         label={title}

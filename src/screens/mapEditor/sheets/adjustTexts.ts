@@ -1,7 +1,7 @@
-import uniq from 'lodash/uniq';
 import type { CellSelection } from '../../../domain/cellSelection';
 import type { AmountOperationKind, TableOperation } from '../../../domain/tableOperations';
 import type { TableAxes } from '../../../domain/trimTable';
+import { formatRange } from '../../../utils/format';
 
 export const KIND_OPTIONS = [
   { value: 'add', label: 'Add' },
@@ -41,8 +41,6 @@ export const NO_CHANGE_TEXTS: Record<TableOperation['kind'], string> = {
 
 /** The bounding box of `selection`, such as "4000–6000 rpm · 60 % TPS". */
 export function describeExtent(axes: TableAxes, selection: CellSelection): string {
-  const formatRange = (breakpoints: number[]) =>
-    uniq([breakpoints[0], breakpoints.at(-1)]).join('–');
   const rpms = axes.rpmBreakpoints.filter((_rpm, index) => selection.some((row) => row[index]));
   const tpsPcts = axes.tpsBreakpoints.filter((_tpsPct, index) => selection[index]?.includes(true));
   return `${formatRange(rpms)} rpm · ${formatRange(tpsPcts)} % TPS`;

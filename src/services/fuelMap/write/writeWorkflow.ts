@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/gestures';
 import type { MapWriteSource } from '../../../domain/fuelMap';
 import { sleep } from '../../../platform/clock';
 import {
@@ -13,9 +14,6 @@ import type { Unsubscribe } from '../../../utils/emitter';
 import { executeWrite } from './executeWrite';
 import { loadReview } from './loadReview';
 import type { WriteServices } from './writeServices';
-
-/** The confirming button appears where Write or Retry was, so a double tap must end before it does. */
-const MIN_REVIEW_DELAY_MS = 400;
 
 /** The write of one map, from its review to its outcome. */
 export interface WriteWorkflow {
@@ -45,7 +43,8 @@ export function createWriteWorkflow(
         (review) => ({ status: 'reviewing', review }),
         (error: unknown) => ({ status: 'reviewFailed', error }),
       ),
-      sleep(clock, MIN_REVIEW_DELAY_MS, signal),
+      // The confirming button appears where Write or Retry was, so a double tap must end first.
+      sleep(clock, DOUBLE_TAP_INTERVAL_MS, signal),
     ]);
     if (!signal.aborted) setState(state);
   }

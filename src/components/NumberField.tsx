@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { toggleInputSign, type NumberRule } from '../domain/numberInput';
+import { preserveInputSign, toggleInputSign, type NumberRule } from '../domain/numberInput';
 import { FONT_FAMILIES } from '../theme/typography';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -15,14 +16,23 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'leading' | 'trailing'> 
 
 export function NumberField({ rule, unitSymbol, style, ...fieldProps }: NumberFieldProps) {
   const { label, value, onChangeText } = fieldProps;
+  const [toggledText, setToggledText] = useState<string | null>(null);
+
+  function toggleSign() {
+    const text = toggleInputSign(value);
+    setToggledText(text);
+    onChangeText(text);
+  }
+
+  /** Focus selects the whole text, so the first digit would replace a sign that was just chosen. */
+  function handleChangeText(text: string) {
+    setToggledText(null);
+    onChangeText(value === toggledText ? preserveInputSign(value, text) : text);
+  }
+
   // The iOS number pads have no minus key.
   const signButton = rule.min < 0 && (
-    <Button
-      isCompact
-      label="±"
-      aria-label={`Change sign of ${label}`}
-      onPress={() => onChangeText(toggleInputSign(value))}
-    />
+    <Button isCompact label="±" aria-label={`Change sign of ${label}`} onPress={toggleSign} />
   );
   return (
     <TextField
@@ -31,6 +41,7 @@ export function NumberField({ rule, unitSymbol, style, ...fieldProps }: NumberFi
       leading={signButton}
       trailing={unitSymbol !== undefined && <AppText tone="secondary">{unitSymbol}</AppText>}
       {...fieldProps}
+      onChangeText={handleChangeText}
       style={[styles.input, style]}
     />
   );

@@ -53,6 +53,11 @@ export function stepNumberInput(text: string, step: number, rule: NumberRule): I
   return acceptInput(clamp(round(input.value + step, rule.decimalPlaces), rule.min, rule.max));
 }
 
+/** Restores the minus of `oldText` if `newText` is one key press that has replaced all of it. */
+export function preserveInputSign(oldText: string, newText: string): string {
+  return oldText.startsWith('-') && /^[\d.,]$/.test(newText) ? `-${newText}` : newText;
+}
+
 /** Toggles the sign of typed text, for keypads without a minus key. */
 export function toggleInputSign(text: string): string {
   const normalizedText = text.trim().replace(MINUS_SIGN_PATTERN, '-');

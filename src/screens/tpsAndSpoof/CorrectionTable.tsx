@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { InputResult } from '../../domain/inputResult';
+import { isBlankNumberInput } from '../../domain/numberInput';
 import {
   appendEmptyRow,
   MAX_CORRECTION_ROW_COUNT,
@@ -12,9 +13,6 @@ import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { getElement } from '../../utils/getElement';
 import { CorrectionHeadings, CorrectionRow } from './CorrectionRow';
-
-/** A field that is empty, or holds only a sign, is still being typed. */
-const UNFINISHED_TEXT_PATTERN = /^[+-]?$/;
 
 interface CorrectionTableProps {
   rows: CorrectionDraft[];
@@ -28,7 +26,7 @@ export function CorrectionTable(props: CorrectionTableProps) {
   const styles = useStyles();
 
   const getErrorMessage = (text: string, { message }: InputResult<number>) =>
-    shouldFlagEmptyFields || !UNFINISHED_TEXT_PATTERN.test(text) ? message : undefined;
+    shouldFlagEmptyFields || !isBlankNumberInput(text) ? message : undefined;
 
   function renderRow(row: CorrectionDraft, rowIndex: number) {
     const { rpm, offsetPct } = getElement(parsedRows, rowIndex);

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { ProgressBar } from '../../src/components/ProgressBar';
+import { useLayoutSize } from '../../src/hooks/useLayoutSize';
 
 /** A touch within this distance of either end selects that end. */
 const END_PADDING = 16;
@@ -16,10 +16,12 @@ interface SliderProps {
 }
 
 export function Slider({ label, min, max, step, value, onChange }: SliderProps) {
-  const [width, setWidth] = useState(0);
+  const { size, handleLayout } = useLayoutSize();
 
   function handleTouch({ nativeEvent }: GestureResponderEvent) {
-    const fraction = clamp((nativeEvent.locationX - END_PADDING) / (width - 2 * END_PADDING), 0, 1);
+    if (!size) return;
+    const trackWidth = size.width - 2 * END_PADDING;
+    const fraction = clamp((nativeEvent.locationX - END_PADDING) / trackWidth, 0, 1);
     onChange(min + Math.round((fraction * (max - min)) / step) * step);
   }
 
@@ -31,7 +33,7 @@ export function Slider({ label, min, max, step, value, onChange }: SliderProps) 
       aria-valuemax={max}
       aria-valuenow={value}
       style={styles.slider}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={handleLayout}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={handleTouch}

@@ -10,9 +10,10 @@ export interface Size {
 export function useLayoutSize() {
   const [size, setSize] = useState<Size | null>(null);
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout;
     // A covered screen can measure as empty, and returns at its previous size.
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    if (width > 0 && (width !== size?.width || height !== size.height)) setSize({ width, height });
   }
 
   return { size, handleLayout };

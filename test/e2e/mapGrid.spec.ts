@@ -57,6 +57,24 @@ test('scrolls to a cell that an undo changes out of view', async ({ app }) => {
   await expect(app.getElement('cell-0-15')).toHaveText('0');
 });
 
+test('a scroll to a cell or to the end leaves the sign of the leftmost column in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openEditor(app, { sensorOverrides: { rpm: 6840, tpsRaw: 200 } });
+  const getLeftEdge = async (testId) => (await app.getElement(testId).boundingBox()).x;
+  const viewportEdge = await getLeftEdge('cell-0-0');
+
+  await app.tapButton('Show live cell');
+  await expect.poll(() => getLeftEdge('cell-0-7')).toBe(viewportEdge);
+
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(2000, 0);
+  await expect.poll(() => getLeftEdge('cell-0-10')).toBe(viewportEdge);
+  await expect(app.getElement('cell-0-15')).toBeInViewport({ ratio: 1 });
+});
+
 test('edits a grid of one cell', async ({ app }) => {
   await openEditor(app, { trimTable: { rpmBreakpoints: [0], tpsBreakpoints: [0], cells: [[3]] } });
 

@@ -4,10 +4,11 @@ import { useStore } from 'zustand';
 import { Touchable } from '../../../components/Touchable';
 import type { SelectionAction } from '../../../domain/cellSelection';
 import { getCell, type CellPosition, type TableAxes } from '../../../domain/trimTable';
+import type { Size } from '../../../hooks/useLayoutSize';
 import type { Palette } from '../../../theme/palette';
 import { usePalette } from '../../../theme/paletteContext';
 import { TEXT_VARIANTS } from '../../../theme/typography';
-import { CELL_MARGIN, CELL_RADIUS, type Size } from './gridMetrics';
+import { CELL_MARGIN, CELL_RADIUS } from './gridMetrics';
 import type { CellStore } from './useCellStore';
 
 const BORDER_WIDTH = 2;

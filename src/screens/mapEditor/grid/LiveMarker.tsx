@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import type { CellPosition, TableAxes } from '../../../domain/trimTable';
+import type { Size } from '../../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../../theme/paletteContext';
-import { CELL_MARGIN, CELL_RADIUS, type Size } from './gridMetrics';
+import { CELL_MARGIN, CELL_RADIUS } from './gridMetrics';
 import { useLiveCell } from './useLiveCell';
 
 const TRAIL_LENGTH = 4;

@@ -1,10 +1,10 @@
-import { memo, useImperativeHandle, useState, type Dispatch, type Ref } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { memo, useImperativeHandle, type Dispatch, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { CellSelection, SelectionAction } from '../../../domain/cellSelection';
 import type { TableAxes } from '../../../domain/trimTable';
+import { useLayoutSize, type Size } from '../../../hooks/useLayoutSize';
 import { AxisTitles, GridAxis } from './GridAxis';
 import { GridCells } from './GridCells';
-import type { Size } from './gridMetrics';
 import { LiveMarker } from './LiveMarker';
 import { PinnedAxesLayout } from './PinnedAxesLayout';
 import { useCellStore, type CellAppearance, type CellStore } from './useCellStore';
@@ -61,17 +61,10 @@ function MeasuredGrid({
 
 /** Fills its parent. The number of rows and columns must not change while it is mounted. */
 export function MapGrid(props: MapGridProps) {
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-
-  function updateSize({ nativeEvent }: LayoutChangeEvent) {
-    const { width, height } = nativeEvent.layout;
-    // A covered screen can report an empty layout.
-    if (width > 0 && (width !== size.width || height !== size.height)) setSize({ width, height });
-  }
-
+  const { size, handleLayout } = useLayoutSize();
   return (
-    <View testID="map-grid" style={styles.grid} onLayout={updateSize}>
-      {size.width > 0 && <MeasuredGrid {...props} size={size} />}
+    <View testID="map-grid" style={styles.grid} onLayout={handleLayout}>
+      {size && <MeasuredGrid {...props} size={size} />}
     </View>
   );
 }

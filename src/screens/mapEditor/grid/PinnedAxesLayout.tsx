@@ -27,8 +27,8 @@ const SCROLL_PROPS = {
 export function PinnedAxesLayout(props: PinnedAxesLayoutProps) {
   const { viewport, corner, topAxis, leftAxis, children } = props;
   const { axes, cellPitch, horizontalRef, verticalRef, offsetY } = viewport;
-  const width = cellPitch.width * axes.rpmBreakpoints.length;
-  const height = cellPitch.height * axes.tpsBreakpoints.length;
+  const { width, height } = viewport.contentSize;
+  const topAxisWidth = cellPitch.width * axes.rpmBreakpoints.length;
   const leftAxisRef = useAnimatedRef<Animated.ScrollView>();
 
   useAnimatedReaction(
@@ -48,11 +48,10 @@ export function PinnedAxesLayout(props: PinnedAxesLayoutProps) {
         ref={horizontalRef}
         {...SCROLL_PROPS}
         horizontal
-        // A cell that is cut off on the left would lose its sign.
         snapToInterval={cellPitch.width}
       >
         <View style={{ width }}>
-          <View style={styles.topRow}>{topAxis}</View>
+          <View style={[styles.topRow, { width: topAxisWidth }]}>{topAxis}</View>
           <Animated.ScrollView ref={verticalRef} {...SCROLL_PROPS} nestedScrollEnabled>
             <View style={{ height }}>{children}</View>
           </Animated.ScrollView>

@@ -1,11 +1,7 @@
 import clamp from 'lodash/clamp';
 import type { TableAxes } from '../../../domain/trimTable';
+import type { Size } from '../../../hooks/useLayoutSize';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** The width of the TPS axis and the height of the RPM axis. */
 export const AXIS_SIZE = MIN_TOUCH_SIZE;

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import type { CellPosition, TableAxes } from '../../../domain/trimTable';
-import { AXIS_SIZE, computeCellPitch, type Size } from './gridMetrics';
+import type { Size } from '../../../hooks/useLayoutSize';
+import { AXIS_SIZE, computeCellPitch } from './gridMetrics';
 
 export type GridViewport = ReturnType<typeof useGridViewport>;
 
@@ -18,6 +19,12 @@ export function useGridViewport(gridSize: Size, { rpmBreakpoints, tpsBreakpoints
     const cellPitch = computeCellPitch(gridSize, axes);
     const halfWidth = (gridSize.width - AXIS_SIZE) / 2;
     const halfHeight = (gridSize.height - AXIS_SIZE) / 2;
+    // A cell that is cut off on the left would lose its sign, so every scroll ends on a column edge.
+    const hiddenColumnCount = Math.ceil(rpmBreakpoints.length - (2 * halfWidth) / cellPitch.width);
+    const contentSize = {
+      width: 2 * halfWidth + Math.max(0, hiddenColumnCount) * cellPitch.width,
+      height: tpsBreakpoints.length * cellPitch.height,
+    };
     const getCenteringOffset = ({ rowIndex, columnIndex }: CellPosition) => ({
       x: (columnIndex + 0.5) * cellPitch.width - halfWidth,
       y: (rowIndex + 0.5) * cellPitch.height - halfHeight,
@@ -40,13 +47,14 @@ export function useGridViewport(gridSize: Size, { rpmBreakpoints, tpsBreakpoints
       const middlePosition = positions[Math.floor(positions.length / 2)];
       if (!middlePosition || positions.some(createVisibilityTest(-0.5))) return;
       const { x, y } = getCenteringOffset(middlePosition);
-      horizontalRef.current?.scrollTo({ x });
+      horizontalRef.current?.scrollTo({ x: Math.round(x / cellPitch.width) * cellPitch.width });
       verticalRef.current?.scrollTo({ y });
     }
 
     return {
       axes,
       cellPitch,
+      contentSize,
       horizontalRef,
       verticalRef,
       offsetY,

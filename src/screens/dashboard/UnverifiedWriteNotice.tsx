@@ -5,6 +5,8 @@ import { hashTrimTable } from '../../domain/trimTable';
 import { useBlockReason } from '../../hooks/useBlockReason';
 import { useControllerMapRecord, useIsControllerMapHash } from '../../hooks/useMapLibrary';
 
+const TITLE = 'Check the map before you ride';
+
 /** Warns before a ride that a failed write may have left a map that the rider did not choose. */
 export function UnverifiedWriteNotice() {
   const navigation = useNavigation();
@@ -12,15 +14,12 @@ export function UnverifiedWriteNotice() {
   const holdsPreviousMap = useIsControllerMapHash(
     hasUnverifiedWrite && previousTable ? hashTrimTable(previousTable) : null,
   );
-  // A connection or firmware notice takes precedence, since two would displace the instruments.
   const canRead = useBlockReason('read') === null;
-  if (!hasUnverifiedWrite || holdsPreviousMap || !canRead) return null;
+  if (!hasUnverifiedWrite || holdsPreviousMap) return null;
+  // Under a connection or firmware notice, more than the title would displace the instruments.
+  if (!canRead) return <Notice tone="danger" title={TITLE} />;
   return (
-    <Notice
-      tone="danger"
-      title="Check the map before you ride"
-      detail="The last write was not verified."
-    >
+    <Notice tone="danger" title={TITLE} detail="The last write was not verified.">
       <Button isCompact label="Go to Maps" onPress={() => navigation.navigate('MapLibrary')} />
     </Notice>
   );

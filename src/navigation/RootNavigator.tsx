@@ -16,12 +16,15 @@ import { TpsCalibrationScreen } from '../screens/tpsCalibration/TpsCalibrationSc
 import { RidePickerScreen } from '../screens/tuning/RidePickerScreen';
 import { SampleUsageScreen } from '../screens/tuning/SampleUsageScreen';
 import { TargetsScreen } from '../screens/tuning/TargetsScreen';
+import { SCREEN_PADDING } from '../theme/metrics';
 import { usePalette } from '../theme/paletteContext';
 import type { RouteParams } from './routes';
 
 const Stack = createStackNavigator<RouteParams>();
 
 const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+/** By default, the iOS back swipe takes every drag that starts on the slider's left end. */
+const SCRUBBER_SCREEN_OPTIONS: StackNavigationOptions = { gestureResponseDistance: SCREEN_PADDING };
 
 export function RootNavigator() {
   const { isDark, background } = usePalette();
@@ -44,7 +47,11 @@ export function RootNavigator() {
         <Stack.Screen name="TpsAndSpoof" component={TpsAndSpoofScreen} />
         <Stack.Screen name="TpsCalibration" component={TpsCalibrationScreen} />
         <Stack.Screen name="Sessions" component={SessionsScreen} />
-        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen
+          name="SessionDetail"
+          component={SessionDetailScreen}
+          options={SCRUBBER_SCREEN_OPTIONS}
+        />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="Firmware" component={FirmwareScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -25,7 +25,8 @@ export function TimeSlider({ scrubber, timeText }: { scrubber: ScrubberStore; ti
       <View
         testID="scrubber"
         accessible
-        role="slider"
+        // iOS gives the adjustable trait to this role only, not to `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label="Time in the ride"
         aria-valuemin={0}
         aria-valuemax={100}

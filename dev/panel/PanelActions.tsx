@@ -3,10 +3,9 @@ import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { EqualColumns } from '../../src/components/EqualColumns';
 import { TextField } from '../../src/components/TextField';
-import { versionSchema } from '../../src/domain/protocol/frames';
 import type { DevHost } from '../hosts/devHost';
 import type { Simulator } from '../simulator/createSimulator';
-import { buildFirmwareImage } from '../simulator/firmwareImage';
+import { buildFirmwareImage, parseImageVersion } from '../simulator/firmwareImage';
 import { DEFAULT_OPTIONS } from '../simulator/options';
 
 export interface PanelProps {
@@ -17,7 +16,8 @@ export interface PanelProps {
 export function PanelActions({ simulator, host }: PanelProps) {
   const [replayStatus, setReplayStatus] = useState('');
   const [versionText, setVersionText] = useState('0.43.1');
-  const version = versionSchema.safeParse(versionText.trim()).data;
+  const version = versionText.trim();
+  const isVersionValid = parseImageVersion(version) !== null;
 
   async function replayPickedFile() {
     try {
@@ -46,9 +46,9 @@ export function PanelActions({ simulator, host }: PanelProps) {
         label="Firmware image version"
         value={versionText}
         onChangeText={setVersionText}
-        errorMessage={version ? undefined : 'Enter two or three numbers, such as 0.43.1.'}
+        errorMessage={isVersionValid ? undefined : 'Enter a version from 0.0 to 255.255.65535.'}
         trailing={
-          version && (
+          isVersionValid && (
             <Button
               isCompact
               label="Download"

@@ -28,11 +28,17 @@ function buildTlvArea(areaMagic: number, entryType: number, value: Uint8Array) {
   return concatBytes(new Uint8Array(headers.buffer), value);
 }
 
-function buildHeader(version: string, bodyByteCount: number, protectedAreaByteCount: number) {
+/** Null unless `version` fits the fields of the image header. */
+export function parseImageVersion(version: string) {
   const [major = 0, minor = 0, revision = 0] = version.split('.').map(Number);
-  if (!versionSchema.safeParse(version).success || major > 255 || minor > 255 || revision > 65535) {
-    throw new RangeError(`version "${version}" is not between 0.0.0 and 255.255.65535`);
-  }
+  const fitsHeader = major <= 255 && minor <= 255 && revision <= 65535;
+  return versionSchema.safeParse(version).success && fitsHeader ? { major, minor, revision } : null;
+}
+
+function buildHeader(version: string, bodyByteCount: number, protectedAreaByteCount: number) {
+  const parts = parseImageVersion(version);
+  if (!parts) throw new RangeError(`version "${version}" is not between 0.0.0 and 255.255.65535`);
+  const { major, minor, revision } = parts;
   const header = new DataView(new ArrayBuffer(HEADER_BYTE_COUNT));
   header.setUint32(HEADER_OFFSETS.magic, IMAGE_MAGIC, true);
   header.setUint16(HEADER_OFFSETS.headerByteCount, HEADER_BYTE_COUNT, true);

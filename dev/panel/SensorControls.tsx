@@ -22,17 +22,17 @@ interface SensorControlsProps {
 export function SensorControls({ overrides, onChange }: SensorControlsProps) {
   return SENSORS.map(({ name, ...scale }) => {
     const value = overrides[name];
-    const isHeld = typeof value === 'number';
-    const holdValue = (newValue: number) => onChange({ ...overrides, [name]: newValue });
+    const isOverridden = typeof value === 'number';
+    const setOverride = (newValue: number) => onChange({ ...overrides, [name]: newValue });
     return (
       <Fragment key={name}>
         <SwitchRow
-          label={`Hold ${scale.label}${isHeld ? `: ${value}` : ''}`}
-          isOn={isHeld}
-          onChange={(isOn) => (isOn ? holdValue(scale.min) : onChange(omit(overrides, name)))}
+          label={`Hold ${scale.label}${isOverridden ? `: ${value}` : ''}`}
+          isOn={isOverridden}
+          onChange={(isOn) => (isOn ? setOverride(scale.min) : onChange(omit(overrides, name)))}
         />
-        {(isHeld || name === 'tpsRaw') && (
-          <Slider {...scale} value={value ?? scale.min} onChange={holdValue} />
+        {(isOverridden || name === 'tpsRaw') && (
+          <Slider {...scale} value={value ?? scale.min} onChange={setOverride} />
         )}
       </Fragment>
     );

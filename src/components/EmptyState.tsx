@@ -8,7 +8,7 @@ import { IconChip } from './IconChip';
 interface EmptyStateProps extends UserMessage {
   icon: string;
   tone?: Tone;
-  /** The button that leads on. */
+  /** The action button. */
   children?: ReactNode;
 }
 

@@ -17,7 +17,7 @@ export interface NoticeProps {
   tone: keyof typeof TONE_ICONS;
   title: string;
   detail?: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

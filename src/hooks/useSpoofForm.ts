@@ -48,7 +48,7 @@ export function useSpoofForm() {
     [initialSettings],
   );
 
-  const submit = useAction(async () => {
+  const writeSettings = useAction(async () => {
     if (!parsedDraft?.settings) {
       setWasSubmitRejected(true);
       phone.playHaptic('rejection');
@@ -73,5 +73,13 @@ export function useSpoofForm() {
     return dialogs.confirmDiscard('Your spoof changes have not been written to the controller.');
   });
 
-  return { draft, parsedDraft, hasChanges, wasSubmitRejected, writeState, editDraft, submit };
+  return {
+    draft,
+    parsedDraft,
+    hasChanges,
+    wasSubmitRejected,
+    writeState,
+    editDraft,
+    writeSettings,
+  };
 }

@@ -36,7 +36,7 @@ export function useTargetForm(savedTargets: RowTarget[]) {
     });
   }
 
-  const save = useAction(async () => {
+  const saveTargets = useAction(async () => {
     await rideTuner.saveTargets(drafts.map(getValidTarget));
     setIsSaved(true);
   });
@@ -51,12 +51,12 @@ export function useTargetForm(savedTargets: RowTarget[]) {
     );
   }
 
-  useLeaveGuard(!isSaved && !save.isPending && !isEqual(parsedTargets, savedTargets), () =>
+  useLeaveGuard(!isSaved && !saveTargets.isPending && !isEqual(parsedTargets, savedTargets), () =>
     dialogs.confirmDiscard('Your new targets have not been saved.'),
   );
   useEffect(() => {
     if (isSaved && navigation.isFocused()) navigation.goBack();
   }, [isSaved, navigation]);
 
-  return { unit, drafts, editDraft, resetDrafts, save };
+  return { unit, drafts, editDraft, resetDrafts, saveTargets };
 }

@@ -7,7 +7,7 @@ export type ColorName =
 
 export interface Palette extends Record<ColorName, string> {
   isDark: boolean;
-  /** Dims the screen behind a dialog or sheet. */
+  /** Dims the screen behind a dialog. */
   scrim: string;
   /** The opacity of the surface under text of the same tone. */
   tintOpacity: number;

@@ -28,22 +28,22 @@ export function createSampleFilter(
   const checkWarmUp = createWarmUpCheck();
   const history = createOperatingPointHistory();
   /** A fuel cut or a constant sensor shows only later, so accepted samples are held back. */
-  const heldSamples: UsableSample[] = [];
+  const pendingSamples: UsableSample[] = [];
   let previousSample: Sample | undefined;
   let lastAfrChangeMs = 0;
   let lastTransientMs = -Infinity;
   let lastOverrunMs = -Infinity;
 
-  function rejectHeldSince(startMs: number, reason: RejectionReason) {
-    while ((heldSamples.at(-1)?.t ?? -Infinity) >= startMs) {
-      heldSamples.pop();
+  function rejectPendingSince(startMs: number, reason: RejectionReason) {
+    while ((pendingSamples.at(-1)?.t ?? -Infinity) >= startMs) {
+      pendingSamples.pop();
       rejectionCounts[reason]++;
     }
   }
 
-  function releaseHeldBefore(endMs: number) {
-    for (let sample = heldSamples[0]; sample && sample.t < endMs; sample = heldSamples[0]) {
-      heldSamples.shift();
+  function emitPendingBefore(endMs: number) {
+    for (let sample = pendingSamples[0]; sample && sample.t < endMs; sample = pendingSamples[0]) {
+      pendingSamples.shift();
       onUsableSample(sample);
     }
   }
@@ -51,7 +51,7 @@ export function createSampleFilter(
   function trackEvents({ t, rpm, tpsPct, afr }: Sample) {
     if (afr !== previousSample?.afr) lastAfrChangeMs = t;
     if (t - lastAfrChangeMs >= AFR_READING.constantMs)
-      rejectHeldSince(lastAfrChangeMs, 'afrConstant');
+      rejectPendingSince(lastAfrChangeMs, 'afrConstant');
     if (tpsPct === null || !Number.isFinite(rpm + tpsPct)) return;
 
     const point = { t, rpm, tpsPct };
@@ -59,7 +59,7 @@ export function createSampleFilter(
     if (history.isThrottleMoving(point)) lastTransientMs = t;
 
     const isFuelCut = tpsPct < OVERRUN.fuelCutThrottlePct && (afr ?? 0) >= OVERRUN.fuelCutAfr;
-    if (isFuelCut) rejectHeldSince(t - OVERRUN.onsetMs, 'overrun');
+    if (isFuelCut) rejectPendingSince(t - OVERRUN.onsetMs, 'overrun');
     if (isFuelCut || (tpsPct < OVERRUN.closedThrottlePct && rpm > OVERRUN.minRpm))
       lastOverrunMs = t;
   }
@@ -86,10 +86,10 @@ export function createSampleFilter(
       trackEvents(sample);
       const result = classifySample(sample);
       if (typeof result === 'string') rejectionCounts[result]++;
-      else heldSamples.push(result);
-      releaseHeldBefore(sample.t - AFR_READING.constantMs);
+      else pendingSamples.push(result);
+      emitPendingBefore(sample.t - AFR_READING.constantMs);
       previousSample = sample;
     },
-    flush: () => releaseHeldBefore(Infinity),
+    flush: () => emitPendingBefore(Infinity),
   };
 }

@@ -37,8 +37,8 @@ export function ConnectScreen() {
   const failureCode = useConnection((state) => state.failureCode);
   const isLandscape = useIsLandscape();
   const logoSize = useLogoSize(isLandscape);
-  const scan = useAction(scanner.start);
-  const connect = useConnectAction();
+  const startScan = useAction(scanner.start);
+  const connectDevice = useConnectAction();
   useFocusEffect(useCallback(() => scanner.stop, [scanner]));
   useEffect(() => scanner.reset, [scanner]);
 
@@ -47,7 +47,7 @@ export function ConnectScreen() {
   const summary = (
     <ScanSummary
       logoSize={isLandscape && problemCode ? null : logoSize}
-      isConnecting={connect.isPending}
+      isConnecting={connectDevice.isPending}
     />
   );
   const results = (
@@ -58,7 +58,7 @@ export function ConnectScreen() {
           <DeviceRow
             key={advertisement.deviceId}
             {...advertisement}
-            onPress={() => connect.run(advertisement.deviceId)}
+            onPress={() => connectDevice.run(advertisement.deviceId)}
           />
         ))}
       </View>
@@ -69,14 +69,14 @@ export function ConnectScreen() {
   const actions = (
     <>
       {problemCode && <TransportProblemNotice code={problemCode} />}
-      {connect.isPending ? (
+      {connectDevice.isPending ? (
         <Button label="Cancel" onPress={connection.disconnect} />
       ) : (
         <Button
           label="Scan"
           icon="search"
           variant={hasResults || status === 'scanning' ? 'secondary' : 'primary'}
-          onPress={scan.run}
+          onPress={startScan.run}
         />
       )}
     </>

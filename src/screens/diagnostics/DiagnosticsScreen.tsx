@@ -23,7 +23,7 @@ const AUTO_REFRESH_INTERVAL_MS = 500;
 export function DiagnosticsScreen() {
   const [isAutoRefreshOn, setIsAutoRefreshOn] = useState(true);
   useDiagnosticsPolling(isAutoRefreshOn ? AUTO_REFRESH_INTERVAL_MS : null);
-  const refresh = useAction(useServices().diagnostics.refresh);
+  const refreshRows = useAction(useServices().diagnostics.refresh);
   const canRead = useBlockReason('read') === null;
   const isStale = useDiagnostics((state) => state.isStale);
   const isAwaitingReply = canRead && isAutoRefreshOn && isStale;
@@ -56,8 +56,8 @@ export function DiagnosticsScreen() {
           label="Refresh"
           icon="sync-alt"
           variant="primary"
-          isBusy={refresh.isPending}
-          onPress={refresh.run}
+          isBusy={refreshRows.isPending}
+          onPress={refreshRows.run}
         />
       }
     >

@@ -19,7 +19,7 @@ export function FirmwareActions() {
   const hasFailed = jobState === 'failed';
 
   const chooseFile = useAction(firmwareUpdater.chooseFile);
-  const update = useAction(async () => {
+  const updateFirmware = useAction(async () => {
     const runUpdate = hasFailed ? firmwareUpdater.retryUpdate : firmwareUpdater.startUpdate;
     const endedJob = await runUpdate((warning) => dialogs.confirm(getWarningDialog(warning)));
     // The job outlives this screen, and its result has to reach a rider who has left.
@@ -38,7 +38,7 @@ export function FirmwareActions() {
         icon="folder-open"
         variant={hasImage ? 'secondary' : 'primary'}
         isBusy={chooseFile.isPending}
-        isDisabled={update.isPending}
+        isDisabled={updateFirmware.isPending}
         onPress={chooseFile.run}
       />
       {hasImage && (
@@ -46,8 +46,8 @@ export function FirmwareActions() {
           label={hasFailed ? 'Retry' : 'Update'}
           icon={hasFailed ? 'redo' : 'upload'}
           variant="primary"
-          isBusy={update.isPending}
-          onPress={update.run}
+          isBusy={updateFirmware.isPending}
+          onPress={updateFirmware.run}
         />
       )}
     </EqualColumns>

@@ -25,7 +25,7 @@ export function MapLibraryScreen() {
   function revealNewMap(newMap: FuelMap | null) {
     if (newMap) listRef.current?.scrollToOffset({ offset: 0 });
   }
-  const read = useAction(() => mapLibrary.readFromController().then(revealNewMap));
+  const readMap = useAction(() => mapLibrary.readFromController().then(revealNewMap));
   const importFile = useAction(() => mapFiles.importMap().then(revealNewMap));
 
   const mapCount = query.data?.length ?? 0;
@@ -48,8 +48,8 @@ export function MapLibraryScreen() {
             label="Read from ECU"
             icon="download"
             variant="primary"
-            isBusy={read.isPending}
-            onPress={read.run}
+            isBusy={readMap.isPending}
+            onPress={readMap.run}
             style={styles.mainAction}
           />
         </View>

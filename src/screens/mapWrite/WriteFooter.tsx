@@ -10,7 +10,7 @@ import { WritingNotice } from './WritingNotice';
 export function WriteFooter({ workflow }: { workflow: WriteWorkflow }) {
   const state = useStore(workflow.store);
   const blockReason = useBlockReason('mapWrite');
-  const confirm = useAction(workflow.confirm);
+  const confirmWrite = useAction(workflow.confirm);
 
   if (state.status === 'writing') return <WritingNotice />;
   if (state.status === 'finished') return <OutcomePanel {...state} onRetry={workflow.retry} />;
@@ -23,7 +23,7 @@ export function WriteFooter({ workflow }: { workflow: WriteWorkflow }) {
       icon="upload"
       label={isValid ? 'Confirm and write' : 'Overwrite the invalid map'}
       variant={isValid ? 'primary' : 'danger'}
-      onPress={() => confirm.run(state.review)}
+      onPress={() => confirmWrite.run(state.review)}
     />
   );
 }

@@ -24,7 +24,7 @@ export function TpsAndSpoofScreen() {
         icon="upload"
         variant={form.hasChanges ? 'primary' : 'secondary'}
         isBusy={form.writeState.status === 'writing'}
-        onPress={form.submit.run}
+        onPress={form.writeSettings.run}
         style={styles.button}
       />
     </SplitLayout>

@@ -6,15 +6,15 @@ import type { SpoofSettings } from '../../domain/spoofSettings';
 import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { formatSigned } from '../../utils/format';
 
-/** Names the first held value that differs, since a whole table would fill the screen. */
-function describeHeldValue(held: SpoofSettings, typed: SpoofSettings) {
-  if (held.enabled !== typed.enabled) return `spoofing ${held.enabled ? 'on' : 'off'}`;
-  if (held.throttleCap !== typed.throttleCap) return `a cap of ${held.throttleCap} %`;
-  const rowIndex = zip(held.rpmCorrection, typed.rpmCorrection).findIndex(
-    ([heldRow, typedRow]) => !isEqual(heldRow, typedRow),
+/** Names the first stored value that differs, since a whole table would fill the screen. */
+function describeStoredValue(stored: SpoofSettings, typed: SpoofSettings) {
+  if (stored.enabled !== typed.enabled) return `spoofing ${stored.enabled ? 'on' : 'off'}`;
+  if (stored.throttleCap !== typed.throttleCap) return `a cap of ${stored.throttleCap} %`;
+  const rowIndex = zip(stored.rpmCorrection, typed.rpmCorrection).findIndex(
+    ([storedRow, typedRow]) => !isEqual(storedRow, typedRow),
   );
   if (rowIndex < 0) return 'the values in the form';
-  const row = held.rpmCorrection[rowIndex];
+  const row = stored.rpmCorrection[rowIndex];
   return row
     ? `${formatSigned(row.offsetPct)} % at ${row.rpm} rpm in row ${rowIndex + 1}`
     : `no row ${rowIndex + 1}`;
@@ -28,7 +28,7 @@ function findFirstInvalidField({ throttleCap, rows }: ParsedSpoofDraft) {
 /** The result of the latest tap on Write. */
 export function describeSpoofOutcome(
   form: SpoofForm,
-  heldSettings: SpoofSettings | null,
+  controllerSettings: SpoofSettings | null,
 ): NoticeProps | null {
   const { parsedDraft, wasSubmitRejected, writeState, hasChanges } = form;
 
@@ -39,11 +39,11 @@ export function describeSpoofOutcome(
   if (writeState.failure) {
     const { title, detail } = writeState.failure;
     const typedSettings = parsedDraft?.settings;
-    const heldText =
-      heldSettings && typedSettings
-        ? ` The read-back shows ${describeHeldValue(heldSettings, typedSettings)}.`
+    const readBackText =
+      controllerSettings && typedSettings
+        ? ` The read-back shows ${describeStoredValue(controllerSettings, typedSettings)}.`
         : '';
-    return { tone: 'danger', title, detail: detail + heldText };
+    return { tone: 'danger', title, detail: detail + readBackText };
   }
   if (writeState.status === 'verified' && !hasChanges) {
     return { tone: 'success', title: 'Spoof settings written', detail: 'Read back and verified.' };

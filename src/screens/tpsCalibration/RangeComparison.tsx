@@ -37,14 +37,14 @@ export function RangeComparison({
         ))}
       </View>
       {ROWS.map(({ key, label, getCounts }) => {
-        const heldCounts = controllerRange && getCounts(controllerRange);
+        const controllerCounts = controllerRange && getCounts(controllerRange);
         const capturedCounts = getCounts(capturedRange);
         return (
           <View
             key={key}
             accessible
             role="group"
-            aria-label={`${label} counts: ${headings[0]} ${heldCounts ?? 'none'}, ${headings[1]} ${capturedCounts}`}
+            aria-label={`${label} counts: ${headings[0]} ${controllerCounts ?? 'none'}, ${headings[1]} ${capturedCounts}`}
             testID={`review-${key}`}
             style={[styles.row, styles.valueRow]}
           >
@@ -52,11 +52,11 @@ export function RangeComparison({
               {label}
             </AppText>
             <AppText variant="readout" tone="secondary" {...cellProps}>
-              {formatNumber(heldCounts)}
+              {formatNumber(controllerCounts)}
             </AppText>
             <AppText
               variant="readout"
-              tone={heldCounts === capturedCounts ? 'text' : 'accent'}
+              tone={controllerCounts === capturedCounts ? 'text' : 'accent'}
               {...cellProps}
             >
               {capturedCounts}

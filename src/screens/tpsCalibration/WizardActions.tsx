@@ -19,14 +19,14 @@ export function WizardActions({ stepName, writeStatus, isPaused }: WizardActions
   const { calibrationWizard } = useServices();
   const goBack = useGoBack();
   const isLandscape = useIsLandscape();
-  const capture = useAction(calibrationWizard.capture);
-  const write = useAction(calibrationWizard.write);
+  const captureReading = useAction(calibrationWizard.capture);
+  const writeCalibration = useAction(calibrationWizard.write);
   const isWriting = writeStatus === 'writing';
   // Capture, Write and Done share one position, so a double tap would otherwise skip a step.
   const canWrite = useDelayedFlag(stepName === 'review', DOUBLE_TAP_INTERVAL_MS);
   const canFinish = useDelayedFlag(stepName === 'sweep', DOUBLE_TAP_INTERVAL_MS);
 
-  const captureProps = { label: 'Capture', onPress: capture.run };
+  const captureProps = { label: 'Capture', onPress: captureReading.run };
   const propsByStep: Record<CalibrationStep['name'], ButtonProps> = {
     closed: captureProps,
     open: captureProps,
@@ -36,7 +36,7 @@ export function WizardActions({ stepName, writeStatus, isPaused }: WizardActions
       icon: writeStatus === 'failed' ? 'redo' : 'upload',
       isBusy: isWriting,
       isDisabled: !canWrite,
-      onPress: write.run,
+      onPress: writeCalibration.run,
     },
     sweep: {
       label: 'Done',

@@ -10,7 +10,7 @@ import { useTuning } from '../../hooks/useTuning';
 import { TargetRow } from './TargetRow';
 
 function TargetForm({ savedTargets }: { savedTargets: RowTarget[] }) {
-  const { unit, drafts, editDraft, resetDrafts, save } = useTargetForm(savedTargets);
+  const { unit, drafts, editDraft, resetDrafts, saveTargets } = useTargetForm(savedTargets);
   return (
     <Screen
       title="Target mixture"
@@ -18,7 +18,12 @@ function TargetForm({ savedTargets }: { savedTargets: RowTarget[] }) {
       footer={
         <EqualColumns>
           <Button label="Reset" onPress={resetDrafts} />
-          <Button label="Save" variant="primary" isBusy={save.isPending} onPress={save.run} />
+          <Button
+            label="Save"
+            variant="primary"
+            isBusy={saveTargets.isPending}
+            onPress={saveTargets.run}
+          />
         </EqualColumns>
       }
     >

@@ -59,7 +59,7 @@ export function OperationPreview({ changes, emptyText }: OperationPreviewProps) 
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  // A constant height keeps the steppers above it still between taps.
+  // A constant height keeps the steppers below it from moving between taps.
   preview: {
     minHeight: 60,
     padding: 8,

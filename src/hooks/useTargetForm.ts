@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { getDefaultTarget, type RowTarget } from '../domain/trimSuggestion/rowTargets';
@@ -10,6 +9,7 @@ import {
 import { AppError } from '../utils/appError';
 import { useAction } from './useAction';
 import { useDialogs } from './useDialogs';
+import { useGoBack } from './useGoBack';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useChannelUnit } from './usePreferences';
 import { useServices } from './useServices';
@@ -17,7 +17,7 @@ import { useServices } from './useServices';
 /** Edits `savedTargets` in the rider's unit, and leaves the screen once they are saved. */
 export function useTargetForm(savedTargets: RowTarget[]) {
   const { rideTuner } = useServices();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const dialogs = useDialogs();
   const unit = useChannelUnit('afr');
   const [drafts, setDrafts] = useState(() =>
@@ -55,8 +55,8 @@ export function useTargetForm(savedTargets: RowTarget[]) {
     dialogs.confirmDiscard('Your new targets have not been saved.'),
   );
   useEffect(() => {
-    if (isSaved && navigation.isFocused()) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved) goBack();
+  }, [isSaved, goBack]);
 
   return { unit, drafts, editDraft, resetDrafts, saveTargets };
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Readout } from '../../components/LiveValue';
+import { Readout } from '../../components/Readout';
 import { LoadingState } from '../../components/LoadingState';
 import { buildDiagnosticRow } from '../../domain/diagnostics';
 import { TEMPERATURE_UNITS } from '../../domain/units';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Readout } from '../../components/LiveValue';
+import { Readout } from '../../components/Readout';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
 import { COUNTS_SYMBOL, findTpsRaw } from '../../domain/diagnostics';
 import type { Steadiness } from '../../domain/throttleCapture';

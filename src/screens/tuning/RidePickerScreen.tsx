@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useRideSelection } from '../../hooks/useRideSelection';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
@@ -17,6 +18,7 @@ import { RideOption } from './RideOption';
 
 export function RidePickerScreen({ navigation }: RouteProps<'RidePicker'>) {
   const { rideTuner } = useServices();
+  const goBack = useGoBack();
   const { query, selectedIds, findConflict, toggleRide } = useRideSelection();
   const isAnalyzing = useTuning(({ progressPct }) => progressPct !== null);
   const hasRides = Boolean(query.data?.length);
@@ -25,7 +27,7 @@ export function RidePickerScreen({ navigation }: RouteProps<'RidePicker'>) {
   const analyzeRides = useAction(async () => {
     const tuning = await rideTuner.analyzeRides(selectedIds);
     if (!tuning) return;
-    if (tuning.usedSampleCount > 0) navigation.goBack();
+    if (tuning.usedSampleCount > 0) goBack();
     else navigation.replace('SampleUsage');
   });
 

@@ -26,8 +26,8 @@ export interface WriteProgress {
 
 export interface WriteOutcome {
   isVerified: boolean;
-  /** Which table the read-back returned. */
-  readBack: 'written' | 'replaced' | 'other' | 'unavailable';
+  /** Which table the read-back returned. `previous` is the one that Restore writes. */
+  readBack: 'written' | 'previous' | 'other' | 'unavailable';
 }
 
 export type MapWriteState =

@@ -41,14 +41,14 @@ export function listWarnings({ leanRisk, rpmChanges, tpsChanges }: TableDiff): U
 
 const READ_BACK_DETAILS: Record<WriteOutcome['readBack'], string> = {
   written: 'Every cell matches',
-  replaced: 'Nothing has changed',
+  previous: 'It is the previous map',
   other: 'It differs from the map that was sent',
   unavailable: 'The controller could not be read',
 };
 
 const UNVERIFIED_DETAILS: Record<WriteOutcome['readBack'], string> = {
   written: 'The controller reported an error, so it may not keep this map.',
-  replaced: 'The controller’s map has not changed.',
+  previous: 'The controller still holds the previous map.',
   other:
     'The controller holds a different map from the one sent. Do not ride until a write verifies.',
   unavailable:

@@ -17,6 +17,12 @@ interface ControllerMapReading {
   violation: TrimTableViolation | null;
 }
 
+interface Verification {
+  /** The hash of the table that was written. */
+  hash: string;
+  previousTable: TrimTable | null;
+}
+
 /** Tracks the map on the linked controller, and reads it on every connection. */
 export interface ControllerMap {
   store: ReadonlyStore<ControllerMapState>;
@@ -33,8 +39,8 @@ export interface ControllerMap {
     previousTable: TrimTable | null,
     scope: OperationScope,
   ) => Promise<{ sendError: unknown }>;
-  /** As `read`, and clears the unverified mark if the table has `verifyingHash`. */
-  readBack: (verifyingHash: string | null) => Promise<ControllerMapReading>;
+  /** As `read`. If the hash matches, also clears the unverified mark and stores `previousTable`. */
+  readBack: (verification: Verification | null) => Promise<ControllerMapReading>;
 }
 
 export async function loadControllerMap(services: EcuServices): Promise<ControllerMap> {
@@ -42,19 +48,17 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
   const { controllerMaps } = services.repositories;
   const store = createControllerMapStore();
   const sendWrite = createPersistentWriteSender(link);
-  /** The devices whose latest write has verified. Each read stores this again, in case that failed. */
-  const verifiedDeviceIds = new Set<string>();
+  /** By device id, if its latest write has verified. Each read stores them again, in case that failed. */
+  const verifiedChanges = new Map<string, Partial<ControllerMapRecord>>();
   let isSending = false;
 
   const clearLastRead = () => store.setState({ lastRead: null });
-  const getVerification = (deviceId: string) =>
-    verifiedDeviceIds.has(deviceId) && { hasUnverifiedWrite: false };
   const getRecord = async (deviceId: string) => ({
     ...(await controllerMaps.get(deviceId)),
-    ...getVerification(deviceId),
+    ...verifiedChanges.get(deviceId),
   });
 
-  async function readBack(verifyingHash: string | null) {
+  async function readBack(verification: Verification | null) {
     const { controller } = connection.store.getState();
     if (!controller) throw new TransportError('disconnected');
     const { deviceId, connectionNumber } = controller;
@@ -63,10 +67,16 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
     const violation = findTrimTableViolation(table);
     // A read that was queued ahead of `writeMap` returns the table that is being replaced.
     if (!isSending) {
-      if (hash === verifyingHash) verifiedDeviceIds.add(deviceId);
+      if (hash === verification?.hash) {
+        const { previousTable } = verification;
+        verifiedChanges.set(deviceId, { previousTable, hasUnverifiedWrite: false });
+      }
       store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
       await controllerMaps
-        .update(deviceId, { lastReadTable: violation ? null : table, ...getVerification(deviceId) })
+        .update(deviceId, {
+          lastReadTable: violation ? null : table,
+          ...verifiedChanges.get(deviceId),
+        })
         .catch(backgroundErrors.emit);
     }
     return { table, hash, violation };
@@ -82,7 +92,7 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
         previousTable,
         hasUnverifiedWrite: true,
       });
-      verifiedDeviceIds.delete(scope.controller.deviceId);
+      verifiedChanges.delete(scope.controller.deviceId);
       clearLastRead();
       const options = { assertPrecondition: scope.assertStillAllowed };
       return await sendWrite('writeMap', parameters, options).then(

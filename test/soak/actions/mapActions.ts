@@ -24,7 +24,8 @@ export function createMapActions(context: SoakContext, oracles: Oracles): Weight
       if (state.status !== 'reviewing' || signal.aborted) return;
       const { review } = state;
       if (!app.services.operationLock.store.getState()) {
-        writeOracle.expectWrite('trimTable', review.controller.deviceId, review.table);
+        const isRestore = request.source === 'previous';
+        writeOracle.expectWrite('trimTable', review.controller.deviceId, review.table, isRestore);
       }
       await workflow.confirm(review);
       writeOracle.checkMapOutcome(workflow.store.getState()['outcome']);

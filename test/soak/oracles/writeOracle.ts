@@ -42,8 +42,8 @@ export function createWriteOracle(context: SoakContext, mapOracle) {
   return {
     engineStartTimesMs,
 
-    expectWrite(optionName: string, deviceId: string, value: unknown) {
-      requests[optionName] = { deviceId, value };
+    expectWrite(optionName: string, deviceId: string, value: unknown, isRestore = false) {
+      requests[optionName] = { deviceId, value, isRestore };
     },
 
     checkCommand(deviceId: string, commandName: string) {
@@ -63,7 +63,7 @@ export function createWriteOracle(context: SoakContext, mapOracle) {
       const { trimTable, firmwareVersion } = app.simulators[deviceId].getState();
       if (!isFirmwareSupported(firmwareVersion)) return;
       checkInvariant(mapOracle.isTableSaved(trimTable), `${commandName} arrived without a backup`);
-      const target = restoreTargets.get(deviceId);
+      const target = request.isRestore ? request.value : restoreTargets.get(deviceId);
       if (commandName !== 'writeMap' || !target) return;
       checkInvariant(
         isEqual(readPreviousTable(deviceId), target === 'replacedTable' ? trimTable : target),

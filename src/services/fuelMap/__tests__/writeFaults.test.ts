@@ -118,7 +118,8 @@ test.each([
         : await app.services.mapLibrary.addMap(table, `Map ${writeIndex}`);
       const request = isRestore ? { source: 'previous' } : { source: 'library', mapId: fuelMap.id };
       const initialTable = getControllerTable();
-      const expectedPreviousTable = hasUnverifiedWrite ? previousTable : initialTable;
+      const lastVerifiedTable = hasUnverifiedWrite ? previousTable : initialTable;
+      const expectedPreviousTable = isRestore ? table : lastVerifiedTable;
       const violations = [];
       const stopMonitoring = monitorInvariants(app, expectedPreviousTable, violations);
       app.phone.state.playedHaptics = [];
@@ -129,6 +130,7 @@ test.each([
       if (isVerified && !isEqual(getControllerTable(), table)) violations.push('false success');
       if (!outcome && getControllerTable() !== initialTable) violations.push('unreported write');
       if (outcome) [previousTable, hasUnverifiedWrite] = [expectedPreviousTable, !isVerified];
+      if (isVerified) previousTable = lastVerifiedTable;
       outcomeKinds.add(outcome?.readBack ?? 'notSent');
 
       app.simulator.setFaults({});
@@ -154,7 +156,7 @@ test.each([
     expect([...outcomeKinds].sort()).toEqual([
       'notSent',
       'other',
-      'replaced',
+      'previous',
       'unavailable',
       'written',
     ]);

@@ -97,7 +97,7 @@ test('an engine start aborts the frame that is being sent', async () => {
     app.simulator.setOptions({ sensorOverrides: { rpm: 900 } }),
   );
 
-  expect(await workflow.confirmReview()).toEqual({ isVerified: false, readBack: 'replaced' });
+  expect(await workflow.confirmReview()).toEqual({ isVerified: false, readBack: 'previous' });
 
   expect(workflow.getState()).toMatchObject({
     progress: { sendFailure: { title: 'Stop the engine' } },
@@ -151,7 +151,7 @@ test('the previous map is constant across unverified retries and a restart', asy
   expect(await workflow.confirmReview()).toEqual({ isVerified: false, readBack: 'other' });
   workflow.retry();
   await workflow.waitForReview();
-  expect((await workflow.confirmReview()).isVerified).toBe(false);
+  expect(await workflow.confirmReview()).toEqual({ isVerified: false, readBack: 'other' });
   expect(await app.services.repositories.fuelMaps.listNames()).toContain(
     'Unverified backup 7 Jan, 14:32',
   );
@@ -167,6 +167,30 @@ test('the previous map is constant across unverified retries and a restart', asy
     previousTable: FACTORY_TABLE,
     hasUnverifiedWrite: false,
   });
+});
+
+test('Retry after a failed restore writes the map that was being restored', async () => {
+  const { app, workflow } = await reviewEditedMap();
+  await workflow.confirmReview();
+  const restore = await openReview(app, { source: 'previous' });
+  app.simulator.setOptions({ shouldCorruptWrites: true });
+  expect((await restore.confirmReview()).isVerified).toBe(false);
+  app.simulator.setOptions({ shouldCorruptWrites: false });
+
+  restore.retry();
+  await restore.waitForReview();
+  await restore.confirmReview();
+
+  expect(app.simulator.getState().trimTable).toEqual(FACTORY_TABLE);
+});
+
+test('writing the same map again keeps the previous map', async () => {
+  const { app, workflow } = await reviewEditedMap();
+  await workflow.confirmReview();
+
+  await writeMap(app, { source: 'editor' });
+
+  expect((await getControllerRecord(app)).previousTable).toEqual(FACTORY_TABLE);
 });
 
 test('restores the previous map after every saved map was deleted', async () => {

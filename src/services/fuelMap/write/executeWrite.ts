@@ -1,5 +1,5 @@
 import type { FuelMap, MapWriteSource } from '../../../domain/fuelMap';
-import { hashTrimTable, type TrimTable } from '../../../domain/trimTable';
+import { hashTrimTable } from '../../../domain/trimTable';
 import { getIsoDateTime } from '../../../platform/clock';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../../store/mapWriteStore';
 import { AppError, getUserMessage } from '../../../utils/appError';
@@ -7,6 +7,7 @@ import { CommandRejectedError } from '../../ecu/link/commandErrors';
 import type { OperationScope } from '../../guards/guards';
 import { assertSameConnection } from '../../guards/assertSameConnection';
 import { getBackupBaseName } from '../mapLibrary';
+import { planPreviousTables } from './planPreviousTables';
 import type { WriteServices } from './writeServices';
 
 interface WriteJob {
@@ -30,20 +31,6 @@ function saveSourceMap(
   }
 }
 
-/** Backs up the replaced map, and selects the table that Restore writes back after this write. */
-async function backUpReplacedMap(
-  { controllerMap, mapLibrary }: WriteServices,
-  { controller, replaced }: WriteReview,
-): Promise<{ backupName: string | null; previousTable: TrimTable | null }> {
-  const record = await controllerMap.getRecord(controller.deviceId);
-  const { previousTable, hasUnverifiedWrite } = record;
-  if (!replaced.isValid) return { backupName: null, previousTable };
-  return {
-    backupName: (await mapLibrary.ensureBackup(replaced.table, getBackupBaseName(record))).name,
-    previousTable: hasUnverifiedWrite ? previousTable : replaced.table,
-  };
-}
-
 function assertReviewedHash(
   subject: string,
   hash: string | undefined,
@@ -65,8 +52,8 @@ export async function executeWrite(
   job: WriteJob,
   scope: OperationScope,
 ): Promise<WriteOutcome> {
-  const { controllerMap, repositories, clock, backgroundErrors } = services;
-  const { review, onProgress } = job;
+  const { controllerMap, mapLibrary, repositories, clock, backgroundErrors } = services;
+  const { request, review, onProgress } = job;
   const hash = hashTrimTable(review.table);
   const replacedHash = review.replaced.isValid ? review.replaced.hash : undefined;
   assertSameConnection(scope.controller, review.controller);
@@ -75,18 +62,24 @@ export async function executeWrite(
   const savedMap = await saveSourceMap(services, job);
   assertReviewedHash('saved map', savedMap ? hashTrimTable(savedMap) : undefined, hash);
   // The backup follows the save, which can overwrite the only copy of the replaced map.
-  const { backupName, previousTable } = await backUpReplacedMap(services, review);
+  const record = await controllerMap.getRecord(review.controller.deviceId);
+  const backup = review.replaced.isValid
+    ? await mapLibrary.ensureBackup(review.replaced.table, getBackupBaseName(record))
+    : null;
 
-  onProgress({ step: 'send', backupName });
-  const { sendError } = await controllerMap.send(review.table, previousTable, scope);
+  onProgress({ step: 'send', backupName: backup?.name ?? null });
+  const { whileUnverified, onceVerified } = planPreviousTables(record, request, review);
+  const { sendError } = await controllerMap.send(review.table, whileUnverified, scope);
 
   onProgress({ step: 'readBack', sendFailure: sendError ? getUserMessage(sendError) : null });
   // After an `err` such as `storageFailure`, a table that reads back may not survive a power cycle.
   const isRejected = sendError instanceof CommandRejectedError;
-  const reading = await controllerMap.readBack(isRejected ? null : hash).catch(() => null);
+  const verification = isRejected ? null : { hash, previousTable: onceVerified };
+  const reading = await controllerMap.readBack(verification).catch(() => null);
   if (!reading) return { isVerified: false, readBack: 'unavailable' };
   if (reading.hash !== hash) {
-    return { isVerified: false, readBack: reading.hash === replacedHash ? 'replaced' : 'other' };
+    const isPrevious = whileUnverified !== null && reading.hash === hashTrimTable(whileUnverified);
+    return { isVerified: false, readBack: isPrevious ? 'previous' : 'other' };
   }
 
   if (savedMap && !isRejected) {

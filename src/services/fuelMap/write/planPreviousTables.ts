@@ -1,0 +1,25 @@
+import type { ControllerMapRecord } from '../../../db/repositories/controllerMapRepository';
+import type { MapWriteSource } from '../../../domain/fuelMap';
+import { hashTrimTable, type TrimTable } from '../../../domain/trimTable';
+import type { WriteReview } from '../../../store/mapWriteStore';
+
+/** What Restore writes back, from the start of a write and from its verification. */
+interface PreviousTables {
+  whileUnverified: TrimTable | null;
+  onceVerified: TrimTable | null;
+}
+
+export function planPreviousTables(
+  { previousTable, hasUnverifiedWrite }: ControllerMapRecord,
+  { source }: MapWriteSource,
+  { table, replaced }: WriteReview,
+): PreviousTables {
+  // What an unverified write left may be damaged.
+  const trustedTable = replaced.isValid && !hasUnverifiedWrite ? replaced.table : previousTable;
+  const isUnchanged = replaced.isValid && replaced.hash === hashTrimTable(table);
+  return {
+    // After a failed restore, Retry and Restore must not write the map that was being removed.
+    whileUnverified: source === 'previous' ? table : trustedTable,
+    onceVerified: isUnchanged ? (previousTable ?? trustedTable) : trustedTable,
+  };
+}

@@ -2,6 +2,7 @@ import { createGuards } from '../guards/guards';
 import { createOperationLock } from '../guards/operationLock';
 import type { PreferencesService } from '../preferences/preferencesService';
 import type { ServiceContext } from '../serviceContext';
+import { createBackgroundClock } from './backgroundClock';
 import { createConnectionManager } from './connectionManager';
 import { createEcuLink } from './link/ecuLink';
 import { startLinkWatchdog } from './linkWatchdog';
@@ -16,9 +17,17 @@ export type EcuServices = ReturnType<typeof createEcuServices>;
 
 export function createEcuServices(context: ServiceContext, preferences: PreferencesService) {
   const link = createEcuLink(context.transport, context.clock);
+  const backgroundClock = createBackgroundClock(context.clock, link);
   const operationLock = createOperationLock();
   const connection = createConnectionManager({ ...context, link, preferences, operationLock });
-  const linkServices = { ...context, preferences, link, operationLock, connection };
+  const linkServices = {
+    ...context,
+    preferences,
+    link,
+    backgroundClock,
+    operationLock,
+    connection,
+  };
 
   const scanner = createScanner(linkServices);
   const startPolling = createPoller(linkServices);

@@ -1,6 +1,6 @@
 import { isFirmwareSupported } from '../../domain/firmwareVersion';
 import type { CommandResult } from '../../domain/protocol/commands';
-import { sleep } from '../../platform/clock';
+import { sleep, type Clock } from '../../platform/clock';
 import type { OperationLock } from '../guards/operationLock';
 import type { ServiceContext } from '../serviceContext';
 import type { ConnectionManager } from './connectionManager';
@@ -20,12 +20,13 @@ export type StartPolling = <Name extends 'getDiag' | 'wbStatus'>(
 
 interface PollerDependencies extends ServiceContext {
   link: EcuLink;
+  backgroundClock: Clock;
   connection: ConnectionManager;
   operationLock: OperationLock;
 }
 
 export function createPoller(dependencies: PollerDependencies): StartPolling {
-  const { link, clock, connection, operationLock } = dependencies;
+  const { link, clock, backgroundClock, connection, operationLock } = dependencies;
 
   function canPoll() {
     const { controller } = connection.store.getState();
@@ -51,7 +52,7 @@ export function createPoller(dependencies: PollerDependencies): StartPolling {
           const result = await link.send(commandName, {}, sendOptions).catch(() => null);
           if (result && !isStopped()) onResult(result);
         }
-        await sleep(clock, nextPollMs - clock.getMonotonicMs(), polling.signal);
+        await sleep(backgroundClock, nextPollMs - clock.getMonotonicMs(), polling.signal);
       }
     }
 

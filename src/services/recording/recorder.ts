@@ -12,7 +12,6 @@ import {
 import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
 import { openActiveSession, type ActiveSession } from './activeSession';
-import { startBackgroundTimer } from './backgroundTimer';
 import type { SessionFinalizer } from './sessionFinalizer';
 
 const RETRY_INTERVAL_MS = 1000;
@@ -29,7 +28,7 @@ export interface Recorder {
 }
 
 export function createRecorder(services: CoreServices, finalizer: SessionFinalizer): Recorder {
-  const { backgroundTask, backgroundErrors, phone, onDispose } = services;
+  const { backgroundTask, backgroundClock, backgroundErrors, phone, onDispose } = services;
   const store = createRecordingStore();
   const transitionMutex = new Mutex();
   let active: ActiveSession | null = null;
@@ -66,7 +65,7 @@ export function createRecorder(services: CoreServices, finalizer: SessionFinaliz
       await finalizer.finalize(active.session, stopReason);
     } catch (error) {
       handleSaveFailure(error);
-      if (!isDisposed) cancelRetry = startBackgroundTimer(services, RETRY_INTERVAL_MS, queueSave);
+      if (!isDisposed) cancelRetry = backgroundClock.startTimer(RETRY_INTERVAL_MS, queueSave);
       return;
     }
     active = null;

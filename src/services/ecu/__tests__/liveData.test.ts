@@ -86,6 +86,16 @@ describe.each([
     expect(app.services.wideband.store.getState()).toBe('idle');
     expect(getTelemetry(app).afr).toBeNull();
   });
+
+  test('a wideband that starts polling while timers are suspended gives an AFR', async () => {
+    const app = await startConnectedApp({ firmwareVersion, isWidebandPolling: false });
+    app.time.setAppTimersFrozen(true);
+
+    app.simulator.setOptions({ isWidebandPolling: true, sensorOverrides: { afr: 13.2 } });
+    await app.time.advance(3000);
+
+    expect(getTelemetry(app).afr).toBe(13.2);
+  });
 });
 
 test('unsupported firmware receives only getInfo', async () => {

@@ -4,9 +4,13 @@ import type { AppLifecycle } from '../appLifecycle';
 export const nativeAppLifecycle: AppLifecycle = {
   isForeground: () => AppState.currentState !== 'background',
   onForegroundChange(listener) {
+    let wasForeground = nativeAppLifecycle.isForeground();
     const subscription = AppState.addEventListener('change', (state) => {
       // iOS is `inactive` under a system prompt and between the other two states.
-      if (state !== 'inactive') listener(state !== 'background');
+      const isForeground = state === 'inactive' ? wasForeground : state !== 'background';
+      if (isForeground === wasForeground) return;
+      wasForeground = isForeground;
+      listener(isForeground);
     });
     return () => subscription.remove();
   },

@@ -50,8 +50,13 @@ const ERASE_FAILURE_MESSAGE: UserMessage = {
 };
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  await connection.runScript('PRAGMA journal_mode = WAL');
-  await migrateDatabase(connection);
+  try {
+    await connection.runScript('PRAGMA journal_mode = WAL');
+    await migrateDatabase(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
 
   const mutex = new Mutex();
   const closeConnection = once(connection.close);

@@ -44,6 +44,8 @@ export async function createServices(dependencies: AppDependencies) {
       onDispose: disposal.subscribe,
     });
     services.connection.reconnect();
+    // An exported file would otherwise outlive its deleted ride or map.
+    services.files.deleteCachedFiles().catch(services.backgroundErrors.emit);
     return { ...services, dispose };
   } catch (error) {
     await dispose();

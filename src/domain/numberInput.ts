@@ -11,7 +11,7 @@ export interface NumberRule {
 const MINUS_SIGN_PATTERN = /[−–—]/g;
 /** Sign, integer digits (optionally grouped by spaces), fraction digits, optional percent sign. */
 const NUMBER_PATTERN = /^([+-]?)\s*(\d{1,3}(?:\s\d{3})+|\d+)?(?:[.,](\d*))?\s?%?$/;
-/** "4,000" and "4.000" are 4 in one locale and 4000 in another. */
+/** "4,000" and "4.000" are 4 in one locale and 4000 in another, if the field takes thousands. */
 const AMBIGUOUS_PATTERN = /^[+-]?\s*[1-9]\d{0,2}[.,]\d{3}(?!\d)/;
 
 function describeRule({ min, max, decimalPlaces }: NumberRule): string {
@@ -24,7 +24,7 @@ export function parseNumberInput(text: string, rule: NumberRule): InputResult<nu
   const [, sign = '', integerDigits = '', fractionDigits = ''] =
     NUMBER_PATTERN.exec(normalizedText) ?? [];
   if (integerDigits === '' && fractionDigits === '') return rejectInput(`${describeRule(rule)}.`);
-  if (AMBIGUOUS_PATTERN.test(normalizedText)) {
+  if (rule.max >= 1000 && AMBIGUOUS_PATTERN.test(normalizedText)) {
     return rejectInput(
       `“${normalizedText}” could be thousands or a decimal. ${describeRule(rule)} with no thousands separator.`,
     );

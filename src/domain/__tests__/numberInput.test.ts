@@ -35,6 +35,7 @@ test.each([
   ['1.5', 1.5],
   ['-,5', -0.5],
   ['1.50', 1.5],
+  ['1,500', 1.5],
 ])('parses the decimal %j as %d', (text, expectedValue) => {
   expect(parseNumberInput(text, OFFSET_RULE).value).toBe(expectedValue);
 });

@@ -1,6 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { CHANNELS, type ChannelKey } from '../constants/channels';
+import { CHANNELS } from '../constants/channels';
 import type { GaugeRange } from '../domain/gaugeScales';
+import type { ChannelKey } from '../domain/telemetry';
 import { useGaugePositionPct, useIsTelemetryStale } from '../hooks/useTelemetry';
 import { DISABLED_OPACITY } from '../theme/metrics';
 import { ProgressBar } from './ProgressBar';

@@ -1,4 +1,5 @@
-import { CHANNELS, type ChannelKey } from '../constants/channels';
+import { CHANNELS } from '../constants/channels';
+import type { ChannelKey } from '../domain/telemetry';
 import { useChannelUnit } from '../hooks/usePreferences';
 import { useChannelText, useIsTelemetryStale } from '../hooks/useTelemetry';
 import type { AppTextProps } from './AppText';

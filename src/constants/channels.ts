@@ -1,4 +1,5 @@
 import type { UnitPreferences } from '../domain/preferences';
+import type { ChannelKey } from '../domain/telemetry';
 import {
   MIXTURE_UNITS,
   PERCENT_UNIT,
@@ -7,11 +8,6 @@ import {
   type DisplayUnit,
 } from '../domain/units';
 import type { Tone } from '../theme/palette';
-
-/** The displayed fields of `Telemetry` and `Sample`. */
-export const CHANNEL_KEYS = ['rpm', 'tpsPct', 'afr', 'coolantC', 'intakeC'] as const;
-
-export type ChannelKey = (typeof CHANNEL_KEYS)[number];
 
 interface Channel {
   label: string;

@@ -5,6 +5,10 @@ import type { EngineState } from './telemetry';
 export type ExclusiveOperation =
   'mapWrite' | 'calibration' | 'spoofWrite' | 'firmwareUpdate' | 'recording';
 
+/** A disconnect during such an operation would leave the controller in an unverified state. */
+export const isChangingController = (operation: ExclusiveOperation | null) =>
+  operation !== null && operation !== 'recording';
+
 /** `read` is any rider-initiated command that changes nothing on the controller. */
 export type GuardedOperation = ExclusiveOperation | 'read';
 

@@ -2,11 +2,10 @@ import maxBy from 'lodash/maxBy';
 import union from 'lodash/union';
 import { getElement } from '../utils/getElement';
 import { interpolateTrim } from './interpolation';
-import { getCell, type TrimTable } from './trimTable';
+import { getCell, HIGH_LOAD_TPS_PCT, type TrimTable } from './trimTable';
 
-/** Removing this many points at this throttle or above can make the engine run lean under load. */
+/** Removing this many points under high load can make the engine run lean. */
 const LEAN_RISK_POINTS = 10;
-const LEAN_RISK_TPS_PCT = 50;
 
 export interface ValueChange {
   oldValue: number;
@@ -44,7 +43,7 @@ const listBreakpointChanges = (oldValues: number[], newValues: number[]): ValueC
  */
 function listRemovals(oldTable: TrimTable, newTable: TrimTable) {
   const rpmValues = union(newTable.rpmBreakpoints, oldTable.rpmBreakpoints);
-  const tpsValues = union(newTable.tpsBreakpoints, oldTable.tpsBreakpoints, [LEAN_RISK_TPS_PCT]);
+  const tpsValues = union(newTable.tpsBreakpoints, oldTable.tpsBreakpoints, [HIGH_LOAD_TPS_PCT]);
   return tpsValues.flatMap((tpsPct) =>
     rpmValues.map((rpm) => {
       const removal =
@@ -66,7 +65,7 @@ export function diffTables(oldTable: TrimTable, newTable: TrimTable): TableDiff 
   );
   const removals = listRemovals(oldTable, newTable);
   const leanRisks = removals.filter(
-    ({ tpsPct, removedPoints }) => tpsPct >= LEAN_RISK_TPS_PCT && removedPoints >= LEAN_RISK_POINTS,
+    ({ tpsPct, removedPoints }) => tpsPct >= HIGH_LOAD_TPS_PCT && removedPoints >= LEAN_RISK_POINTS,
   );
   return {
     deltas: cellRows.map((row) => row.map(({ oldValue, newValue }) => newValue - oldValue)),

@@ -16,6 +16,11 @@ export interface Telemetry extends SensorValues {
   receivedAt: Timestamp;
 }
 
+/** The displayed fields of `Telemetry` and `Sample`. */
+export const CHANNEL_KEYS = ['rpm', 'tpsPct', 'afr', 'coolantC', 'intakeC'] as const;
+
+export type ChannelKey = (typeof CHANNEL_KEYS)[number];
+
 export type WidebandState = 'polling' | 'idle' | 'unknown';
 
 /** `unknown` means that there is no fresh frame. It never counts as stopped. */

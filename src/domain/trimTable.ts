@@ -19,6 +19,8 @@ export interface CellPosition {
 
 export const MAX_BREAKPOINT_COUNT = 16;
 export const TRIM_RULE: NumberRule = { min: -50, max: 50, decimalPlaces: 0 };
+/** From this throttle, removing fuel can damage the engine. */
+export const HIGH_LOAD_TPS_PCT = 50;
 
 /** Drops every other field, such as the id and name of a `FuelMap`. */
 export function pickTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): TrimTable {

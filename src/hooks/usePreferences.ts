@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
-import { CHANNELS, type ChannelKey } from '../constants/channels';
+import { CHANNELS } from '../constants/channels';
 import type { Preferences } from '../domain/preferences';
+import type { ChannelKey } from '../domain/telemetry';
 import type { DisplayUnit } from '../domain/units';
 import { useServices } from './useServices';
 

@@ -1,7 +1,6 @@
-import type { ChannelKey } from '../constants/channels';
 import type { EngineWarning } from '../domain/engineWarnings';
 import { getGaugePositionPct, type GaugeRange } from '../domain/gaugeScales';
-import { deriveEngineState, type EngineState } from '../domain/telemetry';
+import { deriveEngineState, type EngineState, type ChannelKey } from '../domain/telemetry';
 import { formatInUnit } from '../domain/units';
 import type { TelemetryState } from '../store/telemetryStore';
 import { useFocusedStore } from './useFocusedStore';

@@ -7,7 +7,7 @@ import { createCoreServices } from './createCoreServices';
 import { createFirmwareServices } from './firmware/createFirmwareServices';
 import { createRecordingServices } from './recording/createRecordingServices';
 import type { ServiceContext } from './serviceContext';
-import { createSettingsServices } from './settings/createSettingsServices';
+import { createSettingsService } from './settings/settingsService';
 import { createTpsServices } from './tps/createTpsServices';
 import { createRideTuner } from './tuning/rideTuner';
 
@@ -22,7 +22,7 @@ async function wireServices(context: ServiceContext) {
     rideTuner: createRideTuner(coreServices),
     ...createTpsServices(coreServices),
     ...createFirmwareServices(coreServices),
-    ...createSettingsServices({ ...coreServices, ...recordingServices }),
+    settings: createSettingsService({ ...coreServices, ...recordingServices }),
   };
 }
 

@@ -18,3 +18,5 @@ export interface MapDraftState {
 }
 
 export const createMapDraftStore = () => createStore<MapDraftState>(() => ({ drafts: [] }));
+
+export const findActiveDraft = ({ drafts }: MapDraftState) => drafts.at(-1);

@@ -53,7 +53,7 @@ export async function writeMap(app: TestApp, request: MapWriteSource) {
 export async function reviewEditedMap(options?: Partial<SimulatorOptions>) {
   const app = await startConnectedApp({ engineMode: 'off', ...options });
   const { mapLibrary, mapEditor } = app.services;
-  mapEditor.open(await app.time.waitFor(mapLibrary.readFromController()));
+  mapEditor.open(await app.time.waitFor(mapLibrary.readFromController()), 'draft');
   mapEditor.applyCells(EDITED_TABLE.cells);
   return { app, workflow: await openReview(app, { source: 'editor' }) };
 }

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 /** Samples that are further apart than this have a gap between them. */
-export const MAX_SAMPLE_SPACING_MS = 1500;
+export const CHART_GAP_THRESHOLD_MS = 1500;
 
 type ValuePoint = [t: number, value: number];
 
@@ -54,7 +54,7 @@ export function createChannelSummarizer(bucketDurationMs: number) {
 
     if (lastPoint) {
       const durationMs = t - lastPoint[0];
-      const isGap = isAfterNull || durationMs > MAX_SAMPLE_SPACING_MS;
+      const isGap = isAfterNull || durationMs > CHART_GAP_THRESHOLD_MS;
       if (isGap && durationMs > (bucket.longestGap?.durationMs ?? 0)) {
         bucket.longestGap = { start: lastPoint, end: point, durationMs };
       }

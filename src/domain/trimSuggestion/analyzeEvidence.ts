@@ -1,11 +1,11 @@
 import chunk from 'lodash/chunk';
 import { getElement } from '../../utils/getElement';
 import { interpolateAxis } from '../interpolation';
-import { getCell, mapCells } from '../trimTable';
+import { getCell, HIGH_LOAD_TPS_PCT, mapCells } from '../trimTable';
 import {
   analyzeCell,
   createCellTotals,
-  getNeighbourhood,
+  getNeighborhood,
   isHighLoadRow,
   type CellAnalysis,
 } from './cellAnalysis';
@@ -15,7 +15,6 @@ import { getCellWeights } from './observations';
 import type { RejectionCounts } from './rejectionReasons';
 import type { RideEvidence } from './rideEvidence';
 import { interpolateTargetAfr, type TargetAfrByRow } from './targetAfr';
-import { HIGH_LOAD_TPS_PCT } from './thresholds';
 
 export interface RideAnalysis {
   cellAnalyses: CellAnalysis[][];
@@ -89,7 +88,7 @@ export async function analyzeEvidence(
       riddenTrim,
       fittedChange: getCell(changeGrid, position),
       totals: getCell(totalsGrid, position),
-      neighbourhood: getNeighbourhood(totalsGrid, position),
+      neighborhood: getNeighborhood(totalsGrid, position),
       isInHighLoadRow: isHighLoadRow(tpsBreakpoints, position.rowIndex),
     });
     return targets[position.rowIndex] === null ? { ...analysis, proposal: null } : analysis;

@@ -2,8 +2,8 @@ import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 import { getElement } from '../../utils/getElement';
 import { countSelectedCells, type CellSelection } from '../cellSelection';
-import { getCell, mapCells, TRIM_RULE, type CellPosition } from '../trimTable';
-import { CHANGE_LIMITS, COVERAGE, HIGH_LOAD_TPS_PCT } from './thresholds';
+import { getCell, HIGH_LOAD_TPS_PCT, mapCells, TRIM_RULE, type CellPosition } from '../trimTable';
+import { CHANGE_LIMITS, COVERAGE } from './thresholds';
 
 interface TrimProposal {
   trim: number;
@@ -31,7 +31,7 @@ const sliceAround = <Element>(elements: Element[], index: number) =>
   elements.slice(Math.max(0, index - 1), index + 2);
 
 /** The cell at `position` and up to eight cells around it. */
-export function getNeighbourhood<Cell>(cells: Cell[][], position: CellPosition): Cell[] {
+export function getNeighborhood<Cell>(cells: Cell[][], position: CellPosition): Cell[] {
   return sliceAround(cells, position.rowIndex).flatMap((row) =>
     sliceAround(row, position.columnIndex),
   );
@@ -48,14 +48,14 @@ interface ProposalInputs {
   riddenTrim: number;
   fittedChange: number;
   totals: CellTotals;
-  neighbourhood: CellTotals[];
+  neighborhood: CellTotals[];
   isInHighLoadRow: boolean;
 }
 
 /** At the edge of the data the fit extrapolates, so a cell there loses no more than was measured nearby. */
-function getMaxLoss({ totals, neighbourhood }: ProposalInputs): number {
+function getMaxLoss({ totals, neighborhood }: ProposalInputs): number {
   if (totals.seconds >= COVERAGE.strongSeconds) return CHANGE_LIMITS.maxLoss;
-  const measuredLosses = neighbourhood
+  const measuredLosses = neighborhood
     .filter(({ seconds }) => seconds >= COVERAGE.minSeconds)
     .map(({ seconds, changeSeconds }) => Math.round(-changeSeconds / seconds));
   return clamp(Math.max(...measuredLosses), 0, CHANGE_LIMITS.maxLoss);
@@ -81,7 +81,7 @@ export function analyzeCell(inputs: ProposalInputs): CellAnalysis {
   const { seconds: coverageSeconds, afrSeconds } = inputs.totals;
   const hasSupport =
     coverageSeconds >= COVERAGE.minSeconds &&
-    sumBy(inputs.neighbourhood, 'seconds') >= COVERAGE.minNeighbourhoodSeconds;
+    sumBy(inputs.neighborhood, 'seconds') >= COVERAGE.minNeighborhoodSeconds;
   if (!hasSupport) return { coverageSeconds, measuredAfr: null, proposal: null };
   return {
     coverageSeconds,

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { MAX_SAMPLE_INTERVAL_MS, SENSOR_DELAY, TRANSIENT } from './thresholds';
+import { PAIRING_GAP_THRESHOLD_MS, SENSOR_DELAY, TRANSIENT } from './thresholds';
 
 export interface OperatingPoint {
   t: number;
@@ -18,7 +18,7 @@ export function createOperatingPointHistory() {
   return {
     add(point: OperatingPoint) {
       const intervalMs = point.t - (points.at(-1)?.t ?? -Infinity);
-      if (intervalMs <= 0 || intervalMs > MAX_SAMPLE_INTERVAL_MS) points = [];
+      if (intervalMs <= 0 || intervalMs > PAIRING_GAP_THRESHOLD_MS) points = [];
       points.push(point);
       while ((points[1]?.t ?? Infinity) <= point.t - SENSOR_DELAY.maxMs) points.shift();
     },

@@ -4,7 +4,7 @@
 export const SENSOR_DELAY = { rpmMilliseconds: 750_000, minMs: 80, maxMs: 600 };
 
 /** A longer interval between samples is a gap. One lost sample at 5 Hz is not. */
-export const MAX_SAMPLE_INTERVAL_MS = 450;
+export const PAIRING_GAP_THRESHOLD_MS = 450;
 
 export const WARM_UP = {
   /** Below this the engine is stopped or cranking. */
@@ -45,15 +45,13 @@ export const AFR_READING = {
 export const COVERAGE = {
   minSeconds: 0.2,
   /** The sum over the cell and its eight neighbours, which the fit pools with it. */
-  minNeighbourhoodSeconds: 3,
+  minNeighborhoodSeconds: 3,
   /** Needed to remove fuel under load. */
   strongSeconds: 8,
 };
 
 /** Trim points, relative to the latest ride's map. */
 export const CHANGE_LIMITS = { maxGain: 15, maxLoss: 8 };
-
-export const HIGH_LOAD_TPS_PCT = 50;
 
 /** The targets that a rider may set. A lean mixture under load overheats the engine. */
 export const TARGET_AFR_LIMITS = { min: 11, max: 15, highLoadMax: 14 };

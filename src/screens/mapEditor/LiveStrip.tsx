@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { LiveValue } from '../../components/LiveValue';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
-import type { ChannelKey } from '../../constants/channels';
+import type { ChannelKey } from '../../domain/telemetry';
 import type { TableAxes } from '../../domain/trimTable';
 import { useController } from '../../hooks/useConnection';
 import { useChannelUnit } from '../../hooks/usePreferences';

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { AppText } from '../../components/AppText';
-import { CHANNELS, type ChannelKey } from '../../constants/channels';
+import { CHANNELS } from '../../constants/channels';
 import type { ChannelSummary } from '../../domain/recording/channelSummary';
+import type { ChannelKey } from '../../domain/telemetry';
 import type { DisplayUnit } from '../../domain/units';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { usePalette } from '../../theme/paletteContext';

@@ -1,4 +1,4 @@
-import type { ChannelKey } from '../../constants/channels';
+import type { ChannelKey } from '../../domain/telemetry';
 import type { DisplayUnit } from '../../domain/units';
 import { useChannelUnit } from '../../hooks/usePreferences';
 

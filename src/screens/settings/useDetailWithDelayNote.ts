@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
-import { isChangingController } from '../../services/settings/createSettingsServices';
+import { isChangingController } from '../../domain/guards';
 
 /** Appends to a dialog's `detail` that its action is delayed, if a write or update is running. */
 export function useDetailWithDelayNote(detail: string): string {

@@ -6,19 +6,19 @@ import type { CoreServices } from '../createCoreServices';
 import { CommandRejectedError } from '../ecu/link/commandErrors';
 import { getBackupBaseName } from '../fuelMap/mapLibrary';
 import { GuardError } from '../guards/guardError';
-import type { OperationScope } from '../guards/guards';
+import type { GuardScope } from '../guards/guards';
 import { sendImage } from './sendImage';
 import { waitForReboot } from './waitForReboot';
 
 export interface Installation {
   image: FirmwareImage;
-  scope: OperationScope;
+  scope: GuardScope;
   /** Aborted when the services are disposed. */
   signal: AbortSignal;
 }
 
 /** Returns the backup's name. An invalid map cannot be saved, and must not block an update. */
-async function backUpMap({ controllerMap, mapLibrary }: CoreServices, scope: OperationScope) {
+async function backUpMap({ controllerMap, mapLibrary }: CoreServices, scope: GuardScope) {
   if (!isFirmwareSupported(scope.controller.firmwareVersion)) return null;
   const { table, violation } = await controllerMap.read();
   if (violation) return null;
@@ -30,7 +30,7 @@ async function backUpMap({ controllerMap, mapLibrary }: CoreServices, scope: Ope
  * Sends `fwEnd`. Rejects if the controller has certainly not accepted the image. Resolves to the
  * error if an attempt may have been executed without a reply, and otherwise to null.
  */
-async function endTransfer({ link }: CoreServices, scope: OperationScope) {
+async function endTransfer({ link }: CoreServices, scope: GuardScope) {
   let writtenFragmentCount = 0;
   function assertPrecondition() {
     scope.assertStillAllowed();

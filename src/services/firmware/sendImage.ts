@@ -6,7 +6,7 @@ import { AppError } from '../../utils/appError';
 import { splitBytes } from '../../utils/bytes';
 import type { EcuServices } from '../ecu/createEcuServices';
 import type { EcuLink } from '../ecu/link/ecuLink';
-import type { OperationScope } from '../guards/guards';
+import type { GuardScope } from '../guards/guards';
 
 /** Its frame fits 16 fragments of 244 bytes. The maximum spills into a 17th, which is 6 % slower. */
 const CHUNK_BYTE_COUNT = MAX_CHUNK_BYTE_COUNT - 12;
@@ -27,7 +27,7 @@ async function sendChunk(link: EcuLink, byteOffset: number, chunk: Uint8Array) {
 /** Sends `fwBegin` and every chunk. `onProgress` receives the count of acknowledged bytes. */
 export async function sendImage(
   { link, clock }: EcuServices,
-  scope: OperationScope,
+  scope: GuardScope,
   { bytes, version, sha256 }: FirmwareImage,
   onProgress: (bytesSent: number) => void,
 ): Promise<void> {

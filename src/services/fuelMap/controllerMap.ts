@@ -8,7 +8,7 @@ import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { createPersistentWriteSender } from '../ecu/link/persistentWriteSender';
 import { runWhileConnected } from '../ecu/runWhileConnected';
-import type { OperationScope } from '../guards/guards';
+import type { GuardScope } from '../guards/guards';
 
 interface ControllerMapReading {
   table: TrimTable;
@@ -37,7 +37,7 @@ export interface ControllerMap {
   send: (
     table: TrimTable,
     previousTable: TrimTable | null,
-    scope: OperationScope,
+    scope: GuardScope,
   ) => Promise<{ sendError: unknown }>;
   /** As `read`. If the hash matches, also clears the unverified mark and stores `previousTable`. */
   readBack: (verification: Verification | null) => Promise<ControllerMapReading>;

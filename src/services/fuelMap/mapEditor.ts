@@ -3,15 +3,20 @@ import isEqual from 'lodash/isEqual';
 import { createHistory, pushEdit, redoEdit, undoEdit } from '../../domain/editHistory';
 import type { FuelMap } from '../../domain/fuelMap';
 import { findTrimTableViolation } from '../../domain/trimTableRules';
-import { createMapDraftStore, type MapDraft, type MapDraftState } from '../../store/mapDraftStore';
+import {
+  createMapDraftStore,
+  findActiveDraft,
+  type MapDraft,
+  type MapDraftState,
+} from '../../store/mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { MapLibrary } from './mapLibrary';
 
 /** The map that is open in the editor. It depends on no link state, so no link event can change it. */
 export interface MapEditor {
   store: ReadonlyStore<MapDraftState>;
-  /** Starts the draft that the functions below act on. `draftId` defaults to the map's id. */
-  open: (fuelMap: FuelMap, draftId?: string) => void;
+  /** Starts the draft that the functions below act on. */
+  open: (fuelMap: FuelMap, draftId: string) => void;
   /** Discards a draft with its unsaved edits. */
   close: (draftId: string) => void;
   /** Records one undo step, unless `cells` equals the current cells. Throws if they are invalid. */
@@ -33,7 +38,7 @@ export function createMapEditor(mapLibrary: MapLibrary): MapEditor {
     store.getState().drafts.filter(({ id }) => id !== draftId);
 
   function getActiveDraft() {
-    const draft = store.getState().drafts.at(-1);
+    const draft = findActiveDraft(store.getState());
     if (!draft) throw new Error('drafts is empty: no map is open in the editor');
     return draft;
   }
@@ -56,7 +61,7 @@ export function createMapEditor(mapLibrary: MapLibrary): MapEditor {
 
   return {
     store,
-    open(fuelMap, draftId = fuelMap.id) {
+    open(fuelMap, draftId) {
       const draft = { id: draftId, savedMap: fuelMap, history: createHistory(fuelMap.cells) };
       store.setState({ drafts: [...getOtherDrafts(draftId), draft] });
     },

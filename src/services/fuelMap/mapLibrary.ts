@@ -19,7 +19,7 @@ export interface MapLibrary {
   /** Updates an `edited` map, or creates an `edited` copy of an `ecu` map. Returns the saved map. */
   saveCells: (fuelMap: FuelMap, cells: number[][]) => Promise<FuelMap>;
   /** Returns a saved map equal to `controllerTable`, which is first saved if there is none. */
-  ensureBackup: (controllerTable: TrimTable, baseName?: string) => Promise<FuelMap>;
+  ensureBackup: (controllerTable: TrimTable, baseName: string) => Promise<FuelMap>;
 }
 
 /** What an unverified write left may be damaged, so it must not pass for a known good map. */
@@ -89,7 +89,7 @@ export function createMapLibrary(services: EcuServices, controllerMap: Controlle
       return editedMap;
     },
 
-    ensureBackup: async (controllerTable, baseName = 'Backup') =>
+    ensureBackup: async (controllerTable, baseName) =>
       (await fuelMaps.findByTable(controllerTable)) ??
       insertControllerTable(controllerTable, baseName),
   };

@@ -12,7 +12,7 @@ import { assertSameConnection } from './assertSameConnection';
 import { GuardError } from './guardError';
 import type { OperationLock } from './operationLock';
 
-export interface OperationScope {
+export interface GuardScope {
   /** The controller at the start of the operation. */
   controller: ConnectedController;
   /** Throws if the connection has changed or a guard now fails. Fits `assertPrecondition`. */
@@ -28,7 +28,7 @@ export interface Guards {
   /** Checks the guards, then runs `task` while holding the operation lock. */
   runExclusive: <Result>(
     operation: ExclusiveOperation,
-    task: (scope: OperationScope) => Promise<Result>,
+    task: (scope: GuardScope) => Promise<Result>,
   ) => Promise<Result>;
 }
 

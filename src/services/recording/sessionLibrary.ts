@@ -1,11 +1,12 @@
 import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
-import { MAX_SAMPLE_SPACING_MS } from '../../domain/recording/channelSummary';
+import { CHART_GAP_THRESHOLD_MS } from '../../domain/recording/channelSummary';
 import { formatCsvRows, SESSION_CSV_HEADER } from '../../domain/recording/sessionCsv';
 import type { SessionSummary } from '../../domain/recording/sessionSummary';
 import type { Sample } from '../../domain/session';
 import { AppError } from '../../utils/appError';
 import { createSafeFileName } from '../../utils/fileName';
 import type { ServiceContext } from '../serviceContext';
+import { getSession } from './getSession';
 import type { Recorder } from './recorder';
 import type { SessionFinalizer } from './sessionFinalizer';
 
@@ -34,12 +35,6 @@ export function createSessionLibrary(
     }
   }
 
-  async function getSession(sessionId: string) {
-    const session = await sessions.find(sessionId);
-    if (session) return session;
-    throw new AppError(`session ${sessionId} does not exist`, RECORDING_MESSAGES.sessionDeleted);
-  }
-
   return {
     assertEnded,
 
@@ -49,11 +44,11 @@ export function createSessionLibrary(
     },
 
     findSampleAt: (sessionId, timeMs) =>
-      samples.findNearest(sessionId, timeMs, MAX_SAMPLE_SPACING_MS / 2),
+      samples.findNearest(sessionId, timeMs, CHART_GAP_THRESHOLD_MS / 2),
 
     async exportCsv(sessionId, onProgress) {
       assertEnded(sessionId);
-      const { name, sampleCount } = await getSession(sessionId);
+      const { name, sampleCount } = await getSession(repositories, sessionId);
       await files.shareCsvFile(createSafeFileName(name, 'csv'), async (appendText) => {
         let rowCount = 0;
         appendText(SESSION_CSV_HEADER);
@@ -63,7 +58,7 @@ export function createSessionLibrary(
           onProgress(Math.floor((rowCount / sampleCount) * 100));
         });
         // A deletion between two pages would otherwise share a truncated file.
-        await getSession(sessionId);
+        await getSession(repositories, sessionId);
       });
     },
 

@@ -9,7 +9,7 @@ import { CommandRejectedError } from '../ecu/link/commandErrors';
 import { createPersistentWriteSender } from '../ecu/link/persistentWriteSender';
 import { runWhileConnected } from '../ecu/runWhileConnected';
 import { GuardError } from '../guards/guardError';
-import type { OperationScope } from '../guards/guards';
+import type { GuardScope } from '../guards/guards';
 
 /** Each command's guard, and the field of `getInfo` that reports what it stored. */
 const SETTING_COMMANDS = {
@@ -89,7 +89,7 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
   }
 
   /** Resolves to the failure, or to null if the write is verified. */
-  async function sendAndVerify(value: Value, scope: OperationScope, assertExtra?: () => void) {
+  async function sendAndVerify(value: Value, scope: GuardScope, assertExtra?: () => void) {
     let sendError: unknown = null;
     try {
       await sendWrite(commandName, value, {

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
-import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
 import { RIDE_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
 import { findRideConflict, type RideConflict } from '../../domain/trimSuggestion/rideConflict';
 import type { RecordedRide } from '../../domain/trimSuggestion/rideEvidence';
 import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
+import { getSession } from '../recording/getSession';
 
 const createConflictError = (sessionId: string, conflict: RideConflict) =>
   new AppError(`session ${sessionId} has conflict ${conflict}`, RIDE_CONFLICT_MESSAGES[conflict]);
@@ -14,13 +14,7 @@ export async function loadRides(
   { repositories, connection }: CoreServices,
   sessionIds: string[],
 ): Promise<(RecordedRide & { sampleCount: number })[]> {
-  const sessions = await Promise.all(
-    sessionIds.map(async (sessionId) => {
-      const session = await repositories.sessions.find(sessionId);
-      if (session) return session;
-      throw new AppError(`session ${sessionId} does not exist`, RECORDING_MESSAGES.sessionDeleted);
-    }),
-  );
+  const sessions = await Promise.all(sessionIds.map((id) => getSession(repositories, id)));
   const { controller } = connection.store.getState();
 
   return sortBy(sessions, 'startedAt').map((session) => {

@@ -9,6 +9,7 @@ import {
   type RowTarget,
 } from '../../domain/trimSuggestion/rowTargets';
 import { suggestTrims } from '../../domain/trimSuggestion/suggestTrims';
+import { findActiveDraft } from '../../store/mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createTuningStore, type Tuning, type TuningState } from '../../store/tuningStore';
 import type { CoreServices } from '../createCoreServices';
@@ -33,8 +34,6 @@ export function createRideTuner(services: CoreServices): RideTuner {
   const store = createTuningStore();
   let analysisController = new AbortController();
 
-  const getActiveDraft = () => mapEditor.store.getState().drafts.at(-1);
-
   function getTuning() {
     const { tuning } = store.getState();
     if (!tuning) throw new Error('tuning is null: no rides have been analysed');
@@ -42,7 +41,7 @@ export function createRideTuner(services: CoreServices): RideTuner {
   }
 
   async function computeTuning(sessionIds: string[], signal: AbortSignal): Promise<Tuning> {
-    const draft = getActiveDraft();
+    const draft = findActiveDraft(mapEditor.store.getState());
     if (!draft) throw new Error('drafts is empty: there is no map to tune');
     const trimTable = draft.savedMap;
     const sessions = await loadRides(services, sessionIds);
@@ -82,8 +81,8 @@ export function createRideTuner(services: CoreServices): RideTuner {
 
   onDispose(cancelAnalysis);
   onDispose(
-    mapEditor.store.subscribe((_state, previousState) => {
-      if (getActiveDraft()?.id !== previousState.drafts.at(-1)?.id) close();
+    mapEditor.store.subscribe((state, previousState) => {
+      if (findActiveDraft(state)?.id !== findActiveDraft(previousState)?.id) close();
     }),
   );
 

@@ -1,5 +1,5 @@
 import { hashTrimTable } from '../../../src/domain/trimTable';
-import { isChangingController } from '../../../src/services/settings/createSettingsServices';
+import { isChangingController } from '../../../src/domain/guards';
 import { createPickedFile } from '../../support/fakePhone';
 import type { Oracles } from '../oracles/createOracles';
 import type { SoakContext } from '../soakContext';
@@ -44,7 +44,7 @@ export function createMapActions(context: SoakContext, oracles: Oracles): Weight
     const fuelMap = await loadRandomMap();
     if (!expectedHashes.has(fuelMap?.id)) return;
     const table = createTable();
-    mapEditor.open(fuelMap);
+    mapEditor.open(fuelMap, fuelMap.id);
     mapEditor.applyCells(table.cells);
     mapEditor.applyCells(createTable().cells);
     mapEditor.undo();

@@ -13,7 +13,7 @@ async function openEcuMap() {
   const app = await startConnectedApp();
   const { mapEditor, mapLibrary, repositories } = app.services;
   const ecuMap = await app.time.waitFor(mapLibrary.readFromController());
-  mapEditor.open(ecuMap);
+  mapEditor.open(ecuMap, 'first');
   return {
     app,
     mapEditor,
@@ -37,7 +37,7 @@ test('any sequence of operations, undos and redos matches a list of snapshots', 
     fc.property(selectedTableArbitrary, commandsArbitrary, ({ table, selection }, commands) => {
       let snapshots = [table.cells];
       let snapshotIndex = 0;
-      mapEditor.open({ ...ecuMap, ...table });
+      mapEditor.open({ ...ecuMap, ...table }, 'first');
 
       for (const command of commands) {
         if (command === 'undo') {
@@ -159,7 +159,7 @@ test('closing an earlier draft keeps the active one', async () => {
   mapEditor.open(ecuMap, 'second');
   setTrim(30);
 
-  mapEditor.close(ecuMap.id);
+  mapEditor.close('first');
 
   expect(getTrim()).toBe(30);
 });

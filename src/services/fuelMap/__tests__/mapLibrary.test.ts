@@ -103,9 +103,9 @@ test('only a map with equal cells and breakpoints serves as a backup', async () 
   const table = { rpmBreakpoints: [1000], tpsBreakpoints: [2.5], cells: [[4]] };
   const fuelMap = await addMap(table, 'Track');
 
-  expect(await ensureBackup(table)).toEqual(fuelMap);
+  expect(await ensureBackup(table, 'Backup')).toEqual(fuelMap);
   for (const changes of [{ rpmBreakpoints: [1001] }, { tpsBreakpoints: [2] }, { cells: [[5]] }]) {
-    expect(await ensureBackup({ ...table, ...changes })).toMatchObject({
+    expect(await ensureBackup({ ...table, ...changes }, 'Backup')).toMatchObject({
       ...changes,
       source: 'ecu',
     });

@@ -4,7 +4,7 @@ import { getIsoDateTime } from '../../../platform/clock';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../../store/mapWriteStore';
 import { AppError, getUserMessage } from '../../../utils/appError';
 import { CommandRejectedError } from '../../ecu/link/commandErrors';
-import type { OperationScope } from '../../guards/guards';
+import type { GuardScope } from '../../guards/guards';
 import { assertSameConnection } from '../../guards/assertSameConnection';
 import { getBackupBaseName } from '../mapLibrary';
 import { planPreviousTables } from './planPreviousTables';
@@ -50,7 +50,7 @@ function assertReviewedHash(
 export async function executeWrite(
   services: WriteServices,
   job: WriteJob,
-  scope: OperationScope,
+  scope: GuardScope,
 ): Promise<WriteOutcome> {
   const { controllerMap, mapLibrary, repositories, clock, backgroundErrors } = services;
   const { request, review, onProgress } = job;

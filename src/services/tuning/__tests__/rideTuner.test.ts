@@ -22,7 +22,7 @@ async function recordMinutes(app, minuteCount) {
 }
 
 async function openControllerMap({ services, time }) {
-  services.mapEditor.open(await time.waitFor(services.mapLibrary.readFromController()));
+  services.mapEditor.open(await time.waitFor(services.mapLibrary.readFromController()), 'draft');
 }
 
 async function startWithRide(minuteCount = 3) {

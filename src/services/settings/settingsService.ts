@@ -1,13 +1,9 @@
-import type { ExclusiveOperation } from '../../domain/guards';
+import { isChangingController } from '../../domain/guards';
 import { waitForState } from '../../store/waitForState';
 import type { CoreServices } from '../createCoreServices';
 import type { Recorder } from '../recording/recorder';
 
-/** A disconnect during such an operation would leave the controller in an unverified state. */
-export const isChangingController = (operation: ExclusiveOperation | null) =>
-  operation !== null && operation !== 'recording';
-
-export function createSettingsServices(services: CoreServices & { recorder: Recorder }) {
+export function createSettingsService(services: CoreServices & { recorder: Recorder }) {
   const { recorder, operationLock, connection, preferences, repositories, files, database } =
     services;
 
@@ -33,5 +29,5 @@ export function createSettingsServices(services: CoreServices & { recorder: Reco
     await database.eraseAndClose();
   }
 
-  return { settings: { forgetDevice, deleteAllData } };
+  return { forgetDevice, deleteAllData };
 }

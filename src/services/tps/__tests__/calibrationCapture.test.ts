@@ -135,7 +135,9 @@ describe('readings that do not count', () => {
     const app = await startWizard();
     await app.holdThrottle(200);
 
+    app.simulator.setOptions({ isStreaming: false });
     await app.time.advanceAsleep(5000);
+    app.simulator.setOptions({ isStreaming: true });
     await app.time.advance(300);
 
     expect(app.getSteadiness()).toEqual({ status: 'measuring' });

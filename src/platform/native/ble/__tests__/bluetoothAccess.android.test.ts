@@ -56,11 +56,13 @@ describe.each([
 
       connection.reconnect();
       await time.advance(10_000);
+      fixture.setAppState('background');
       fixture.setAppState('active');
       await time.advance(10_000);
       expect(connection.store.getState().failureCode).toBe('permissionDenied');
 
       fixture.simulator.setOptions({ permissionState: 'granted' });
+      fixture.setAppState('background');
       fixture.setAppState('active');
       await time.advance(1000);
       expect(connection.store.getState().status).toBe('connected');

@@ -1,13 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
-import { useStore } from 'zustand';
+import { useFocusedStore } from './useFocusedStore';
 import { useServices } from './useServices';
 
 /** Keeps a saved map open in the editor while mounted. `draft` is undefined until `query` finds it. */
 export function useMapDraft(mapId: string) {
   const { mapEditor, repositories } = useServices();
   const draftId = useId();
-  const draft = useStore(mapEditor.store, ({ drafts }) => drafts.find(({ id }) => id === draftId));
+  const draft = useFocusedStore(mapEditor.store, ({ drafts }) =>
+    drafts.find(({ id }) => id === draftId),
+  );
   const isOpen = draft !== undefined;
   const query = useQuery({
     // `draftId` bypasses the cache, whose copy of the map can be older than the last save.

@@ -72,7 +72,8 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
         verifiedChanges.set(deviceId, { previousTable, hasUnverifiedWrite: false });
       }
       store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
-      await controllerMaps
+      // Not awaited: later queries run after it, and a kill before it leaves the write unverified.
+      controllerMaps
         .update(deviceId, {
           lastReadTable: violation ? null : table,
           ...verifiedChanges.get(deviceId),

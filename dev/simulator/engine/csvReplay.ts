@@ -22,6 +22,8 @@ export function parseReplayCsv(text: string): ReplayRow[] {
     header: true,
     dynamicTyping: true,
     skipEmptyLines: 'greedy',
+    transformHeader: (name) => name.trim().toLowerCase(),
+    transform: (value) => value.trim(),
   });
   if (data.length === 0) throw new Error('CSV has no data rows');
 
@@ -29,7 +31,9 @@ export function parseReplayCsv(text: string): ReplayRow[] {
     const { data: row, error } = logRowSchema.safeParse(record);
     if (!row) {
       const columnName = String(error.issues[0]?.path[0]);
-      throw new Error(`CSV data row ${rowIndex + 1}: column ${columnName} is not a number`);
+      throw new Error(
+        `CSV data row ${rowIndex + 1}: column ${columnName} is missing or not a number`,
+      );
     }
     const tpsRaw = convertThrottleToRaw(row.tps_pct ?? 0);
     return {

@@ -31,7 +31,8 @@ async function writeWithFault(app, request, faultCase, getInteger) {
   await injection.restart;
 
   expect(injection.hasStarted).toBe(true);
-  // The link retries twice, so two losses never fail a write.
+  // The link retries twice. These seeds omit the exception: a loss that leaves valid JSON, which
+  // the controller rejects and the link does not retry.
   if (LOSS_FAULTS.includes(faultCase.fault) && injection.lossCount <= 2) {
     expect(outcome?.isVerified).toBe(true);
   }
@@ -155,10 +156,25 @@ test.each([
       }
     }
 
-    expect([...outcomeKinds]).toEqual(
-      expect.arrayContaining(['notSent', 'other', 'unavailable', 'written']),
-    );
     expect((await writeMap(app, { source: 'previous' })).isVerified).toBe(true);
     expect(getControllerTable()).toEqual(previousTable);
+
+    // A rejected write directly after a verified one yields `previous` for every seed.
+    const { id: mapId } = await app.services.mapLibrary.addMap(createTable(), 'Rejected map');
+    const rejectionCase = { step: 'writeCommand', fault: 'engineStart' };
+    const { readBack } = await writeWithFault(
+      app,
+      { source: 'library', mapId },
+      rejectionCase,
+      getInteger,
+    );
+    outcomeKinds.add(readBack);
+    expect([...outcomeKinds].sort()).toEqual([
+      'notSent',
+      'other',
+      'previous',
+      'unavailable',
+      'written',
+    ]);
   },
 );

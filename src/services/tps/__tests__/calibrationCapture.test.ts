@@ -131,6 +131,18 @@ describe('readings that do not count', () => {
     expect(app.getCommandNames().slice(commandCount)).toHaveLength(5);
   });
 
+  test('those from before a gap in the replies while the phone slept', async () => {
+    const app = await startWizard();
+    await app.holdThrottle(200);
+
+    app.simulator.setFaults({ getReplyDelayMs: () => 5000 });
+    await app.time.advanceAsleep(5000);
+    app.simulator.setFaults({});
+    await app.time.advanceAsleep(300);
+
+    expect(app.getSteadiness()).toEqual({ status: 'measuring' });
+  });
+
   test('those from before the phone slept', async () => {
     const app = await startWizard();
     await app.holdThrottle(200);

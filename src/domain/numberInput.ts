@@ -11,20 +11,27 @@ export interface NumberRule {
 const MINUS_SIGN_PATTERN = /[−–—]/g;
 /** Sign, integer digits (optionally grouped by spaces), fraction digits, optional percent sign. */
 const NUMBER_PATTERN = /^([+-]?)\s*(\d{1,3}(?:\s\d{3})+|\d+)?(?:[.,](\d*))?\s?%?$/;
-/** "4,000" and "4.000" are 4 in one locale and 4000 in another, if the field takes thousands. */
+/** "4,000" and "4.000" are 4 in one locale and 4000 in another. */
 const AMBIGUOUS_PATTERN = /^[+-]?\s*[1-9]\d{0,2}[.,]\d{3}(?!\d)/;
 
 function describeRule({ min, max, decimalPlaces }: NumberRule): string {
   return `Enter a ${decimalPlaces === 0 ? 'whole number' : 'number'} from ${min} to ${max}`;
 }
 
-/** Parses a typed number: any minus sign, a plus, spaces, a decimal comma and "%" are accepted. */
-export function parseNumberInput(text: string, rule: NumberRule): InputResult<number> {
+/**
+ * Parses a typed number: any minus sign, a plus, spaces, a decimal comma and "%" are accepted.
+ * "2.500" is refused as ambiguous if `canHaveThousands`, and is a decimal otherwise.
+ */
+export function parseNumberInput(
+  text: string,
+  rule: NumberRule,
+  { canHaveThousands = rule.max >= 1000 } = {},
+): InputResult<number> {
   const normalizedText = text.trim().replace(/\s+/g, ' ').replace(MINUS_SIGN_PATTERN, '-');
   const [, sign = '', integerDigits = '', fractionDigits = ''] =
     NUMBER_PATTERN.exec(normalizedText) ?? [];
   if (integerDigits === '' && fractionDigits === '') return rejectInput(`${describeRule(rule)}.`);
-  if (rule.max >= 1000 && AMBIGUOUS_PATTERN.test(normalizedText)) {
+  if (canHaveThousands && AMBIGUOUS_PATTERN.test(normalizedText)) {
     return rejectInput(
       `“${normalizedText}” could be thousands or a decimal. ${describeRule(rule)} with no thousands separator.`,
     );

@@ -13,9 +13,8 @@ export const isNumericCell = (text: string) => NUMERIC_PATTERN.test(text);
 /** Parses a trim or TPS breakpoint. Returns NaN unless `text` is a number. */
 export function parsePercentCell(text: string): number {
   if (SCIENTIFIC_PATTERN.test(text)) return Number(text.replace(',', '.'));
-  // No percentage reaches 1000, so "2.500" is a decimal. A fourth decimal place makes that explicit.
-  const unambiguousText = text.replace(/[.,]\d{3}(?!\d)/, (fraction) => `${fraction}0`);
-  return parseNumberInput(unambiguousText, ANY_NUMBER_RULE).value ?? NaN;
+  // No percentage reaches 1000, so "2.500" is a decimal.
+  return parseNumberInput(text, ANY_NUMBER_RULE, { canHaveThousands: false }).value ?? NaN;
 }
 
 /** Parses an RPM breakpoint. No engine runs at 4.5 rpm, so "4,500" and "4.500" are thousands. */

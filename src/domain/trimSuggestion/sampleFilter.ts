@@ -27,7 +27,7 @@ export function createSampleFilter(
 ): SampleFilter {
   const checkWarmUp = createWarmUpCheck();
   const history = createOperatingPointHistory();
-  /** A fuel cut or a constant sensor shows only later, so accepted samples are held back. */
+  /** A fuel cut or a constant sensor is detected only later, so accepted samples are buffered. */
   const pendingSamples: UsableSample[] = [];
   let previousSample: Sample | undefined;
   let lastAfrChangeMs = 0;

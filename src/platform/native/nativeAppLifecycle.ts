@@ -6,9 +6,9 @@ export const nativeAppLifecycle: AppLifecycle = {
   onForegroundChange(listener) {
     let wasForeground = nativeAppLifecycle.isForeground();
     const subscription = AppState.addEventListener('change', (state) => {
+      const isForeground = state !== 'background';
       // iOS is `inactive` under a system prompt and between the other two states.
-      const isForeground = state === 'inactive' ? wasForeground : state !== 'background';
-      if (isForeground === wasForeground) return;
+      if (state === 'inactive' || isForeground === wasForeground) return;
       wasForeground = isForeground;
       listener(isForeground);
     });

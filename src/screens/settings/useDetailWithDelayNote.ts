@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { useServices } from '../../hooks/useServices';
 import { isChangingController } from '../../domain/guards';
+import { useServices } from '../../hooks/useServices';
 
 /** Appends to a dialog's `detail` that its action is delayed, if a write or update is running. */
 export function useDetailWithDelayNote(detail: string): string {

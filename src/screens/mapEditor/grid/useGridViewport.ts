@@ -17,12 +17,13 @@ export function useGridViewport(gridSize: Size, { rpmBreakpoints, tpsBreakpoints
   return useMemo(() => {
     const axes = { rpmBreakpoints, tpsBreakpoints };
     const cellPitch = computeCellPitch(gridSize, axes);
-    const halfWidth = (gridSize.width - AXIS_SIZE) / 2;
+    const visibleWidth = gridSize.width - AXIS_SIZE;
+    const halfWidth = visibleWidth / 2;
     const halfHeight = (gridSize.height - AXIS_SIZE) / 2;
     // A cell that is cut off on the left would lose its sign, so every scroll ends on a column edge.
-    const hiddenColumnCount = Math.ceil(rpmBreakpoints.length - (2 * halfWidth) / cellPitch.width);
+    const hiddenColumnCount = Math.ceil(rpmBreakpoints.length - visibleWidth / cellPitch.width);
     const contentSize = {
-      width: 2 * halfWidth + Math.max(0, hiddenColumnCount) * cellPitch.width,
+      width: visibleWidth + Math.max(0, hiddenColumnCount) * cellPitch.width,
       height: tpsBreakpoints.length * cellPitch.height,
     };
     const getCenteringOffset = ({ rowIndex, columnIndex }: CellPosition) => ({

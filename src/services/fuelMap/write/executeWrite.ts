@@ -68,7 +68,7 @@ export async function executeWrite(
     : null;
 
   onProgress({ step: 'send', backupName: backup?.name ?? null });
-  const { whileUnverified, onceVerified } = planPreviousTables(record, request, review);
+  const { whileUnverified, onceVerified } = planPreviousTables(record, request, review, hash);
   const { sendError } = await controllerMap.send(review.table, whileUnverified, scope);
 
   onProgress({ step: 'readBack', sendFailure: sendError ? getUserMessage(sendError) : null });

@@ -1,6 +1,6 @@
 import type { ControllerMapRecord } from '../../../db/repositories/controllerMapRepository';
 import type { MapWriteSource } from '../../../domain/fuelMap';
-import { hashTrimTable, type TrimTable } from '../../../domain/trimTable';
+import type { TrimTable } from '../../../domain/trimTable';
 import type { WriteReview } from '../../../store/mapWriteStore';
 
 /** What Restore writes back, from the start of a write and from its verification. */
@@ -13,10 +13,11 @@ export function planPreviousTables(
   { previousTable, hasUnverifiedWrite }: ControllerMapRecord,
   { source }: MapWriteSource,
   { table, replaced }: WriteReview,
+  tableHash: string,
 ): PreviousTables {
   // What an unverified write left may be damaged.
   const trustedTable = replaced.isValid && !hasUnverifiedWrite ? replaced.table : previousTable;
-  const isUnchanged = replaced.isValid && replaced.hash === hashTrimTable(table);
+  const isUnchanged = replaced.isValid && replaced.hash === tableHash;
   return {
     // After a failed restore, Retry and Restore must not write the map that was being removed.
     whileUnverified: source === 'previous' ? table : trustedTable,

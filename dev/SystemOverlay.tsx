@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Button } from '../src/components/Button';
+import { Button } from '../src/components/controls/Button';
 import { DialogFrame } from '../src/components/dialog/DialogFrame';
-import { EqualColumns } from '../src/components/EqualColumns';
-import { SwitchRow } from '../src/components/SwitchRow';
+import { EqualColumns } from '../src/components/layout/EqualColumns';
+import { SwitchRow } from '../src/components/controls/SwitchRow';
 import type { Simulator } from './simulator/createSimulator';
 
 interface SimulatorProps {

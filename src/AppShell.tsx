@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DialogHost } from './components/dialog/DialogHost';
-import { PaletteProvider } from './components/PaletteProvider';
+import { PaletteProvider } from './components/layout/PaletteProvider';
 import { AutomaticStopNotice } from './components/recording/AutomaticStopNotice';
 import { RecordingBanner } from './components/recording/RecordingBanner';
-import { SafeBackground } from './components/SafeBackground';
+import { SafeBackground } from './components/layout/SafeBackground';
 import { useDatabaseQueryClient } from './hooks/useDatabaseQueryClient';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';

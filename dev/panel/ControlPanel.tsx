@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { AppText } from '../../src/components/AppText';
-import { Card } from '../../src/components/Card';
-import { Icon } from '../../src/components/Icon';
-import { IconButton } from '../../src/components/IconButton';
-import { Touchable } from '../../src/components/Touchable';
+import { AppText } from '../../src/components/text/AppText';
+import { Card } from '../../src/components/layout/Card';
+import { Icon } from '../../src/components/text/Icon';
+import { IconButton } from '../../src/components/controls/IconButton';
+import { Touchable } from '../../src/components/controls/Touchable';
 import { SCREEN_PADDING } from '../../src/theme/metrics';
 import { DARK_PALETTE } from '../../src/theme/palette';
 import { OptionControls } from './OptionControls';

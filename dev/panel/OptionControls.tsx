@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { AppText } from '../../src/components/AppText';
-import { SegmentedControl } from '../../src/components/SegmentedControl';
-import { SwitchRow } from '../../src/components/SwitchRow';
+import { AppText } from '../../src/components/text/AppText';
+import { SegmentedControl } from '../../src/components/controls/SegmentedControl';
+import { SwitchRow } from '../../src/components/controls/SwitchRow';
 import type { Simulator } from '../simulator/createSimulator';
 import { THROTTLE_SENSOR_RANGE, type SimulatorOptions } from '../simulator/options';
 import { SensorControls } from './SensorControls';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { AppText } from '../../src/components/AppText';
-import { Button } from '../../src/components/Button';
-import { EqualColumns } from '../../src/components/EqualColumns';
-import { TextField } from '../../src/components/TextField';
+import { AppText } from '../../src/components/text/AppText';
+import { Button } from '../../src/components/controls/Button';
+import { EqualColumns } from '../../src/components/layout/EqualColumns';
+import { TextField } from '../../src/components/controls/TextField';
 import type { DevHost } from '../hosts/devHost';
 import type { Simulator } from '../simulator/createSimulator';
 import { buildFirmwareImage, parseImageVersion } from '../simulator/firmwareImage';

@@ -1,6 +1,6 @@
 import omit from 'lodash/omit';
 import { Fragment } from 'react';
-import { SwitchRow } from '../../src/components/SwitchRow';
+import { SwitchRow } from '../../src/components/controls/SwitchRow';
 import { THROTTLE_SENSOR_RANGE, type SensorReadings } from '../simulator/options';
 import { Slider } from './Slider';
 

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { ProgressBar } from '../../src/components/ProgressBar';
+import { ProgressBar } from '../../src/components/feedback/ProgressBar';
 import { useLayoutSize } from '../../src/hooks/useLayoutSize';
 
 /** A touch within this distance of either end selects that end. */

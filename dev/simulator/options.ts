@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { SpoofSettings } from '../../src/domain/spoofSettings';
-import type { TpsRange } from '../../src/domain/tpsCalibration';
-import type { TrimTable } from '../../src/domain/trimTable';
+import type { SpoofSettings } from '../../src/domain/tps/spoofSettings';
+import type { TpsRange } from '../../src/domain/tps/tpsCalibration';
+import type { TrimTable } from '../../src/domain/fuelMap/trimTable';
 import type { Advertisement } from '../../src/platform/ecuTransport';
 
 export type EngineMode = 'off' | 'idle' | 'ride';

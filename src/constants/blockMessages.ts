@@ -1,5 +1,5 @@
-import { OLDEST_SUPPORTED_VERSION } from '../domain/firmwareVersion';
-import type { BlockReason } from '../domain/guards';
+import { OLDEST_SUPPORTED_VERSION } from '../domain/firmware/firmwareVersion';
+import type { BlockReason } from '../domain/guards/guards';
 import type { UserMessage } from '../utils/appError';
 
 export const BLOCK_MESSAGES: Record<BlockReason, UserMessage> = {

@@ -1,12 +1,12 @@
-import type { UnitPreferences } from '../domain/preferences';
-import type { ChannelKey } from '../domain/telemetry';
+import type { UnitPreferences } from '../domain/preferences/preferences';
+import type { ChannelKey } from '../domain/ecu/telemetry';
 import {
   MIXTURE_UNITS,
   PERCENT_UNIT,
   RPM_UNIT,
   TEMPERATURE_UNITS,
   type DisplayUnit,
-} from '../domain/units';
+} from '../domain/display/units';
 import type { Tone } from '../theme/palette';
 
 interface Channel {

@@ -1,4 +1,4 @@
-import type { AutomaticStopReason } from '../domain/session';
+import type { AutomaticStopReason } from '../domain/recording/session';
 import type { UserMessage } from '../utils/appError';
 
 export const RECORDING_MESSAGES = {

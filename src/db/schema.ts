@@ -1,11 +1,11 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { FuelMap } from '../domain/fuelMap';
-import type { Preferences } from '../domain/preferences';
+import type { FuelMap } from '../domain/fuelMap/fuelMap';
+import type { Preferences } from '../domain/preferences/preferences';
 import type { SessionSummary } from '../domain/recording/sessionSummary';
-import type { AutomaticStopReason, Session } from '../domain/session';
-import type { RpmCorrection, SpoofSettings } from '../domain/spoofSettings';
-import type { TpsRange } from '../domain/tpsCalibration';
-import type { TrimTable } from '../domain/trimTable';
+import type { AutomaticStopReason, Session } from '../domain/recording/session';
+import type { RpmCorrection, SpoofSettings } from '../domain/tps/spoofSettings';
+import type { TpsRange } from '../domain/tps/tpsCalibration';
+import type { TrimTable } from '../domain/fuelMap/trimTable';
 
 const defineJson = <Value>() => text({ mode: 'json' }).$type<Value>();
 const defineBoolean = () => integer({ mode: 'boolean' });

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { BlockReason, GuardedOperation } from '../domain/guards';
+import type { BlockReason, GuardedOperation } from '../domain/guards/guards';
 import { useServices } from './useServices';
 
 /** Why `operation` cannot start now, or null. For display: the service checks again when it runs. */

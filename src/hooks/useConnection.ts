@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Device } from '../domain/device';
+import type { Device } from '../domain/ecu/device';
 import type { ConnectedController, ConnectionState } from '../store/connectionStore';
 import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';

@@ -1,5 +1,5 @@
-import type { SpoofSettings } from '../domain/spoofSettings';
-import { isSameTpsRange, type TpsRange } from '../domain/tpsCalibration';
+import type { SpoofSettings } from '../domain/tps/spoofSettings';
+import { isSameTpsRange, type TpsRange } from '../domain/tps/tpsCalibration';
 import { useController } from './useConnection';
 import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';

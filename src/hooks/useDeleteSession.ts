@@ -1,4 +1,4 @@
-import type { SessionHeader } from '../domain/session';
+import type { SessionHeader } from '../domain/recording/session';
 import { useAction, type Action } from './useAction';
 import { useEntityDialogs } from './useEntityDialogs';
 import { useServices } from './useServices';

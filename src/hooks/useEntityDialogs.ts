@@ -1,6 +1,6 @@
-import { MAX_MAP_NAME_LENGTH } from '../domain/fuelMap';
-import { parseNameInput } from '../domain/nameInput';
-import { MAX_SESSION_NAME_LENGTH } from '../domain/session';
+import { MAX_MAP_NAME_LENGTH } from '../domain/fuelMap/fuelMap';
+import { parseNameInput } from '../domain/input/nameInput';
+import { MAX_SESSION_NAME_LENGTH } from '../domain/recording/session';
 import type { UserMessage } from '../utils/appError';
 import { useDialogs } from './useDialogs';
 import { useServices } from './useServices';

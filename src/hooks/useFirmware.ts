@@ -1,7 +1,7 @@
 import omit from 'lodash/omit';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { JobStatus } from '../domain/firmwareJob';
+import type { JobStatus } from '../domain/firmware/firmwareJob';
 import type { FirmwareState } from '../store/firmwareStore';
 import { useServices } from './useServices';
 

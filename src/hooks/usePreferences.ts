@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { CHANNELS } from '../constants/channels';
-import type { Preferences } from '../domain/preferences';
-import type { ChannelKey } from '../domain/telemetry';
-import type { DisplayUnit } from '../domain/units';
+import type { Preferences } from '../domain/preferences/preferences';
+import type { ChannelKey } from '../domain/ecu/telemetry';
+import type { DisplayUnit } from '../domain/display/units';
 import { useServices } from './useServices';
 
 export function usePreferences<Selection>(select: (preferences: Preferences) => Selection) {

@@ -1,4 +1,4 @@
-import { findTpsRaw } from '../domain/diagnostics';
+import { findTpsRaw } from '../domain/tps/diagnostics';
 import { useDiagnostics, useDiagnosticsPolling } from './useDiagnostics';
 
 /** Leaves radio time for telemetry at MTU 23, where one poll takes about 200 ms. */

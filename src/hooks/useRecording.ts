@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { AutomaticStopReason } from '../domain/session';
+import type { AutomaticStopReason } from '../domain/recording/session';
 import type { RecordingState } from '../store/recordingStore';
 import { useEntityDialogs } from './useEntityDialogs';
 import { useServices } from './useServices';

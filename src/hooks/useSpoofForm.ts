@@ -6,7 +6,7 @@ import {
   hasSpoofChanges,
   parseSpoofDraft,
   type SpoofDraft,
-} from '../domain/spoofDraft';
+} from '../domain/tps/spoofDraft';
 import { useAction } from './useAction';
 import { useSpoofSettings } from './useControllerSettings';
 import { useDialogs } from './useDialogs';

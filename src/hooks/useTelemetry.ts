@@ -1,7 +1,7 @@
-import type { EngineWarning } from '../domain/engineWarnings';
-import { getGaugePositionPct, type GaugeRange } from '../domain/gaugeScales';
-import { deriveEngineState, type EngineState, type ChannelKey } from '../domain/telemetry';
-import { formatInUnit } from '../domain/units';
+import type { EngineWarning } from '../domain/warnings/engineWarnings';
+import { getGaugePositionPct, type GaugeRange } from '../domain/display/gaugeScales';
+import { deriveEngineState, type EngineState, type ChannelKey } from '../domain/ecu/telemetry';
+import { formatInUnit } from '../domain/display/units';
 import type { TelemetryState } from '../store/telemetryStore';
 import { useFocusedStore } from './useFocusedStore';
 import { useChannelUnit } from './usePreferences';

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import type { MapWriteSource } from '../domain/fuelMap';
+import type { MapWriteSource } from '../domain/fuelMap/fuelMap';
 import type { WriteWorkflow } from '../services/fuelMap/write/writeWorkflow';
 import { useServices } from './useServices';
 

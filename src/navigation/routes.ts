@@ -1,5 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { MapWriteSource } from '../domain/fuelMap';
+import type { MapWriteSource } from '../domain/fuelMap/fuelMap';
 
 export type RouteParams = {
   Connect: undefined;

@@ -1,4 +1,4 @@
-import { getElapsedMs, type Timestamp } from '../domain/timestamp';
+import { getElapsedMs, type Timestamp } from '../domain/ecu/timestamp';
 
 export type CancelTimer = () => void;
 

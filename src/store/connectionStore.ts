@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { ControllerInfo } from '../domain/device';
+import type { ControllerInfo } from '../domain/ecu/device';
 import type { TransportErrorCode } from '../platform/transportError';
 
 export interface ConnectedController extends ControllerInfo {

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import type { InputResult } from '../domain/inputResult';
+import type { InputResult } from '../domain/input/inputResult';
 import { getUserMessage, type UserMessage } from '../utils/appError';
 import type { ReadonlyStore } from './readonlyStore';
 

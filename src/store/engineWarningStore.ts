@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { EngineWarning } from '../domain/engineWarnings';
+import type { EngineWarning } from '../domain/warnings/engineWarnings';
 
 export interface EngineWarningState {
   /** Empty while telemetry is stale. */

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { FirmwareJob } from '../domain/firmwareJob';
+import type { FirmwareJob } from '../domain/firmware/firmwareJob';
 import type { FirmwareImage } from '../domain/protocol/firmwareImage';
 import type { UserMessage } from '../utils/appError';
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { TableDiff } from '../domain/tableDiff';
-import type { TrimTable } from '../domain/trimTable';
-import type { TrimTableViolation } from '../domain/trimTableRules';
+import type { TableDiff } from '../domain/fuelMap/tableDiff';
+import type { TrimTable } from '../domain/fuelMap/trimTable';
+import type { TrimTableViolation } from '../domain/fuelMap/trimTableRules';
 import type { UserMessage } from '../utils/appError';
 import type { ConnectedController } from './connectionStore';
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Telemetry } from '../domain/telemetry';
+import type { Telemetry } from '../domain/ecu/telemetry';
 
 export interface TelemetryState {
   /** The latest reading. It stays after a drop, as stale. */

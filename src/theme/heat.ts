@@ -1,6 +1,6 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import memoize from 'lodash/memoize';
-import { TRIM_RULE } from '../domain/trimTable';
+import { TRIM_RULE } from '../domain/fuelMap/trimTable';
 import { getElement } from '../utils/getElement';
 import { applyOpacity, type Palette } from './palette';
 

@@ -3,8 +3,8 @@ import { buildFirmwareImage } from '../../dev/simulator/firmwareImage';
 import type { AppDriver } from '../../scripts/appDriver';
 import { tapMapAction } from '../../scripts/mapSteps';
 import { analyzeLatestRide, openRidePicker } from '../../scripts/tuningSteps';
-import { MAX_MAP_NAME_LENGTH } from '../../src/domain/fuelMap';
-import { MAX_SESSION_NAME_LENGTH } from '../../src/domain/session';
+import { MAX_MAP_NAME_LENGTH } from '../../src/domain/fuelMap/fuelMap';
+import { MAX_SESSION_NAME_LENGTH } from '../../src/domain/recording/session';
 import { captureThrottle } from './calibrationSteps';
 import { startRecording, submitName } from './rideSteps';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { mapCells } from '../../src/domain/trimTable';
+import { mapCells } from '../../src/domain/fuelMap/trimTable';
 import { trimTableArbitrary } from './arbitraries';
 
 /** Any valid table with a selection of any shape, from scattered cells to the whole grid. */

@@ -1,6 +1,6 @@
 import { buildFirmwareImage } from '../../dev/simulator/firmwareImage';
 import type { SimulatorOptions } from '../../dev/simulator/options';
-import type { UpdateWarning } from '../../src/domain/firmwareUpdateRules';
+import type { UpdateWarning } from '../../src/domain/firmware/firmwareUpdateRules';
 import { createPickedFile } from './fakePhone';
 import { startConnectedApp } from './testApp';
 

@@ -3,8 +3,8 @@ import {
   DEFAULT_OPTIONS,
   type SimulatorOptions,
 } from '../../dev/simulator/options';
-import type { MapWriteSource } from '../../src/domain/fuelMap';
-import { pickTrimTable, type TrimTable } from '../../src/domain/trimTable';
+import type { MapWriteSource } from '../../src/domain/fuelMap/fuelMap';
+import { pickTrimTable, type TrimTable } from '../../src/domain/fuelMap/trimTable';
 import { startConnectedApp, type TestApp } from './testApp';
 
 export function replaceFirstTrim(table: TrimTable, trim: number): TrimTable {

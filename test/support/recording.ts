@@ -1,4 +1,4 @@
-import type { Sample } from '../../src/domain/session';
+import type { Sample } from '../../src/domain/recording/session';
 import { startConnectedApp, type TestApp } from './testApp';
 
 /** Returns just after a frame's arrival, so that none is in transit and sample counts are exact. */

@@ -1,6 +1,6 @@
 import meanBy from 'lodash/meanBy';
 import { createLineDecoder, encodeFrame } from '../../../src/domain/protocol/framing';
-import { hashTrimTable } from '../../../src/domain/trimTable';
+import { hashTrimTable } from '../../../src/domain/fuelMap/trimTable';
 import { splitBytes } from '../../../src/utils/bytes';
 import { createVirtualTime } from '../../../test/support/virtualTime';
 import { createSimulator } from '../createSimulator';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isFirmwareSupported } from '../../../src/domain/firmwareVersion';
+import { isFirmwareSupported } from '../../../src/domain/firmware/firmwareVersion';
 import { CONTROLLER_IDENTITY, type OptionsStore } from '../options';
 import { CommandRefusal, refuseUnless, type CommandHandler } from './commandRefusal';
 import { createFirmwareCommands } from './firmwareCommands';

@@ -1,7 +1,7 @@
 import round from 'lodash/round';
-import { hasWidebandInStatus } from '../../../src/domain/firmwareVersion';
+import { hasWidebandInStatus } from '../../../src/domain/firmware/firmwareVersion';
 import type { DiagnosticReading } from '../../../src/domain/protocol/commands';
-import { computeTpsPct } from '../../../src/domain/tpsCalibration';
+import { computeTpsPct } from '../../../src/domain/tps/tpsCalibration';
 import type { SensorReadings, SimulatorOptions } from '../options';
 
 const MILLIVOLTS_PER_COUNT = 5000 / 1023;

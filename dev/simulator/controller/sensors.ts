@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
-import type { TrimTable } from '../../../src/domain/trimTable';
-import { findTrimTableViolation } from '../../../src/domain/trimTableRules';
+import type { TrimTable } from '../../../src/domain/fuelMap/trimTable';
+import { findTrimTableViolation } from '../../../src/domain/fuelMap/trimTableRules';
 import type { Clock } from '../../../src/platform/clock';
 import type { ReplayRow } from '../engine/csvReplay';
 import { createEngineModel, type EngineConfig } from '../engine/engineModel';

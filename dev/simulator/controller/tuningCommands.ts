@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { transmittedMapSchema } from '../../../src/domain/protocol/commands';
-import { isCalibrated } from '../../../src/domain/tpsCalibration';
+import { isCalibrated } from '../../../src/domain/tps/tpsCalibration';
 import {
   hashTrimTable,
   haveSameGridSize,
   pickTrimTable,
   type TrimTable,
-} from '../../../src/domain/trimTable';
-import { findTrimTableViolation } from '../../../src/domain/trimTableRules';
+} from '../../../src/domain/fuelMap/trimTable';
+import { findTrimTableViolation } from '../../../src/domain/fuelMap/trimTableRules';
 import type { OptionsStore } from '../options';
 import { parseParameters, refuseUnless, type CommandHandler } from './commandRefusal';
 import { buildDiagnosticRows } from './sensorFrames';

@@ -3,8 +3,8 @@ import {
   findAxisInterval,
   interpolateAxis,
   interpolateTrim,
-} from '../../../src/domain/interpolation';
-import type { TrimTable } from '../../../src/domain/trimTable';
+} from '../../../src/domain/fuelMap/interpolation';
+import type { TrimTable } from '../../../src/domain/fuelMap/trimTable';
 import { convertThrottleToRaw, type EngineMode, type SensorReadings } from '../options';
 import type { Random } from '../random';
 import { applyLag } from './firstOrderLag';

@@ -1,7 +1,7 @@
 import round from 'lodash/round';
-import type { Sample } from '../../../src/domain/session';
-import { computeTpsPct } from '../../../src/domain/tpsCalibration';
-import type { TrimTable } from '../../../src/domain/trimTable';
+import type { Sample } from '../../../src/domain/recording/session';
+import { computeTpsPct } from '../../../src/domain/tps/tpsCalibration';
+import type { TrimTable } from '../../../src/domain/fuelMap/trimTable';
 import { THROTTLE_SENSOR_RANGE } from '../options';
 import { createRandom } from '../random';
 import { createEngineModel, type EngineConfig } from './engineModel';

@@ -1,6 +1,6 @@
 import { useConnection } from '../../hooks/useConnection';
 import type { ConnectionState } from '../../store/connectionStore';
-import { StatusPill, type StatusPillProps } from '../StatusPill';
+import { StatusPill, type StatusPillProps } from '../text/StatusPill';
 
 const STATUS_PILLS: Record<ConnectionState['status'], StatusPillProps> = {
   connected: { label: 'Connected', tone: 'success' },

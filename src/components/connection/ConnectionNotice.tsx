@@ -3,8 +3,8 @@ import { useConnection } from '../../hooks/useConnection';
 import { useIsLinked } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { MAX_ATTEMPT_COUNT } from '../../services/ecu/connectionManager';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
 import { TransportProblemNotice } from './TransportProblemNotice';
 
 /** The disconnected state of every screen that needs the controller. Empty while connected. */

@@ -1,6 +1,6 @@
-import type { EngineState } from '../../domain/telemetry';
+import type { EngineState } from '../../domain/ecu/telemetry';
 import { useEngineState } from '../../hooks/useTelemetry';
-import { StatusPill, type StatusPillProps } from '../StatusPill';
+import { StatusPill, type StatusPillProps } from '../text/StatusPill';
 
 const ENGINE_PILLS: Record<EngineState, StatusPillProps> = {
   stopped: { label: 'Engine off', tone: 'success' },

@@ -3,9 +3,9 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { SettingsPage } from '../../platform/bluetoothAccess';
 import { TRANSPORT_ERROR_MESSAGES, type TransportErrorCode } from '../../platform/transportError';
-import { Button } from '../Button';
-import { EqualColumns } from '../EqualColumns';
-import { Notice } from '../Notice';
+import { Button } from '../controls/Button';
+import { EqualColumns } from '../layout/EqualColumns';
+import { Notice } from '../feedback/Notice';
 
 const SETTINGS_PAGES: Partial<Record<TransportErrorCode, SettingsPage>> = {
   bluetoothOff: 'bluetooth',

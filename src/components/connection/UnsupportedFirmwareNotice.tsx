@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import { useIsFirmwareUnsupported } from '../../hooks/useBlockReason';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
 
 /** Leads to the Firmware screen. Empty unless the connected controller's firmware is unsupported. */
 export function UnsupportedFirmwareNotice() {

@@ -1,8 +1,8 @@
 import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/gestures';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import type { ConfirmOptions } from '../../store/dialogStore';
-import { Button } from '../Button';
-import { EqualColumns } from '../EqualColumns';
+import { Button } from '../controls/Button';
+import { EqualColumns } from '../layout/EqualColumns';
 
 interface ConfirmButtonsProps {
   options: ConfirmOptions;

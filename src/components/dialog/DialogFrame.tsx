@@ -4,8 +4,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { AppText } from '../text/AppText';
+import { Card } from '../layout/Card';
 
 interface DialogFrameProps {
   title: string;

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { DialogsContext } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { createDialogs, type OpenDialog } from '../../store/dialogStore';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 import { ConfirmButtons } from './ConfirmButtons';
 import { DialogFrame } from './DialogFrame';
 import { MenuContent } from './MenuContent';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { MenuItem, OpenDialog } from '../../store/dialogStore';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { IconChip } from '../IconChip';
-import { Touchable } from '../Touchable';
+import { AppText } from '../text/AppText';
+import { Button } from '../controls/Button';
+import { IconChip } from '../text/IconChip';
+import { Touchable } from '../controls/Touchable';
 
 interface MenuContentProps {
   items: MenuItem[];

@@ -3,7 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { OpenDialog, PromptOptions } from '../../store/dialogStore';
 import { getUserMessage } from '../../utils/appError';
-import { TextField } from '../TextField';
+import { TextField } from '../controls/TextField';
 import { ConfirmButtons } from './ConfirmButtons';
 
 interface PromptContentProps {

@@ -4,8 +4,8 @@ import { useAction } from '../../hooks/useAction';
 import { useUnseenStopReason } from '../../hooks/useRecording';
 import { useServices } from '../../hooks/useServices';
 import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
-import { IconButton } from '../IconButton';
-import { Notice } from '../Notice';
+import { IconButton } from '../controls/IconButton';
+import { Notice } from '../feedback/Notice';
 
 /** Says why a recording ended without the rider. It stays, across launches, until dismissed. */
 export function AutomaticStopNotice() {

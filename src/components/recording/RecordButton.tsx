@@ -3,7 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useEndRide, useRecording } from '../../hooks/useRecording';
 import { useServices } from '../../hooks/useServices';
 import { sleep } from '../../platform/clock';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 
 export function RecordButton() {
   const { clock, recorder } = useServices();

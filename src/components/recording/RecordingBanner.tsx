@@ -4,9 +4,9 @@ import { useEndRide, useRecording } from '../../hooks/useRecording';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { formatCount, formatDuration } from '../../utils/format';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
+import { Touchable } from '../controls/Touchable';
 
 const TEXT_PROPS = { tone: 'background', maxFontSizeMultiplier: 1.3 } as const;
 

@@ -1,5 +1,5 @@
-import type { SessionHeader } from '../../domain/session';
-import { StatusPill } from '../StatusPill';
+import type { SessionHeader } from '../../domain/recording/session';
+import { StatusPill } from '../text/StatusPill';
 
 /** A complete ride has no label. */
 export function SessionStatePill({ state }: Pick<SessionHeader, 'state'>) {

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { TrimTable } from '../../domain/trimTable';
+import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import type { Database } from '../database';
 import { controllerMaps } from '../schema';
 

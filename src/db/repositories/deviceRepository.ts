@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Device } from '../../domain/device';
+import type { Device } from '../../domain/ecu/device';
 import type { Database } from '../database';
 import { devices } from '../schema';
 

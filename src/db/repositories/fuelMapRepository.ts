@@ -1,6 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
-import type { FuelMap } from '../../domain/fuelMap';
-import type { TrimTable } from '../../domain/trimTable';
+import type { FuelMap } from '../../domain/fuelMap/fuelMap';
+import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import type { Database } from '../database';
 import { fuelMaps } from '../schema';
 

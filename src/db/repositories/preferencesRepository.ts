@@ -1,5 +1,5 @@
 import omit from 'lodash/omit';
-import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/preferences';
+import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/preferences/preferences';
 import type { Database } from '../database';
 import { preferences } from '../schema';
 

@@ -1,6 +1,6 @@
 import { and, desc, eq, gt, lte, max, sql, type SQL } from 'drizzle-orm';
 import minBy from 'lodash/minBy';
-import type { Sample } from '../../domain/session';
+import type { Sample } from '../../domain/recording/session';
 import type { Database } from '../database';
 import { samples, sessions } from '../schema';
 

@@ -1,5 +1,5 @@
 import { desc, eq, isNotNull, sql } from 'drizzle-orm';
-import type { Session, SessionHeader } from '../../domain/session';
+import type { Session, SessionHeader } from '../../domain/recording/session';
 import type { RideCandidate } from '../../domain/trimSuggestion/rideConflict';
 import type { Database } from '../database';
 import { sessions } from '../schema';

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { SpoofSettings } from '../../domain/spoofSettings';
+import type { SpoofSettings } from '../../domain/tps/spoofSettings';
 import type { Database } from '../database';
 import { spoofSettings } from '../schema';
 

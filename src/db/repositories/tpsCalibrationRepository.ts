@@ -1,5 +1,5 @@
 import { eq, ne, or } from 'drizzle-orm';
-import type { TpsCalibration, TpsRange } from '../../domain/tpsCalibration';
+import type { TpsCalibration, TpsRange } from '../../domain/tps/tpsCalibration';
 import type { Database } from '../database';
 import { tpsCalibrations } from '../schema';
 

@@ -1,4 +1,4 @@
-import { parseNumberInput, type NumberRule } from '../numberInput';
+import { parseNumberInput, type NumberRule } from '../input/numberInput';
 
 /** The map rules check range and precision afterwards. */
 const ANY_NUMBER_RULE: NumberRule = { min: -Infinity, max: Infinity, decimalPlaces: 20 };

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import truncate from 'lodash/truncate';
 import Papa from 'papaparse';
 import { getElement } from '../../utils/getElement';
-import { MAX_BREAKPOINT_COUNT } from '../trimTable';
+import { MAX_BREAKPOINT_COUNT } from '../fuelMap/trimTable';
 import { isNumericCell } from './cellNumbers';
 
 /** The comma is last, because it is also a decimal separator and the first of equal scores wins. */

@@ -1,9 +1,14 @@
 import Papa from 'papaparse';
 import { getElement } from '../../utils/getElement';
-import { acceptInput, rejectInput, type InputResult } from '../inputResult';
-import { normalizeName } from '../nameInput';
-import { getCell, MAX_BREAKPOINT_COUNT, type CellPosition, type TrimTable } from '../trimTable';
-import { findTrimTableViolation, type TrimTableViolation } from '../trimTableRules';
+import { acceptInput, rejectInput, type InputResult } from '../input/inputResult';
+import { normalizeName } from '../input/nameInput';
+import {
+  getCell,
+  MAX_BREAKPOINT_COUNT,
+  type CellPosition,
+  type TrimTable,
+} from '../fuelMap/trimTable';
+import { findTrimTableViolation, type TrimTableViolation } from '../fuelMap/trimTableRules';
 import { isNumericCell, parsePercentCell, parseRpmCell } from './cellNumbers';
 import { describeCell, extractGrid, parseCsvRows } from './csvGrid';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import type { ControllerInfo } from '../device';
-import { isFirmwareSupported } from '../firmwareVersion';
-import type { SpoofSettings } from '../spoofSettings';
-import type { TpsRange } from '../tpsCalibration';
-import { hashTrimTable, pickTrimTable, type TrimTable } from '../trimTable';
+import type { ControllerInfo } from '../ecu/device';
+import { isFirmwareSupported } from '../firmware/firmwareVersion';
+import type { SpoofSettings } from '../tps/spoofSettings';
+import type { TpsRange } from '../tps/tpsCalibration';
+import { hashTrimTable, pickTrimTable, type TrimTable } from '../fuelMap/trimTable';
 import { versionSchema, widebandFlagSchema } from './frames';
 
 /** Counted from the acknowledgement of a command's last fragment. */

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { splitBytes } from '../../utils/bytes';
-import { FirmwareFileError, type FirmwareFileDefect } from '../firmwareFileError';
+import { FirmwareFileError, type FirmwareFileDefect } from '../firmware/firmwareFileError';
 import {
   HEADER_OFFSETS,
   IMAGE_MAGIC,

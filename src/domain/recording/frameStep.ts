@@ -1,6 +1,6 @@
-import { LINK_LOSS_TIMEOUT_MS } from '../session';
-import type { Telemetry } from '../telemetry';
-import { getElapsedMs } from '../timestamp';
+import { LINK_LOSS_TIMEOUT_MS } from './session';
+import type { Telemetry } from '../ecu/telemetry';
+import { getElapsedMs } from '../ecu/timestamp';
 
 /** Wall time that leads monotonic time by less than this is rounding or slew, not a suspension. */
 const MIN_SUSPENSION_MS = 250;

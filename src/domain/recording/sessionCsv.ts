@@ -1,4 +1,4 @@
-import type { Sample } from '../session';
+import type { Sample } from './session';
 
 export const SESSION_CSV_HEADER = 't_ms,rpm,tps_pct,afr,clt_c,iat_c\n';
 

@@ -1,5 +1,5 @@
-import type { Sample } from '../session';
-import { CHANNEL_KEYS, type ChannelKey } from '../telemetry';
+import type { Sample } from './session';
+import { CHANNEL_KEYS, type ChannelKey } from '../ecu/telemetry';
 import { createChannelSummarizer, type ChannelSummary } from './channelSummary';
 
 /** At two points per bucket, this is about one point per pixel of a phone's chart. */

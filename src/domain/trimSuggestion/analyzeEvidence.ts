@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import { getElement } from '../../utils/getElement';
-import { interpolateAxis } from '../interpolation';
-import { getCell, HIGH_LOAD_TPS_PCT, mapCells } from '../trimTable';
+import { interpolateAxis } from '../fuelMap/interpolation';
+import { getCell, HIGH_LOAD_TPS_PCT, mapCells } from '../fuelMap/trimTable';
 import {
   analyzeCell,
   createCellTotals,

@@ -1,8 +1,14 @@
 import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 import { getElement } from '../../utils/getElement';
-import { countSelectedCells, type CellSelection } from '../cellSelection';
-import { getCell, HIGH_LOAD_TPS_PCT, mapCells, TRIM_RULE, type CellPosition } from '../trimTable';
+import { countSelectedCells, type CellSelection } from '../fuelMap/editing/cellSelection';
+import {
+  getCell,
+  HIGH_LOAD_TPS_PCT,
+  mapCells,
+  TRIM_RULE,
+  type CellPosition,
+} from '../fuelMap/trimTable';
 import { CHANGE_LIMITS, COVERAGE } from './thresholds';
 
 interface TrimProposal {

@@ -1,4 +1,4 @@
-import type { TableAxes } from '../trimTable';
+import type { TableAxes } from '../fuelMap/trimTable';
 import {
   addOuterProduct,
   addScaled,

@@ -1,5 +1,5 @@
-import { findAxisInterval, interpolateTrim, type AxisInterval } from '../interpolation';
-import type { TrimTable } from '../trimTable';
+import { findAxisInterval, interpolateTrim, type AxisInterval } from '../fuelMap/interpolation';
+import type { TrimTable } from '../fuelMap/trimTable';
 import type { UsableSample } from './sampleFilter';
 import { FIT } from './thresholds';
 

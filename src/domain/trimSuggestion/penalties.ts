@@ -1,5 +1,5 @@
 import { getElement } from '../../utils/getElement';
-import type { TableAxes } from '../trimTable';
+import type { TableAxes } from '../fuelMap/trimTable';
 import { addOuterProduct, addScaled, createBandedMatrix, type BandedMatrix } from './bandedMatrix';
 import { FIT } from './thresholds';
 

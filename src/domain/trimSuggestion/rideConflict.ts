@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
-import type { Session, SessionHeader } from '../session';
-import type { SpoofSettings } from '../spoofSettings';
-import { computeMaxShiftPct, isCalibrated, type TpsRange } from '../tpsCalibration';
+import type { Session, SessionHeader } from '../recording/session';
+import type { SpoofSettings } from '../tps/spoofSettings';
+import { computeMaxShiftPct, isCalibrated, type TpsRange } from '../tps/tpsCalibration';
 import { MAX_RECALIBRATION_SHIFT_PCT } from './thresholds';
 
 /** All that decides, apart from the map, how much fuel the engine gets at a throttle reading. */

@@ -1,6 +1,6 @@
-import type { Sample } from '../session';
-import type { TrimTable } from '../trimTable';
-import { interpolateTrim } from '../interpolation';
+import type { Sample } from '../recording/session';
+import type { TrimTable } from '../fuelMap/trimTable';
+import { interpolateTrim } from '../fuelMap/interpolation';
 import { forEachInBatches } from './checkpoint';
 import { createObservationCollector, type Observation } from './observations';
 import { createRejectionCounts, type RejectionCounts } from './rejectionReasons';

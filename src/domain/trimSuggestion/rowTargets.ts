@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import { getElement } from '../../utils/getElement';
-import { findAxisInterval, findNearestIndex, interpolateAxis } from '../interpolation';
+import { findAxisInterval, findNearestIndex, interpolateAxis } from '../fuelMap/interpolation';
 import { isHighLoadRow } from './cellAnalysis';
 import { getDefaultTargetAfr, type TargetAfrByRow } from './targetAfr';
 import { TARGET_AFR_LIMITS } from './thresholds';

@@ -1,4 +1,4 @@
-import type { Sample } from '../session';
+import type { Sample } from '../recording/session';
 import { createOperatingPointHistory, getSensorDelayMs } from './operatingPointHistory';
 import type { RejectionCounts, RejectionReason } from './rejectionReasons';
 import { AFR_READING, OVERRUN, TRANSIENT } from './thresholds';

@@ -1,4 +1,4 @@
-import type { TrimTable } from '../trimTable';
+import type { TrimTable } from '../fuelMap/trimTable';
 import { analyzeEvidence, type RideAnalysis } from './analyzeEvidence';
 import { applyProposals } from './cellAnalysis';
 import { collectEvidence, type RecordedRide, type RideEvidence } from './rideEvidence';

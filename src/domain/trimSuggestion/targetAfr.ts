@@ -1,5 +1,5 @@
 import round from 'lodash/round';
-import { findAxisInterval, interpolateAxis, type AxisInterval } from '../interpolation';
+import { findAxisInterval, interpolateAxis, type AxisInterval } from '../fuelMap/interpolation';
 
 /** One element per TPS row; null switches the row off. */
 export type TargetAfrByRow = readonly (number | null)[];

@@ -1,9 +1,9 @@
 import ceil from 'lodash/ceil';
 import floor from 'lodash/floor';
 import round from 'lodash/round';
-import { acceptInput, type InputResult } from '../inputResult';
-import { parseNumberInput, type NumberRule } from '../numberInput';
-import { formatInUnit, type DisplayUnit } from '../units';
+import { acceptInput, type InputResult } from '../input/inputResult';
+import { parseNumberInput, type NumberRule } from '../input/numberInput';
+import { formatInUnit, type DisplayUnit } from '../display/units';
 import type { RowTarget } from './rowTargets';
 import { TARGET_AFR_LIMITS } from './thresholds';
 

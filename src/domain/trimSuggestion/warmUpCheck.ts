@@ -1,4 +1,4 @@
-import type { Sample } from '../session';
+import type { Sample } from '../recording/session';
 import type { RejectionReason } from './rejectionReasons';
 import { WARM_UP } from './thresholds';
 

@@ -1,4 +1,4 @@
-import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
+import { StatusPill, type StatusPillProps } from '../../components/text/StatusPill';
 import { useScan } from '../../hooks/useScan';
 import type { BluetoothAvailability } from '../../platform/bluetoothAccess';
 

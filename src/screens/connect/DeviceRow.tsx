@@ -1,9 +1,9 @@
 import times from 'lodash/times';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { IconChip } from '../../components/IconChip';
-import { ListRow } from '../../components/ListRow';
-import { getSignalBarCount, MAX_SIGNAL_BAR_COUNT } from '../../domain/signalStrength';
+import { Icon } from '../../components/text/Icon';
+import { IconChip } from '../../components/text/IconChip';
+import { ListRow } from '../../components/list/ListRow';
+import { getSignalBarCount, MAX_SIGNAL_BAR_COUNT } from '../../domain/ecu/signalStrength';
 import { useConnection } from '../../hooks/useConnection';
 import type { Advertisement } from '../../platform/ecuTransport';
 import { usePalette } from '../../theme/paletteContext';

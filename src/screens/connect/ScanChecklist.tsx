@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { IconChip } from '../../components/IconChip';
-import { InfoRow } from '../../components/InfoRow';
+import { Card } from '../../components/layout/Card';
+import { IconChip } from '../../components/text/IconChip';
+import { InfoRow } from '../../components/list/InfoRow';
 
 const CHECKS = [
   { icon: 'key', title: 'Turn the ignition on', detail: 'The engine can stay off.' },

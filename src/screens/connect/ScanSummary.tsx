@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/text/AppText';
 import { useScan } from '../../hooks/useScan';
 import type { ScanState } from '../../store/scanStore';
 import type { UserMessage } from '../../utils/appError';

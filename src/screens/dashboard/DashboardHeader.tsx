@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
 import { RecordButton } from '../../components/recording/RecordButton';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useEngineWarnings } from '../../hooks/useTelemetry';
 import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';

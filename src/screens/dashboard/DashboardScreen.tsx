@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ScreenLinks } from '../../components/ScreenLinks';
+import { ScreenLinks } from '../../components/layout/ScreenLinks';
 import { useConnection } from '../../hooks/useConnection';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';

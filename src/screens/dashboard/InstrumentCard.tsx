@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Card } from '../../components/Card';
-import { LabeledValue } from '../../components/LabeledValue';
+import { Card } from '../../components/layout/Card';
+import { LabeledValue } from '../../components/readout/LabeledValue';
 import type { Tone } from '../../theme/palette';
 
 interface InstrumentCardProps {

@@ -1,7 +1,7 @@
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
 import { RecordButton } from '../../components/recording/RecordButton';
-import { SplitLayout } from '../../components/SplitLayout';
+import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { MixtureCard } from './MixtureCard';
 import { RpmGauge } from './RpmGauge';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { LiveValue } from '../../components/LiveValue';
-import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
+import { LiveValue } from '../../components/readout/LiveValue';
+import { StatusPill, type StatusPillProps } from '../../components/text/StatusPill';
 import { CHANNELS } from '../../constants/channels';
-import type { WidebandState } from '../../domain/telemetry';
+import type { WidebandState } from '../../domain/ecu/telemetry';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';

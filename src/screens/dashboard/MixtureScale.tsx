@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import range from 'lodash/range';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { LEAN_AFR } from '../../domain/engineWarnings';
-import { AFR_RANGE, getGaugePositionPct } from '../../domain/gaugeScales';
+import { AppText } from '../../components/text/AppText';
+import { LEAN_AFR } from '../../domain/warnings/engineWarnings';
+import { AFR_RANGE, getGaugePositionPct } from '../../domain/display/gaugeScales';
 import { useGaugePositionPct, useIsTelemetryStale, useTelemetry } from '../../hooks/useTelemetry';
 import { DARK_PALETTE } from '../../theme/palette';
 import { createThemedStyles, usePalette } from '../../theme/paletteContext';

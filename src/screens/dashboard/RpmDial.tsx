@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
-import type { RpmScale } from '../../domain/gaugeScales';
+import type { RpmScale } from '../../domain/display/gaugeScales';
 import { useGaugePositionPct, useIsTelemetryStale } from '../../hooks/useTelemetry';
 import { DISABLED_OPACITY } from '../../theme/metrics';
 import { applyOpacity } from '../../theme/palette';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { LiveBar } from '../../components/LiveBar';
-import { LiveValue } from '../../components/LiveValue';
+import { AppText } from '../../components/text/AppText';
+import { LiveBar } from '../../components/readout/LiveBar';
+import { LiveValue } from '../../components/readout/LiveValue';
 import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
 import { useIsTelemetryStale } from '../../hooks/useTelemetry';
 import { fitDial } from './dialGeometry';

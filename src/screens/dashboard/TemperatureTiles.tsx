@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { EqualColumns } from '../../components/EqualColumns';
-import { LiveValue } from '../../components/LiveValue';
-import { StatTile } from '../../components/StatTile';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { LiveValue } from '../../components/readout/LiveValue';
+import { StatTile } from '../../components/readout/StatTile';
 import { CHANNELS } from '../../constants/channels';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { useWarningStyle } from './useWarningStyle';

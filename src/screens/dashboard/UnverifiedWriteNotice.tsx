@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { hashTrimTable } from '../../domain/trimTable';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { hashTrimTable } from '../../domain/fuelMap/trimTable';
 import { useBlockReason } from '../../hooks/useBlockReason';
 import { useControllerMapRecord, useIsControllerMapHash } from '../../hooks/useMapLibrary';
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import type { EngineWarning } from '../../domain/engineWarnings';
+import { AppText } from '../../components/text/AppText';
+import { Icon } from '../../components/text/Icon';
+import type { EngineWarning } from '../../domain/warnings/engineWarnings';
 import { CARD_GAP, CONTROL_RADIUS, SCREEN_PADDING } from '../../theme/metrics';
 import { DARK_PALETTE } from '../../theme/palette';
 import type { UserMessage } from '../../utils/appError';

@@ -1,5 +1,5 @@
-import type { Device } from '../../domain/device';
-import { isCalibrated } from '../../domain/tpsCalibration';
+import type { Device } from '../../domain/ecu/device';
+import { isCalibrated } from '../../domain/tps/tpsCalibration';
 import { useController, useLinkedDevice } from '../../hooks/useConnection';
 
 type DeviceSummary = Pick<Device, 'name' | 'firmwareVersion' | 'tpsCalibrated'>;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DEFAULT_TOP_RPM, getRpmScale, type RpmScale } from '../../domain/gaugeScales';
+import { DEFAULT_TOP_RPM, getRpmScale, type RpmScale } from '../../domain/display/gaugeScales';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { useServices } from '../../hooks/useServices';
 

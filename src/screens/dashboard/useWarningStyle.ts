@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import type { EngineWarning } from '../../domain/engineWarnings';
+import type { EngineWarning } from '../../domain/warnings/engineWarnings';
 import { useEngineWarnings } from '../../hooks/useTelemetry';
 import { getTintStyle } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';

@@ -1,8 +1,8 @@
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/text/AppText';
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
-import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
-import { SplitLayout } from '../../components/SplitLayout';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { SplitLayout } from '../../components/layout/SplitLayout';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import { useIsFirmwareUnsupported } from '../../hooks/useBlockReason';
 import { useFirmware } from '../../hooks/useFirmware';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
-import { EqualColumns } from '../../components/EqualColumns';
+import { Button } from '../../components/controls/Button';
+import { EqualColumns } from '../../components/layout/EqualColumns';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFirmware } from '../../hooks/useFirmware';

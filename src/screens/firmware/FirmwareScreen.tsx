@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
 import { EngineBadge } from '../../components/connection/EngineBadge';
-import { Screen } from '../../components/Screen';
-import { isJobActive } from '../../domain/firmwareJob';
+import { Screen } from '../../components/layout/Screen';
+import { isJobActive } from '../../domain/firmware/firmwareJob';
 import { useController } from '../../hooks/useConnection';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFirmware } from '../../hooks/useFirmware';

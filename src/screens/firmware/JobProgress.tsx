@@ -1,7 +1,7 @@
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
-import { Notice } from '../../components/Notice';
-import { SplitLayout } from '../../components/SplitLayout';
-import { StepList } from '../../components/StepList';
+import { Notice } from '../../components/feedback/Notice';
+import { SplitLayout } from '../../components/layout/SplitLayout';
+import { StepList } from '../../components/list/StepList';
 import { useConnection } from '../../hooks/useConnection';
 import { useJobStatus } from '../../hooks/useFirmware';
 import { getJobMessage } from './jobMessage';

@@ -1,10 +1,14 @@
 import ceil from 'lodash/ceil';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { LabeledValue } from '../../components/LabeledValue';
-import { ProgressBar } from '../../components/ProgressBar';
-import { estimateRemainingMs, getSentPct, type FirmwareJob } from '../../domain/firmwareJob';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
+import { LabeledValue } from '../../components/readout/LabeledValue';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import {
+  estimateRemainingMs,
+  getSentPct,
+  type FirmwareJob,
+} from '../../domain/firmware/firmwareJob';
 import { useFirmware } from '../../hooks/useFirmware';
 import type { ColorName } from '../../theme/palette';
 import { formatDuration } from '../../utils/format';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconChip } from '../../components/IconChip';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
+import { IconChip } from '../../components/text/IconChip';
 import type { Tone } from '../../theme/palette';
 
 interface VersionCardProps {

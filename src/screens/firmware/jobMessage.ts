@@ -1,5 +1,5 @@
-import type { NoticeProps } from '../../components/Notice';
-import type { JobStatus } from '../../domain/firmwareJob';
+import type { NoticeProps } from '../../components/feedback/Notice';
+import type { JobStatus } from '../../domain/firmware/firmwareJob';
 import type { UserMessage } from '../../utils/appError';
 
 export function getJobMessage({ state, error, toVersion }: JobStatus): NoticeProps & UserMessage {

@@ -1,6 +1,6 @@
-import type { Step } from '../../components/StepList';
-import type { JobStatus } from '../../domain/firmwareJob';
-import { isFirmwareSupported } from '../../domain/firmwareVersion';
+import type { Step } from '../../components/list/StepList';
+import type { JobStatus } from '../../domain/firmware/firmwareJob';
+import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import { formatCount } from '../../utils/format';
 
 function describeBackup({ state, error, backupName }: JobStatus) {

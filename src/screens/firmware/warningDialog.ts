@@ -1,5 +1,5 @@
-import type { UpdateWarning } from '../../domain/firmwareUpdateRules';
-import { isFirmwareSupported } from '../../domain/firmwareVersion';
+import type { UpdateWarning } from '../../domain/firmware/firmwareUpdateRules';
+import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import type { ConfirmOptions } from '../../store/dialogStore';
 
 export function getWarningDialog(warning: UpdateWarning): ConfirmOptions {

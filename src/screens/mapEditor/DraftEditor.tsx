@@ -1,13 +1,13 @@
 import { useCallback, useReducer, useRef, useState } from 'react';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import {
   createSelectionState,
   reduceSelection,
   type SelectionAction,
   type SelectionState,
-} from '../../domain/cellSelection';
-import type { FuelMap } from '../../domain/fuelMap';
-import { getCell, listTrimChanges } from '../../domain/trimTable';
+} from '../../domain/fuelMap/editing/cellSelection';
+import type { FuelMap } from '../../domain/fuelMap/fuelMap';
+import { getCell, listTrimChanges } from '../../domain/fuelMap/trimTable';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChannelUnit } from '../../hooks/usePreferences';

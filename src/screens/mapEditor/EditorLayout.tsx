@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Screen } from '../../components/Screen';
-import type { ScreenHeaderProps } from '../../components/ScreenHeader';
+import { Screen } from '../../components/layout/Screen';
+import type { ScreenHeaderProps } from '../../components/layout/ScreenHeader';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { CARD_GAP } from '../../theme/metrics';
 

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { TRIM_RULE } from '../../domain/trimTable';
+import { AppText } from '../../components/text/AppText';
+import { TRIM_RULE } from '../../domain/fuelMap/trimTable';
 import { getCoverageShade, getTrimColorScale } from '../../theme/heat';
 import { usePalette } from '../../theme/paletteContext';
 import type { LayerName } from './layers';

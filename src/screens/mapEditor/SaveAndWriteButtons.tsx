@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Button } from '../../components/Button';
-import { EqualColumns } from '../../components/EqualColumns';
+import { Button } from '../../components/controls/Button';
+import { EqualColumns } from '../../components/layout/EqualColumns';
 import { useAction } from '../../hooks/useAction';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';

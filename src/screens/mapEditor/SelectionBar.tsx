@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type Dispatch } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { AppText } from '../../components/text/AppText';
+import { Button } from '../../components/controls/Button';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import {
   countSelectedCells,
   type SelectionAction,
   type SelectionState,
-} from '../../domain/cellSelection';
+} from '../../domain/fuelMap/editing/cellSelection';
 import { CARD_GAP } from '../../theme/metrics';
 import { formatCount } from '../../utils/format';
 import { HeatLegend } from './HeatLegend';

@@ -1,7 +1,7 @@
 import { applyProposals, type CellAnalysis } from '../../domain/trimSuggestion/cellAnalysis';
 import { COVERAGE } from '../../domain/trimSuggestion/thresholds';
-import { getCell, mapCells } from '../../domain/trimTable';
-import { formatInUnit, type DisplayUnit } from '../../domain/units';
+import { getCell, mapCells } from '../../domain/fuelMap/trimTable';
+import { formatInUnit, type DisplayUnit } from '../../domain/display/units';
 import type { MapDraft } from '../../store/mapDraftStore';
 import type { Tuning } from '../../store/tuningStore';
 import { getCoverageShade, getTrimColorScale } from '../../theme/heat';

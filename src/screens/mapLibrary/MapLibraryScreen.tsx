@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
-import type { FuelMap } from '../../domain/fuelMap';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Screen } from '../../components/layout/Screen';
+import type { FuelMap } from '../../domain/fuelMap/fuelMap';
 import { useAction } from '../../hooks/useAction';
 import { useControllerMapRecord, useFuelMaps } from '../../hooks/useMapLibrary';
 import { useServices } from '../../hooks/useServices';

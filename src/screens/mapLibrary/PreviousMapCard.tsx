@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
 import type { ControllerMapRecord } from '../../db/repositories/controllerMapRepository';
-import { hashTrimTable } from '../../domain/trimTable';
+import { hashTrimTable } from '../../domain/fuelMap/trimTable';
 import { useIsControllerMapHash } from '../../hooks/useMapLibrary';
 
 /** Offers the map from before the last write, inside a warning until a write verifies. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FuelMap } from '../../domain/fuelMap';
+import type { FuelMap } from '../../domain/fuelMap/fuelMap';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useEntityDialogs } from '../../hooks/useEntityDialogs';

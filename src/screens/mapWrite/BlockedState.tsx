@@ -1,9 +1,9 @@
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/text/AppText';
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
-import type { BlockReason } from '../../domain/guards';
+import type { BlockReason } from '../../domain/guards/guards';
 
 export function BlockedState({ reason }: { reason: BlockReason }) {
   if (reason === 'firmwareUnsupported') return <UnsupportedFirmwareNotice />;

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import type { CellChange } from '../../domain/tableDiff';
+import { AppText } from '../../components/text/AppText';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import type { CellChange } from '../../domain/fuelMap/tableDiff';
 import { formatSigned } from '../../utils/format';
 
 const COLLAPSED_ROW_COUNT = 6;

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { HeatPreview } from '../../components/HeatPreview';
-import type { TableDiff } from '../../domain/tableDiff';
-import type { TrimTable } from '../../domain/trimTable';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
+import { HeatPreview } from '../../components/fuelMap/HeatPreview';
+import type { TableDiff } from '../../domain/fuelMap/tableDiff';
+import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Tone } from '../../theme/palette';
 import { formatSigned } from '../../utils/format';

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { useWriteWorkflow } from '../../hooks/useWriteWorkflow';
 import type { RouteProps } from '../../navigation/routes';
 import { WriteContent } from './WriteContent';

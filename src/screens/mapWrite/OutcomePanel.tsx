@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { SplitLayout } from '../../components/SplitLayout';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useControllerMapRecord } from '../../hooks/useMapLibrary';
 import type { RouteProps } from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { LoadingState } from '../../components/feedback/LoadingState';
 import { useBlockReason } from '../../hooks/useBlockReason';
 import { UnwritableMapError } from '../../services/fuelMap/write/loadReview';
 import type { WriteWorkflow } from '../../services/fuelMap/write/writeWorkflow';

@@ -1,7 +1,7 @@
-import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
-import { SplitLayout } from '../../components/SplitLayout';
-import { StepList } from '../../components/StepList';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { SplitLayout } from '../../components/layout/SplitLayout';
+import { StepList } from '../../components/list/StepList';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../store/mapWriteStore';
 import { CellChangeList } from './CellChangeList';
 import { ChangeSummary } from './ChangeSummary';

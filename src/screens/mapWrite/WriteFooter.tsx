@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { useAction } from '../../hooks/useAction';
 import { useBlockReason } from '../../hooks/useBlockReason';
 import type { WriteWorkflow } from '../../services/fuelMap/write/writeWorkflow';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useState } from 'react';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { useServices } from '../../hooks/useServices';
 
 /** Keeps the rider on the screen during a write. It opens no dialog, which would cover the outcome. */

@@ -1,6 +1,6 @@
-import type { Step } from '../../components/StepList';
-import type { TableDiff, ValueChange } from '../../domain/tableDiff';
-import { formatGridSize } from '../../domain/trimTable';
+import type { Step } from '../../components/list/StepList';
+import type { TableDiff, ValueChange } from '../../domain/fuelMap/tableDiff';
+import { formatGridSize } from '../../domain/fuelMap/trimTable';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../store/mapWriteStore';
 import type { UserMessage } from '../../utils/appError';
 import { formatRange } from '../../utils/format';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/text/AppText';
 import { CHANNELS } from '../../constants/channels';
 import type { ChannelSummary } from '../../domain/recording/channelSummary';
-import type { ChannelKey } from '../../domain/telemetry';
-import type { DisplayUnit } from '../../domain/units';
+import type { ChannelKey } from '../../domain/ecu/telemetry';
+import type { DisplayUnit } from '../../domain/display/units';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { usePalette } from '../../theme/paletteContext';
 import { FONT_FAMILIES } from '../../theme/typography';

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconChip } from '../../components/IconChip';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
+import { IconChip } from '../../components/text/IconChip';
 import { CHANNELS } from '../../constants/channels';
 import type { SessionSummary } from '../../domain/recording/sessionSummary';
-import type { ChannelKey } from '../../domain/telemetry';
-import { formatInUnit } from '../../domain/units';
+import type { ChannelKey } from '../../domain/ecu/telemetry';
+import { formatInUnit } from '../../domain/display/units';
 import type { ScrubberStore } from '../../store/scrubberStore';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { ChannelChart, PLOT_INSETS } from './ChannelChart';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ProgressBar } from '../../components/ProgressBar';
+import { Button } from '../../components/controls/Button';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
 import { CHANNELS } from '../../constants/channels';
-import { CHANNEL_KEYS, type ChannelKey } from '../../domain/telemetry';
-import { formatInUnit } from '../../domain/units';
+import { CHANNEL_KEYS, type ChannelKey } from '../../domain/ecu/telemetry';
+import { formatInUnit } from '../../domain/display/units';
 import { useSampleAt } from '../../hooks/useSessions';
 import type { ScrubberStore } from '../../store/scrubberStore';
 import { getUserMessage } from '../../utils/appError';

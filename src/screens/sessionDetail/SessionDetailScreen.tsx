@@ -1,8 +1,8 @@
-import { EmptyState } from '../../components/EmptyState';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Screen } from '../../components/layout/Screen';
 import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
-import { formatSessionSubtitle, type Session } from '../../domain/session';
+import { formatSessionSubtitle, type Session } from '../../domain/recording/session';
 import { useRecording } from '../../hooks/useRecording';
 import { useSession } from '../../hooks/useSessions';
 import type { RouteProps } from '../../navigation/routes';

@@ -1,5 +1,5 @@
-import { IconButton } from '../../components/IconButton';
-import type { SessionHeader } from '../../domain/session';
+import { IconButton } from '../../components/controls/IconButton';
+import type { SessionHeader } from '../../domain/recording/session';
 import { useEntityDialogs } from '../../hooks/useEntityDialogs';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useDeleteSession } from '../../hooks/useDeleteSession';

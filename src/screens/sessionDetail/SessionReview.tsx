@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryContent } from '../../components/QueryContent';
+import { AppText } from '../../components/text/AppText';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
 import { SessionStatePill } from '../../components/recording/SessionStatePill';
 import { getFirstSampleFraction, type SessionSummary } from '../../domain/recording/sessionSummary';
-import { formatSessionSize, type SessionHeader } from '../../domain/session';
-import { CHANNEL_KEYS } from '../../domain/telemetry';
+import { formatSessionSize, type SessionHeader } from '../../domain/recording/session';
+import { CHANNEL_KEYS } from '../../domain/ecu/telemetry';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useSessionSummary } from '../../hooks/useSessions';
 import { createScrubberStore } from '../../store/scrubberStore';

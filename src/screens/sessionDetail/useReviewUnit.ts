@@ -1,5 +1,5 @@
-import type { ChannelKey } from '../../domain/telemetry';
-import type { DisplayUnit } from '../../domain/units';
+import type { ChannelKey } from '../../domain/ecu/telemetry';
+import type { DisplayUnit } from '../../domain/display/units';
 import { useChannelUnit } from '../../hooks/usePreferences';
 
 /** A ride is studied rather than glanced at, so it gets one more decimal than the live readouts. */

@@ -2,13 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { IconChip } from '../../components/IconChip';
-import { ListRow } from '../../components/ListRow';
+import { AppText } from '../../components/text/AppText';
+import { Button } from '../../components/controls/Button';
+import { Icon } from '../../components/text/Icon';
+import { IconChip } from '../../components/text/IconChip';
+import { ListRow } from '../../components/list/ListRow';
 import { SessionStatePill } from '../../components/recording/SessionStatePill';
-import { formatSessionSize, formatSessionSubtitle, type SessionHeader } from '../../domain/session';
+import {
+  formatSessionSize,
+  formatSessionSubtitle,
+  type SessionHeader,
+} from '../../domain/recording/session';
 import { useDeleteSession } from '../../hooks/useDeleteSession';
 import { CARD_GAP } from '../../theme/metrics';
 

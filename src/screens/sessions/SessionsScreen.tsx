@@ -1,8 +1,8 @@
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
-import type { SessionHeader } from '../../domain/session';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Screen } from '../../components/layout/Screen';
+import type { SessionHeader } from '../../domain/recording/session';
 import { useSessionList } from '../../hooks/useSessions';
 import { CARD_GAP } from '../../theme/metrics';
 import { SessionRow } from './SessionRow';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
-import { IconChip } from '../../components/IconChip';
-import { InfoRow } from '../../components/InfoRow';
-import { SectionCard } from '../../components/SectionCard';
+import { IconChip } from '../../components/text/IconChip';
+import { InfoRow } from '../../components/list/InfoRow';
+import { SectionCard } from '../../components/layout/SectionCard';
 import { useAction } from '../../hooks/useAction';
 import { useLinkedDevice } from '../../hooks/useConnection';
 import { useDialogs } from '../../hooks/useDialogs';

@@ -1,7 +1,7 @@
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { SectionCard } from '../../components/SectionCard';
-import { DELETE_KEYWORD, parseDeleteConfirmation } from '../../domain/deleteConfirmation';
+import { AppText } from '../../components/text/AppText';
+import { Button } from '../../components/controls/Button';
+import { SectionCard } from '../../components/layout/SectionCard';
+import { DELETE_KEYWORD, parseDeleteConfirmation } from '../../domain/input/deleteConfirmation';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useRestartApp } from '../../hooks/useServicesLifecycle';

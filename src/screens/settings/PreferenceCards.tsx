@@ -1,6 +1,6 @@
-import { AppText } from '../../components/AppText';
-import { SectionCard } from '../../components/SectionCard';
-import { SAMPLE_RATES_HZ } from '../../domain/preferences';
+import { AppText } from '../../components/text/AppText';
+import { SectionCard } from '../../components/layout/SectionCard';
+import { SAMPLE_RATES_HZ } from '../../domain/preferences/preferences';
 import { PreferenceControl } from './PreferenceControl';
 
 export function PreferenceCards() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import type { Preferences } from '../../domain/preferences';
+import { AppText } from '../../components/text/AppText';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import type { Preferences } from '../../domain/preferences/preferences';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Screen } from '../../components/Screen';
-import { SplitLayout } from '../../components/SplitLayout';
+import { AppText } from '../../components/text/AppText';
+import { Screen } from '../../components/layout/Screen';
+import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useIsLinked } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { ControllerCard } from './ControllerCard';

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { isChangingController } from '../../domain/guards';
+import { isChangingController } from '../../domain/guards/guards';
 import { useServices } from '../../hooks/useServices';
 
 /** Appends to a dialog's `detail` that its action is delayed, if a write or update is running. */

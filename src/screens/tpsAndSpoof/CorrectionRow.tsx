@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { NumberField } from '../../components/NumberField';
-import { SPOOF_RULES, type CorrectionDraft } from '../../domain/spoofDraft';
+import { AppText } from '../../components/text/AppText';
+import { IconButton } from '../../components/controls/IconButton';
+import { NumberField } from '../../components/controls/NumberField';
+import { SPOOF_RULES, type CorrectionDraft } from '../../domain/tps/spoofDraft';
 import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import type { InputResult } from '../../domain/inputResult';
-import { isBlankNumberInput } from '../../domain/numberInput';
+import { AppText } from '../../components/text/AppText';
+import { Button } from '../../components/controls/Button';
+import type { InputResult } from '../../domain/input/inputResult';
+import { isBlankNumberInput } from '../../domain/input/numberInput';
 import {
   appendEmptyRow,
   MAX_CORRECTION_ROW_COUNT,
   type CorrectionDraft,
   type ParsedCorrection,
-} from '../../domain/spoofDraft';
+} from '../../domain/tps/spoofDraft';
 import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { getElement } from '../../utils/getElement';

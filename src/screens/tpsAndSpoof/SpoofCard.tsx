@@ -1,8 +1,8 @@
-import { AppText } from '../../components/AppText';
-import { NumberField } from '../../components/NumberField';
-import { SectionCard } from '../../components/SectionCard';
-import { SwitchRow } from '../../components/SwitchRow';
-import { SPOOF_RULES } from '../../domain/spoofDraft';
+import { AppText } from '../../components/text/AppText';
+import { NumberField } from '../../components/controls/NumberField';
+import { SectionCard } from '../../components/layout/SectionCard';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { SPOOF_RULES } from '../../domain/tps/spoofDraft';
 import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { CorrectionTable } from './CorrectionTable';
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { EngineBadge } from '../../components/connection/EngineBadge';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { SplitLayout } from '../../components/SplitLayout';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useIsFirmwareUnsupported } from '../../hooks/useBlockReason';
 import { useController, useLinkedDevice } from '../../hooks/useConnection';
 import { useSpoofForm } from '../../hooks/useSpoofForm';

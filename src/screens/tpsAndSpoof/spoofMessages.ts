@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import zip from 'lodash/zip';
-import type { NoticeProps } from '../../components/Notice';
-import type { ParsedSpoofDraft } from '../../domain/spoofDraft';
-import type { SpoofSettings } from '../../domain/spoofSettings';
+import type { NoticeProps } from '../../components/feedback/Notice';
+import type { ParsedSpoofDraft } from '../../domain/tps/spoofDraft';
+import type { SpoofSettings } from '../../domain/tps/spoofSettings';
 import type { SpoofForm } from '../../hooks/useSpoofForm';
 import { formatSigned } from '../../utils/format';
 

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { useServices } from '../../hooks/useServices';
 
 /** Empty until a write has ended. */

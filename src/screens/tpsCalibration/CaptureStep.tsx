@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { EqualColumns } from '../../components/EqualColumns';
-import { Notice } from '../../components/Notice';
-import { findTpsRaw } from '../../domain/diagnostics';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { Notice } from '../../components/feedback/Notice';
+import { findTpsRaw } from '../../domain/tps/diagnostics';
 import { useDiagnostics } from '../../hooks/useDiagnostics';
 import { useServices } from '../../hooks/useServices';
 import type { CaptureRejection } from '../../store/calibrationWizardStore';

@@ -1,8 +1,8 @@
-import { AppText } from '../../components/AppText';
-import { EqualColumns } from '../../components/EqualColumns';
-import { StatTile } from '../../components/StatTile';
-import { COUNTS_SYMBOL } from '../../domain/diagnostics';
-import type { TpsRange } from '../../domain/tpsCalibration';
+import { AppText } from '../../components/text/AppText';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { StatTile } from '../../components/readout/StatTile';
+import { COUNTS_SYMBOL } from '../../domain/tps/diagnostics';
+import type { TpsRange } from '../../domain/tps/tpsCalibration';
 import type { Tone } from '../../theme/palette';
 import { formatNumber } from '../../utils/format';
 

@@ -1,9 +1,9 @@
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
-import type { BlockReason } from '../../domain/guards';
-import type { TpsRange } from '../../domain/tpsCalibration';
+import type { BlockReason } from '../../domain/guards/guards';
+import type { TpsRange } from '../../domain/tps/tpsCalibration';
 import { useController } from '../../hooks/useConnection';
 import type { CalibrationStep } from '../../store/calibrationWizardStore';
 import { CalibrationOutcome } from './CalibrationOutcome';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { getTravelCounts, type TpsRange } from '../../domain/tpsCalibration';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
+import { getTravelCounts, type TpsRange } from '../../domain/tps/tpsCalibration';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { formatNumber } from '../../utils/format';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
 
 const MIN_TALL_WINDOW_HEIGHT = 740;
 

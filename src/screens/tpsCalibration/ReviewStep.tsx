@@ -1,5 +1,9 @@
-import { Notice } from '../../components/Notice';
-import { computeMaxShiftPct, LARGE_SHIFT_PCT, type TpsRange } from '../../domain/tpsCalibration';
+import { Notice } from '../../components/feedback/Notice';
+import {
+  computeMaxShiftPct,
+  LARGE_SHIFT_PCT,
+  type TpsRange,
+} from '../../domain/tps/tpsCalibration';
 import { useController } from '../../hooks/useConnection';
 import type { SettingWriteState } from '../../store/settingWriteStore';
 import { formatNumber } from '../../utils/format';

@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { inferFullScaleCounts } from '../../domain/throttleCapture';
+import { AppText } from '../../components/text/AppText';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { inferFullScaleCounts } from '../../domain/tps/throttleCapture';
 import { useController } from '../../hooks/useConnection';
 
 interface SensorBarProps {

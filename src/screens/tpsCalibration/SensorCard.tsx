@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Readout } from '../../components/Readout';
-import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
-import { COUNTS_SYMBOL, findTpsRaw } from '../../domain/diagnostics';
-import type { Steadiness } from '../../domain/throttleCapture';
+import { Readout } from '../../components/readout/Readout';
+import { StatusPill, type StatusPillProps } from '../../components/text/StatusPill';
+import { COUNTS_SYMBOL, findTpsRaw } from '../../domain/tps/diagnostics';
+import type { Steadiness } from '../../domain/tps/throttleCapture';
 import { useDiagnostics } from '../../hooks/useDiagnostics';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { useServices } from '../../hooks/useServices';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { SplitLayout } from '../../components/SplitLayout';
+import { AppText } from '../../components/text/AppText';
+import { SplitLayout } from '../../components/layout/SplitLayout';
 
 interface StepLayoutProps {
   title: string;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { LiveBar } from '../../components/LiveBar';
-import { LiveValue } from '../../components/LiveValue';
-import { THROTTLE_RANGE } from '../../domain/gaugeScales';
-import type { TpsRange } from '../../domain/tpsCalibration';
+import { AppText } from '../../components/text/AppText';
+import { LiveBar } from '../../components/readout/LiveBar';
+import { LiveValue } from '../../components/readout/LiveValue';
+import { THROTTLE_RANGE } from '../../domain/display/gaugeScales';
+import type { TpsRange } from '../../domain/tps/tpsCalibration';
 import { CalibrationOutcome } from './CalibrationOutcome';
 import { RangeTiles } from './CountsTile';
 import { ReadoutCard } from './ReadoutCard';

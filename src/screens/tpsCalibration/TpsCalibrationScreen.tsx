@@ -1,5 +1,5 @@
 import { EngineBadge } from '../../components/connection/EngineBadge';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import { useCalibrationWizard } from '../../hooks/useCalibrationWizard';
 import { useDialogs } from '../../hooks/useDialogs';

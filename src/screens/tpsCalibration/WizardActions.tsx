@@ -1,5 +1,5 @@
-import { Button, type ButtonProps } from '../../components/Button';
-import { EqualColumns } from '../../components/EqualColumns';
+import { Button, type ButtonProps } from '../../components/controls/Button';
+import { EqualColumns } from '../../components/layout/EqualColumns';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/gestures';
 import { useAction } from '../../hooks/useAction';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';

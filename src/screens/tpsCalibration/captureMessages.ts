@@ -1,4 +1,4 @@
-import { getTravelCounts, MIN_TRAVEL_COUNTS, type TpsRange } from '../../domain/tpsCalibration';
+import { getTravelCounts, MIN_TRAVEL_COUNTS, type TpsRange } from '../../domain/tps/tpsCalibration';
 import type { CaptureRejection } from '../../store/calibrationWizardStore';
 import type { UserMessage } from '../../utils/appError';
 

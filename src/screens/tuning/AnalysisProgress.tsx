@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ProgressBar } from '../../components/ProgressBar';
+import { AppText } from '../../components/text/AppText';
+import { Button } from '../../components/controls/Button';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import { SCREEN_PADDING } from '../../theme/metrics';

@@ -1,11 +1,15 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { InfoRow } from '../../components/InfoRow';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/text/AppText';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/text/Icon';
+import { InfoRow } from '../../components/list/InfoRow';
+import { Touchable } from '../../components/controls/Touchable';
 import { RIDE_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
-import { formatSessionSize, formatSessionSubtitle, type SessionHeader } from '../../domain/session';
+import {
+  formatSessionSize,
+  formatSessionSubtitle,
+  type SessionHeader,
+} from '../../domain/recording/session';
 import type { RideConflict } from '../../domain/trimSuggestion/rideConflict';
 import { createThemedStyles } from '../../theme/paletteContext';
 

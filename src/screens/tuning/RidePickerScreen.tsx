@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Screen } from '../../components/layout/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRideSelection } from '../../hooks/useRideSelection';

@@ -1,11 +1,11 @@
 import sumBy from 'lodash/sumBy';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/text/AppText';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Notice } from '../../components/feedback/Notice';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Screen } from '../../components/layout/Screen';
 import { REJECTION_MESSAGES } from '../../constants/tuningMessages';
 import { listRejections } from '../../domain/trimSuggestion/rejectionReasons';
 import { useTuning } from '../../hooks/useTuning';

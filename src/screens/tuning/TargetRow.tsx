@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { NumberField } from '../../components/NumberField';
-import { SwitchRow } from '../../components/SwitchRow';
+import { AppText } from '../../components/text/AppText';
+import { NumberField } from '../../components/controls/NumberField';
+import { SwitchRow } from '../../components/controls/SwitchRow';
 import {
   getTargetRule,
   parseTargetDraft,
   type TargetDraft,
 } from '../../domain/trimSuggestion/targetDraft';
-import type { DisplayUnit } from '../../domain/units';
+import type { DisplayUnit } from '../../domain/display/units';
 
 interface TargetRowProps {
   draft: TargetDraft;

@@ -1,9 +1,9 @@
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EqualColumns } from '../../components/EqualColumns';
-import { Screen } from '../../components/Screen';
-import { SplitLayout } from '../../components/SplitLayout';
+import { AppText } from '../../components/text/AppText';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { Screen } from '../../components/layout/Screen';
+import { SplitLayout } from '../../components/layout/SplitLayout';
 import type { RowTarget } from '../../domain/trimSuggestion/rowTargets';
 import { useTargetForm } from '../../hooks/useTargetForm';
 import { useTuning } from '../../hooks/useTuning';

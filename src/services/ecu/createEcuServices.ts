@@ -9,7 +9,7 @@ import { startLinkWatchdog } from './linkWatchdog';
 import { createLiveData } from './liveData';
 import { createPoller } from './poller';
 import { createScanner } from './scanner';
-import { createWarningMonitor } from './warningMonitor';
+import { createWarningMonitor } from '../warnings/warningMonitor';
 import { createWidebandMonitor } from './widebandMonitor';
 
 /** The context, the link and the guards: what every feature's services are built on. */

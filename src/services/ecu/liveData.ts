@@ -5,8 +5,8 @@ import {
   STALE_AGE_MS,
   type EngineState,
   type Telemetry,
-} from '../../domain/telemetry';
-import { isCalibrated } from '../../domain/tpsCalibration';
+} from '../../domain/ecu/telemetry';
+import { isCalibrated } from '../../domain/tps/tpsCalibration';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createTelemetryStore, type TelemetryState } from '../../store/telemetryStore';

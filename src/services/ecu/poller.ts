@@ -1,4 +1,4 @@
-import { isFirmwareSupported } from '../../domain/firmwareVersion';
+import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import type { CommandResult } from '../../domain/protocol/commands';
 import { sleep, type Clock } from '../../platform/clock';
 import type { OperationLock } from '../guards/operationLock';

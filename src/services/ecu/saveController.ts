@@ -1,5 +1,5 @@
-import { isFirmwareSupported } from '../../domain/firmwareVersion';
-import { isCalibrated } from '../../domain/tpsCalibration';
+import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
+import { isCalibrated } from '../../domain/tps/tpsCalibration';
 import { getIsoDateTime } from '../../platform/clock';
 import type { ConnectedController } from '../../store/connectionStore';
 import type { ServiceContext } from '../serviceContext';

@@ -1,5 +1,5 @@
-import { hasWidebandInStatus } from '../../domain/firmwareVersion';
-import type { WidebandState } from '../../domain/telemetry';
+import { hasWidebandInStatus } from '../../domain/firmware/firmwareVersion';
+import type { WidebandState } from '../../domain/ecu/telemetry';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createWidebandStore } from '../../store/widebandStore';
 import type { ServiceContext } from '../serviceContext';

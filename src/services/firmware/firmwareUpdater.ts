@@ -1,9 +1,9 @@
-import { isJobActive, type FirmwareJob } from '../../domain/firmwareJob';
+import { isJobActive, type FirmwareJob } from '../../domain/firmware/firmwareJob';
 import {
   findImageMismatch,
   findUpdateWarnings,
   type UpdateWarning,
-} from '../../domain/firmwareUpdateRules';
+} from '../../domain/firmware/firmwareUpdateRules';
 import {
   createFirmwareStore,
   type FirmwareSelection,

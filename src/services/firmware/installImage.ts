@@ -1,5 +1,5 @@
-import type { FirmwareJob } from '../../domain/firmwareJob';
-import { isFirmwareSupported, isSameVersion } from '../../domain/firmwareVersion';
+import type { FirmwareJob } from '../../domain/firmware/firmwareJob';
+import { isFirmwareSupported, isSameVersion } from '../../domain/firmware/firmwareVersion';
 import type { FirmwareImage } from '../../domain/protocol/firmwareImage';
 import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';

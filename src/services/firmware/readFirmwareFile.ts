@@ -1,4 +1,4 @@
-import { FirmwareFileError } from '../../domain/firmwareFileError';
+import { FirmwareFileError } from '../../domain/firmware/firmwareFileError';
 import { parseFirmwareImage, type FirmwareImage } from '../../domain/protocol/firmwareImage';
 import { MAX_FIRMWARE_FILE_BYTE_COUNT } from '../../domain/protocol/firmwareImageLayout';
 import { sleep, type Clock } from '../../platform/clock';

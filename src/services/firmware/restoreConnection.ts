@@ -1,4 +1,4 @@
-import { STALE_AGE_MS } from '../../domain/telemetry';
+import { STALE_AGE_MS } from '../../domain/ecu/telemetry';
 import { waitForState } from '../../store/waitForState';
 import type { EcuServices } from '../ecu/createEcuServices';
 

@@ -1,4 +1,4 @@
-import type { FirmwareJob } from '../../domain/firmwareJob';
+import type { FirmwareJob } from '../../domain/firmware/firmwareJob';
 import { getUserMessage } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
 import { installImage, type Installation } from './installImage';

@@ -1,7 +1,10 @@
 import type { ControllerMapRecord } from '../../db/repositories/controllerMapRepository';
-import { isFirmwareSupported } from '../../domain/firmwareVersion';
-import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/trimTable';
-import { findTrimTableViolation, type TrimTableViolation } from '../../domain/trimTableRules';
+import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
+import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/fuelMap/trimTable';
+import {
+  findTrimTableViolation,
+  type TrimTableViolation,
+} from '../../domain/fuelMap/trimTableRules';
 import { TransportError } from '../../platform/transportError';
 import { createControllerMapStore, type ControllerMapState } from '../../store/controllerMapStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';

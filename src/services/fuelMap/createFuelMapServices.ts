@@ -1,4 +1,4 @@
-import type { MapWriteSource } from '../../domain/fuelMap';
+import type { MapWriteSource } from '../../domain/fuelMap/fuelMap';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { loadControllerMap } from './controllerMap';
 import { createMapEditor } from './mapEditor';

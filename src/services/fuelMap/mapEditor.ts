@@ -1,8 +1,13 @@
 import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual';
-import { createHistory, pushEdit, redoEdit, undoEdit } from '../../domain/editHistory';
-import type { FuelMap } from '../../domain/fuelMap';
-import { findTrimTableViolation } from '../../domain/trimTableRules';
+import {
+  createHistory,
+  pushEdit,
+  redoEdit,
+  undoEdit,
+} from '../../domain/fuelMap/editing/editHistory';
+import type { FuelMap } from '../../domain/fuelMap/fuelMap';
+import { findTrimTableViolation } from '../../domain/fuelMap/trimTableRules';
 import {
   createMapDraftStore,
   findActiveDraft,

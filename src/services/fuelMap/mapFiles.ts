@@ -1,6 +1,6 @@
-import type { FuelMap } from '../../domain/fuelMap';
+import type { FuelMap } from '../../domain/fuelMap/fuelMap';
 import { formatMapCsv, parseMapCsv } from '../../domain/mapCsv/mapCsv';
-import { normalizeName } from '../../domain/nameInput';
+import { normalizeName } from '../../domain/input/nameInput';
 import type { FileAccess } from '../../platform/fileAccess';
 import { AppError } from '../../utils/appError';
 import { createSafeFileName } from '../../utils/fileName';

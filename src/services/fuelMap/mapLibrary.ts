@@ -1,8 +1,8 @@
 import type { ControllerMapRecord } from '../../db/repositories/controllerMapRepository';
-import { MAX_MAP_NAME_LENGTH, type FuelMap } from '../../domain/fuelMap';
-import { createUniqueName } from '../../domain/nameInput';
-import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/trimTable';
-import { findTrimTableViolation } from '../../domain/trimTableRules';
+import { MAX_MAP_NAME_LENGTH, type FuelMap } from '../../domain/fuelMap/fuelMap';
+import { createUniqueName } from '../../domain/input/nameInput';
+import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/fuelMap/trimTable';
+import { findTrimTableViolation } from '../../domain/fuelMap/trimTableRules';
 import { getIsoDateTime } from '../../platform/clock';
 import { AppError } from '../../utils/appError';
 import { formatShortDateTime } from '../../utils/format';

@@ -1,5 +1,5 @@
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
-import type { BlockReason, GuardedOperation } from '../../domain/guards';
+import type { BlockReason, GuardedOperation } from '../../domain/guards/guards';
 import { AppError } from '../../utils/appError';
 
 export class GuardError extends AppError {

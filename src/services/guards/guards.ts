@@ -3,7 +3,7 @@ import {
   type BlockReason,
   type ExclusiveOperation,
   type GuardedOperation,
-} from '../../domain/guards';
+} from '../../domain/guards/guards';
 import type { ConnectedController } from '../../store/connectionStore';
 import type { Subscribe } from '../../utils/emitter';
 import type { ConnectionManager } from '../ecu/connectionManager';

@@ -1,5 +1,5 @@
 import once from 'lodash/once';
-import type { ExclusiveOperation } from '../../domain/guards';
+import type { ExclusiveOperation } from '../../domain/guards/guards';
 import { createOperationStore } from '../../store/operationStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { GuardError } from './guardError';

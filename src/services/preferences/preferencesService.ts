@@ -1,4 +1,4 @@
-import type { Preferences } from '../../domain/preferences';
+import type { Preferences } from '../../domain/preferences/preferences';
 import { createPreferencesStore } from '../../store/preferencesStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { ServiceContext } from '../serviceContext';

@@ -1,5 +1,5 @@
 import once from 'lodash/once';
-import type { AutomaticStopReason, Session } from '../../domain/session';
+import type { AutomaticStopReason, Session } from '../../domain/recording/session';
 import { getIsoDateTime } from '../../platform/clock';
 import type { RecordingProgress } from '../../store/recordingStore';
 import { formatDateTime } from '../../utils/format';

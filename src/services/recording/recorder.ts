@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
-import type { AutomaticStopReason } from '../../domain/session';
+import type { AutomaticStopReason } from '../../domain/recording/session';
 import type { CancelTimer } from '../../platform/clock';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import {

@@ -6,8 +6,8 @@ import {
   type AutomaticStopReason,
   type Sample,
   type SessionHeader,
-} from '../../domain/session';
-import type { Telemetry } from '../../domain/telemetry';
+} from '../../domain/recording/session';
+import type { Telemetry } from '../../domain/ecu/telemetry';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
 import type { ConnectionState } from '../../store/connectionStore';
 import type { RecordingProgress } from '../../store/recordingStore';

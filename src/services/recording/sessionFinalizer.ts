@@ -2,7 +2,7 @@ import {
   createSessionSummarizer,
   type SessionSummary,
 } from '../../domain/recording/sessionSummary';
-import type { AutomaticStopReason, SessionHeader } from '../../domain/session';
+import type { AutomaticStopReason, SessionHeader } from '../../domain/recording/session';
 import type { ServiceContext } from '../serviceContext';
 
 export interface SessionFinalizer {

@@ -2,7 +2,7 @@ import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
 import { CHART_GAP_THRESHOLD_MS } from '../../domain/recording/channelSummary';
 import { formatCsvRows, SESSION_CSV_HEADER } from '../../domain/recording/sessionCsv';
 import type { SessionSummary } from '../../domain/recording/sessionSummary';
-import type { Sample } from '../../domain/session';
+import type { Sample } from '../../domain/recording/session';
 import { AppError } from '../../utils/appError';
 import { createSafeFileName } from '../../utils/fileName';
 import type { ServiceContext } from '../serviceContext';

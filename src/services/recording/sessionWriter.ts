@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import chunk from 'lodash/chunk';
 import type { Repositories } from '../../db/createRepositories';
 import { SAMPLE_PAGE_SIZE } from '../../db/repositories/sampleRepository';
-import type { ControllerSnapshot, Sample } from '../../domain/session';
+import type { ControllerSnapshot, Sample } from '../../domain/recording/session';
 
 /** Buffers the samples of the active session. */
 interface SessionWriter {

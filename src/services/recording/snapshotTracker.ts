@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { LINK_LOSS_TIMEOUT_MS, type ControllerSnapshot } from '../../domain/session';
+import { LINK_LOSS_TIMEOUT_MS, type ControllerSnapshot } from '../../domain/recording/session';
 import type { ConnectedController } from '../../store/connectionStore';
 import type { CoreServices } from '../createCoreServices';
 

@@ -1,4 +1,4 @@
-import { isChangingController } from '../../domain/guards';
+import { isChangingController } from '../../domain/guards/guards';
 import { waitForState } from '../../store/waitForState';
 import type { CoreServices } from '../createCoreServices';
 import type { Recorder } from '../recording/recorder';

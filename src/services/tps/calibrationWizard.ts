@@ -1,6 +1,6 @@
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
-import type { BlockReason } from '../../domain/guards';
-import { isCalibrated } from '../../domain/tpsCalibration';
+import type { BlockReason } from '../../domain/guards/guards';
+import { isCalibrated } from '../../domain/tps/tpsCalibration';
 import { getIsoDateTime } from '../../platform/clock';
 import {
   createCalibrationWizardStore,

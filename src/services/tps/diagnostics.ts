@@ -1,6 +1,6 @@
 import type { CommandResult, DiagnosticReading } from '../../domain/protocol/commands';
-import { STALE_AGE_MS } from '../../domain/telemetry';
-import type { Timestamp } from '../../domain/timestamp';
+import { STALE_AGE_MS } from '../../domain/ecu/telemetry';
+import type { Timestamp } from '../../domain/ecu/timestamp';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
 import { createDiagnosticsStore, type DiagnosticsState } from '../../store/diagnosticsStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';

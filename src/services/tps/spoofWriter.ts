@@ -1,5 +1,5 @@
-import type { SpoofSettings } from '../../domain/spoofSettings';
-import type { EngineState } from '../../domain/telemetry';
+import type { SpoofSettings } from '../../domain/tps/spoofSettings';
+import type { EngineState } from '../../domain/ecu/telemetry';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { assertSameConnection } from '../guards/assertSameConnection';
 import { GuardError } from '../guards/guardError';

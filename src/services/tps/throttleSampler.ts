@@ -1,11 +1,11 @@
-import { findTpsRaw } from '../../domain/diagnostics';
+import { findTpsRaw } from '../../domain/tps/diagnostics';
 import type { DiagnosticReading } from '../../domain/protocol/commands';
 import {
   CAPTURE_POLL_INTERVAL_MS,
   CAPTURE_READING_COUNT,
   evaluateSteadiness,
   type Steadiness,
-} from '../../domain/throttleCapture';
+} from '../../domain/tps/throttleCapture';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createSteadinessStore } from '../../store/steadinessStore';
 import type { EcuServices } from '../ecu/createEcuServices';

@@ -1,6 +1,6 @@
 import omit from 'lodash/omit';
 import sumBy from 'lodash/sumBy';
-import type { CellSelection } from '../../domain/cellSelection';
+import type { CellSelection } from '../../domain/fuelMap/editing/cellSelection';
 import { analyzeEvidence } from '../../domain/trimSuggestion/analyzeEvidence';
 import { applySelectedProposals } from '../../domain/trimSuggestion/cellAnalysis';
 import {

@@ -1,4 +1,4 @@
-import { acceptInput } from '../../domain/inputResult';
+import { acceptInput } from '../../domain/input/inputResult';
 import { getElement } from '../../utils/getElement';
 import { createDialogs, type PromptOptions } from '../dialogStore';
 

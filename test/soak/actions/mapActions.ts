@@ -1,5 +1,5 @@
-import { isChangingController } from '../../../src/domain/guards';
-import { hashTrimTable } from '../../../src/domain/trimTable';
+import { isChangingController } from '../../../src/domain/guards/guards';
+import { hashTrimTable } from '../../../src/domain/fuelMap/trimTable';
 import { createPickedFile } from '../../support/fakePhone';
 import type { Oracles } from '../oracles/createOracles';
 import type { SoakContext } from '../soakContext';

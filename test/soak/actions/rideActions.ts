@@ -1,4 +1,4 @@
-import { SAMPLE_RATES_HZ } from '../../../src/domain/preferences';
+import { SAMPLE_RATES_HZ } from '../../../src/domain/preferences/preferences';
 import type { Oracles } from '../oracles/createOracles';
 import type { SoakContext } from '../soakContext';
 import { deleteRandomEntry, type WeightedActions } from './actionRunner';

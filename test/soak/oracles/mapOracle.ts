@@ -1,4 +1,4 @@
-import { hashTrimTable } from '../../../src/domain/trimTable';
+import { hashTrimTable } from '../../../src/domain/fuelMap/trimTable';
 import type { SoakContext } from '../soakContext';
 
 /** Checks that no saved map is lost or changed, and that "matches ECU" is true. */

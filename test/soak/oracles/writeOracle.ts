@@ -1,6 +1,6 @@
 import attempt from 'lodash/attempt';
 import isEqual from 'lodash/isEqual';
-import { isFirmwareSupported } from '../../../src/domain/firmwareVersion';
+import { isFirmwareSupported } from '../../../src/domain/firmware/firmwareVersion';
 import type { SoakContext } from '../soakContext';
 
 /** The age limit of a frame, plus the radio's delay in both directions. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { trimTableArbitrary } from '../../../../test/support/arbitraries';
 import { checkProperty } from '../../../../test/support/checkProperty';
-import { findTrimTableViolation } from '../../trimTableRules';
+import { findTrimTableViolation } from '../../fuelMap/trimTableRules';
 import { formatMapCsv, parseMapCsv } from '../mapCsv';
 
 const TABLE = {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { buildFirmwareImage } from '../../../../dev/simulator/firmwareImage';
 import { checkProperty } from '../../../../test/support/checkProperty';
-import { FirmwareFileError } from '../../firmwareFileError';
+import { FirmwareFileError } from '../../firmware/firmwareFileError';
 import { parseFirmwareImage } from '../firmwareImage';
 
 const hashBytes = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');

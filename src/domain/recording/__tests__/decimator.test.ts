@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { checkProperty } from '../../../../test/support/checkProperty';
-import { SAMPLE_RATES_HZ } from '../../preferences';
+import { SAMPLE_RATES_HZ } from '../../preferences/preferences';
 import { createDecimator } from '../decimator';
 import type { FrameStep } from '../frameStep';
 

@@ -1,4 +1,4 @@
-import { MIXTURE_UNITS } from '../../units';
+import { MIXTURE_UNITS } from '../../display/units';
 import { getTargetAfrByRow, resolveRowTargets } from '../rowTargets';
 import { createTargetDraft, parseTargetDraft } from '../targetDraft';
 

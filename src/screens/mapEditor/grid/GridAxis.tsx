@@ -1,9 +1,9 @@
 import { memo, type Dispatch } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import type { SelectionAction } from '../../../domain/cellSelection';
-import type { TableAxes } from '../../../domain/trimTable';
+import { AppText } from '../../../components/text/AppText';
+import { Touchable } from '../../../components/controls/Touchable';
+import type { SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
+import type { TableAxes } from '../../../domain/fuelMap/trimTable';
 import { useLiveCell } from './useLiveCell';
 
 interface AxisLabelProps {

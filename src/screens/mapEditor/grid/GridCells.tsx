@@ -1,9 +1,9 @@
 import type { Dispatch } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Touchable } from '../../../components/Touchable';
-import type { SelectionAction } from '../../../domain/cellSelection';
-import { getCell, type CellPosition, type TableAxes } from '../../../domain/trimTable';
+import { Touchable } from '../../../components/controls/Touchable';
+import type { SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
+import { getCell, type CellPosition, type TableAxes } from '../../../domain/fuelMap/trimTable';
 import type { Size } from '../../../hooks/useLayoutSize';
 import type { Palette } from '../../../theme/palette';
 import { usePalette } from '../../../theme/paletteContext';

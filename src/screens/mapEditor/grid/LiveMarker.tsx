@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
-import type { CellPosition, TableAxes } from '../../../domain/trimTable';
+import type { CellPosition, TableAxes } from '../../../domain/fuelMap/trimTable';
 import type { Size } from '../../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../../theme/paletteContext';
 import { CELL_MARGIN, CELL_RADIUS } from './gridMetrics';

@@ -1,7 +1,7 @@
 import { memo, useImperativeHandle, type Dispatch, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CellSelection, SelectionAction } from '../../../domain/cellSelection';
-import type { TableAxes } from '../../../domain/trimTable';
+import type { CellSelection, SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
+import type { TableAxes } from '../../../domain/fuelMap/trimTable';
 import { useLayoutSize, type Size } from '../../../hooks/useLayoutSize';
 import { AxisTitles, GridAxis } from './GridAxis';
 import { GridCells } from './GridCells';

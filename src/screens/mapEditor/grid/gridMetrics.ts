@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import type { TableAxes } from '../../../domain/trimTable';
+import type { TableAxes } from '../../../domain/fuelMap/trimTable';
 import type { Size } from '../../../hooks/useLayoutSize';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
-import type { CellSelection } from '../../../domain/cellSelection';
-import { getCell, mapCells, type CellPosition } from '../../../domain/trimTable';
+import type { CellSelection } from '../../../domain/fuelMap/editing/cellSelection';
+import { getCell, mapCells, type CellPosition } from '../../../domain/fuelMap/trimTable';
 import { useServices } from '../../../hooks/useServices';
 import type { ReadonlyStore } from '../../../store/readonlyStore';
 import type { GridViewport } from './useGridViewport';

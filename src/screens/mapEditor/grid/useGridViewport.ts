@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
-import type { CellPosition, TableAxes } from '../../../domain/trimTable';
+import type { CellPosition, TableAxes } from '../../../domain/fuelMap/trimTable';
 import type { Size } from '../../../hooks/useLayoutSize';
 import { AXIS_SIZE, computeCellPitch } from './gridMetrics';
 

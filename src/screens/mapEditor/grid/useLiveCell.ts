@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
-import { findNearestIndex } from '../../../domain/interpolation';
-import type { CellPosition, TableAxes } from '../../../domain/trimTable';
+import { findNearestIndex } from '../../../domain/fuelMap/interpolation';
+import type { CellPosition, TableAxes } from '../../../domain/fuelMap/trimTable';
 import { useTelemetry } from '../../../hooks/useTelemetry';
 import type { TelemetryState } from '../../../store/telemetryStore';
 

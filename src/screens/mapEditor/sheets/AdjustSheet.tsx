@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Button } from '../../../components/Button';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { countSelectedCells, type CellSelection } from '../../../domain/cellSelection';
-import type { InterpolationDirection } from '../../../domain/selectionBlending';
+import { AppText } from '../../../components/text/AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from '../../../components/controls/Button';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import {
+  countSelectedCells,
+  type CellSelection,
+} from '../../../domain/fuelMap/editing/cellSelection';
+import type { InterpolationDirection } from '../../../domain/fuelMap/editing/selectionBlending';
 import {
   AMOUNT_RULES,
   applyTableOperation,
   type TableOperation,
-} from '../../../domain/tableOperations';
-import { listTrimChanges, type TrimTable } from '../../../domain/trimTable';
+} from '../../../domain/fuelMap/editing/tableOperations';
+import { listTrimChanges, type TrimTable } from '../../../domain/fuelMap/trimTable';
 import { CARD_GAP } from '../../../theme/metrics';
 import { formatCount } from '../../../utils/format';
 import {

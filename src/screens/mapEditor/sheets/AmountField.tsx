@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { EqualColumns } from '../../../components/EqualColumns';
-import { NumberField } from '../../../components/NumberField';
+import { Button } from '../../../components/controls/Button';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
+import { NumberField } from '../../../components/controls/NumberField';
 import { formatSigned } from '../../../utils/format';
 import type { AmountInput } from './useAmountInput';
 

@@ -1,12 +1,12 @@
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Button } from '../../../components/Button';
+import { BottomSheet } from './BottomSheet';
+import { Button } from '../../../components/controls/Button';
 import {
   getCell,
   setCell,
   TRIM_RULE,
   type CellPosition,
   type TrimTable,
-} from '../../../domain/trimTable';
+} from '../../../domain/fuelMap/trimTable';
 import { formatSigned } from '../../../utils/format';
 import { getElement } from '../../../utils/getElement';
 import { AmountField } from './AmountField';

@@ -1,6 +1,9 @@
-import type { CellSelection } from '../../../domain/cellSelection';
-import type { AmountOperationKind, TableOperation } from '../../../domain/tableOperations';
-import type { TableAxes } from '../../../domain/trimTable';
+import type { CellSelection } from '../../../domain/fuelMap/editing/cellSelection';
+import type {
+  AmountOperationKind,
+  TableOperation,
+} from '../../../domain/fuelMap/editing/tableOperations';
+import type { TableAxes } from '../../../domain/fuelMap/trimTable';
 import { formatRange } from '../../../utils/format';
 
 export const KIND_OPTIONS = [

@@ -4,7 +4,7 @@ import {
   parseNumberInput,
   stepNumberInput,
   type NumberRule,
-} from '../../../domain/numberInput';
+} from '../../../domain/input/numberInput';
 import { useServices } from '../../../hooks/useServices';
 
 export type AmountInput = ReturnType<typeof useAmountInput>;

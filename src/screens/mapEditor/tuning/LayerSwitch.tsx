@@ -1,4 +1,4 @@
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { usePreferences } from '../../../hooks/usePreferences';
 import type { LayerName } from '../layers';
 

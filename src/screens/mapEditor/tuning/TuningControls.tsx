@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { countSelectedCells, type CellSelection } from '../../../domain/cellSelection';
+import { Button } from '../../../components/controls/Button';
+import {
+  countSelectedCells,
+  type CellSelection,
+} from '../../../domain/fuelMap/editing/cellSelection';
 import { applySelectedProposals } from '../../../domain/trimSuggestion/cellAnalysis';
-import { listTrimChanges } from '../../../domain/trimTable';
+import { listTrimChanges } from '../../../domain/fuelMap/trimTable';
 import { useServices } from '../../../hooks/useServices';
 import type { Tuning } from '../../../store/tuningStore';
 import { CARD_GAP } from '../../../theme/metrics';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { Touchable } from '../../../components/controls/Touchable';
 import { CONTROL_RADIUS } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/paletteContext';
 import { formatCount } from '../../../utils/format';

@@ -1,7 +1,7 @@
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { CONTROLLER_DEVICE_ID, DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
 import { createVirtualTime } from '../../../../test/support/virtualTime';
-import { hashTrimTable } from '../../../domain/trimTable';
+import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
 import { CommandTimeoutError } from '../link/commandErrors';
 import { createEcuLink } from '../link/ecuLink';
 

@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 import { buildFirmwareImage } from '../../../../dev/simulator/firmwareImage';
 import { NEW_IMAGE, startFirmwareApp } from '../../../../test/support/firmwareApp';
-import { estimateRemainingMs, getSentPct } from '../../../domain/firmwareJob';
+import { estimateRemainingMs, getSentPct } from '../../../domain/firmware/firmwareJob';
 
 test.each([247, 23])('installs an image at MTU %i, with the screen awake', async (mtu) => {
   const app = await startFirmwareApp({ mtu });

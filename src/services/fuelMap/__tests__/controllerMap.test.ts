@@ -5,7 +5,7 @@ import {
   replaceFirstTrim,
 } from '../../../../test/support/mapWrites';
 import { startConnectedApp } from '../../../../test/support/testApp';
-import { hashTrimTable } from '../../../domain/trimTable';
+import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
 
 const FACTORY_TABLE = DEFAULT_OPTIONS.trimTable;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
-import { applyTableOperation } from '../../../domain/tableOperations';
-import { setCell } from '../../../domain/trimTable';
+import { applyTableOperation } from '../../../domain/fuelMap/editing/tableOperations';
+import { setCell } from '../../../domain/fuelMap/trimTable';
 import { checkProperty } from '../../../../test/support/checkProperty';
 import {
   selectedTableArbitrary,

@@ -2,7 +2,7 @@ import { DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
 import { createPickedFile } from '../../../../test/support/fakePhone';
 import { EDITED_TABLE, replaceFirstTrim } from '../../../../test/support/mapWrites';
 import { startApp, startConnectedApp } from '../../../../test/support/testApp';
-import { hashTrimTable } from '../../../domain/trimTable';
+import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
 
 const FACTORY_TABLE = DEFAULT_OPTIONS.trimTable;
 

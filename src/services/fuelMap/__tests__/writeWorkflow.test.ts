@@ -7,7 +7,7 @@ import {
   reviewEditedMap,
   writeMap,
 } from '../../../../test/support/mapWrites';
-import { hashTrimTable } from '../../../domain/trimTable';
+import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
 
 const FACTORY_TABLE = DEFAULT_OPTIONS.trimTable;
 

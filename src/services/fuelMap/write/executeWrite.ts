@@ -1,5 +1,5 @@
-import type { FuelMap, MapWriteSource } from '../../../domain/fuelMap';
-import { hashTrimTable } from '../../../domain/trimTable';
+import type { FuelMap, MapWriteSource } from '../../../domain/fuelMap/fuelMap';
+import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
 import { getIsoDateTime } from '../../../platform/clock';
 import type { WriteOutcome, WriteProgress, WriteReview } from '../../../store/mapWriteStore';
 import { AppError, getUserMessage } from '../../../utils/appError';

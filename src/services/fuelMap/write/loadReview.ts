@@ -1,7 +1,7 @@
-import type { MapWriteSource } from '../../../domain/fuelMap';
-import { diffTables } from '../../../domain/tableDiff';
-import { formatGridSize, haveSameGridSize, pickTrimTable } from '../../../domain/trimTable';
-import { hasValidGridSize } from '../../../domain/trimTableRules';
+import type { MapWriteSource } from '../../../domain/fuelMap/fuelMap';
+import { diffTables } from '../../../domain/fuelMap/tableDiff';
+import { formatGridSize, haveSameGridSize, pickTrimTable } from '../../../domain/fuelMap/trimTable';
+import { hasValidGridSize } from '../../../domain/fuelMap/trimTableRules';
 import type { ConnectedController } from '../../../store/connectionStore';
 import type { WriteReview } from '../../../store/mapWriteStore';
 import { AppError } from '../../../utils/appError';

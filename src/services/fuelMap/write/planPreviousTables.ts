@@ -1,6 +1,6 @@
 import type { ControllerMapRecord } from '../../../db/repositories/controllerMapRepository';
-import type { MapWriteSource } from '../../../domain/fuelMap';
-import type { TrimTable } from '../../../domain/trimTable';
+import type { MapWriteSource } from '../../../domain/fuelMap/fuelMap';
+import type { TrimTable } from '../../../domain/fuelMap/trimTable';
 import type { WriteReview } from '../../../store/mapWriteStore';
 
 /** What Restore writes back, from the start of a write and from its verification. */

@@ -1,5 +1,5 @@
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/gestures';
-import type { MapWriteSource } from '../../../domain/fuelMap';
+import type { MapWriteSource } from '../../../domain/fuelMap/fuelMap';
 import { sleep } from '../../../platform/clock';
 import {
   createMapWriteStore,

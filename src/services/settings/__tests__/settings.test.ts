@@ -1,7 +1,7 @@
 import { startFirmwareApp } from '../../../../test/support/firmwareApp';
 import { startConnectedApp } from '../../../../test/support/testApp';
 import type { TestStorage } from '../../../../test/support/testStorage';
-import { DEFAULT_PREFERENCES } from '../../../domain/preferences';
+import { DEFAULT_PREFERENCES } from '../../../domain/preferences/preferences';
 
 const listFilledTables = ({ query }: TestStorage) =>
   query(`SELECT name FROM sqlite_schema WHERE type = 'table'`)

@@ -1,5 +1,5 @@
 import { startConnectedApp, type TestApp } from '../../../../test/support/testApp';
-import { findTpsRaw } from '../../../domain/diagnostics';
+import { findTpsRaw } from '../../../domain/tps/diagnostics';
 
 async function countPolls(app: TestApp, durationMs: number) {
   // Lets a poll that is in flight arrive first.

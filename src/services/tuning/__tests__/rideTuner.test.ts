@@ -3,7 +3,7 @@ import sum from 'lodash/sum';
 import { writeMap } from '../../../../test/support/mapWrites';
 import { recordRide, startRecording } from '../../../../test/support/recording';
 import { startConnectedApp } from '../../../../test/support/testApp';
-import { listTrimChanges, mapCells } from '../../../domain/trimTable';
+import { listTrimChanges, mapCells } from '../../../domain/fuelMap/trimTable';
 import { getDefaultTargetAfr } from '../../../domain/trimSuggestion/targetAfr';
 
 const FRAMES_PER_MINUTE = 20 * 60;

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { CONTROL_RADIUS } from '../../theme/metrics';
+import { createThemedStyles, usePalette } from '../../theme/paletteContext';
+import { FONT_FAMILIES } from '../../theme/typography';
+import { AppText } from '../text/AppText';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** For a field under a column heading. `label` remains its accessible name. */
+  isLabelHidden?: boolean;
+  errorMessage?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, isLabelHidden, errorMessage, leading, trailing, style, ...inputProps } = props;
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <AppText variant="label" tone="secondary">
+          {label}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          autoCorrect={false}
+          disableFullscreenUI
+          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={1.6}
+          placeholderTextColor={palette.secondary}
+          returnKeyType="done"
+          {...inputProps}
+          style={[styles.input, errorMessage !== undefined && styles.invalidInput, style]}
+        />
+        {trailing}
+      </View>
+      {errorMessage !== undefined && (
+        <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  field: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 12,
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.background,
+    color: palette.text,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 16,
+  },
+  invalidInput: { borderColor: palette.danger },
+}));

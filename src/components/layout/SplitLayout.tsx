@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { CARD_GAP } from '../../theme/metrics';
+
+type SectionName = 'leading' | 'trailing';
+
+interface SplitLayoutProps {
+  leading: ReactNode;
+  /** Makes the layout fill its parent's height. In portrait, this section takes the spare height. */
+  growingSection?: SectionName;
+  minHeight?: number;
+  /** The trailing section. */
+  children: ReactNode;
+}
+
+/** Puts `leading` above `children` or, in landscape, beside them. Rotating remounts neither. */
+export function SplitLayout({ leading, growingSection, minHeight, children }: SplitLayoutProps) {
+  const isLandscape = useIsLandscape();
+  const getSectionStyle = (name: SectionName) => [
+    styles.stack,
+    isLandscape ? styles.column : name === growingSection && styles.growing,
+  ];
+  return (
+    <View
+      style={[
+        styles.stack,
+        isLandscape && styles.row,
+        growingSection && styles.growing,
+        { minHeight },
+      ]}
+    >
+      {(isLandscape || leading !== null) && (
+        <View style={getSectionStyle('leading')}>{leading}</View>
+      )}
+      <View style={getSectionStyle('trailing')}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: CARD_GAP },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  growing: { flexGrow: 1 },
+});

@@ -1,0 +1,33 @@
+import { formatNumber } from '../../utils/format';
+import type { UnitPreferences } from '../preferences/preferences';
+
+/** How a stored value (rpm, %, AFR, °C) is displayed. */
+export interface DisplayUnit {
+  symbol: string;
+  decimalPlaces: number;
+  convert: (storedValue: number) => number;
+}
+
+/** The controller reports AFR on the petrol scale whatever the fuel. */
+const STOICHIOMETRIC_AFR = 14.7;
+
+const keepValue = (storedValue: number) => storedValue;
+
+export const RPM_UNIT: DisplayUnit = { symbol: 'rpm', decimalPlaces: 0, convert: keepValue };
+export const PERCENT_UNIT: DisplayUnit = { symbol: '%', decimalPlaces: 0, convert: keepValue };
+
+export const TEMPERATURE_UNITS: Record<UnitPreferences['tempUnit'], DisplayUnit> = {
+  celsius: { symbol: '°C', decimalPlaces: 0, convert: keepValue },
+  fahrenheit: { symbol: '°F', decimalPlaces: 0, convert: (celsius) => celsius * 1.8 + 32 },
+};
+
+export const MIXTURE_UNITS: Record<UnitPreferences['afrMode'], DisplayUnit> = {
+  afr: { symbol: 'AFR', decimalPlaces: 1, convert: keepValue },
+  lambda: { symbol: 'λ', decimalPlaces: 2, convert: (afr) => afr / STOICHIOMETRIC_AFR },
+};
+
+/** Formats `storedValue` in `unit`, without the symbol. A missing value is a dash. */
+export function formatInUnit(storedValue: number | null | undefined, unit: DisplayUnit): string {
+  const value = typeof storedValue === 'number' ? unit.convert(storedValue) : null;
+  return formatNumber(value, unit.decimalPlaces);
+}

@@ -1,0 +1,23 @@
+import type { SpoofSettings } from '../tps/spoofSettings';
+import type { TpsRange } from '../tps/tpsCalibration';
+
+/** What a connected controller reports about itself. */
+export interface ControllerInfo {
+  name: string;
+  model: string;
+  serial: string;
+  firmwareVersion: string;
+  tpsCalibration: TpsRange | null;
+  /** Null on unsupported firmware. */
+  spoofSettings: SpoofSettings | null;
+}
+
+/** A controller as of its last connection. */
+export interface Device {
+  id: string;
+  name: string;
+  firmwareVersion: string;
+  serial: string;
+  lastConnectedAt: string;
+  tpsCalibrated: boolean;
+}

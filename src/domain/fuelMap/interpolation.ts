@@ -1,0 +1,42 @@
+import { getElement } from '../../utils/getElement';
+import type { TrimTable } from './trimTable';
+
+export interface AxisInterval {
+  lowerIndex: number;
+  upperIndex: number;
+  /** The weight of the breakpoint at `upperIndex`, from 0 to 1. */
+  upperWeight: number;
+}
+
+/** Finds the two breakpoints around `value`. Outside the axis, both indices are the nearest end. */
+export function findAxisInterval(breakpoints: number[], value: number): AxisInterval {
+  const upperIndex = breakpoints.findIndex((breakpoint) => breakpoint > value);
+  if (upperIndex <= 0) {
+    const endIndex = upperIndex === 0 ? 0 : breakpoints.length - 1;
+    return { lowerIndex: endIndex, upperIndex: endIndex, upperWeight: 0 };
+  }
+  const lower = getElement(breakpoints, upperIndex - 1);
+  const upper = getElement(breakpoints, upperIndex);
+  return { lowerIndex: upperIndex - 1, upperIndex, upperWeight: (value - lower) / (upper - lower) };
+}
+
+/** The index of the breakpoint nearest to `value`; the upper one at a tie. */
+export function findNearestIndex(breakpoints: number[], value: number): number {
+  const { lowerIndex, upperIndex, upperWeight } = findAxisInterval(breakpoints, value);
+  return upperWeight < 0.5 ? lowerIndex : upperIndex;
+}
+
+/** Interpolates linearly in `values`, which has one element per breakpoint of the interval's axis. */
+export function interpolateAxis(values: number[], interval: AxisInterval): number {
+  const lower = getElement(values, interval.lowerIndex);
+  return lower + (getElement(values, interval.upperIndex) - lower) * interval.upperWeight;
+}
+
+/** The trim that the controller applies at an operating point: bilinear between breakpoints. */
+export function interpolateTrim(table: TrimTable, rpm: number, tpsPct: number): number {
+  const columns = findAxisInterval(table.rpmBreakpoints, rpm);
+  const rows = findAxisInterval(table.tpsBreakpoints, tpsPct);
+  const lower = interpolateAxis(getElement(table.cells, rows.lowerIndex), columns);
+  const upper = interpolateAxis(getElement(table.cells, rows.upperIndex), columns);
+  return lower + (upper - lower) * rows.upperWeight;
+}

@@ -1,0 +1,82 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { getElement } from '../../utils/getElement';
+import type { NumberRule } from '../input/numberInput';
+
+/** Fuel trims in percent. `cells` has one row per TPS breakpoint and one column per RPM breakpoint. */
+export interface TrimTable {
+  rpmBreakpoints: number[];
+  tpsBreakpoints: number[];
+  cells: number[][];
+}
+
+export type TableAxes = Pick<TrimTable, 'rpmBreakpoints' | 'tpsBreakpoints'>;
+
+export interface CellPosition {
+  rowIndex: number;
+  columnIndex: number;
+}
+
+export const MAX_BREAKPOINT_COUNT = 16;
+export const TRIM_RULE: NumberRule = { min: -50, max: 50, decimalPlaces: 0 };
+/** From this throttle, removing fuel can damage the engine. */
+export const HIGH_LOAD_TPS_PCT = 50;
+
+/** Drops every other field, such as the id and name of a `FuelMap`. */
+export function pickTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): TrimTable {
+  return { rpmBreakpoints, tpsBreakpoints, cells };
+}
+
+export function getCell<Cell>(cells: Cell[][], { rowIndex, columnIndex }: CellPosition): Cell {
+  return getElement(getElement(cells, rowIndex), columnIndex);
+}
+
+export function mapCells<Cell, Result>(
+  cells: Cell[][],
+  transformCell: (cell: Cell, position: CellPosition) => Result,
+): Result[][] {
+  return cells.map((row, rowIndex) =>
+    row.map((cell, columnIndex) => transformCell(cell, { rowIndex, columnIndex })),
+  );
+}
+
+/** Returns a copy of `cells` with `trim` at `position`. */
+export function setCell(cells: number[][], position: CellPosition, trim: number): number[][] {
+  return mapCells(cells, (oldTrim, { rowIndex, columnIndex }) =>
+    rowIndex === position.rowIndex && columnIndex === position.columnIndex ? trim : oldTrim,
+  );
+}
+
+export interface TrimChange {
+  position: CellPosition;
+  oldTrim: number;
+  newTrim: number;
+}
+
+/** The cells that differ between two grids of one size, row by row. */
+export function listTrimChanges(oldCells: number[][], newCells: number[][]): TrimChange[] {
+  return mapCells(oldCells, (oldTrim, position) => ({
+    position,
+    oldTrim,
+    newTrim: getCell(newCells, position),
+  }))
+    .flat()
+    .filter(({ oldTrim, newTrim }) => oldTrim !== newTrim);
+}
+
+/** The lowercase hex SHA-256 of the compact JSON text `[rpmBreakpoints,tpsBreakpoints,cells]`. */
+export function hashTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): string {
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify([rpmBreakpoints, tpsBreakpoints, cells]))));
+}
+
+export function haveSameGridSize(first: TrimTable, second: TrimTable): boolean {
+  return (
+    first.rpmBreakpoints.length === second.rpmBreakpoints.length &&
+    first.tpsBreakpoints.length === second.tpsBreakpoints.length
+  );
+}
+
+/** Columns × rows, such as "16 × 10". */
+export function formatGridSize(table: TrimTable): string {
+  return `${table.rpmBreakpoints.length} × ${table.tpsBreakpoints.length}`;
+}

@@ -1,0 +1,57 @@
+import { isFirmwareSupported } from '../firmware/firmwareVersion';
+import type { EngineState } from '../ecu/telemetry';
+
+/** At most one of these runs at a time. */
+export type ExclusiveOperation =
+  'mapWrite' | 'calibration' | 'spoofWrite' | 'firmwareUpdate' | 'recording';
+
+/** A disconnect during such an operation would leave the controller in an unverified state. */
+export const isChangingController = (operation: ExclusiveOperation | null) =>
+  operation !== null && operation !== 'recording';
+
+/** `read` is any rider-initiated command that changes nothing on the controller. */
+export type GuardedOperation = ExclusiveOperation | 'read';
+
+export type BlockReason =
+  | 'notConnected'
+  | 'firmwareUnsupported'
+  | 'engineRunning'
+  | 'engineStateUnknown'
+  | 'recordingActive'
+  | 'operationActive';
+
+export interface GuardInputs {
+  /** Null while no controller is connected. */
+  firmwareVersion: string | null;
+  engineState: EngineState;
+  /** The holder of the operation lock, unless that is the caller. */
+  otherOperation: ExclusiveOperation | null;
+}
+
+interface Requirements {
+  needsSupportedFirmware: boolean;
+  needsStoppedEngine: boolean;
+}
+
+const REQUIREMENTS: Record<GuardedOperation, Requirements> = {
+  mapWrite: { needsSupportedFirmware: true, needsStoppedEngine: true },
+  calibration: { needsSupportedFirmware: true, needsStoppedEngine: true },
+  spoofWrite: { needsSupportedFirmware: true, needsStoppedEngine: false },
+  firmwareUpdate: { needsSupportedFirmware: false, needsStoppedEngine: true },
+  recording: { needsSupportedFirmware: false, needsStoppedEngine: false },
+  read: { needsSupportedFirmware: true, needsStoppedEngine: false },
+};
+
+/** Returns the first reason that `operation` must not run, or null if it is allowed. */
+export function evaluateGuards(
+  operation: GuardedOperation,
+  { firmwareVersion, engineState, otherOperation }: GuardInputs,
+): BlockReason | null {
+  const { needsSupportedFirmware, needsStoppedEngine } = REQUIREMENTS[operation];
+  if (firmwareVersion === null) return 'notConnected';
+  if (needsSupportedFirmware && !isFirmwareSupported(firmwareVersion)) return 'firmwareUnsupported';
+  if (needsStoppedEngine && engineState === 'running') return 'engineRunning';
+  if (needsStoppedEngine && engineState === 'unknown') return 'engineStateUnknown';
+  if (otherOperation === 'recording') return operation === 'read' ? null : 'recordingActive';
+  return otherOperation === null ? null : 'operationActive';
+}

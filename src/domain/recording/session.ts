@@ -1,0 +1,53 @@
+import { formatCount, formatDateTime, formatDuration } from '../../utils/format';
+import type { SpoofSettings } from '../tps/spoofSettings';
+import type { SensorValues } from '../ecu/telemetry';
+import type { TpsRange } from '../tps/tpsCalibration';
+import type { TrimTable } from '../fuelMap/trimTable';
+
+export const MAX_SESSION_NAME_LENGTH = 60;
+export const MAX_SESSION_DURATION_MS = 4 * 60 * 60 * 1000;
+/** This long without a frame counts as a lost link. */
+export const LINK_LOSS_TIMEOUT_MS = 30_000;
+
+export interface Sample extends SensorValues {
+  /** Milliseconds from the start of the session. Strictly increasing. */
+  t: number;
+}
+
+/** The controller's settings during a ride. Every field is null if they did not stay the same. */
+export interface ControllerSnapshot {
+  /** Also null if the table was not read. */
+  trimTable: TrimTable | null;
+  tpsCalibration: TpsRange | null;
+  spoofSettings: SpoofSettings | null;
+}
+
+export type AutomaticStopReason = 'linkLost' | 'timeLimit' | 'appClosed';
+
+/** A session without its snapshot, which is costly to load for a list. */
+export interface SessionHeader {
+  id: string;
+  name: string;
+  deviceId: string;
+  startedAt: string;
+  /** `startedAt` plus the last sample's `t`, so that a clock change cannot distort the duration. */
+  endedAt: string | null;
+  sampleRateHz: number;
+  sampleCount: number;
+  state: 'recording' | 'complete' | 'interrupted';
+}
+
+export interface Session extends SessionHeader, ControllerSnapshot {}
+
+/** Such as "22:34 · 20,317 samples". Null until the session has ended. */
+export function formatSessionSize({ startedAt, endedAt, sampleCount }: SessionHeader) {
+  if (endedAt === null) return null;
+  const durationMs = Date.parse(endedAt) - Date.parse(startedAt);
+  return `${formatDuration(durationMs)} · ${formatCount(sampleCount, 'sample')}`;
+}
+
+/** The start time to show under the name; undefined if the name is that same text, as by default. */
+export function formatSessionSubtitle({ name, startedAt }: SessionHeader): string | undefined {
+  const startText = formatDateTime(startedAt);
+  return startText === name ? undefined : startText;
+}

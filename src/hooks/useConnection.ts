@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { Device } from '../domain/ecu/device';
-import type { ConnectedController, ConnectionState } from '../store/connectionStore';
+import type { ConnectedController, ConnectionState } from '../services/ecu/connectionStore';
 import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';
 

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { DiagnosticsState } from '../store/diagnosticsStore';
+import type { DiagnosticsState } from '../services/tps/diagnostics';
 import { useFocusedStore } from './useFocusedStore';
 import { useServices } from './useServices';
 

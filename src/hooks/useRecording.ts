@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { AutomaticStopReason } from '../domain/recording/session';
-import type { RecordingState } from '../store/recordingStore';
+import type { RecordingState } from '../services/recording/recordingStore';
 import { useEntityDialogs } from './useEntityDialogs';
 import { useServices } from './useServices';
 

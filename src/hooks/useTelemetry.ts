@@ -2,7 +2,7 @@ import type { EngineWarning } from '../domain/warnings/engineWarnings';
 import { getGaugePositionPct, type GaugeRange } from '../domain/display/gaugeScales';
 import { deriveEngineState, type EngineState, type ChannelKey } from '../domain/ecu/telemetry';
 import { formatInUnit } from '../domain/display/units';
-import type { TelemetryState } from '../store/telemetryStore';
+import type { TelemetryState } from '../services/ecu/liveData';
 import { useFocusedStore } from './useFocusedStore';
 import { useChannelUnit } from './usePreferences';
 import { useServices } from './useServices';

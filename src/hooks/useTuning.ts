@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { TuningState } from '../store/tuningStore';
+import type { TuningState } from '../services/tuning/tuningStore';
 import { useServices } from './useServices';
 
 export function useTuning<Selection>(select: (state: TuningState) => Selection) {

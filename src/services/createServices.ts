@@ -4,7 +4,7 @@ import { openDatabase } from '../db/database';
 import type { AppDependencies } from '../platform/appDependencies';
 import { createEmitter } from '../utils/emitter';
 import { createCoreServices } from './createCoreServices';
-import { createFirmwareServices } from './firmware/createFirmwareServices';
+import { createFirmwareUpdater } from './firmware/firmwareUpdater';
 import { createRecordingServices } from './recording/createRecordingServices';
 import type { ServiceContext } from './serviceContext';
 import { createSettingsService } from './settings/settingsService';
@@ -21,7 +21,7 @@ async function wireServices(context: ServiceContext) {
     ...recordingServices,
     rideTuner: createRideTuner(coreServices),
     ...createTpsServices(coreServices),
-    ...createFirmwareServices(coreServices),
+    firmwareUpdater: createFirmwareUpdater(coreServices),
     settings: createSettingsService({ ...coreServices, ...recordingServices }),
   };
 }

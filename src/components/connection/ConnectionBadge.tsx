@@ -1,5 +1,5 @@
 import { useConnection } from '../../hooks/useConnection';
-import type { ConnectionState } from '../../store/connectionStore';
+import type { ConnectionState } from '../../services/ecu/connectionStore';
 import { StatusPill, type StatusPillProps } from '../text/StatusPill';
 
 const STATUS_PILLS: Record<ConnectionState['status'], StatusPillProps> = {

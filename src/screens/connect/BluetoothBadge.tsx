@@ -1,5 +1,5 @@
 import { StatusPill, type StatusPillProps } from '../../components/text/StatusPill';
-import { useScan } from '../../hooks/useScan';
+import { useScan } from './useScan';
 import type { BluetoothAvailability } from '../../platform/bluetoothAccess';
 
 const AVAILABILITY_PILLS: Record<BluetoothAvailability | 'unknown', StatusPillProps> = {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/text/AppText';
-import { useScan } from '../../hooks/useScan';
-import type { ScanState } from '../../store/scanStore';
+import { useScan } from './useScan';
+import type { ScanState } from '../../services/ecu/scanStore';
 import type { UserMessage } from '../../utils/appError';
 import { ScanLogo } from './ScanLogo';
 

@@ -3,7 +3,7 @@ import { Button } from '../../components/controls/Button';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useFirmware } from '../../hooks/useFirmware';
+import { useFirmware } from './useFirmware';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { getJobMessage } from './jobMessage';

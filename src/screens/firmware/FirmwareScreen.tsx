@@ -5,7 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { isJobActive } from '../../domain/firmware/firmwareJob';
 import { useController } from '../../hooks/useConnection';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useFirmware } from '../../hooks/useFirmware';
+import { useFirmware } from './useFirmware';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { FileReview } from './FileReview';

@@ -3,7 +3,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { StepList } from '../../components/list/StepList';
 import { useConnection } from '../../hooks/useConnection';
-import { useJobStatus } from '../../hooks/useFirmware';
+import { useJobStatus } from './useFirmware';
 import { getJobMessage } from './jobMessage';
 import { getJobSteps } from './jobSteps';
 import { TransferCard } from './TransferCard';

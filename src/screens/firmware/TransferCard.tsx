@@ -9,7 +9,7 @@ import {
   getSentPct,
   type FirmwareJob,
 } from '../../domain/firmware/firmwareJob';
-import { useFirmware } from '../../hooks/useFirmware';
+import { useFirmware } from './useFirmware';
 import type { ColorName } from '../../theme/palette';
 import { formatDuration } from '../../utils/format';
 

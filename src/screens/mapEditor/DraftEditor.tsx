@@ -13,7 +13,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
-import type { MapDraft } from '../../store/mapDraftStore';
+import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
 import { usePalette } from '../../theme/paletteContext';
 import { formatCount, formatShortDateTime } from '../../utils/format';
 import { EditorLayout } from './EditorLayout';

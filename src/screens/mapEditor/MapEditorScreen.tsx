@@ -2,7 +2,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { useMapDraft } from '../../hooks/useMapDraft';
+import { useMapDraft } from './useMapDraft';
 import type { RouteProps } from '../../navigation/routes';
 import { DraftEditor } from './DraftEditor';
 

@@ -2,8 +2,8 @@ import { applyProposals, type CellAnalysis } from '../../domain/trimSuggestion/c
 import { COVERAGE } from '../../domain/trimSuggestion/thresholds';
 import { getCell, mapCells } from '../../domain/fuelMap/trimTable';
 import { formatInUnit, type DisplayUnit } from '../../domain/display/units';
-import type { MapDraft } from '../../store/mapDraftStore';
-import type { Tuning } from '../../store/tuningStore';
+import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
+import type { Tuning } from '../../services/tuning/tuningStore';
 import { getCoverageShade, getTrimColorScale } from '../../theme/heat';
 import type { Palette } from '../../theme/palette';
 import { formatSigned, MISSING_VALUE } from '../../utils/format';

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { Screen } from '../../components/layout/Screen';
-import { useWriteWorkflow } from '../../hooks/useWriteWorkflow';
+import { useWriteWorkflow } from './useWriteWorkflow';
 import type { RouteProps } from '../../navigation/routes';
 import { WriteContent } from './WriteContent';
 import { WriteFooter } from './WriteFooter';

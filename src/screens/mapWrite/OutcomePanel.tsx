@@ -6,7 +6,7 @@ import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useControllerMapRecord } from '../../hooks/useMapLibrary';
 import type { RouteProps } from '../../navigation/routes';
-import type { WriteOutcome, WriteProgress } from '../../store/mapWriteStore';
+import type { WriteOutcome, WriteProgress } from '../../services/fuelMap/write/mapWriteStore';
 import { CARD_GAP } from '../../theme/metrics';
 import { describeOutcome } from './writeMessages';
 

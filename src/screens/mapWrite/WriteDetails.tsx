@@ -2,7 +2,11 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { StepList } from '../../components/list/StepList';
-import type { WriteOutcome, WriteProgress, WriteReview } from '../../store/mapWriteStore';
+import type {
+  WriteOutcome,
+  WriteProgress,
+  WriteReview,
+} from '../../services/fuelMap/write/mapWriteStore';
 import { CellChangeList } from './CellChangeList';
 import { ChangeSummary } from './ChangeSummary';
 import { listSteps, listWarnings } from './writeMessages';

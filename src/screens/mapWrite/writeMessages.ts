@@ -1,7 +1,11 @@
 import type { Step } from '../../components/list/StepList';
 import type { TableDiff, ValueChange } from '../../domain/fuelMap/tableDiff';
 import { formatGridSize } from '../../domain/fuelMap/trimTable';
-import type { WriteOutcome, WriteProgress, WriteReview } from '../../store/mapWriteStore';
+import type {
+  WriteOutcome,
+  WriteProgress,
+  WriteReview,
+} from '../../services/fuelMap/write/mapWriteStore';
 import type { UserMessage } from '../../utils/appError';
 import { formatRange } from '../../utils/format';
 

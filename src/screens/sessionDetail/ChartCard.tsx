@@ -7,7 +7,7 @@ import { CHANNELS } from '../../constants/channels';
 import type { SessionSummary } from '../../domain/recording/sessionSummary';
 import type { ChannelKey } from '../../domain/ecu/telemetry';
 import { formatInUnit } from '../../domain/display/units';
-import type { ScrubberStore } from '../../store/scrubberStore';
+import type { ScrubberStore } from './scrubberStore';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { ChannelChart, PLOT_INSETS } from './ChannelChart';
 import { ScrubSurface } from './ScrubSurface';

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { ScrubberStore } from '../../store/scrubberStore';
+import type { ScrubberStore } from './scrubberStore';
 
 /** A drag that first moves this far sideways scrubs; one that first moves this far vertically scrolls. */
 const DRAG_THRESHOLD = 8;

@@ -6,7 +6,7 @@ import { CHANNELS } from '../../constants/channels';
 import { CHANNEL_KEYS, type ChannelKey } from '../../domain/ecu/telemetry';
 import { formatInUnit } from '../../domain/display/units';
 import { useSampleAt } from '../../hooks/useSessions';
-import type { ScrubberStore } from '../../store/scrubberStore';
+import type { ScrubberStore } from './scrubberStore';
 import { getUserMessage } from '../../utils/appError';
 import { formatPreciseDuration } from '../../utils/format';
 import { TimeSlider } from './TimeSlider';

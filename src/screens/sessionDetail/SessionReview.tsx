@@ -9,7 +9,7 @@ import { formatSessionSize, type SessionHeader } from '../../domain/recording/se
 import { CHANNEL_KEYS } from '../../domain/ecu/telemetry';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useSessionSummary } from '../../hooks/useSessions';
-import { createScrubberStore } from '../../store/scrubberStore';
+import { createScrubberStore } from './scrubberStore';
 import { CARD_GAP } from '../../theme/metrics';
 import { ChartCard } from './ChartCard';
 import { ExportButton } from './ExportButton';

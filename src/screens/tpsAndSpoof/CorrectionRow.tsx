@@ -4,7 +4,7 @@ import { AppText } from '../../components/text/AppText';
 import { IconButton } from '../../components/controls/IconButton';
 import { NumberField } from '../../components/controls/NumberField';
 import { SPOOF_RULES, type CorrectionDraft } from '../../domain/tps/spoofDraft';
-import type { SpoofForm } from '../../hooks/useSpoofForm';
+import type { SpoofForm } from './useSpoofForm';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 
 interface CorrectionRowProps extends CorrectionDraft {

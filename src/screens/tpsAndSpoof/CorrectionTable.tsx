@@ -9,7 +9,7 @@ import {
   type CorrectionDraft,
   type ParsedCorrection,
 } from '../../domain/tps/spoofDraft';
-import type { SpoofForm } from '../../hooks/useSpoofForm';
+import type { SpoofForm } from './useSpoofForm';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { getElement } from '../../utils/getElement';
 import { CorrectionHeadings, CorrectionRow } from './CorrectionRow';

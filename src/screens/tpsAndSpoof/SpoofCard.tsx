@@ -3,7 +3,7 @@ import { NumberField } from '../../components/controls/NumberField';
 import { SectionCard } from '../../components/layout/SectionCard';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { SPOOF_RULES } from '../../domain/tps/spoofDraft';
-import type { SpoofForm } from '../../hooks/useSpoofForm';
+import type { SpoofForm } from './useSpoofForm';
 import { CorrectionTable } from './CorrectionTable';
 
 export function SpoofCard({ form }: { form: SpoofForm }) {

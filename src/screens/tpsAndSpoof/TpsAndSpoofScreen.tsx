@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useIsFirmwareUnsupported } from '../../hooks/useBlockReason';
 import { useController, useLinkedDevice } from '../../hooks/useConnection';
-import { useSpoofForm } from '../../hooks/useSpoofForm';
+import { useSpoofForm } from './useSpoofForm';
 import { CalibrationCard } from './CalibrationCard';
 import { SpoofCard } from './SpoofCard';
 import { describeSpoofOutcome } from './spoofMessages';

@@ -3,7 +3,7 @@ import zip from 'lodash/zip';
 import type { NoticeProps } from '../../components/feedback/Notice';
 import type { ParsedSpoofDraft } from '../../domain/tps/spoofDraft';
 import type { SpoofSettings } from '../../domain/tps/spoofSettings';
-import type { SpoofForm } from '../../hooks/useSpoofForm';
+import type { SpoofForm } from './useSpoofForm';
 import { formatSigned } from '../../utils/format';
 
 /** Names the first stored value that differs, since a whole table would fill the screen. */

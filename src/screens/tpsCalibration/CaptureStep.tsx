@@ -4,7 +4,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { findTpsRaw } from '../../domain/tps/diagnostics';
 import { useDiagnostics } from '../../hooks/useDiagnostics';
 import { useServices } from '../../hooks/useServices';
-import type { CaptureRejection } from '../../store/calibrationWizardStore';
+import type { CaptureRejection } from '../../services/tps/calibrationWizardStore';
 import { describeRejection } from './captureMessages';
 import { CountsTile } from './CountsTile';
 import { SensorCard } from './SensorCard';

@@ -5,7 +5,7 @@ import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import type { BlockReason } from '../../domain/guards/guards';
 import type { TpsRange } from '../../domain/tps/tpsCalibration';
 import { useController } from '../../hooks/useConnection';
-import type { CalibrationStep } from '../../store/calibrationWizardStore';
+import type { CalibrationStep } from '../../services/tps/calibrationWizardStore';
 import { CalibrationOutcome } from './CalibrationOutcome';
 import { CountsTile, RangeTiles } from './CountsTile';
 import { RangeComparison } from './RangeComparison';

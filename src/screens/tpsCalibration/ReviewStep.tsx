@@ -5,7 +5,7 @@ import {
   type TpsRange,
 } from '../../domain/tps/tpsCalibration';
 import { useController } from '../../hooks/useConnection';
-import type { SettingWriteState } from '../../store/settingWriteStore';
+import type { SettingWriteState } from '../../services/tps/settingWriteStore';
 import { formatNumber } from '../../utils/format';
 import { CalibrationOutcome } from './CalibrationOutcome';
 import { RangeTiles } from './CountsTile';

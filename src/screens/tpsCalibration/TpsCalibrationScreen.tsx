@@ -1,7 +1,7 @@
 import { EngineBadge } from '../../components/connection/EngineBadge';
 import { Screen } from '../../components/layout/Screen';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
-import { useCalibrationWizard } from '../../hooks/useCalibrationWizard';
+import { useCalibrationWizard } from './useCalibrationWizard';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';

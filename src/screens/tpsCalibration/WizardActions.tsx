@@ -6,8 +6,8 @@ import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
-import type { CalibrationStep } from '../../store/calibrationWizardStore';
-import type { SettingWriteState } from '../../store/settingWriteStore';
+import type { CalibrationStep } from '../../services/tps/calibrationWizardStore';
+import type { SettingWriteState } from '../../services/tps/settingWriteStore';
 
 interface WizardActionsProps {
   stepName: CalibrationStep['name'];

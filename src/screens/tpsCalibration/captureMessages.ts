@@ -1,5 +1,5 @@
 import { getTravelCounts, MIN_TRAVEL_COUNTS, type TpsRange } from '../../domain/tps/tpsCalibration';
-import type { CaptureRejection } from '../../store/calibrationWizardStore';
+import type { CaptureRejection } from '../../services/tps/calibrationWizardStore';
 import type { UserMessage } from '../../utils/appError';
 
 const UNSTEADY_DETAILS = {

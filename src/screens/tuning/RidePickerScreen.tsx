@@ -7,7 +7,7 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useRideSelection } from '../../hooks/useRideSelection';
+import { useRideSelection } from './useRideSelection';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import type { RouteProps } from '../../navigation/routes';

@@ -5,7 +5,7 @@ import { EqualColumns } from '../../components/layout/EqualColumns';
 import { Screen } from '../../components/layout/Screen';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import type { RowTarget } from '../../domain/trimSuggestion/rowTargets';
-import { useTargetForm } from '../../hooks/useTargetForm';
+import { useTargetForm } from './useTargetForm';
 import { useTuning } from '../../hooks/useTuning';
 import { TargetRow } from './TargetRow';
 

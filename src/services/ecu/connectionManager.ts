@@ -5,7 +5,7 @@ import {
   DISCONNECTED_STATE,
   type ConnectedController,
   type ConnectionState,
-} from '../../store/connectionStore';
+} from './connectionStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { OperationLock } from '../guards/operationLock';
 import type { PreferencesService } from '../preferences/preferencesService';

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import { createStore } from 'zustand/vanilla';
 import { isAfrPlausible, type TelemetryFrame } from '../../domain/protocol/frames';
 import {
   deriveEngineState,
@@ -9,7 +10,6 @@ import {
 import { isCalibrated } from '../../domain/tps/tpsCalibration';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { createTelemetryStore, type TelemetryState } from '../../store/telemetryStore';
 import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { ServiceContext } from '../serviceContext';
 import type { ConnectionManager } from './connectionManager';
@@ -18,6 +18,12 @@ import type { WidebandMonitor } from './widebandMonitor';
 
 /** One display frame. Frames that arrive faster are coalesced, so a burst leaves no backlog. */
 const MIN_PUBLISH_INTERVAL_MS = 16;
+
+export interface TelemetryState {
+  /** The latest reading. It stays after a drop, as stale. */
+  telemetry: Telemetry | null;
+  isStale: boolean;
+}
 
 export interface LiveData {
   /** The latest reading, for display. */
@@ -36,7 +42,7 @@ interface LiveDataDependencies extends ServiceContext {
 
 export function createLiveData(dependencies: LiveDataDependencies): LiveData {
   const { link, connection, wideband, clock, lifecycle, onDispose } = dependencies;
-  const store = createTelemetryStore();
+  const store = createStore<TelemetryState>(() => ({ telemetry: null, isStale: true }));
   const readings = createEmitter<Telemetry>();
   /** The latest reading of the current connection. */
   let latest: Telemetry | null = null;

@@ -1,4 +1,4 @@
-import type { ConnectedController } from '../../store/connectionStore';
+import type { ConnectedController } from './connectionStore';
 import type { Unsubscribe } from '../../utils/emitter';
 import type { ConnectionManager } from './connectionManager';
 

@@ -1,7 +1,7 @@
 import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import { isCalibrated } from '../../domain/tps/tpsCalibration';
 import { getIsoDateTime } from '../../platform/clock';
-import type { ConnectedController } from '../../store/connectionStore';
+import type { ConnectedController } from './connectionStore';
 import type { ServiceContext } from '../serviceContext';
 
 /** Stores what `controller` reported. The controller, not the database, is the source of truth. */

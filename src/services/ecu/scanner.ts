@@ -1,6 +1,6 @@
 import type { BluetoothAvailability } from '../../platform/bluetoothAccess';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { createScanStore, type ScanState } from '../../store/scanStore';
+import { createScanStore, type ScanState } from './scanStore';
 import type { ServiceContext } from '../serviceContext';
 import { createAdvertisementCollector } from './advertisementCollector';
 import type { ConnectionManager } from './connectionManager';

@@ -1,7 +1,7 @@
+import { createStore } from 'zustand/vanilla';
 import { hasWidebandInStatus } from '../../domain/firmware/firmwareVersion';
 import type { WidebandState } from '../../domain/ecu/telemetry';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { createWidebandStore } from '../../store/widebandStore';
 import type { ServiceContext } from '../serviceContext';
 import type { ConnectionManager } from './connectionManager';
 import type { EcuLink } from './link/ecuLink';
@@ -22,7 +22,7 @@ interface WidebandDependencies extends ServiceContext {
 
 export function createWidebandMonitor(dependencies: WidebandDependencies): WidebandMonitor {
   const { link, connection, startPolling, onDispose } = dependencies;
-  const store = createWidebandStore();
+  const store = createStore<WidebandState>(() => 'unknown');
 
   function applyFlag({ wb }: { wb?: 0 | 1 }) {
     if (wb !== undefined) store.setState(wb === 1 ? 'polling' : 'idle');

@@ -4,11 +4,7 @@ import {
   findUpdateWarnings,
   type UpdateWarning,
 } from '../../domain/firmware/firmwareUpdateRules';
-import {
-  createFirmwareStore,
-  type FirmwareSelection,
-  type FirmwareState,
-} from '../../store/firmwareStore';
+import { createFirmwareStore, type FirmwareSelection, type FirmwareState } from './firmwareStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { getUserMessage } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';

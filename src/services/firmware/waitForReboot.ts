@@ -1,5 +1,5 @@
 import { getAgeMs, getTimestamp, sleep } from '../../platform/clock';
-import type { ConnectedController } from '../../store/connectionStore';
+import type { ConnectedController } from '../ecu/connectionStore';
 import type { EcuServices } from '../ecu/createEcuServices';
 
 const REBOOT_TIMEOUT_MS = 60_000;

@@ -6,7 +6,7 @@ import {
   type TrimTableViolation,
 } from '../../domain/fuelMap/trimTableRules';
 import { TransportError } from '../../platform/transportError';
-import { createControllerMapStore, type ControllerMapState } from '../../store/controllerMapStore';
+import { createControllerMapStore, type ControllerMapState } from './controllerMapStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { createPersistentWriteSender } from '../ecu/link/persistentWriteSender';

@@ -13,7 +13,7 @@ import {
   findActiveDraft,
   type MapDraft,
   type MapDraftState,
-} from '../../store/mapDraftStore';
+} from './mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { MapLibrary } from './mapLibrary';
 

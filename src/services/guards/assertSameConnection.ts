@@ -1,5 +1,5 @@
 import { TransportError } from '../../platform/transportError';
-import type { ConnectedController } from '../../store/connectionStore';
+import type { ConnectedController } from '../ecu/connectionStore';
 
 /** A check or a confirmation holds only for the connection that it was made on. */
 export function assertSameConnection(

@@ -4,7 +4,7 @@ import {
   type ExclusiveOperation,
   type GuardedOperation,
 } from '../../domain/guards/guards';
-import type { ConnectedController } from '../../store/connectionStore';
+import type { ConnectedController } from '../ecu/connectionStore';
 import type { Subscribe } from '../../utils/emitter';
 import type { ConnectionManager } from '../ecu/connectionManager';
 import type { LiveData } from '../ecu/liveData';

@@ -1,5 +1,5 @@
+import { createStore } from 'zustand/vanilla';
 import type { Preferences } from '../../domain/preferences/preferences';
-import { createPreferencesStore } from '../../store/preferencesStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { ServiceContext } from '../serviceContext';
 
@@ -16,7 +16,8 @@ export interface PreferencesService {
 export async function loadPreferencesService({
   repositories,
 }: ServiceContext): Promise<PreferencesService> {
-  const store = createPreferencesStore(await repositories.preferences.get());
+  const storedPreferences = await repositories.preferences.get();
+  const store = createStore<Preferences>(() => storedPreferences);
   return {
     store,
     async update(changes) {

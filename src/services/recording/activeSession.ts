@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import type { AutomaticStopReason, Session } from '../../domain/recording/session';
 import { getIsoDateTime } from '../../platform/clock';
-import type { RecordingProgress } from '../../store/recordingStore';
+import type { RecordingProgress } from './recordingStore';
 import { formatDateTime } from '../../utils/format';
 import type { CoreServices } from '../createCoreServices';
 import { startSampleCapture } from './sampleCapture';

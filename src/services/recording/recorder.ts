@@ -8,7 +8,7 @@ import {
   IDLE_RECORDING_STATE,
   type RecordingProgress,
   type RecordingState,
-} from '../../store/recordingStore';
+} from './recordingStore';
 import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
 import { openActiveSession, type ActiveSession } from './activeSession';

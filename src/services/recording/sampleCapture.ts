@@ -9,8 +9,8 @@ import {
 } from '../../domain/recording/session';
 import type { Telemetry } from '../../domain/ecu/telemetry';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
-import type { ConnectionState } from '../../store/connectionStore';
-import type { RecordingProgress } from '../../store/recordingStore';
+import type { ConnectionState } from '../ecu/connectionStore';
+import type { RecordingProgress } from './recordingStore';
 import type { CoreServices } from '../createCoreServices';
 
 const TICK_INTERVAL_MS = 1000;

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { LINK_LOSS_TIMEOUT_MS, type ControllerSnapshot } from '../../domain/recording/session';
-import type { ConnectedController } from '../../store/connectionStore';
+import type { ConnectedController } from '../ecu/connectionStore';
 import type { CoreServices } from '../createCoreServices';
 
 /** Covers the longest drop that a ride survives, and the map read that follows it. */

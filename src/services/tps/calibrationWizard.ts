@@ -7,9 +7,9 @@ import {
   type CalibrationStep,
   type CalibrationWizardState,
   type CaptureRejection,
-} from '../../store/calibrationWizardStore';
+} from './calibrationWizardStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import type { SettingWriteState } from '../../store/settingWriteStore';
+import type { SettingWriteState } from './settingWriteStore';
 import { AppError } from '../../utils/appError';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { createSettingWriter } from './settingWriter';

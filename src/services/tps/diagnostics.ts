@@ -1,13 +1,19 @@
+import { createStore } from 'zustand/vanilla';
 import type { CommandResult, DiagnosticReading } from '../../domain/protocol/commands';
 import { STALE_AGE_MS } from '../../domain/ecu/telemetry';
 import type { Timestamp } from '../../domain/ecu/timestamp';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
-import { createDiagnosticsStore, type DiagnosticsState } from '../../store/diagnosticsStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { EcuServices } from '../ecu/createEcuServices';
 
 /** The controller's `getDiag` rows, which are the only source of raw throttle counts. */
+export interface DiagnosticsState {
+  /** The rows of the latest `getDiag` reply. They stay after a drop, as stale. */
+  readings: DiagnosticReading[] | null;
+  isStale: boolean;
+}
+
 export interface Diagnostics {
   store: ReadonlyStore<DiagnosticsState>;
   /** Every reply. After a gap, the store has turned stale before this emits. */
@@ -22,7 +28,7 @@ export interface Diagnostics {
 
 export function createDiagnostics(services: EcuServices): Diagnostics {
   const { link, guards, connection, clock, lifecycle, startPolling, onDispose } = services;
-  const store = createDiagnosticsStore();
+  const store = createStore<DiagnosticsState>(() => ({ readings: null, isStale: true }));
   const replies = createEmitter<DiagnosticReading[]>();
   const disposal = createEmitter();
   let receivedAt: Timestamp | null = null;

@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import type { CommandParameters } from '../../domain/protocol/commands';
-import type { ConnectedController } from '../../store/connectionStore';
+import type { ConnectedController } from '../ecu/connectionStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { createSettingWriteStore, type SettingWriteState } from '../../store/settingWriteStore';
+import { createSettingWriteStore, type SettingWriteState } from './settingWriteStore';
 import { getUserMessage, type UserMessage } from '../../utils/appError';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { CommandRejectedError } from '../ecu/link/commandErrors';

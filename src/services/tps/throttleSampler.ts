@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { findTpsRaw } from '../../domain/tps/diagnostics';
 import type { DiagnosticReading } from '../../domain/protocol/commands';
 import {
@@ -7,7 +8,6 @@ import {
   type Steadiness,
 } from '../../domain/tps/throttleCapture';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { createSteadinessStore } from '../../store/steadinessStore';
 import type { EcuServices } from '../ecu/createEcuServices';
 import type { Diagnostics } from './diagnostics';
 
@@ -25,7 +25,7 @@ export function createThrottleSampler(
   { guards }: EcuServices,
   diagnostics: Diagnostics,
 ): ThrottleSampler {
-  const store = createSteadinessStore();
+  const store = createStore<Steadiness>(() => ({ status: 'stale' }));
   /** Null until the first reply after a discard, which may have been sampled before the discard. */
   let rawReadings: number[] | null = null;
 

@@ -9,9 +9,9 @@ import {
   type RowTarget,
 } from '../../domain/trimSuggestion/rowTargets';
 import { suggestTrims } from '../../domain/trimSuggestion/suggestTrims';
-import { findActiveDraft } from '../../store/mapDraftStore';
+import { findActiveDraft } from '../fuelMap/mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { createTuningStore, type Tuning, type TuningState } from '../../store/tuningStore';
+import { createTuningStore, type Tuning, type TuningState } from './tuningStore';
 import type { CoreServices } from '../createCoreServices';
 import { loadRides } from './loadRides';
 import { createTimeSlicer } from './timeSlicer';

@@ -1,13 +1,19 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { createStore } from 'zustand/vanilla';
 import {
   advanceDetector,
   getActiveWarnings,
   INITIAL_DETECTOR_STATE,
+  type EngineWarning,
 } from '../../domain/warnings/engineWarnings';
-import { createEngineWarningStore, type EngineWarningState } from '../../store/engineWarningStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { ServiceContext } from '../serviceContext';
 import type { LiveData } from '../ecu/liveData';
+
+interface EngineWarningState {
+  /** Empty while telemetry is stale. */
+  warnings: EngineWarning[];
+}
 
 interface WarningMonitor {
   store: ReadonlyStore<EngineWarningState>;
@@ -19,7 +25,7 @@ interface WarningDependencies extends ServiceContext {
 
 /** Evaluates every frame but publishes with the display, so a burst shows only its final state. */
 export function createWarningMonitor({ liveData, onDispose }: WarningDependencies): WarningMonitor {
-  const store = createEngineWarningStore();
+  const store = createStore<EngineWarningState>(() => ({ warnings: [] }));
   let detectorState = INITIAL_DETECTOR_STATE;
 
   onDispose(

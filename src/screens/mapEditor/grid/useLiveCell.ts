@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { findNearestIndex } from '../../../domain/fuelMap/interpolation';
 import type { CellPosition, TableAxes } from '../../../domain/fuelMap/trimTable';
 import { useTelemetry } from '../../../hooks/useTelemetry';
-import type { TelemetryState } from '../../../store/telemetryStore';
+import type { TelemetryState } from '../../../services/ecu/liveData';
 
 function findLiveCell(axes: TableAxes, { telemetry, isStale }: TelemetryState) {
   if (isStale || !telemetry || telemetry.tpsPct === null) return null;

@@ -8,7 +8,7 @@ import {
 import { applySelectedProposals } from '../../../domain/trimSuggestion/cellAnalysis';
 import { listTrimChanges } from '../../../domain/fuelMap/trimTable';
 import { useServices } from '../../../hooks/useServices';
-import type { Tuning } from '../../../store/tuningStore';
+import type { Tuning } from '../../../services/tuning/tuningStore';
 import { CARD_GAP } from '../../../theme/metrics';
 import { HeatLegend } from '../HeatLegend';
 import type { LayerName } from '../layers';

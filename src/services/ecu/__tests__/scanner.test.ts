@@ -1,6 +1,6 @@
 import { CONTROLLER_DEVICE_ID } from '../../../../dev/simulator/options';
 import { startApp } from '../../../../test/support/testApp';
-import { getScanProblem } from '../../../store/scanStore';
+import { getScanProblem } from '../scanStore';
 
 const getState = (app) => app.services.scanner.store.getState();
 const getNames = (app) => getState(app).advertisements.map(({ name }) => name);

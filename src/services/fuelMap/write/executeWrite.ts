@@ -1,7 +1,7 @@
 import type { FuelMap, MapWriteSource } from '../../../domain/fuelMap/fuelMap';
 import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
 import { getIsoDateTime } from '../../../platform/clock';
-import type { WriteOutcome, WriteProgress, WriteReview } from '../../../store/mapWriteStore';
+import type { WriteOutcome, WriteProgress, WriteReview } from './mapWriteStore';
 import { AppError, getUserMessage } from '../../../utils/appError';
 import { CommandRejectedError } from '../../ecu/link/commandErrors';
 import type { GuardScope } from '../../guards/guards';

@@ -2,8 +2,8 @@ import type { MapWriteSource } from '../../../domain/fuelMap/fuelMap';
 import { diffTables } from '../../../domain/fuelMap/tableDiff';
 import { formatGridSize, haveSameGridSize, pickTrimTable } from '../../../domain/fuelMap/trimTable';
 import { hasValidGridSize } from '../../../domain/fuelMap/trimTableRules';
-import type { ConnectedController } from '../../../store/connectionStore';
-import type { WriteReview } from '../../../store/mapWriteStore';
+import type { ConnectedController } from '../../ecu/connectionStore';
+import type { WriteReview } from './mapWriteStore';
 import { AppError } from '../../../utils/appError';
 import type { WriteServices } from './writeServices';
 

@@ -1,7 +1,7 @@
 import type { ControllerMapRecord } from '../../../db/repositories/controllerMapRepository';
 import type { MapWriteSource } from '../../../domain/fuelMap/fuelMap';
 import type { TrimTable } from '../../../domain/fuelMap/trimTable';
-import type { WriteReview } from '../../../store/mapWriteStore';
+import type { WriteReview } from './mapWriteStore';
 
 /** What Restore writes back, from the start of a write and from its verification. */
 interface PreviousTables {

@@ -6,8 +6,8 @@ import {
   type MapWriteState,
   type WriteProgress,
   type WriteReview,
-} from '../../../store/mapWriteStore';
-import type { ConnectedController } from '../../../store/connectionStore';
+} from './mapWriteStore';
+import type { ConnectedController } from '../../ecu/connectionStore';
 import type { ReadonlyStore } from '../../../store/readonlyStore';
 import { AppError, getUserMessage } from '../../../utils/appError';
 import type { Unsubscribe } from '../../../utils/emitter';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { BluetoothAvailability } from '../platform/bluetoothAccess';
-import type { Advertisement } from '../platform/ecuTransport';
-import type { TransportErrorCode } from '../platform/transportError';
+import type { BluetoothAvailability } from '../../platform/bluetoothAccess';
+import type { Advertisement } from '../../platform/ecuTransport';
+import type { TransportErrorCode } from '../../platform/transportError';
 
 export interface ScanState {
   /** `completed` follows a scan that ran for its whole duration. */

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import type { TableDiff } from '../domain/fuelMap/tableDiff';
-import type { TrimTable } from '../domain/fuelMap/trimTable';
-import type { TrimTableViolation } from '../domain/fuelMap/trimTableRules';
-import type { UserMessage } from '../utils/appError';
-import type { ConnectedController } from './connectionStore';
+import type { TableDiff } from '../../../domain/fuelMap/tableDiff';
+import type { TrimTable } from '../../../domain/fuelMap/trimTable';
+import type { TrimTableViolation } from '../../../domain/fuelMap/trimTableRules';
+import type { UserMessage } from '../../../utils/appError';
+import type { ConnectedController } from '../../ecu/connectionStore';
 
 /** What the rider confirms. It is valid only on the connection of `controller`. */
 export interface WriteReview {

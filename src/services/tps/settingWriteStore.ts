@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { UserMessage } from '../utils/appError';
+import type { UserMessage } from '../../utils/appError';
 
 /** The latest write of a calibration or of spoof settings. */
 export type SettingWriteState =

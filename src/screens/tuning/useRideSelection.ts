@@ -1,17 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import xor from 'lodash/xor';
 import { useState } from 'react';
-import { RIDE_CONFLICT_MESSAGES } from '../constants/tuningMessages';
+import { RIDE_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
 import {
   findRideConflict,
   type ControllerSetup,
   type RideCandidate,
-} from '../domain/trimSuggestion/rideConflict';
-import { useSpoofSettings, useTpsCalibration } from './useControllerSettings';
-import { useDialogs } from './useDialogs';
-import { usePreferences } from './usePreferences';
-import { useServices } from './useServices';
-import { useTuning } from './useTuning';
+} from '../../domain/trimSuggestion/rideConflict';
+import { useSpoofSettings, useTpsCalibration } from '../../hooks/useControllerSettings';
+import { useDialogs } from '../../hooks/useDialogs';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { useTuning } from '../../hooks/useTuning';
 
 /** Null without a linked controller, and until its stored calibration has loaded. */
 function useLinkedSetup(): ControllerSetup | null {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { ControllerInfo } from '../domain/ecu/device';
-import type { TransportErrorCode } from '../platform/transportError';
+import type { ControllerInfo } from '../../domain/ecu/device';
+import type { TransportErrorCode } from '../../platform/transportError';
 
 export interface ConnectedController extends ControllerInfo {
   deviceId: string;

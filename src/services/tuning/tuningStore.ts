@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { RideAnalysis } from '../domain/trimSuggestion/analyzeEvidence';
-import type { RideEvidence } from '../domain/trimSuggestion/rideEvidence';
-import type { RowTarget } from '../domain/trimSuggestion/rowTargets';
+import type { RideAnalysis } from '../../domain/trimSuggestion/analyzeEvidence';
+import type { RideEvidence } from '../../domain/trimSuggestion/rideEvidence';
+import type { RowTarget } from '../../domain/trimSuggestion/rowTargets';
 
 /** What some rides say about the grid of one draft. No edit of its cells invalidates it. */
 export interface Tuning extends RideAnalysis {

@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { useServices } from './useServices';
+import { useServices } from '../../hooks/useServices';
 
 /** The wizard's state. Its captures are discarded when the calling screen unmounts. */
 export function useCalibrationWizard() {

@@ -1,17 +1,17 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { BLOCK_MESSAGES } from '../constants/blockMessages';
+import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import {
   createSpoofDraft,
   hasSpoofChanges,
   parseSpoofDraft,
   type SpoofDraft,
-} from '../domain/tps/spoofDraft';
-import { useAction } from './useAction';
-import { useSpoofSettings } from './useControllerSettings';
-import { useDialogs } from './useDialogs';
-import { useLeaveGuard } from './useLeaveGuard';
-import { useServices } from './useServices';
+} from '../../domain/tps/spoofDraft';
+import { useAction } from '../../hooks/useAction';
+import { useSpoofSettings } from '../../hooks/useControllerSettings';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
 
 const CONFIRMATION_TITLES = {
   running: 'Write with the engine running?',

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
-import { useFocusedStore } from './useFocusedStore';
-import { useServices } from './useServices';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
+import { useServices } from '../../hooks/useServices';
 
 /** Keeps a saved map open in the editor while mounted. `draft` is undefined until `query` finds it. */
 export function useMapDraft(mapId: string) {

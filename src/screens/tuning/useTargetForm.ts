@@ -1,18 +1,18 @@
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
-import { getDefaultTarget, type RowTarget } from '../domain/trimSuggestion/rowTargets';
+import { getDefaultTarget, type RowTarget } from '../../domain/trimSuggestion/rowTargets';
 import {
   createTargetDraft,
   parseTargetDraft,
   type TargetDraft,
-} from '../domain/trimSuggestion/targetDraft';
-import { AppError } from '../utils/appError';
-import { useAction } from './useAction';
-import { useDialogs } from './useDialogs';
-import { useGoBack } from './useGoBack';
-import { useLeaveGuard } from './useLeaveGuard';
-import { useChannelUnit } from './usePreferences';
-import { useServices } from './useServices';
+} from '../../domain/trimSuggestion/targetDraft';
+import { AppError } from '../../utils/appError';
+import { useAction } from '../../hooks/useAction';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useChannelUnit } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
 
 /** Edits `savedTargets` in the rider's unit, and leaves the screen once they are saved. */
 export function useTargetForm(savedTargets: RowTarget[]) {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { UnsteadyStatus } from '../domain/tps/throttleCapture';
-import type { TpsRange } from '../domain/tps/tpsCalibration';
+import type { UnsteadyStatus } from '../../domain/tps/throttleCapture';
+import type { TpsRange } from '../../domain/tps/tpsCalibration';
 
 /** Each step carries the captures that precede it. `sweep` follows a verified write. */
 export type CalibrationStep =

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { EditHistory } from '../domain/fuelMap/editing/editHistory';
-import type { FuelMap } from '../domain/fuelMap/fuelMap';
+import type { EditHistory } from '../../domain/fuelMap/editing/editHistory';
+import type { FuelMap } from '../../domain/fuelMap/fuelMap';
 
 export interface MapDraft {
   id: string;

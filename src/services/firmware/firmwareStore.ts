@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { FirmwareJob } from '../domain/firmware/firmwareJob';
-import type { FirmwareImage } from '../domain/protocol/firmwareImage';
-import type { UserMessage } from '../utils/appError';
+import type { FirmwareJob } from '../../domain/firmware/firmwareJob';
+import type { FirmwareImage } from '../../domain/protocol/firmwareImage';
+import type { UserMessage } from '../../utils/appError';
 
 export type FirmwareSelection =
   | { fileName: string; image: FirmwareImage; refusal?: never }

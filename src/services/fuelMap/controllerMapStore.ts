@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { TrimTable } from '../domain/fuelMap/trimTable';
+import type { TrimTable } from '../../domain/fuelMap/trimTable';
 
 interface LastReadMap {
   table: TrimTable;

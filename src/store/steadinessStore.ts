@@ -1,4 +1,0 @@
-import { createStore } from 'zustand/vanilla';
-import type { Steadiness } from '../domain/tps/throttleCapture';
-
-export const createSteadinessStore = () => createStore<Steadiness>(() => ({ status: 'stale' }));

@@ -1,4 +1,0 @@
-import { createStore } from 'zustand/vanilla';
-import type { WidebandState } from '../domain/ecu/telemetry';
-
-export const createWidebandStore = () => createStore<WidebandState>(() => 'unknown');

@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { DialogHost } from './components/dialog/DialogHost';
 import { PaletteProvider } from './components/layout/PaletteProvider';
 import { AutomaticStopNotice } from './components/recording/AutomaticStopNotice';
@@ -8,12 +9,14 @@ import { useDatabaseQueryClient } from './hooks/useDatabaseQueryClient';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/createServices';
+import { pickScreenServices } from './services/screenServices';
 
 /** Everything that lives as long as one set of services. */
 export function AppShell({ services }: { services: Services }) {
   const queryClient = useDatabaseQueryClient(services.database);
+  const screenServices = useMemo(() => pickScreenServices(services), [services]);
   return (
-    <ServicesContext value={services}>
+    <ServicesContext value={screenServices}>
       <QueryClientProvider client={queryClient}>
         <PaletteProvider>
           <DialogHost>

@@ -15,6 +15,6 @@ export function useController(): ConnectedController | null {
 
 /** The linked controller as of its last connection. */
 export function useLinkedDevice(): Device | null {
-  const { devices } = useServices().repositories;
-  return useLinkedDeviceQuery('devices', devices.find).data ?? null;
+  const { findDevice } = useServices().controllerRegistry;
+  return useLinkedDeviceQuery('devices', findDevice).data ?? null;
 }

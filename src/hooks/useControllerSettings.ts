@@ -13,11 +13,11 @@ interface CurrentCalibration {
 
 /** The connected controller's calibration, or else the linked one's as of its last connection. */
 export function useTpsCalibration(): CurrentCalibration {
-  const { tpsCalibrations } = useServices().repositories;
+  const { findCalibration } = useServices().controllerRegistry;
   const controller = useController();
   const { data: stored = null, isSuccess } = useLinkedDeviceQuery(
     'tpsCalibrations',
-    tpsCalibrations.find,
+    findCalibration,
   );
   const range = controller ? controller.tpsCalibration : stored;
   return {
@@ -29,8 +29,8 @@ export function useTpsCalibration(): CurrentCalibration {
 
 /** The connected controller's spoof settings, or else the linked one's as of its last connection. */
 export function useSpoofSettings(): SpoofSettings | null {
-  const { spoofSettings } = useServices().repositories;
+  const { findSpoofSettings } = useServices().controllerRegistry;
   const controller = useController();
-  const { data: stored = null } = useLinkedDeviceQuery('spoofSettings', spoofSettings.find);
+  const { data: stored = null } = useLinkedDeviceQuery('spoofSettings', findSpoofSettings);
   return controller ? controller.spoofSettings : stored;
 }

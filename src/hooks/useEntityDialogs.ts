@@ -7,18 +7,20 @@ import { useServices } from './useServices';
 
 const NAMED_ENTITIES = {
   fuelMaps: {
+    libraryName: 'mapLibrary',
     noun: 'map',
     fieldLabel: 'Map name',
     maxNameLength: MAX_MAP_NAME_LENGTH,
     deletionNote: 'The map on the controller does not change.',
   },
   sessions: {
+    libraryName: 'sessionLibrary',
     noun: 'ride',
     fieldLabel: 'Ride name',
     maxNameLength: MAX_SESSION_NAME_LENGTH,
     deletionNote: 'Export it first to keep its data.',
   },
-};
+} as const;
 
 interface NamedRow {
   id: string;
@@ -27,9 +29,9 @@ interface NamedRow {
 
 /** The dialogs that saved maps and rides share. Each resolves to false if the rider cancels. */
 export function useEntityDialogs(entityName: keyof typeof NAMED_ENTITIES) {
-  const repository = useServices().repositories[entityName];
   const dialogs = useDialogs();
-  const { noun, fieldLabel, maxNameLength, deletionNote } = NAMED_ENTITIES[entityName];
+  const { libraryName, noun, fieldLabel, maxNameLength, deletionNote } = NAMED_ENTITIES[entityName];
+  const library = useServices()[libraryName];
   return {
     /** Stores the name that the rider enters. `message` replaces the prompt's default title. */
     promptForName: ({ id, name }: NamedRow, message?: UserMessage) =>
@@ -40,7 +42,7 @@ export function useEntityDialogs(entityName: keyof typeof NAMED_ENTITIES) {
         initialText: name,
         confirmLabel: 'Save',
         parseText: (text) => parseNameInput(text, maxNameLength),
-        submit: (newName) => repository.update(id, { name: newName }),
+        submit: (newName) => library.rename(id, newName),
       }),
     confirmDeletion: ({ name }: NamedRow) =>
       dialogs.confirm({

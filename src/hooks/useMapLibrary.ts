@@ -7,12 +7,12 @@ import { useServices } from './useServices';
 
 /** Every saved map, most recently saved first. */
 export function useFuelMaps() {
-  const { fuelMaps } = useServices().repositories;
+  const { mapLibrary } = useServices();
   // Under a covered screen, each step of a write would wait for a refetch of the whole library.
   const isFocused = useIsFocused();
   return useQuery({
     queryKey: ['fuelMaps', 'list'],
-    queryFn: fuelMaps.list,
+    queryFn: mapLibrary.list,
     subscribed: isFocused,
   });
 }
@@ -24,6 +24,6 @@ export function useIsControllerMapHash(hash: string | null): boolean {
 
 /** Null while it loads, and if no controller is linked. */
 export function useControllerMapRecord(): ControllerMapRecord | null {
-  const { controllerMaps } = useServices().repositories;
-  return useLinkedDeviceQuery('controllerMaps', controllerMaps.get, useIsFocused()).data ?? null;
+  const { getMapRecord } = useServices().controllerRegistry;
+  return useLinkedDeviceQuery('controllerMaps', getMapRecord, useIsFocused()).data ?? null;
 }

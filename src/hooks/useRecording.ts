@@ -16,14 +16,14 @@ export function useRecording<Selection>(select: (state: RecordingState) => Selec
 
 /** Returns a function that ends the recording and then opens the name prompt. */
 export function useEndRide(): () => Promise<void> {
-  const { recorder, repositories } = useServices();
+  const { recorder, sessionLibrary } = useServices();
   const { promptForName } = useEntityDialogs('sessions');
 
   return async () => {
     const { status, sessionId } = recorder.store.getState();
     const shouldPrompt = status === 'recording' && sessionId !== null;
     const [session] = await Promise.all([
-      shouldPrompt ? repositories.sessions.find(sessionId) : null,
+      shouldPrompt ? sessionLibrary.find(sessionId) : null,
       recorder.stop(),
     ]);
     if (session) void promptForName(session, NAME_PROMPT_MESSAGE);
@@ -31,10 +31,10 @@ export function useEndRide(): () => Promise<void> {
 }
 
 export function useUnseenStopReason(): AutomaticStopReason | null {
-  const { sessions } = useServices().repositories;
+  const { sessionLibrary } = useServices();
   const query = useQuery({
     queryKey: ['sessions', 'unseenStopReason'],
-    queryFn: sessions.findUnseenStopReason,
+    queryFn: sessionLibrary.findUnseenStopReason,
   });
   return query.data ?? null;
 }

@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
-import type { Services } from '../services/createServices';
+import type { ScreenServices } from '../services/screenServices';
 
-export const ServicesContext = createContext<Services | null>(null);
+export const ServicesContext = createContext<ScreenServices | null>(null);
 
-export function useServices(): Services {
+export function useServices(): ScreenServices {
   const services = use(ServicesContext);
   if (!services) throw new Error('useServices was called outside ServicesContext');
   return services;

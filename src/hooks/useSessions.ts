@@ -6,10 +6,10 @@ const SESSION_PAGE_SIZE = 30;
 
 /** Newest first. Loaded in pages, so the time to open the list does not depend on its length. */
 export function useSessionList() {
-  const { sessions } = useServices().repositories;
+  const { sessionLibrary } = useServices();
   return useInfiniteQuery({
     queryKey: ['sessions', 'list'],
-    queryFn: ({ pageParam: offset }) => sessions.list(offset, SESSION_PAGE_SIZE),
+    queryFn: ({ pageParam: offset }) => sessionLibrary.list(offset, SESSION_PAGE_SIZE),
     initialPageParam: 0,
     getNextPageParam: (page, pages) =>
       page.length < SESSION_PAGE_SIZE ? null : pages.length * SESSION_PAGE_SIZE,
@@ -19,8 +19,11 @@ export function useSessionList() {
 }
 
 export function useSession(sessionId: string) {
-  const { sessions } = useServices().repositories;
-  return useQuery({ queryKey: ['sessions', sessionId], queryFn: () => sessions.find(sessionId) });
+  const { sessionLibrary } = useServices();
+  return useQuery({
+    queryKey: ['sessions', sessionId],
+    queryFn: () => sessionLibrary.find(sessionId),
+  });
 }
 
 export function useSessionSummary(sessionId: string) {

@@ -10,7 +10,7 @@ import { Notice } from '../feedback/Notice';
 /** Says why a recording ended without the rider. It stays, across launches, until dismissed. */
 export function AutomaticStopNotice() {
   const reason = useUnseenStopReason();
-  const dismissNotice = useAction(useServices().repositories.sessions.markStopsSeen);
+  const dismissNotice = useAction(useServices().sessionLibrary.markStopsSeen);
 
   if (reason === null) return null;
   return (

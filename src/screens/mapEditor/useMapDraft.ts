@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 
 /** Keeps a saved map open in the editor while mounted. `draft` is undefined until `query` finds it. */
 export function useMapDraft(mapId: string) {
-  const { mapEditor, repositories } = useServices();
+  const { mapEditor, mapLibrary } = useServices();
   const draftId = useId();
   const draft = useFocusedStore(mapEditor.store, ({ drafts }) =>
     drafts.find(({ id }) => id === draftId),
@@ -14,7 +14,7 @@ export function useMapDraft(mapId: string) {
   const query = useQuery({
     // `draftId` bypasses the cache, whose copy of the map can be older than the last save.
     queryKey: ['fuelMaps', mapId, draftId],
-    queryFn: () => repositories.fuelMaps.find(mapId),
+    queryFn: () => mapLibrary.find(mapId),
     enabled: !isOpen,
     gcTime: 0,
   });

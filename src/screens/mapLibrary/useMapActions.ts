@@ -6,7 +6,7 @@ import { useEntityDialogs } from '../../hooks/useEntityDialogs';
 import { useServices } from '../../hooks/useServices';
 
 export function useMapActions(fuelMap: FuelMap) {
-  const { mapLibrary, mapFiles, repositories } = useServices();
+  const { mapLibrary, mapFiles } = useServices();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const { promptForName, confirmDeletion } = useEntityDialogs('fuelMaps');
@@ -15,7 +15,7 @@ export function useMapActions(fuelMap: FuelMap) {
   );
 
   async function deleteMap(target: FuelMap) {
-    if (await confirmDeletion(target)) await repositories.fuelMaps.delete(target.id);
+    if (await confirmDeletion(target)) await mapLibrary.delete(target.id);
   }
 
   const mapId = fuelMap.id;

@@ -23,14 +23,14 @@ function useLinkedSetup(): ControllerSetup | null {
 
 /** The rides to tune from. `selectedIds` never holds a ride that has a conflict. */
 export function useRideSelection() {
-  const { sessions } = useServices().repositories;
+  const { rideTuner } = useServices();
   const dialogs = useDialogs();
   const linkedSetup = useLinkedSetup();
   const analyzedIds = useTuning(({ tuning }) => tuning?.sessionIds);
   const [checkedIds, setCheckedIds] = useState(analyzedIds ?? []);
   const query = useQuery({
     queryKey: ['sessions', 'tuningCandidates'],
-    queryFn: sessions.listTuningCandidates,
+    queryFn: rideTuner.listCandidates,
     gcTime: 0,
   });
 

@@ -4,6 +4,7 @@ import type { PreferencesService } from '../preferences/preferencesService';
 import type { ServiceContext } from '../serviceContext';
 import { createBackgroundClock } from './backgroundClock';
 import { createConnectionManager } from './connectionManager';
+import { createControllerRegistry } from './controllerRegistry';
 import { createEcuLink } from './link/ecuLink';
 import { startLinkWatchdog } from './linkWatchdog';
 import { createLiveData } from './liveData';
@@ -27,6 +28,7 @@ export function createEcuServices(context: ServiceContext, preferences: Preferen
     backgroundClock,
     operationLock,
     connection,
+    controllerRegistry: createControllerRegistry(context),
   };
 
   const scanner = createScanner(linkServices);

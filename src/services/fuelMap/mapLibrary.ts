@@ -11,6 +11,11 @@ import type { ControllerMap } from './controllerMap';
 
 /** Creates and changes saved maps. It stores no table that violates the map rules. */
 export interface MapLibrary {
+  /** Most recently saved first. */
+  list: () => Promise<FuelMap[]>;
+  find: (mapId: string) => Promise<FuelMap | null>;
+  rename: (mapId: string, name: string) => Promise<void>;
+  delete: (mapId: string) => Promise<void>;
   /** Adds the controller's map to the library. */
   readFromController: () => Promise<FuelMap>;
   /** Adds an `edited` map. `name` is truncated to the limit, and numbered if it is in use. */
@@ -65,6 +70,11 @@ export function createMapLibrary(services: EcuServices, controllerMap: Controlle
     insertMap(table, 'ecu', baseName, ` ${formatShortDateTime(clock.getWallMs())}`);
 
   return {
+    list: fuelMaps.list,
+    find: fuelMaps.find,
+    rename: (mapId, name) => fuelMaps.update(mapId, { name }),
+    delete: fuelMaps.delete,
+
     async readFromController() {
       guards.assertAllowed('read');
       const { table, violation } = await controllerMap.read();

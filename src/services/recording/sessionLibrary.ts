@@ -2,7 +2,12 @@ import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
 import { CHART_GAP_THRESHOLD_MS } from '../../domain/recording/channelSummary';
 import { formatCsvRows, SESSION_CSV_HEADER } from '../../domain/recording/sessionCsv';
 import type { SessionSummary } from '../../domain/recording/sessionSummary';
-import type { Sample } from '../../domain/recording/session';
+import type {
+  AutomaticStopReason,
+  Sample,
+  Session,
+  SessionHeader,
+} from '../../domain/recording/session';
 import { AppError } from '../../utils/appError';
 import { createSafeFileName } from '../../utils/fileName';
 import type { ServiceContext } from '../serviceContext';
@@ -12,6 +17,12 @@ import type { SessionFinalizer } from './sessionFinalizer';
 
 /** Operations on stored rides. None needs a controller. */
 export interface SessionLibrary {
+  /** Newest first. */
+  list: (offset: number, limit: number) => Promise<SessionHeader[]>;
+  find: (sessionId: string) => Promise<Session | null>;
+  rename: (sessionId: string, name: string) => Promise<void>;
+  findUnseenStopReason: () => Promise<AutomaticStopReason | null>;
+  markStopsSeen: () => Promise<void>;
   /** Throws if `sessionId` is the active session. */
   assertEnded: (sessionId: string) => void;
   getSummary: (sessionId: string) => Promise<SessionSummary>;
@@ -36,6 +47,11 @@ export function createSessionLibrary(
   }
 
   return {
+    list: sessions.list,
+    find: sessions.find,
+    rename: (sessionId, name) => sessions.update(sessionId, { name }),
+    findUnseenStopReason: sessions.findUnseenStopReason,
+    markStopsSeen: sessions.markStopsSeen,
     assertEnded,
 
     async getSummary(sessionId) {

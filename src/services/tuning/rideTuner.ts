@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import type { CellSelection } from '../../domain/fuelMap/editing/cellSelection';
 import { analyzeEvidence } from '../../domain/trimSuggestion/analyzeEvidence';
 import { applySelectedProposals } from '../../domain/trimSuggestion/cellAnalysis';
+import type { RideCandidate } from '../../domain/trimSuggestion/rideConflict';
 import {
   getTargetAfrByRow,
   resolveRowTargets,
@@ -19,6 +20,8 @@ import { createTimeSlicer } from './timeSlicer';
 /** Suggests trims for the map that is open in the editor. It sends nothing to the controller. */
 export interface RideTuner {
   store: ReadonlyStore<TuningState>;
+  /** Newest first. */
+  listCandidates: () => Promise<RideCandidate[]>;
   /** Resolves to null if it is cancelled, which leaves the previous tuning in place. */
   analyzeRides: (sessionIds: string[]) => Promise<Tuning | null>;
   cancelAnalysis: () => void;
@@ -88,6 +91,7 @@ export function createRideTuner(services: CoreServices): RideTuner {
 
   return {
     store,
+    listCandidates: repositories.sessions.listTuningCandidates,
     async analyzeRides(sessionIds) {
       analysisController.abort();
       analysisController = new AbortController();

@@ -1,5 +1,7 @@
-import { and, desc, eq, gt, lte, max, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, lte, max, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import minBy from 'lodash/minBy';
+import omit from 'lodash/omit';
 import type { Sample } from '../../domain/recording/session';
 import type { Database } from '../database';
 import { samples, sessions } from '../schema';
@@ -7,25 +9,23 @@ import { samples, sessions } from '../schema';
 /** Bounds the memory of one read or write, and the time for which it holds the database. */
 export const SAMPLE_PAGE_SIZE = 2000;
 
-type SampleRow = [
-  t: number,
-  rpm: number,
-  tpsPct: number | null,
-  afr: number | null,
-  coolantC: number | null,
-  intakeC: number | null,
-  batteryV: number | null,
-];
+/** Does not compile unless the table has a column for every field of `Sample`. */
+const ROW_COLUMNS: Record<keyof Sample, SQLiteColumn> = omit(getTableColumns(samples), 'sessionId');
+const FIELD_NAMES = Object.keys(ROW_COLUMNS) as (keyof Sample)[];
+/** Selects the elements of a `SampleRow` from `json_each`. */
+const JSON_ELEMENTS = sql.raw(FIELD_NAMES.map((_name, index) => `value->>${index}`).join());
+const { t } = samples;
 
-const { t, rpm, tpsPct, afr, coolantC, intakeC, batteryV } = samples;
-const ROW_COLUMNS = { t, rpm, tpsPct, afr, coolantC, intakeC, batteryV };
+/** In the order of `FIELD_NAMES`, which is the table's order after `sessionId`. */
+type SampleRow = (number | null)[];
 
-function encodeRow({ t, rpm, tpsPct, afr, coolantC, intakeC, batteryV }: Sample): SampleRow {
-  return [t, rpm, tpsPct, afr, coolantC, intakeC, batteryV];
-}
+const encodeRow = (sample: Sample): SampleRow => FIELD_NAMES.map((name) => sample[name]);
 
-function decodeRow([t, rpm, tpsPct, afr, coolantC, intakeC, batteryV]: SampleRow): Sample {
-  return { t, rpm, tpsPct, afr, coolantC, intakeC, batteryV };
+function decodeRow(row: SampleRow): Sample {
+  const sample: Partial<Record<keyof Sample, number | null>> = {};
+  let index = 0;
+  for (const name of FIELD_NAMES) sample[name] = row[index++];
+  return sample as Sample;
 }
 
 const matchSession = (sessionId: string) => eq(samples.sessionId, sessionId);
@@ -54,8 +54,7 @@ export function createSampleRepository({ read, write }: Database) {
         // OR IGNORE makes a retry harmless if a write that reported failure was committed.
         await orm.run(sql`
           insert or ignore into ${samples}
-            (session_id, t, rpm, tps_pct, afr, coolant_c, intake_c, battery_v)
-          select ${sessionId}, value->>0, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6
+          select ${sessionId}, ${JSON_ELEMENTS}
           from json_each(${JSON.stringify(newSamples.map(encodeRow))})`);
         await orm
           .update(sessions)

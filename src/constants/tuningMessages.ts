@@ -1,8 +1,8 @@
 import type { RejectionReason } from '../domain/trimSuggestion/rejectionReasons';
-import type { RideConflict } from '../domain/trimSuggestion/rideConflict';
+import type { SessionConflict } from '../domain/trimSuggestion/sessionConflict';
 import type { UserMessage } from '../utils/appError';
 
-export const RIDE_CONFLICT_MESSAGES: Record<RideConflict, UserMessage> = {
+export const SESSION_CONFLICT_MESSAGES: Record<SessionConflict, UserMessage> = {
   recording: {
     title: 'Still being recorded',
     detail: 'End the ride first, then tune from it.',

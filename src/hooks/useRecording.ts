@@ -15,7 +15,7 @@ export function useRecording<Selection>(select: (state: RecordingState) => Selec
 }
 
 /** Returns a function that ends the recording and then opens the name prompt. */
-export function useEndRide(): () => Promise<void> {
+export function useEndSession(): () => Promise<void> {
   const { recorder, sessionLibrary } = useServices();
   const { promptForName } = useEntityDialogs('sessions');
 

@@ -3,5 +3,5 @@ import type { TuningState } from '../services/tuning/tuningStore';
 import { useServices } from './useServices';
 
 export function useTuning<Selection>(select: (state: TuningState) => Selection) {
-  return useStore(useServices().rideTuner.store, select);
+  return useStore(useServices().sessionTuner.store, select);
 }

@@ -13,7 +13,7 @@ import { SessionsScreen } from '../screens/sessions/SessionsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TpsAndSpoofScreen } from '../screens/tpsAndSpoof/TpsAndSpoofScreen';
 import { TpsCalibrationScreen } from '../screens/tpsCalibration/TpsCalibrationScreen';
-import { RidePickerScreen } from '../screens/tuning/RidePickerScreen';
+import { SessionPickerScreen } from '../screens/tuning/SessionPickerScreen';
 import { SampleUsageScreen } from '../screens/tuning/SampleUsageScreen';
 import { TargetsScreen } from '../screens/tuning/TargetsScreen';
 import { SCREEN_PADDING } from '../theme/metrics';
@@ -41,7 +41,7 @@ export function RootNavigator() {
         <Stack.Screen name="MapLibrary" component={MapLibraryScreen} />
         <Stack.Screen name="MapEditor" component={MapEditorScreen} />
         <Stack.Screen name="MapWrite" component={MapWriteScreen} />
-        <Stack.Screen name="RidePicker" component={RidePickerScreen} />
+        <Stack.Screen name="SessionPicker" component={SessionPickerScreen} />
         <Stack.Screen name="SampleUsage" component={SampleUsageScreen} />
         <Stack.Screen name="Targets" component={TargetsScreen} />
         <Stack.Screen name="TpsAndSpoof" component={TpsAndSpoofScreen} />

@@ -7,7 +7,7 @@ export type RouteParams = {
   MapLibrary: undefined;
   MapEditor: { mapId: string };
   MapWrite: MapWriteSource;
-  RidePicker: undefined;
+  SessionPicker: undefined;
   SampleUsage: undefined;
   Targets: undefined;
   TpsAndSpoof: undefined;

@@ -9,7 +9,7 @@ import { createRecordingServices } from './recording/createRecordingServices';
 import type { ServiceContext } from './serviceContext';
 import { createSettingsService } from './settings/settingsService';
 import { createTpsServices } from './tps/createTpsServices';
-import { createRideTuner } from './tuning/rideTuner';
+import { createSessionTuner } from './tuning/sessionTuner';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
@@ -19,7 +19,7 @@ async function wireServices(context: ServiceContext) {
   return {
     ...coreServices,
     ...recordingServices,
-    rideTuner: createRideTuner(coreServices),
+    sessionTuner: createSessionTuner(coreServices),
     ...createTpsServices(coreServices),
     firmwareUpdater: createFirmwareUpdater(coreServices),
     settings: createSettingsService({ ...coreServices, ...recordingServices }),

@@ -23,7 +23,7 @@ export function pickScreenServices(services: Services) {
       'phone',
       'preferences',
       'recorder',
-      'rideTuner',
+      'sessionTuner',
       'scanner',
       'sessionLibrary',
       'settings',

@@ -2,11 +2,11 @@ import { expect, test } from './fixtures';
 import {
   CSV_HEADER,
   dragAcross,
-  exportRide,
+  exportSession,
   getSampleCount,
   startRecording,
   submitName,
-} from './rideSteps';
+} from './sessionSteps';
 
 test('acceptance check 4: 10 s at 10 Hz exports about 100 samples', async ({ app, page }) => {
   await app.openConnected();
@@ -17,7 +17,7 @@ test('acceptance check 4: 10 s at 10 Hz exports about 100 samples', async ({ app
   const listedCount = await getSampleCount(app.getElement('session-row'));
   await app.tapElement('session-row');
 
-  const { fileName, header, rows } = await exportRide(app, page);
+  const { fileName, header, rows } = await exportSession(app, page);
 
   expect([fileName, header, rows.length]).toEqual(['Test.csv', CSV_HEADER, listedCount]);
   const countInTenSeconds = rows.filter((row) => parseInt(row) < 10_000).length;
@@ -39,7 +39,7 @@ test('acceptance check 5: a lost link interrupts the ride and keeps it', async (
   await app.tapElement('nav-sessions');
   await expect(app.getElement('session-row')).toContainText('Interrupted');
   await app.tapElement('session-row');
-  expect((await exportRide(app, page)).rows.length).toBeGreaterThanOrEqual(20);
+  expect((await exportSession(app, page)).rows.length).toBeGreaterThanOrEqual(20);
   await app.tapButton('Dismiss');
   await expect(app.getText('Recording ended early')).toBeHidden();
 });

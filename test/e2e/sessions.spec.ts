@@ -1,6 +1,6 @@
-import { insertEmptyRides } from '../../bench/harness/seedRides';
+import { insertEmptySessions } from '../../bench/harness/seedSessions';
 import { expect, test } from './fixtures';
-import { dragAcross, exportRide, recordRows, submitName } from './rideSteps';
+import { dragAcross, exportSession, recordRows, submitName } from './sessionSteps';
 
 test('acceptance check 1: a fresh install shows empty Sessions and Maps lists', async ({ app }) => {
   await app.open();
@@ -55,7 +55,7 @@ test('a ride of one sample opens, and can be renamed and deleted', async ({ app,
   await expect(app.getText('Use 60 characters or fewer')).toBeVisible();
   await submitName(app, '../a/b 🏍️');
   await expect(page.getByRole('heading', { name: '../a/b 🏍️' })).toBeVisible();
-  expect((await exportRide(app, page)).fileName).toBe('a-b.csv');
+  expect((await exportSession(app, page)).fileName).toBe('a-b.csv');
 
   await app.tapButton('Delete');
   await app.tapElement('confirm-button');
@@ -74,7 +74,7 @@ test('a long list scrolls to its oldest ride, which opens after a tap has undone
   page,
 }) => {
   await app.open();
-  await insertEmptyRides({ app, page }, 65);
+  await insertEmptySessions({ app, page }, 65);
   await app.tapElement('nav-sessions');
   const lastRow = app.getElement('session-row').last();
 

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { readControllerMap } from '../../scripts/mapSteps';
 import { expect, test } from './fixtures';
-import { recordRows } from './rideSteps';
+import { recordRows } from './sessionSteps';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
 

@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 import { buildFirmwareImage } from '../../dev/simulator/firmwareImage';
 import type { AppDriver } from '../../scripts/appDriver';
 import { tapMapAction } from '../../scripts/mapSteps';
-import { analyzeLatestRide, openRidePicker } from '../../scripts/tuningSteps';
+import { analyzeLatestSession, openSessionPicker } from '../../scripts/tuningSteps';
 import { MAX_MAP_NAME_LENGTH } from '../../src/domain/fuelMap/fuelMap';
 import { MAX_SESSION_NAME_LENGTH } from '../../src/domain/recording/session';
 import { captureThrottle } from './calibrationSteps';
-import { startRecording, submitName } from './rideSteps';
+import { startRecording, submitName } from './sessionSteps';
 
 interface TourContext {
   app: AppDriver;
@@ -86,7 +86,7 @@ async function tourThrottle({ app, auditScreen }: TourContext) {
   await auditScreen('Discard changes?');
 }
 
-async function tourRides({ app, page, auditScreen }: TourContext) {
+async function tourSessions({ app, page, auditScreen }: TourContext) {
   await app.openConnected();
   await startRecording(app);
   await page.evaluate(() => simulator.sendBurst(3600));
@@ -106,9 +106,9 @@ async function tourRides({ app, page, auditScreen }: TourContext) {
 
   await app.open();
   await app.getText(/^Connected$/).waitFor();
-  await openRidePicker(app);
+  await openSessionPicker(app);
   await auditScreen('WWW');
-  await analyzeLatestRide(app);
+  await analyzeLatestSession(app);
   await auditScreen('Targets');
   await app.tapElement('tuning-summary');
   await auditScreen('Left out');
@@ -137,6 +137,6 @@ export const TOUR_SECTIONS = {
   connection: tourConnection,
   maps: tourMaps,
   throttle: tourThrottle,
-  rides: tourRides,
+  rides: tourSessions,
   firmware: tourFirmware,
 };

@@ -9,13 +9,13 @@ const RECOVERY_DURATION_MS = 2000;
 /** The steps that end all actions and faults, after which the oracles check the whole state. */
 export function createAppControl(context: SoakContext, oracles: Oracles, { rider, faults }) {
   const { app, logEvent, pickElement, createTable } = context;
-  const { mapOracle, rideOracle, writeOracle, resourceOracle } = oracles;
+  const { mapOracle, sessionOracle, writeOracle, resourceOracle } = oracles;
   const { time, storage } = app;
   const runners = [rider, faults];
 
   function observeServices() {
     // `resourceOracle` is last, so that it does not count the subscriptions of the others.
-    for (const oracle of [rideOracle, writeOracle, resourceOracle]) oracle.observeServices();
+    for (const oracle of [sessionOracle, writeOracle, resourceOracle]) oracle.observeServices();
   }
 
   async function endActions() {
@@ -25,7 +25,7 @@ export function createAppControl(context: SoakContext, oracles: Oracles, { rider
 
   function checkStoredData() {
     mapOracle.checkSavedMaps();
-    rideOracle.checkEndedRides();
+    sessionOracle.checkEndedSessions();
     expect(storage.query(`SELECT id FROM sessions WHERE state = 'recording'`)).toEqual([]);
     expect(storage.query('PRAGMA foreign_key_check')).toEqual([]);
   }
@@ -40,7 +40,7 @@ export function createAppControl(context: SoakContext, oracles: Oracles, { rider
     await endActions();
     await time.waitFor(disposal);
     storage.failStatements(null);
-    rideOracle.reportKill();
+    sessionOracle.reportKill();
     resourceOracle.assertReleased('disposed');
   }
 
@@ -63,10 +63,10 @@ export function createAppControl(context: SoakContext, oracles: Oracles, { rider
       logEvent('deleteAllData');
       rider.abortActions();
       await time.waitFor(app.services.settings.deleteAllData(), 300_000);
-      rideOracle.reportDeletion();
+      sessionOracle.reportDeletion();
       await killApp();
       mapOracle.expectedHashes.clear();
-      rideOracle.expectedSamples.clear();
+      sessionOracle.expectedSamples.clear();
       await launchApp();
       for (const [name] of storage.query(`SELECT name FROM sqlite_schema WHERE type = 'table'`)) {
         expect(storage.query(`SELECT '${name}' FROM ${name}`)).toEqual([]);

@@ -1,13 +1,13 @@
 import { createActionRunner } from './actions/actionRunner';
 import { createControllerActions } from './actions/controllerActions';
 import { createMapActions } from './actions/mapActions';
-import { createRideActions } from './actions/rideActions';
+import { createSessionActions } from './actions/sessionActions';
 import { createAppControl } from './appControl';
 import { startFaultInjection } from './faultInjection';
 import { createOracles } from './oracles/createOracles';
 import { createSoakContext } from './soakContext';
 
-const RIDE_FAULT_NAMES = ['failStorage', 'sendBurst', 'freezeTimers', 'loseController'];
+const SESSION_FAULT_NAMES = ['failStorage', 'sendBurst', 'freezeTimers', 'loseController'];
 
 /** Runs `stepCount` random steps. Rejects at the first violation; otherwise returns event counts. */
 export async function runSoak(seed: number, stepCount: number) {
@@ -18,7 +18,7 @@ export async function runSoak(seed: number, stepCount: number) {
   const rider = createActionRunner(context, {
     ...createControllerActions(context, oracles),
     ...createMapActions(context, oracles),
-    ...createRideActions(context, oracles),
+    ...createSessionActions(context, oracles),
   });
   const { restartApp, deleteAllData, checkRecovery } = createAppControl(context, oracles, {
     rider,
@@ -37,13 +37,13 @@ export async function runSoak(seed: number, stepCount: number) {
     if (getBoolean(0.01)) await restartApp();
     else if (getBoolean(0.005)) await checkRecovery();
     else if (getBoolean(0.002)) await deleteAllData();
-    else if (isRecording() && getBoolean(0.2)) faults.startAction(pickElement(RIDE_FAULT_NAMES));
+    else if (isRecording() && getBoolean(0.2)) faults.startAction(pickElement(SESSION_FAULT_NAMES));
     else (getBoolean(0.1) ? faults : rider).startRandomAction();
 
     const advanceTime = getBoolean(0.02) ? app.time.advanceAsleep : app.time.advance;
     await advanceTime(getInteger(0, pickMaxPauseMs()));
     oracles.mapOracle.checkMatchTag();
-    oracles.rideOracle.checkFlushDelay();
+    oracles.sessionOracle.checkFlushDelay();
   }
 
   try {

@@ -20,7 +20,7 @@ const REQUIRED_EVENTS = [
   'setSpoofVerified',
   'firmwareDone',
   'firmwareFailed',
-  'rideEnded',
+  'sessionEnded',
   'restart',
 ];
 

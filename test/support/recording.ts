@@ -16,7 +16,7 @@ export async function startRecording(app: TestApp) {
 }
 
 /** Reads what is in the database now, without the recorder's buffer. */
-export async function readStoredRide(app: TestApp, sessionId: string) {
+export async function readStoredSession(app: TestApp, sessionId: string) {
   const { repositories } = app.services;
   const samples: Sample[] = [];
   await repositories.samples.readPages(sessionId, (page) => void samples.push(...page));
@@ -25,9 +25,9 @@ export async function readStoredRide(app: TestApp, sessionId: string) {
 }
 
 /** Records while `task` runs, and returns the stored ride. */
-export async function recordRide(app: TestApp, task: () => unknown) {
+export async function recordSession(app: TestApp, task: () => unknown) {
   const sessionId = await startRecording(app);
   await task();
   await app.services.recorder.stop();
-  return readStoredRide(app, sessionId);
+  return readStoredSession(app, sessionId);
 }

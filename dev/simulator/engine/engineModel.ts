@@ -43,7 +43,7 @@ export function createEngineModel(
   random: Random,
   { getRequiredTrim = getDefaultRequiredTrim, isColdStart = false }: EngineConfig = {},
 ): (elapsedMs: number, inputs: EngineInputs) => SensorReadings {
-  const advanceRide = createRideProfile(random);
+  const advanceSession = createRideProfile(random);
   /** The combustion AFR of the latest steps, newest last. */
   const exhaustAfrs = new Array<number>(MAX_TRANSPORT_DELAY_MS / STEP_MS + 1).fill(COLD_SENSOR.afr);
   let ridePoint: OperatingPoint = { rpm: IDLE_RPM, throttlePct: 0 };
@@ -72,7 +72,7 @@ export function createEngineModel(
   }
 
   function simulateStep({ engineMode, trimTable }: EngineInputs) {
-    if (engineMode === 'ride') ridePoint = advanceRide(STEP_MS);
+    if (engineMode === 'ride') ridePoint = advanceSession(STEP_MS);
     const point = getOperatingPoint(engineMode);
     laggedThrottlePct = applyLag(laggedThrottlePct, point.throttlePct, STEP_MS, 200);
     // An Ornstein-Uhlenbeck process with SD 0.33; with sensor noise, the SD within a cell is 0.35.

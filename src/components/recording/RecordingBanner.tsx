@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { useEndRide, useRecording } from '../../hooks/useRecording';
+import { useEndSession, useRecording } from '../../hooks/useRecording';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { formatCount, formatDuration } from '../../utils/format';
@@ -37,13 +37,13 @@ export function RecordingBanner() {
   const styles = useStyles();
   const status = useRecording((state) => state.status);
   const canRetry = useRecording((state) => state.status === 'saving' && state.hasSaveFailed);
-  const endRide = useAction(useEndRide());
+  const endSession = useAction(useEndSession());
 
   if (status === 'idle') return null;
   return (
     <View testID="recording-banner" style={styles.banner}>
       <RecordingProgressText />
-      <Touchable style={styles.touchTarget} onPress={endRide.run}>
+      <Touchable style={styles.touchTarget} onPress={endSession.run}>
         <View style={styles.button}>
           <AppText {...TEXT_PROPS} variant="tag" tone="text">
             {canRetry ? 'Try again' : 'End ride'}

@@ -1,6 +1,6 @@
 import { desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Session, SessionHeader } from '../../domain/recording/session';
-import type { RideCandidate } from '../../domain/trimSuggestion/rideConflict';
+import type { SessionCandidate } from '../../domain/trimSuggestion/sessionConflict';
 import type { Database } from '../database';
 import { sessions } from '../schema';
 
@@ -29,7 +29,7 @@ export function createSessionRepository({ read, write }: Database) {
       ),
 
     /** Newest first. */
-    listTuningCandidates: (): Promise<RideCandidate[]> =>
+    listTuningCandidates: (): Promise<SessionCandidate[]> =>
       read((orm) =>
         orm
           .select(CANDIDATE_COLUMNS)

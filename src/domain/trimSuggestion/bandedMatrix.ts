@@ -37,7 +37,7 @@ export function addScaled(base: BandedMatrix, addend: BandedMatrix, scale: numbe
 }
 
 /** The Cholesky factor of a positive definite matrix, in O(size × bandwidth²). */
-export function factorize(matrix: BandedMatrix): BandedMatrix {
+export function computeCholeskyFactor(matrix: BandedMatrix): BandedMatrix {
   const elements = matrix.elements.slice();
   for (let row = 0; row < matrix.size; row++) {
     const rowOffset = getRowOffset(matrix, row);

@@ -51,7 +51,7 @@ export function isHighLoadRow(tpsBreakpoints: number[], rowIndex: number): boole
 
 interface ProposalInputs {
   /** The latest ride's trim at this cell; fractional if its map had other breakpoints. */
-  riddenTrim: number;
+  appliedTrim: number;
   fittedChange: number;
   totals: CellTotals;
   neighborhood: CellTotals[];
@@ -60,25 +60,25 @@ interface ProposalInputs {
 
 /** At the edge of the data the fit extrapolates, so a cell there loses no more than was measured nearby. */
 function getMaxLoss({ totals, neighborhood }: ProposalInputs): number {
-  if (totals.seconds >= COVERAGE.strongSeconds) return CHANGE_LIMITS.maxLoss;
+  if (totals.seconds >= COVERAGE.minRemovalSeconds) return CHANGE_LIMITS.maxDecrease;
   const measuredLosses = neighborhood
     .filter(({ seconds }) => seconds >= COVERAGE.minSeconds)
     .map(({ seconds, changeSeconds }) => Math.round(-changeSeconds / seconds));
-  return clamp(Math.max(...measuredLosses), 0, CHANGE_LIMITS.maxLoss);
+  return clamp(Math.max(...measuredLosses), 0, CHANGE_LIMITS.maxDecrease);
 }
 
 /** Applies the safety limits to a fitted change. */
 function proposeTrim(inputs: ProposalInputs): TrimProposal {
-  const { riddenTrim, fittedChange, totals, isInHighLoadRow } = inputs;
+  const { appliedTrim, fittedChange, totals, isInHighLoadRow } = inputs;
   // A short pull must not remove fuel through the row just below half throttle either.
   const isHighLoad = isInHighLoadRow || totals.highLoadSeconds > totals.seconds / 2;
-  const canRemoveFuel = !isHighLoad || totals.seconds >= COVERAGE.strongSeconds;
-  const maxLoss = canRemoveFuel ? getMaxLoss(inputs) : 0;
-  const minTrim = Math.max(TRIM_RULE.min, Math.ceil(riddenTrim - maxLoss));
-  const maxTrim = Math.min(TRIM_RULE.max, Math.floor(riddenTrim + CHANGE_LIMITS.maxGain));
+  const canRemoveFuel = !isHighLoad || totals.seconds >= COVERAGE.minRemovalSeconds;
+  const maxDecrease = canRemoveFuel ? getMaxLoss(inputs) : 0;
+  const minTrim = Math.max(TRIM_RULE.min, Math.ceil(appliedTrim - maxDecrease));
+  const maxTrim = Math.min(TRIM_RULE.max, Math.floor(appliedTrim + CHANGE_LIMITS.maxIncrease));
   // Adding 0 turns -0 into 0.
   return {
-    trim: clamp(Math.round(riddenTrim + fittedChange), minTrim, maxTrim) + 0,
+    trim: clamp(Math.round(appliedTrim + fittedChange), minTrim, maxTrim) + 0,
     canRemoveFuel,
   };
 }

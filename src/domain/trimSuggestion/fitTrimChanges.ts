@@ -2,12 +2,12 @@ import type { TableAxes } from '../fuelMap/trimTable';
 import {
   addOuterProduct,
   addScaled,
-  factorize,
+  computeCholeskyFactor,
   getLogDeterminant,
   solveFactorized,
   type BandedMatrix,
 } from './bandedMatrix';
-import { forEachInBatches, type Checkpoint } from './checkpoint';
+import { forEachInBatches, type YieldControl } from './batching';
 import type { CellWeight } from './observations';
 import { createGridMatrix, createPenaltyBuilder, type Smoothness } from './penalties';
 import { FIT } from './thresholds';
@@ -39,10 +39,14 @@ function getAbsoluteResidual({ cellWeights, requiredChange }: Equation, changes:
   return Math.abs(residual);
 }
 
-async function estimateNoise(equations: Equation[], changes: Float64Array, checkpoint: Checkpoint) {
+async function estimateNoise(
+  equations: Equation[],
+  changes: Float64Array,
+  yieldControl: YieldControl,
+) {
   const residuals = new Float64Array(equations.length);
   let index = 0;
-  await forEachInBatches(equations, checkpoint, (equation) => {
+  await forEachInBatches(equations, yieldControl, (equation) => {
     residuals[index++] = getAbsoluteResidual(equation, changes);
   });
   const medianResidual = residuals.sort()[equations.length >> 1] ?? 0;
@@ -54,13 +58,13 @@ async function buildNormalEquations(
   equations: Equation[],
   axes: TableAxes,
   estimate: Estimate,
-  checkpoint: Checkpoint,
+  yieldControl: YieldControl,
 ): Promise<NormalEquations> {
   const matrix = createGridMatrix(axes);
   const rightHandSide = new Float64Array(matrix.size);
   const outlierResidual = FIT.outlierThreshold * estimate.noiseTrim;
 
-  await forEachInBatches(equations, checkpoint, (equation) => {
+  await forEachInBatches(equations, yieldControl, (equation) => {
     const robustWeight = Math.min(
       1,
       outlierResidual / getAbsoluteResidual(equation, estimate.changes),
@@ -81,19 +85,19 @@ function computeLogLikelihood(
   penalty: BandedMatrix,
   noiseTrim: number,
 ) {
-  const factor = factorize(addScaled(matrix, penalty, 1));
+  const factor = computeCholeskyFactor(addScaled(matrix, penalty, 1));
   const explainedSquares = solveFactorized(factor, rightHandSide).reduce(
     (sum, change, cellIndex) => sum + change * (rightHandSide[cellIndex] ?? 0),
     0,
   );
-  const complexity = getLogDeterminant(factor) - getLogDeterminant(factorize(penalty));
+  const complexity = getLogDeterminant(factor) - getLogDeterminant(computeCholeskyFactor(penalty));
   return (explainedSquares / noiseTrim ** 2 - complexity) / 2;
 }
 
-/** Maximizes `getLogLikelihood` along each axis in turn: stiff for noise, loose for a real peak. */
+/** Maximizes `getLogLikelihood` along each axis in turn. */
 async function selectSmoothness(
   getLogLikelihood: (smoothness: Smoothness) => number,
-  checkpoint: Checkpoint,
+  yieldControl: YieldControl,
 ) {
   let best = { smoothness: FIT.initialSmoothness, logLikelihood: -Infinity };
   for (const axis of ['rpm', 'tps']) {
@@ -101,7 +105,7 @@ async function selectSmoothness(
       const smoothness = { ...best.smoothness, [axis]: weight };
       const logLikelihood = getLogLikelihood(smoothness);
       if (logLikelihood > best.logLikelihood) best = { smoothness, logLikelihood };
-      await checkpoint();
+      await yieldControl();
     }
   }
   return best.smoothness;
@@ -111,25 +115,25 @@ async function selectSmoothness(
 export async function fitTrimChanges(
   equations: Equation[],
   axes: TableAxes,
-  checkpoint: Checkpoint,
+  yieldControl: YieldControl,
 ): Promise<Float64Array> {
   const buildPenalty = createPenaltyBuilder(axes);
   let penalty = buildPenalty(FIT.initialSmoothness);
   let estimate: Estimate = { changes: new Float64Array(penalty.size), noiseTrim: Infinity };
 
   for (let iteration = 0; iteration <= FIT.reweightingCount; iteration++) {
-    const system = await buildNormalEquations(equations, axes, estimate, checkpoint);
+    const system = await buildNormalEquations(equations, axes, estimate, yieldControl);
     // By the last iteration but one, outliers no longer look like detail.
     if (iteration === FIT.reweightingCount - 1) {
       const getLogLikelihood = (smoothness: Smoothness) =>
         computeLogLikelihood(system, buildPenalty(smoothness), estimate.noiseTrim);
-      penalty = buildPenalty(await selectSmoothness(getLogLikelihood, checkpoint));
+      penalty = buildPenalty(await selectSmoothness(getLogLikelihood, yieldControl));
     }
     const changes = solveFactorized(
-      factorize(addScaled(system.matrix, penalty, 1)),
+      computeCholeskyFactor(addScaled(system.matrix, penalty, 1)),
       system.rightHandSide,
     );
-    estimate = { changes, noiseTrim: await estimateNoise(equations, changes, checkpoint) };
+    estimate = { changes, noiseTrim: await estimateNoise(equations, changes, yieldControl) };
   }
   return estimate.changes;
 }

@@ -27,11 +27,11 @@ function mergeObservation(target: Observation, addition: Observation) {
   target.airFlowIndex += (addition.airFlowIndex - target.airFlowIndex) * share;
 }
 
-/** Returns a function that adds the samples of a ride on `rideTable` to `observations`. */
+/** Returns a function that adds the samples of a ride on `sessionTable` to `observations`. */
 export function createObservationCollector(
   observations: Observation[],
   editedTable: TrimTable,
-  rideTable: TrimTable,
+  sessionTable: TrimTable,
 ): (sample: UsableSample) => void {
   let current: Observation | null = null;
   let currentEndMs = -Infinity;
@@ -43,7 +43,7 @@ export function createObservationCollector(
       seconds,
       sampleCount: 1,
       afr,
-      airFlowIndex: (100 + interpolateTrim(rideTable, rpm, tpsPct)) * afr,
+      airFlowIndex: (100 + interpolateTrim(sessionTable, rpm, tpsPct)) * afr,
     };
     if (
       current &&

@@ -1,14 +1,14 @@
 import type { TrimTable } from '../fuelMap/trimTable';
-import { analyzeEvidence, type RideAnalysis } from './analyzeEvidence';
+import { analyzeObservations, type SessionAnalysis } from './analyzeObservations';
 import { applyProposals } from './cellAnalysis';
-import { collectEvidence, type RecordedRide, type RideEvidence } from './rideEvidence';
+import { collectObservations, type RecordedSession, type ObservationSet } from './observationSet';
 import type { TargetAfrByRow } from './targetAfr';
 
 export interface SuggestionRequest {
   /** The table being edited. */
   trimTable: TrimTable;
   /** Oldest first. */
-  sessions: readonly RecordedRide[];
+  sessions: readonly RecordedSession[];
   targetAfrByRow: TargetAfrByRow;
   /** Aborting rejects the calculation after its current batch. */
   signal?: AbortSignal;
@@ -16,10 +16,10 @@ export interface SuggestionRequest {
   onProgress?: (readSampleCount: number) => unknown;
 }
 
-export interface TrimSuggestion extends RideAnalysis {
+export interface TrimSuggestion extends SessionAnalysis {
   /** The whole suggested table. */
   cells: number[][];
-  evidence: RideEvidence;
+  observationSet: ObservationSet;
 }
 
 /** Computes the trims that bring the AFR measured on `sessions` to its targets. */
@@ -34,7 +34,11 @@ export async function suggestTrims(request: SuggestionRequest): Promise<TrimSugg
       throw new Error(`suggestTrims was aborted after ${readSampleCount} samples`);
   }
 
-  const evidence = await collectEvidence(trimTable, sessions, reportProgress);
-  const analysis = await analyzeEvidence(evidence, targetAfrByRow, reportProgress);
-  return { ...analysis, cells: applyProposals(trimTable.cells, analysis.cellAnalyses), evidence };
+  const observationSet = await collectObservations(trimTable, sessions, reportProgress);
+  const analysis = await analyzeObservations(observationSet, targetAfrByRow, reportProgress);
+  return {
+    ...analysis,
+    cells: applyProposals(trimTable.cells, analysis.cellAnalyses),
+    observationSet,
+  };
 }

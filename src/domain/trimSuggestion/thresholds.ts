@@ -47,11 +47,11 @@ export const COVERAGE = {
   /** The sum over the cell and its eight neighbours, which the fit pools with it. */
   minNeighborhoodSeconds: 3,
   /** Needed to remove fuel under load. */
-  strongSeconds: 8,
+  minRemovalSeconds: 8,
 };
 
 /** Trim points, relative to the latest ride's map. */
-export const CHANGE_LIMITS = { maxGain: 15, maxLoss: 8 };
+export const CHANGE_LIMITS = { maxIncrease: 15, maxDecrease: 8 };
 
 /** The targets that a rider may set. A lean mixture under load overheats the engine. */
 export const TARGET_AFR_LIMITS = { min: 11, max: 15, highLoadMax: 14 };

@@ -10,7 +10,7 @@ export const LEAN_AFR = 15;
 const MIN_LOAD_TPS_PCT = 60;
 const MIN_LEAN_DURATION_MS = 500;
 const HOT_COOLANT_C = 110;
-/** Caps what one frame adds to the lean duration, so that two blips around a gap raise nothing. */
+/** Caps what one frame adds to the lean duration, so that two transients around a gap raise nothing. */
 const MAX_COUNTED_INTERVAL_MS = 250;
 /** A warning outlasts its cause, so that it does not flicker and is still there at the next glance. */
 const HOLD_DURATION_MS = 2000;

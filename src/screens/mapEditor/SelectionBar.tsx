@@ -52,7 +52,7 @@ const IdleBar = memo(function IdleBar({ dispatch }: Pick<SelectionBarProps, 'dis
           isCompact
           label="Tune from rides"
           style={styles.idleControl}
-          onPress={() => navigation.navigate('RidePicker')}
+          onPress={() => navigation.navigate('SessionPicker')}
         />
       </View>
     </View>

@@ -31,12 +31,12 @@ export function createTrimLayer({
   }));
 }
 
-type RideCell = CellAnalysis & { targetAfr: number; suggestedChange: number };
+type SessionCell = CellAnalysis & { targetAfr: number; suggestedChange: number };
 
 /** `describeCell` is called for the enabled rows, and returns null if it has nothing to show. */
-function createRideLayer(
+function createSessionLayer(
   { draft, palette, tuning }: LayerInputs,
-  describeCell: (cell: RideCell) => Omit<CellAppearance, 'isEdited'> | null,
+  describeCell: (cell: SessionCell) => Omit<CellAppearance, 'isEdited'> | null,
 ): CellAppearance[][] {
   const suggestedCells = applyProposals(draft.history.present, tuning.cellAnalyses);
   return mapCells(draft.history.present, (trim, position) => {
@@ -55,7 +55,7 @@ function createRideLayer(
 /** Shaded by the fuel that is missing, so a lean cell has the colour of the change that it needs. */
 function createMeasuredLayer(inputs: LayerInputs) {
   const getShade = getTrimColorScale(inputs.palette);
-  return createRideLayer(inputs, ({ measuredAfr, targetAfr }) => {
+  return createSessionLayer(inputs, ({ measuredAfr, targetAfr }) => {
     if (measuredAfr === null) return null;
     const shade = getShade(Math.round((measuredAfr / targetAfr - 1) * 100));
     return { text: formatInUnit(measuredAfr, inputs.mixtureUnit), shade };
@@ -69,19 +69,19 @@ function formatCoverage(seconds: number): string {
 
 /** A cell with too little data for a suggestion stays blank, as in the other ride layers. */
 function createCoverageLayer(inputs: LayerInputs) {
-  return createRideLayer(
+  return createSessionLayer(
     inputs,
     ({ coverageSeconds, proposal }) =>
       proposal && {
         text: formatCoverage(coverageSeconds),
-        shade: getCoverageShade(inputs.palette, coverageSeconds / COVERAGE.strongSeconds),
+        shade: getCoverageShade(inputs.palette, coverageSeconds / COVERAGE.minRemovalSeconds),
       },
   );
 }
 
 function createChangeLayer(inputs: LayerInputs) {
   const getShade = getTrimColorScale(inputs.palette);
-  return createRideLayer(
+  return createSessionLayer(
     inputs,
     ({ proposal, suggestedChange }) =>
       proposal && { text: formatSigned(suggestedChange), shade: getShade(suggestedChange) },

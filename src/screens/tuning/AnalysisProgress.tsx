@@ -7,7 +7,7 @@ import { useTuning } from '../../hooks/useTuning';
 import { SCREEN_PADDING } from '../../theme/metrics';
 
 export function AnalysisProgress() {
-  const { rideTuner } = useServices();
+  const { sessionTuner } = useServices();
   const progressPct = useTuning((state) => state.progressPct ?? 0);
   return (
     <View style={styles.row}>
@@ -17,7 +17,7 @@ export function AnalysisProgress() {
         </AppText>
         <ProgressBar label="Analysis" percent={progressPct} />
       </View>
-      <Button label="Cancel" onPress={rideTuner.cancelAnalysis} />
+      <Button label="Cancel" onPress={sessionTuner.cancelAnalysis} />
     </View>
   );
 }

@@ -58,7 +58,7 @@ export function SampleUsageScreen({ navigation }: RouteProps<'SampleUsage'>) {
         <Button
           label="Choose other rides"
           variant={usedSampleCount > 0 ? 'secondary' : 'primary'}
-          onPress={() => navigation.replace('RidePicker')}
+          onPress={() => navigation.replace('SessionPicker')}
         />
       }
     >

@@ -16,7 +16,7 @@ import { useServices } from '../../hooks/useServices';
 
 /** Edits `savedTargets` in the rider's unit, and leaves the screen once they are saved. */
 export function useTargetForm(savedTargets: RowTarget[]) {
-  const { rideTuner } = useServices();
+  const { sessionTuner } = useServices();
   const goBack = useGoBack();
   const dialogs = useDialogs();
   const unit = useChannelUnit('afr');
@@ -37,7 +37,7 @@ export function useTargetForm(savedTargets: RowTarget[]) {
   }
 
   const saveTargets = useAction(async () => {
-    await rideTuner.saveTargets(drafts.map(getValidTarget));
+    await sessionTuner.saveTargets(drafts.map(getValidTarget));
     setIsSaved(true);
   });
 

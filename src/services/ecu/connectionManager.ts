@@ -28,7 +28,7 @@ export interface ConnectionManager {
   /** Starts the attempts to the linked device, unless connected or already trying. */
   reconnect: () => void;
   disconnect: () => void;
-  /** Sends `getInfo`, then publishes and stores the result. */
+  /** Sends `getInfo`, then updates the store and the database. */
   refreshController: () => Promise<ConnectedController>;
   /** Makes the next connection discard the phone's GATT cache, as needed after a firmware update. */
   requestGattRefresh: () => void;

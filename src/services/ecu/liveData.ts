@@ -17,7 +17,7 @@ import type { EcuLink } from './link/ecuLink';
 import type { WidebandMonitor } from './widebandMonitor';
 
 /** One display frame. Frames that arrive faster are coalesced, so a burst leaves no backlog. */
-const MIN_PUBLISH_INTERVAL_MS = 16;
+const MIN_STORE_UPDATE_INTERVAL_MS = 16;
 
 export interface TelemetryState {
   /** The latest reading. It stays after a drop, as stale. */
@@ -45,24 +45,24 @@ export function createLiveData(dependencies: LiveDataDependencies): LiveData {
   const store = createStore<TelemetryState>(() => ({ telemetry: null, isStale: true }));
   const readings = createEmitter<Telemetry>();
   /** The latest reading of the current connection. */
-  let latest: Telemetry | null = null;
-  let lastPublishMs = -Infinity;
+  let latestTelemetry: Telemetry | null = null;
+  let lastStoreUpdateMs = -Infinity;
   let cancelTimer: CancelTimer | undefined;
 
   const getRemainingFreshMs = () =>
-    latest ? STALE_AGE_MS - getAgeMs(clock, latest.receivedAt) : 0;
+    latestTelemetry ? STALE_AGE_MS - getAgeMs(clock, latestTelemetry.receivedAt) : 0;
 
-  function schedulePublish(delayMs: number) {
+  function scheduleStoreUpdate(delayMs: number) {
     cancelTimer?.();
-    if (delayMs > 0) cancelTimer = clock.startTimer(delayMs, publish);
+    if (delayMs > 0) cancelTimer = clock.startTimer(delayMs, updateStore);
   }
 
-  function publish() {
+  function updateStore() {
     const remainingFreshMs = getRemainingFreshMs();
-    lastPublishMs = clock.getMonotonicMs();
-    schedulePublish(remainingFreshMs);
+    lastStoreUpdateMs = clock.getMonotonicMs();
+    scheduleStoreUpdate(remainingFreshMs);
     store.setState((state) => ({
-      telemetry: latest ?? state.telemetry,
+      telemetry: latestTelemetry ?? state.telemetry,
       isStale: remainingFreshMs <= 0,
     }));
   }
@@ -72,8 +72,9 @@ export function createLiveData(dependencies: LiveDataDependencies): LiveData {
     const { controller } = connection.store.getState();
     if (!controller) return;
 
-    const isPublishScheduled = latest !== null && latest !== store.getState().telemetry;
-    latest = {
+    const isStoreUpdateScheduled =
+      latestTelemetry !== null && latestTelemetry !== store.getState().telemetry;
+    latestTelemetry = {
       // Rounded up, so that only a true 0 counts as stopped.
       rpm: Math.ceil(frame.rpm),
       tpsPct: isCalibrated(controller.tpsCalibration) ? clamp(frame.tps, 0, 100) : null,
@@ -84,27 +85,28 @@ export function createLiveData(dependencies: LiveDataDependencies): LiveData {
       uptimeMs: frame.uptimeMs,
       receivedAt: getTimestamp(clock),
     };
-    const publishDelayMs = lastPublishMs + MIN_PUBLISH_INTERVAL_MS - latest.receivedAt.monotonicMs;
-    readings.emit(latest);
-    if (publishDelayMs <= 0) publish();
-    else if (!isPublishScheduled) schedulePublish(publishDelayMs);
+    const updateDelayMs =
+      lastStoreUpdateMs + MIN_STORE_UPDATE_INTERVAL_MS - latestTelemetry.receivedAt.monotonicMs;
+    readings.emit(latestTelemetry);
+    if (updateDelayMs <= 0) updateStore();
+    else if (!isStoreUpdateScheduled) scheduleStoreUpdate(updateDelayMs);
   }
 
   onDispose(() => cancelTimer?.());
   onDispose(link.onTelemetry(handleFrame));
-  onDispose(lifecycle.onForegroundChange(publish));
+  onDispose(lifecycle.onForegroundChange(updateStore));
   onDispose(
     connection.store.subscribe(({ controller, deviceId }, previousState) => {
       if (controller) return;
-      latest = null;
+      latestTelemetry = null;
       if (deviceId !== previousState.deviceId) store.setState({ telemetry: null });
-      publish();
+      updateStore();
     }),
   );
 
   return {
     store,
     onTelemetry: readings.subscribe,
-    getEngineState: () => deriveEngineState(latest, getRemainingFreshMs() <= 0),
+    getEngineState: () => deriveEngineState(latestTelemetry, getRemainingFreshMs() <= 0),
   };
 }

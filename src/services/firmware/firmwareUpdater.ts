@@ -21,7 +21,7 @@ type RunUpdate = (confirmWarning: ConfirmWarning) => Promise<FirmwareJob | null>
 
 export interface FirmwareUpdater {
   store: ReadonlyStore<FirmwareState>;
-  /** Opens the file picker, and publishes the verified image or the reason for its refusal. */
+  /** Opens the file picker, and sets `selection` to the verified image or the reason for its refusal. */
   chooseFile: () => Promise<void>;
   startUpdate: RunUpdate;
   /** Reconnects if needed, then starts again at byte 0. Discards the job of another controller. */

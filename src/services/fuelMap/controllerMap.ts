@@ -31,7 +31,7 @@ export interface ControllerMap {
   store: ReadonlyStore<ControllerMapState>;
   /** The stored record, with any verification that could not be stored applied to it. */
   getRecord: (deviceId: string) => Promise<ControllerMapRecord>;
-  /** Sends `readMap`, then publishes and stores the result. */
+  /** Sends `readMap`, then updates the store and the database. */
   read: () => Promise<ControllerMapReading>;
   /**
    * Stores `previousTable` and the unverified mark, clears the last read map, then sends `writeMap`.

@@ -31,7 +31,7 @@ export function createRecorder(services: CoreServices, finalizer: SessionFinaliz
   const { backgroundTask, backgroundClock, backgroundErrors, phone, onDispose } = services;
   const store = createRecordingStore();
   const transitionMutex = new Mutex();
-  let active: ActiveSession | null = null;
+  let activeSession: ActiveSession | null = null;
   let stopReason: AutomaticStopReason | null = null;
   let cancelRetry: CancelTimer | undefined;
   let isDisposed = false;
@@ -47,28 +47,28 @@ export function createRecorder(services: CoreServices, finalizer: SessionFinaliz
 
   function handleTick(progress: RecordingProgress) {
     store.setState(progress);
-    active?.flush().then(() => store.setState({ hasSaveFailed: false }), handleSaveFailure);
+    activeSession?.flush().then(() => store.setState({ hasSaveFailed: false }), handleSaveFailure);
   }
 
   function endCapture(reason: AutomaticStopReason | null) {
     if (store.getState().status !== 'recording') return;
     stopReason = reason;
-    active?.stopCapture();
+    activeSession?.stopCapture();
     store.setState({ status: 'saving' });
   }
 
   async function saveEndedSession() {
     cancelRetry?.();
-    if (!active || store.getState().status !== 'saving') return;
+    if (!activeSession || store.getState().status !== 'saving') return;
     try {
-      await active.flush();
-      await finalizer.finalize(active.session, stopReason);
+      await activeSession.flush();
+      await finalizer.finalize(activeSession.session, stopReason);
     } catch (error) {
       handleSaveFailure(error);
       if (!isDisposed) cancelRetry = backgroundClock.startTimer(RETRY_INTERVAL_MS, queueSave);
       return;
     }
-    active = null;
+    activeSession = null;
     store.setState(IDLE_RECORDING_STATE);
     // The task ends last, because it keeps the app running while the buffer is the only copy.
     await backgroundTask.stop().catch(backgroundErrors.emit);
@@ -88,21 +88,24 @@ export function createRecorder(services: CoreServices, finalizer: SessionFinaliz
   function dispose() {
     isDisposed = true;
     cancelRetry?.();
-    active?.stopCapture();
-    if (active) backgroundTask.stop().catch(backgroundErrors.emit);
+    activeSession?.stopCapture();
+    if (activeSession) backgroundTask.stop().catch(backgroundErrors.emit);
   }
 
   async function startRecording() {
     if (store.getState().status === 'recording') return;
     await saveEndedSession();
-    if (active) throw createSaveError();
+    if (activeSession) throw createSaveError();
 
-    active = await openActiveSession(services, { onTick: handleTick, onDeadline: handleDeadline });
+    activeSession = await openActiveSession(services, {
+      onTick: handleTick,
+      onDeadline: handleDeadline,
+    });
     if (isDisposed) {
       dispose();
       return;
     }
-    store.setState({ status: 'recording', sessionId: active.session.id });
+    store.setState({ status: 'recording', sessionId: activeSession.session.id });
     await backgroundTask.start().catch((cause: unknown) => {
       const { backgroundRefused } = RECORDING_MESSAGES;
       backgroundErrors.emit(

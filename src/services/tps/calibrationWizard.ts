@@ -20,7 +20,7 @@ export interface CalibrationWizard {
   store: ReadonlyStore<CalibrationWizardState>;
   writeStore: ReadonlyStore<SettingWriteState>;
   getPauseReason: () => BlockReason | null;
-  /** Advances, or publishes a rejection. Throws while paused. */
+  /** Advances, or sets `rejection`. Throws while paused. */
   capture: () => void;
   /** Writes the reviewed range, and advances if it is verified. Rejects while paused. */
   write: () => Promise<void>;

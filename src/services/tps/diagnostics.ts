@@ -43,7 +43,7 @@ export function createDiagnostics(services: EcuServices): Diagnostics {
     if (receivedAt && getAgeMs(clock, receivedAt) >= STALE_AGE_MS) markStale();
   }
 
-  function publishReply({ rows }: CommandResult<'getDiag'>) {
+  function handleReply({ rows }: CommandResult<'getDiag'>) {
     updateStaleness();
     receivedAt = getTimestamp(clock);
     cancelStaleTimer?.();
@@ -56,7 +56,7 @@ export function createDiagnostics(services: EcuServices): Diagnostics {
     let stopPolling: (() => void) | null = null;
     function setPolling(shouldPoll: boolean) {
       stopPolling?.();
-      stopPolling = shouldPoll ? startPolling('getDiag', intervalMs, publishReply) : null;
+      stopPolling = shouldPoll ? startPolling('getDiag', intervalMs, handleReply) : null;
     }
     function stopAutoRefresh() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
@@ -87,7 +87,7 @@ export function createDiagnostics(services: EcuServices): Diagnostics {
     updateStaleness,
     async refresh() {
       guards.assertAllowed('read');
-      publishReply(await link.send('getDiag', {}));
+      handleReply(await link.send('getDiag', {}));
     },
   };
 }

@@ -43,7 +43,7 @@ function describeSendError(error: unknown): UserMessage {
 
 export interface SettingWriter<Value> {
   store: ReadonlyStore<SettingWriteState>;
-  /** Rejects only if a guard blocks the start. Every later outcome is published in `store`. */
+  /** Rejects only if a guard blocks the start. Every later outcome is set in `store`. */
   write: (value: Value, assertPrecondition?: () => void) => Promise<void>;
   /** Discards the outcome of a finished write. */
   reset: () => void;
@@ -65,7 +65,7 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
   const sendWrite = createPersistentWriteSender(link);
   let unverifiedWrite: { value: Value; deviceId: string } | null = null;
 
-  function publishOutcome(failure: UserMessage | null) {
+  function setOutcome(failure: UserMessage | null) {
     store.setState(failure ? { status: 'failed', failure } : { status: 'verified' }, true);
     phone.playHaptic(failure ? 'rejection' : 'success');
   }
@@ -76,7 +76,7 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
     try {
       return await connection.refreshController();
     } catch {
-      // The published settings may now be outdated, and only a new connection reads them again.
+      // The settings in the connection store may now be outdated, and only a new connection reads them again.
       if (isSameConnection()) link.reportDrop();
       return null;
     }
@@ -89,13 +89,17 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
   }
 
   /** Resolves to the failure, or to null if the write is verified. */
-  async function sendAndVerify(value: Value, scope: GuardScope, assertExtra?: () => void) {
+  async function sendAndVerify(
+    value: Value,
+    scope: GuardScope,
+    assertCallerPrecondition?: () => void,
+  ) {
     let sendError: unknown = null;
     try {
       await sendWrite(commandName, value, {
         assertPrecondition() {
           scope.assertStillAllowed();
-          assertExtra?.();
+          assertCallerPrecondition?.();
         },
       });
     } catch (error) {
@@ -118,7 +122,7 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
     if (unverifiedWrite?.deviceId !== controller.deviceId) return;
     const { value } = unverifiedWrite;
     setStatus('writing');
-    publishOutcome((await verifyValue(value, controller)) ? null : MISMATCH_MESSAGE);
+    setOutcome((await verifyValue(value, controller)) ? null : MISMATCH_MESSAGE);
   }
 
   function setStatus(status: 'idle' | 'writing') {
@@ -135,7 +139,7 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
         setStatus('writing');
         return sendAndVerify(value, scope, assertPrecondition);
       });
-      publishOutcome(failure);
+      setOutcome(failure);
     },
     reset() {
       if (store.getState().status !== 'writing') setStatus('idle');

@@ -29,7 +29,7 @@ export function createThrottleSampler(
   /** Null until the first reply after a discard, which may have been sampled before the discard. */
   let rawReadings: number[] | null = null;
 
-  function publishSteadiness() {
+  function updateSteadiness() {
     const { readings, isStale } = diagnostics.store.getState();
     const hasFreshReading = !isStale && findTpsRaw(readings) !== null;
     store.setState(
@@ -40,7 +40,7 @@ export function createThrottleSampler(
 
   function discardReadings() {
     rawReadings = null;
-    publishSteadiness();
+    updateSteadiness();
   }
 
   const isBlocked = () => guards.getBlockReason('calibration') !== null;
@@ -49,7 +49,7 @@ export function createThrottleSampler(
     const tpsRaw = findTpsRaw(readings);
     if (tpsRaw === null || isBlocked()) rawReadings = null;
     else rawReadings = rawReadings ? [...rawReadings, tpsRaw].slice(-CAPTURE_READING_COUNT) : [];
-    publishSteadiness();
+    updateSteadiness();
   }
 
   return {

@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
-import type { RideAnalysis } from '../../domain/trimSuggestion/analyzeEvidence';
-import type { RideEvidence } from '../../domain/trimSuggestion/rideEvidence';
+import type { SessionAnalysis } from '../../domain/trimSuggestion/analyzeObservations';
+import type { ObservationSet } from '../../domain/trimSuggestion/observationSet';
 import type { RowTarget } from '../../domain/trimSuggestion/rowTargets';
 
 /** What some rides say about the grid of one draft. No edit of its cells invalidates it. */
-export interface Tuning extends RideAnalysis {
+export interface Tuning extends SessionAnalysis {
   draftId: string;
   sessionIds: string[];
-  evidence: RideEvidence;
+  observationSet: ObservationSet;
   targets: RowTarget[];
 }
 

@@ -23,7 +23,7 @@ interface WarningDependencies extends ServiceContext {
   liveData: LiveData;
 }
 
-/** Evaluates every frame but publishes with the display, so a burst shows only its final state. */
+/** Evaluates every frame but updates the store with the display, so a burst shows only its final state. */
 export function createWarningMonitor({ liveData, onDispose }: WarningDependencies): WarningMonitor {
   const store = createStore<EngineWarningState>(() => ({ warnings: [] }));
   let detectorState = INITIAL_DETECTOR_STATE;

@@ -34,9 +34,9 @@ export function createMapActions(context: SoakContext, oracles: Oracles): Weight
     }
   }
 
-  async function analyzeRandomRide() {
-    const sessionId = pickElement([...oracles.rideOracle.expectedSamples.keys()]);
-    if (sessionId) await app.services.rideTuner.analyzeRides([sessionId]);
+  async function analyzeRandomSession() {
+    const sessionId = pickElement([...oracles.sessionOracle.expectedSamples.keys()]);
+    if (sessionId) await app.services.sessionTuner.analyzeSessions([sessionId]);
   }
 
   async function editMap(signal: AbortSignal) {
@@ -50,7 +50,7 @@ export function createMapActions(context: SoakContext, oracles: Oracles): Weight
     mapEditor.undo();
     if (fuelMap.source === 'edited') expectedHashes.get(fuelMap.id).push(hashTrimTable(table));
     try {
-      if (getBoolean(0.2)) await analyzeRandomRide();
+      if (getBoolean(0.2)) await analyzeRandomSession();
       if (isWritePending()) return;
       await (getBoolean() ? mapEditor.save() : writeMap({ source: 'editor' }, signal));
     } finally {

@@ -1,7 +1,7 @@
 import type { SoakContext } from '../soakContext';
 import { createMapOracle } from './mapOracle';
 import { createResourceOracle } from './resourceOracle';
-import { createRideOracle } from './rideOracle';
+import { createSessionOracle } from './sessionOracle';
 import { createWriteOracle } from './writeOracle';
 
 export type Oracles = ReturnType<typeof createOracles>;
@@ -10,7 +10,7 @@ export function createOracles(context: SoakContext) {
   const mapOracle = createMapOracle(context);
   return {
     mapOracle,
-    rideOracle: createRideOracle(context),
+    sessionOracle: createSessionOracle(context),
     writeOracle: createWriteOracle(context, mapOracle),
     resourceOracle: createResourceOracle(context),
   };

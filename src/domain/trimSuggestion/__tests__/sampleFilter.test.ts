@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy';
 import { createRejectionCounts } from '../rejectionReasons';
 import { createSampleFilter } from '../sampleFilter';
-import { buildSamples } from './rideBuilder';
+import { buildSamples } from './sessionBuilder';
 
 function runFilter(samples) {
   const usableSamples = [];

@@ -44,8 +44,8 @@ test.each([
 
 test.each([
   ['two frames around a gap', [0, 800], []],
-  ['two blips around a stale period', [0, 200, 400, 1300, 1500, 1700], []],
-  ['two blips around a reboot', [5000, 5200, 5400, 0, 200, 400], []],
+  ['two transients around a stale period', [0, 200, 400, 1300, 1500, 1700], []],
+  ['two transients around a reboot', [5000, 5200, 5400, 0, 200, 400], []],
   ['a second at 2 Hz', [0, 500, 1000], ['leanUnderLoad']],
 ])('%s, at %j ms, raise %j', (_description, timesMs, expectedWarnings) => {
   const readings = timesMs.map((timeMs) => createReading(timeMs, LEAN));
@@ -59,7 +59,7 @@ test('a warning ends 2 s after its cause', () => {
   expect(detectWarnings([...cause, createReading(3000)])).toEqual([]);
 });
 
-test('no sequence of lean blips and overrun raises a warning', () => {
+test('no sequence of lean transients and overrun raises a warning', () => {
   const cycleArbitrary = fc.record({
     openFrameCount: fc.integer({ min: 1, max: 10 }),
     closedFrameCount: fc.integer({ min: 1, max: 60 }),

@@ -37,7 +37,7 @@ const areCellsEqual = (first: CellState, second: CellState) =>
   first.isSelected === second.isSelected;
 
 /**
- * Publishes `layer` and `selection` to the cells, so that a change renders only the cells that
+ * Passes `layer` and `selection` to the cells, so that a change renders only the cells that
  * differ. Those in view are painted first; the rest, most of a large table, follow.
  */
 export function useCellStore(
@@ -50,15 +50,15 @@ export function useCellStore(
 
   useLayoutEffect(() => {
     const newCells = combineCells(layer, selection);
-    function publishCells(isIncluded: (position: CellPosition) => boolean) {
+    function updateCells(isIncluded: (position: CellPosition) => boolean) {
       const cells = mapCells(store.getState().cells, (oldCell, position) => {
         const newCell = getCell(newCells, position);
         return !areCellsEqual(oldCell, newCell) && isIncluded(position) ? newCell : oldCell;
       });
       store.setState({ cells });
     }
-    publishCells(viewport.createVisibilityTest(0.5));
-    return clock.startTimer(OFFSCREEN_DELAY_MS, () => publishCells(() => true));
+    updateCells(viewport.createVisibilityTest(0.5));
+    return clock.startTimer(OFFSCREEN_DELAY_MS, () => updateCells(() => true));
   }, [clock, store, layer, selection, viewport]);
 
   return store;

@@ -29,7 +29,7 @@ export function TuningControls({
   selection,
   onClearSelection,
 }: TuningControlsProps) {
-  const { rideTuner } = useServices();
+  const { sessionTuner } = useServices();
   const navigation = useNavigation();
   const { cellAnalyses, usedSampleCount } = tuning;
   const selectedCount = countSelectedCells(selection);
@@ -40,7 +40,7 @@ export function TuningControls({
 
   function closeTuning() {
     onClearSelection();
-    rideTuner.close();
+    sessionTuner.close();
   }
 
   return (
@@ -72,7 +72,7 @@ export function TuningControls({
           isDisabled={changeCount === 0}
           style={styles.button}
           // The selection is kept, or a double tap would go on to apply every other cell.
-          onPress={() => rideTuner.applySuggestion(selection)}
+          onPress={() => sessionTuner.applySuggestion(selection)}
         />
         <Button
           label="Write"

@@ -68,17 +68,23 @@ export async function executeWrite(
     : null;
 
   onProgress({ step: 'send', backupName: backup?.name ?? null });
-  const { whileUnverified, onceVerified } = planPreviousTables(record, request, review, hash);
-  const { sendError } = await controllerMap.send(review.table, whileUnverified, scope);
+  const { tableBeforeVerification, tableAfterVerification } = planPreviousTables(
+    record,
+    request,
+    review,
+    hash,
+  );
+  const { sendError } = await controllerMap.send(review.table, tableBeforeVerification, scope);
 
   onProgress({ step: 'readBack', sendFailure: sendError ? getUserMessage(sendError) : null });
   // After an `err` such as `storageFailure`, a table that reads back may not survive a power cycle.
   const isRejected = sendError instanceof CommandRejectedError;
-  const verification = isRejected ? null : { hash, previousTable: onceVerified };
+  const verification = isRejected ? null : { hash, previousTable: tableAfterVerification };
   const reading = await controllerMap.readBack(verification).catch(() => null);
   if (!reading) return { isVerified: false, readBack: 'unavailable' };
   if (reading.hash !== hash) {
-    const isPrevious = whileUnverified !== null && reading.hash === hashTrimTable(whileUnverified);
+    const isPrevious =
+      tableBeforeVerification !== null && reading.hash === hashTrimTable(tableBeforeVerification);
     return { isVerified: false, readBack: isPrevious ? 'previous' : 'other' };
   }
 

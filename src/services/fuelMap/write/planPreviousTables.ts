@@ -5,8 +5,8 @@ import type { WriteReview } from './mapWriteStore';
 
 /** What Restore writes back, from the start of a write and from its verification. */
 interface PreviousTables {
-  whileUnverified: TrimTable | null;
-  onceVerified: TrimTable | null;
+  tableBeforeVerification: TrimTable | null;
+  tableAfterVerification: TrimTable | null;
 }
 
 export function planPreviousTables(
@@ -20,7 +20,7 @@ export function planPreviousTables(
   const isUnchanged = replaced.isValid && replaced.hash === tableHash;
   return {
     // After a failed restore, Retry and Restore must not write the map that was being removed.
-    whileUnverified: source === 'previous' ? table : trustedTable,
-    onceVerified: isUnchanged ? (previousTable ?? trustedTable) : trustedTable,
+    tableBeforeVerification: source === 'previous' ? table : trustedTable,
+    tableAfterVerification: isUnchanged ? (previousTable ?? trustedTable) : trustedTable,
   };
 }

@@ -37,7 +37,7 @@ export function createWriteWorkflow(
   /** The pending or completed load of the current review. */
   let reviewLoad: { connectionNumber: number; cancellation: AbortController } | null = null;
 
-  async function publishReview(controller: ConnectedController, signal: AbortSignal) {
+  async function loadReviewState(controller: ConnectedController, signal: AbortSignal) {
     const [state] = await Promise.all([
       loadReview(services, request, controller).then<MapWriteState, MapWriteState>(
         (review) => ({ status: 'reviewing', review }),
@@ -70,7 +70,7 @@ export function createWriteWorkflow(
     } else if (controller && guards.getBlockReason('read') === null) {
       const cancellation = new AbortController();
       reviewLoad = { connectionNumber: controller.connectionNumber, cancellation };
-      void publishReview(controller, cancellation.signal);
+      void loadReviewState(controller, cancellation.signal);
     }
   }
 
@@ -79,16 +79,16 @@ export function createWriteWorkflow(
     if (state.status !== 'reviewing' || state.review !== review) return;
 
     let progress: WriteProgress = { step: 'backup', backupName: null, sendFailure: null };
-    function publishProgress(changes?: Partial<WriteProgress>) {
+    function updateProgress(changes?: Partial<WriteProgress>) {
       progress = { ...progress, ...changes };
       setState({ status: 'writing', review, progress });
     }
 
     const releaseKeepAwake = phone.keepScreenAwake();
-    publishProgress();
+    updateProgress();
     const outcome = await guards
       .runExclusive('mapWrite', (scope) =>
-        executeWrite(services, { request, review, onProgress: publishProgress }, scope),
+        executeWrite(services, { request, review, onProgress: updateProgress }, scope),
       )
       .finally(releaseKeepAwake)
       .catch((cause: unknown) => {

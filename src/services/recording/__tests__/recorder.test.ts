@@ -1,6 +1,6 @@
 import {
-  readStoredRide,
-  recordRide,
+  readStoredSession,
+  recordSession,
   startAppBetweenFrames,
   startRecording,
 } from '../../../../test/support/recording';
@@ -23,7 +23,7 @@ test('holds the operation lock and the background task while recording', async (
     app.phone.state.isBackgroundTaskRunning,
   ];
 
-  const { session } = await recordRide(app, async () => {
+  const { session } = await recordSession(app, async () => {
     await app.time.advance(10_000);
     expect(getEffects()).toEqual(['recordingActive', true]);
   });
@@ -64,7 +64,7 @@ test('records, with a warning, if the background task is refused', async () => {
   const { app, errorTitles } = await startObservedApp();
   jest.spyOn(app.services.backgroundTask, 'start').mockRejectedValue(new Error('refused'));
 
-  const { session } = await recordRide(app, () => app.time.advance(1000));
+  const { session } = await recordSession(app, () => app.time.advance(1000));
 
   expect(session.sampleCount).toBe(10);
   expect(errorTitles).toEqual(['Keep the screen on']);
@@ -75,7 +75,7 @@ describe.each([false, true])('with areTimersFrozen %s', (areTimersFrozen) => {
     const { app, errorTitles, recorder } = await startObservedApp();
     app.time.setAppTimersFrozen(areTimersFrozen);
 
-    const { session, samples } = await recordRide(app, async () => {
+    const { session, samples } = await recordSession(app, async () => {
       app.storage.failStatements((sql) => sql.startsWith('update'));
       await app.time.advance(4000);
       expect(recorder.store.getState().hasSaveFailed).toBe(true);
@@ -102,7 +102,7 @@ describe.each([false, true])('with areTimersFrozen %s', (areTimersFrozen) => {
 
     app.storage.failStatements(null);
     await app.time.advance(1200);
-    const { session } = await readStoredRide(app, sessionId);
+    const { session } = await readStoredSession(app, sessionId);
     expect(session).toMatchObject({ state: 'complete', sampleCount: 15 });
     expect(recorder.store.getState().status).toBe('idle');
   });

@@ -1,6 +1,6 @@
 import mean from 'lodash/mean';
 import {
-  recordRide,
+  recordSession,
   startAppBetweenFrames,
   startRecording,
 } from '../../../../test/support/recording';
@@ -26,7 +26,7 @@ async function recordLog() {
     afrMode: 'lambda',
   });
   app.simulator.replayCsv(LOG_TEXT);
-  const { session } = await recordRide(app, () => app.simulator.sendBurst(LOG_ROWS.length));
+  const { session } = await recordSession(app, () => app.simulator.sendBurst(LOG_ROWS.length));
   app.services.connection.disconnect();
   return { app, sessionId: session.id, library: app.services.sessionLibrary };
 }
@@ -82,7 +82,7 @@ test('refuses to delete the active session', async () => {
 test('finds the nearest stored sample, and none inside a gap', async () => {
   const app = await startAppBetweenFrames();
   app.simulator.replayCsv(`${CSV_HEADER}\n0,1000,,,,\n100,2000,,,,\n9000,3000,,,,`);
-  const { session } = await recordRide(app, () => app.simulator.sendBurst(3));
+  const { session } = await recordSession(app, () => app.simulator.sendBurst(3));
 
   const samples = await Promise.all(
     [0, 49, 51, 4000, 8900].map((timeMs) =>
@@ -95,7 +95,7 @@ test('finds the nearest stored sample, and none inside a gap', async () => {
 
 test('a ride without samples has an empty summary and exports the header', async () => {
   const app = await startAppBetweenFrames();
-  const { session } = await recordRide(app, jest.fn());
+  const { session } = await recordSession(app, jest.fn());
   const { sessionLibrary } = app.services;
 
   await sessionLibrary.exportCsv(session.id, jest.fn());

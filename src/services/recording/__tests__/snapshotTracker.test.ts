@@ -1,5 +1,5 @@
 import { CONTROLLER_DEVICE_ID, DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
-import { recordRide } from '../../../../test/support/recording';
+import { recordSession } from '../../../../test/support/recording';
 import { startApp, startConnectedApp, type TestApp } from '../../../../test/support/testApp';
 
 const { trimTable, tpsCalibration, spoofSettings } = DEFAULT_OPTIONS;
@@ -17,7 +17,7 @@ test.each([
   delayMapReads(app, delayMs);
   await app.time.waitFor(app.services.connection.connect(CONTROLLER_DEVICE_ID));
 
-  const { session } = await recordRide(app, () => app.time.advance(1900));
+  const { session } = await recordSession(app, () => app.time.advance(1900));
 
   expect(session).toMatchObject({ ...FACTORY_SNAPSHOT, trimTable: expectedTable });
 });
@@ -30,7 +30,7 @@ test.each([
 ])('a reconnection that reveals the changes %j', async (changes, expectedSnapshot) => {
   const app = await startConnectedApp();
 
-  const { session, samples } = await recordRide(app, async () => {
+  const { session, samples } = await recordSession(app, async () => {
     await app.time.advance(2000);
     app.simulator.dropLink();
     app.simulator.setOptions(changes);
@@ -45,7 +45,7 @@ test('the snapshot is unknown if the table cannot be read after a reconnection',
   const app = await startConnectedApp({ telemetryRateHz: 2 });
   delayMapReads(app, Infinity);
 
-  const { session } = await recordRide(app, async () => {
+  const { session } = await recordSession(app, async () => {
     app.simulator.dropLink();
     await app.time.advance(65_000);
   });

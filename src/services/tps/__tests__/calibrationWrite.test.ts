@@ -44,7 +44,7 @@ test('neither pauses nor changes step during its own write', async () => {
   expect(app.getStep()).toEqual({ name: 'sweep', range: CAPTURED_RANGE });
 });
 
-test('publishes what a wrongly storing controller holds, and succeeds on retry', async () => {
+test('reports what a wrongly storing controller holds, and succeeds on retry', async () => {
   const app = await startReview({ shouldCorruptWrites: true });
   const heldRange = { closedRaw: 209, openRaw: 880 };
 
@@ -125,7 +125,7 @@ test.each([
   },
 );
 
-test('does not keep publishing the old calibration if the read-back times out', async () => {
+test('does not keep reporting the old calibration if the read-back times out', async () => {
   const app = await startReview();
   app.simulator.setOptions({ isResponding: false });
 

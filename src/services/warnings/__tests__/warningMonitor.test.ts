@@ -18,10 +18,10 @@ test.each([
   expect(getWarnings(app)).toEqual([]);
 });
 
-test('a burst publishes only the warnings that are active at its end', async () => {
+test('a burst reports only the warnings that are active at its end', async () => {
   const app = await startConnectedApp({ sensorOverrides: NORMAL });
-  const publishedWarnings = [];
-  app.services.warningMonitor.store.subscribe(({ warnings }) => publishedWarnings.push(warnings));
+  const storedWarnings = [];
+  app.services.warningMonitor.store.subscribe(({ warnings }) => storedWarnings.push(warnings));
 
   for (const sensorOverrides of [NORMAL, LEAN_AND_HOT, { ...NORMAL, afr: 16 }]) {
     app.simulator.setOptions({ sensorOverrides, isStreaming: false });
@@ -29,7 +29,7 @@ test('a burst publishes only the warnings that are active at its end', async () 
   }
   await app.time.advance(16);
 
-  expect(publishedWarnings).toEqual([['leanUnderLoad']]);
+  expect(storedWarnings).toEqual([['leanUnderLoad']]);
 });
 
 test.each([

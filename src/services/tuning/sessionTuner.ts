@@ -1,9 +1,9 @@
 import omit from 'lodash/omit';
 import sumBy from 'lodash/sumBy';
 import type { CellSelection } from '../../domain/fuelMap/editing/cellSelection';
-import { analyzeEvidence } from '../../domain/trimSuggestion/analyzeEvidence';
+import { analyzeObservations } from '../../domain/trimSuggestion/analyzeObservations';
 import { applySelectedProposals } from '../../domain/trimSuggestion/cellAnalysis';
-import type { RideCandidate } from '../../domain/trimSuggestion/rideConflict';
+import type { SessionCandidate } from '../../domain/trimSuggestion/sessionConflict';
 import {
   getTargetAfrByRow,
   resolveRowTargets,
@@ -14,16 +14,16 @@ import { findActiveDraft } from '../fuelMap/mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createTuningStore, type Tuning, type TuningState } from './tuningStore';
 import type { CoreServices } from '../createCoreServices';
-import { loadRides } from './loadRides';
+import { loadSessions } from './loadSessions';
 import { createTimeSlicer } from './timeSlicer';
 
 /** Suggests trims for the map that is open in the editor. It sends nothing to the controller. */
-export interface RideTuner {
+export interface SessionTuner {
   store: ReadonlyStore<TuningState>;
   /** Newest first. */
-  listCandidates: () => Promise<RideCandidate[]>;
+  listCandidates: () => Promise<SessionCandidate[]>;
   /** Resolves to null if it is cancelled, which leaves the previous tuning in place. */
-  analyzeRides: (sessionIds: string[]) => Promise<Tuning | null>;
+  analyzeSessions: (sessionIds: string[]) => Promise<Tuning | null>;
   cancelAnalysis: () => void;
   /** Stores `targets` and updates the tuning, without reading the rides again. */
   saveTargets: (targets: RowTarget[]) => Promise<void>;
@@ -32,7 +32,7 @@ export interface RideTuner {
   close: () => void;
 }
 
-export function createRideTuner(services: CoreServices): RideTuner {
+export function createSessionTuner(services: CoreServices): SessionTuner {
   const { clock, mapEditor, repositories, onDispose } = services;
   const store = createTuningStore();
   let analysisController = new AbortController();
@@ -47,7 +47,7 @@ export function createRideTuner(services: CoreServices): RideTuner {
     const draft = findActiveDraft(mapEditor.store.getState());
     if (!draft) throw new Error('drafts is empty: there is no map to tune');
     const trimTable = draft.savedMap;
-    const sessions = await loadRides(services, sessionIds);
+    const sessions = await loadSessions(services, sessionIds);
     const sampleCount = Math.max(1, sumBy(sessions, 'sampleCount'));
     const targets = resolveRowTargets(
       await repositories.rowTargets.list(),
@@ -92,7 +92,7 @@ export function createRideTuner(services: CoreServices): RideTuner {
   return {
     store,
     listCandidates: repositories.sessions.listTuningCandidates,
-    async analyzeRides(sessionIds) {
+    async analyzeSessions(sessionIds) {
       analysisController.abort();
       analysisController = new AbortController();
       const { signal } = analysisController;
@@ -110,14 +110,14 @@ export function createRideTuner(services: CoreServices): RideTuner {
     cancelAnalysis,
     async saveTargets(targets) {
       const tuning = getTuning();
-      const { evidence } = tuning;
+      const { observationSet } = tuning;
       await repositories.rowTargets.save(targets);
-      const analysis = await analyzeEvidence(
-        evidence,
+      const analysis = await analyzeObservations(
+        observationSet,
         getTargetAfrByRow(targets),
         createTimeSlicer(clock),
       );
-      const isCurrent = store.getState().tuning?.evidence === evidence;
+      const isCurrent = store.getState().tuning?.observationSet === observationSet;
       if (isCurrent) store.setState({ tuning: { ...tuning, ...analysis, targets } });
     },
     applySuggestion(selection) {

@@ -42,7 +42,7 @@ export async function recordRows(app: AppDriver, page: Page, rows: string[]) {
   await app.tapElement('nav-sessions');
 }
 
-export async function exportRide(app: AppDriver, page: Page) {
+export async function exportSession(app: AppDriver, page: Page) {
   const [download] = await Promise.all([page.waitForEvent('download'), app.tapButton('Export')]);
   const [header, ...rows] = (await readFile(await download.path(), 'utf8')).trimEnd().split('\n');
   return { fileName: download.suggestedFilename(), header, rows };

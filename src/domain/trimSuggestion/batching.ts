@@ -1,17 +1,17 @@
 /** Awaited between batches of work. It lets the screen update, and rejects after a cancellation. */
-export type Checkpoint = () => Promise<void>;
+export type YieldControl = () => Promise<void>;
 
 /** About 10 ms of work without a JIT. */
 const BATCH_SIZE = 1000;
 
 export async function forEachInBatches<Element>(
   elements: readonly Element[],
-  checkpoint: Checkpoint,
+  yieldControl: YieldControl,
   handleElement: (element: Element) => void,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < elements.length; startIndex += BATCH_SIZE) {
     for (const element of elements.slice(startIndex, startIndex + BATCH_SIZE))
       handleElement(element);
-    await checkpoint();
+    await yieldControl();
   }
 }

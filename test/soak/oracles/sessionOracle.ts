@@ -9,10 +9,10 @@ function isSubsequence(elements: string[], sequence: string[]) {
 }
 
 /** Checks the stored samples of each ride against the frames that arrived during it. */
-export function createRideOracle({ app, checkInvariant, logEvent, getNowMs }: SoakContext) {
+export function createSessionOracle({ app, checkInvariant, logEvent, getNowMs }: SoakContext) {
   /** The samples of each ended ride that the rider has not deleted. */
   const expectedSamples = new Map<string, string[]>();
-  let activeRide = null;
+  let activeSession = null;
   let stopObserving: () => void;
 
   const readSamples = (sessionId: string) =>
@@ -22,18 +22,18 @@ export function createRideOracle({ app, checkInvariant, logEvent, getNowMs }: So
       ])
       .map(String);
 
-  function beginRide(sessionId: string) {
+  function beginSession(sessionId: string) {
     const [[deviceId, sampleRateHz]] = app.storage.query(
       'SELECT device_id, sample_rate_hz FROM sessions WHERE id = ?',
       [sessionId],
     );
     const { hasOptionalFields, telemetryRateHz } = app.simulators[deviceId].getState();
     const isDecimated = !hasOptionalFields || Number(sampleRateHz) < 2 * telemetryRateHz;
-    activeRide = { sessionId, deviceId, isDecimated, frames: [], ticks: [], flushedCount: 0 };
+    activeSession = { sessionId, deviceId, isDecimated, frames: [], ticks: [], flushedCount: 0 };
   }
 
-  function endRide(wasKilled: boolean) {
-    const { sessionId, isDecimated, frames, ticks, flushedCount } = activeRide;
+  function endSession(wasKilled: boolean) {
+    const { sessionId, isDecimated, frames, ticks, flushedCount } = activeSession;
     const samples = readSamples(sessionId);
     const capturedCount = isDecimated ? ticks.at(-1).sampleCount : frames.length;
     const minCount = wasKilled ? flushedCount : capturedCount;
@@ -44,10 +44,10 @@ export function createRideOracle({ app, checkInvariant, logEvent, getNowMs }: So
       'SELECT unseen_stop_reason FROM sessions WHERE id = ?',
       [sessionId],
     );
-    if (stopReason) logEvent('rideStoppedAutomatically');
-    logEvent(wasKilled ? 'rideKilled' : 'rideEnded');
+    if (stopReason) logEvent('sessionStoppedAutomatically');
+    logEvent(wasKilled ? 'sessionKilled' : 'sessionEnded');
     logEvent('sampleStored', samples.length);
-    activeRide = null;
+    activeSession = null;
   }
 
   return {
@@ -55,26 +55,29 @@ export function createRideOracle({ app, checkInvariant, logEvent, getNowMs }: So
 
     reportKill() {
       stopObserving();
-      if (activeRide) endRide(true);
+      if (activeSession) endSession(true);
     },
 
     reportDeletion() {
       stopObserving();
-      activeRide = null;
+      activeSession = null;
     },
 
     observeServices() {
       const { recorder, liveData, connection } = app.services;
       stopObserving = recorder.store.subscribe(({ sessionId, sampleCount }) => {
-        if (sessionId && !activeRide) beginRide(sessionId);
-        if (!sessionId && activeRide) endRide(false);
-        activeRide?.ticks.push({ sampleCount, timeMs: getNowMs() });
+        if (sessionId && !activeSession) beginSession(sessionId);
+        if (!sessionId && activeSession) endSession(false);
+        activeSession?.ticks.push({ sampleCount, timeMs: getNowMs() });
       });
       liveData.onTelemetry(({ rpm, tpsPct, afr, coolantC }) => {
         if (recorder.store.getState().status !== 'recording') return;
         const { deviceId } = connection.store.getState();
-        checkInvariant(deviceId === activeRide.deviceId, `ride receives frames from ${deviceId}`);
-        activeRide.frames.push(String([rpm, tpsPct, afr, coolantC]));
+        checkInvariant(
+          deviceId === activeSession.deviceId,
+          `ride receives frames from ${deviceId}`,
+        );
+        activeSession.frames.push(String([rpm, tpsPct, afr, coolantC]));
       });
     },
 
@@ -82,15 +85,15 @@ export function createRideOracle({ app, checkInvariant, logEvent, getNowMs }: So
     checkFlushDelay() {
       const { status, hasSaveFailed } = app.services.recorder.store.getState();
       if (status !== 'recording' || hasSaveFailed) return;
-      const dueTick = activeRide.ticks.findLast(
+      const dueTick = activeSession.ticks.findLast(
         ({ timeMs }) => getNowMs() - timeMs > MAX_FLUSH_DELAY_MS,
       );
-      activeRide.flushedCount = dueTick?.sampleCount ?? 0;
-      const { length } = readSamples(activeRide.sessionId);
-      checkInvariant(length >= activeRide.flushedCount, `only ${length} samples are flushed`);
+      activeSession.flushedCount = dueTick?.sampleCount ?? 0;
+      const { length } = readSamples(activeSession.sessionId);
+      checkInvariant(length >= activeSession.flushedCount, `only ${length} samples are flushed`);
     },
 
-    checkEndedRides() {
+    checkEndedSessions() {
       for (const [sessionId, samples] of expectedSamples) {
         checkInvariant(isEqual(readSamples(sessionId), samples), `ride ${sessionId} has changed`);
         const rows = app.storage.query('SELECT sample_count FROM sessions WHERE id = ?', [

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import xor from 'lodash/xor';
 import { useState } from 'react';
-import { RIDE_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
+import { SESSION_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
 import {
-  findRideConflict,
+  findSessionConflict,
   type ControllerSetup,
-  type RideCandidate,
-} from '../../domain/trimSuggestion/rideConflict';
+  type SessionCandidate,
+} from '../../domain/trimSuggestion/sessionConflict';
 import { useSpoofSettings, useTpsCalibration } from '../../hooks/useControllerSettings';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePreferences } from '../../hooks/usePreferences';
@@ -22,31 +22,31 @@ function useLinkedSetup(): ControllerSetup | null {
 }
 
 /** The rides to tune from. `selectedIds` never holds a ride that has a conflict. */
-export function useRideSelection() {
-  const { rideTuner } = useServices();
+export function useSessionSelection() {
+  const { sessionTuner } = useServices();
   const dialogs = useDialogs();
   const linkedSetup = useLinkedSetup();
   const analyzedIds = useTuning(({ tuning }) => tuning?.sessionIds);
   const [checkedIds, setCheckedIds] = useState(analyzedIds ?? []);
   const query = useQuery({
     queryKey: ['sessions', 'tuningCandidates'],
-    queryFn: rideTuner.listCandidates,
+    queryFn: sessionTuner.listCandidates,
     gcTime: 0,
   });
 
   // A connection can reveal new settings after a ride was checked.
-  const selectedRides = (query.data ?? []).filter(
-    (ride) => checkedIds.includes(ride.id) && !findRideConflict(ride, linkedSetup),
+  const selectedSessions = (query.data ?? []).filter(
+    (session) => checkedIds.includes(session.id) && !findSessionConflict(session, linkedSetup),
   );
-  const selectedIds = selectedRides.map(({ id }) => id);
-  const findConflict = (ride: RideCandidate) =>
-    findRideConflict(ride, linkedSetup, selectedRides[0]);
+  const selectedIds = selectedSessions.map(({ id }) => id);
+  const findConflict = (session: SessionCandidate) =>
+    findSessionConflict(session, linkedSetup, selectedSessions[0]);
 
-  function toggleRide(ride: RideCandidate) {
-    const conflict = findConflict(ride);
-    if (conflict) dialogs.showMessage(RIDE_CONFLICT_MESSAGES[conflict]);
-    else setCheckedIds(xor(selectedIds, [ride.id]));
+  function toggleSession(session: SessionCandidate) {
+    const conflict = findConflict(session);
+    if (conflict) dialogs.showMessage(SESSION_CONFLICT_MESSAGES[conflict]);
+    else setCheckedIds(xor(selectedIds, [session.id]));
   }
 
-  return { query, selectedIds, findConflict, toggleRide };
+  return { query, selectedIds, findConflict, toggleSession };
 }

@@ -1,7 +1,7 @@
 import type { Sample } from '../recording/session';
 import type { TrimTable } from '../fuelMap/trimTable';
 import { interpolateTrim } from '../fuelMap/interpolation';
-import { forEachInBatches } from './checkpoint';
+import { forEachInBatches } from './batching';
 import { createObservationCollector, type Observation } from './observations';
 import { createRejectionCounts, type RejectionCounts } from './rejectionReasons';
 import { createSampleFilter } from './sampleFilter';
@@ -9,7 +9,7 @@ import { createSampleFilter } from './sampleFilter';
 /** Passes each page of samples to `onPage`, and awaits it before reading the next. */
 type PageReader = (onPage: (page: readonly Sample[]) => Promise<void>) => Promise<void>;
 
-export interface RecordedRide {
+export interface RecordedSession {
   /** The controller's table during the ride. */
   trimTable: TrimTable;
   /** In time order: all at once, or in pages so that a long ride is never in memory. */
@@ -17,29 +17,29 @@ export interface RecordedRide {
 }
 
 /** Rides condensed onto one grid. A change of targets needs only this, not the samples. */
-export interface RideEvidence {
+export interface ObservationSet {
   /** The latest ride's table, interpolated at the grid's breakpoints. */
-  riddenTable: TrimTable;
+  appliedTable: TrimTable;
   observations: Observation[];
   rejectionCounts: RejectionCounts;
 }
 
 /** `rides` are oldest first. `reportProgress` is awaited after each batch of samples. */
-export async function collectEvidence(
+export async function collectObservations(
   editedTable: TrimTable,
-  rides: readonly RecordedRide[],
+  sessions: readonly RecordedSession[],
   reportProgress: (readSampleCount: number) => Promise<void>,
-): Promise<RideEvidence> {
+): Promise<ObservationSet> {
   const observations: Observation[] = [];
   const rejectionCounts = createRejectionCounts();
   let readSampleCount = 0;
-  const checkpoint = () => reportProgress(readSampleCount);
+  const yieldControl = () => reportProgress(readSampleCount);
 
-  for (const { trimTable, samples } of rides) {
+  for (const { trimTable, samples } of sessions) {
     const collectSample = createObservationCollector(observations, editedTable, trimTable);
     const filter = createSampleFilter(collectSample, rejectionCounts);
     const addPage = (page: readonly Sample[]) =>
-      forEachInBatches(page, checkpoint, (sample) => {
+      forEachInBatches(page, yieldControl, (sample) => {
         filter.add(sample);
         readSampleCount++;
       });
@@ -48,9 +48,9 @@ export async function collectEvidence(
   }
 
   const { rpmBreakpoints, tpsBreakpoints } = editedTable;
-  const latestTable = rides.at(-1)?.trimTable ?? editedTable;
+  const latestTable = sessions.at(-1)?.trimTable ?? editedTable;
   const cells = tpsBreakpoints.map((tpsPct) =>
     rpmBreakpoints.map((rpm) => interpolateTrim(latestTable, rpm, tpsPct)),
   );
-  return { riddenTable: { rpmBreakpoints, tpsBreakpoints, cells }, observations, rejectionCounts };
+  return { appliedTable: { rpmBreakpoints, tpsBreakpoints, cells }, observations, rejectionCounts };
 }

@@ -1,7 +1,7 @@
 import meanBy from 'lodash/meanBy';
 import sum from 'lodash/sum';
 import { writeMap } from '../../../../test/support/mapWrites';
-import { recordRide, startRecording } from '../../../../test/support/recording';
+import { recordSession, startRecording } from '../../../../test/support/recording';
 import { startConnectedApp } from '../../../../test/support/testApp';
 import { listTrimChanges, mapCells } from '../../../domain/fuelMap/trimTable';
 import { getDefaultTargetAfr } from '../../../domain/trimSuggestion/targetAfr';
@@ -15,7 +15,7 @@ async function setEngineMode(app, engineMode) {
 
 async function recordMinutes(app, minuteCount) {
   await setEngineMode(app, 'ride');
-  return recordRide(app, () => {
+  return recordSession(app, () => {
     app.simulator.sendBurst(minuteCount * FRAMES_PER_MINUTE);
     return app.time.advance(100);
   });
@@ -25,19 +25,19 @@ async function openControllerMap({ services, time }) {
   services.mapEditor.open(await time.waitFor(services.mapLibrary.readFromController()), 'draft');
 }
 
-async function startWithRide(minuteCount = 3) {
+async function startWithSession(minuteCount = 3) {
   const app = await startConnectedApp();
   const ride = await recordMinutes(app, minuteCount);
   await openControllerMap(app);
-  const { mapEditor, rideTuner } = app.services;
+  const { mapEditor, sessionTuner } = app.services;
 
   /** Returns the changes that were made. */
   function applySuggestion(isSelected = () => false) {
     const { cells } = mapEditor.getEditedMap();
-    rideTuner.applySuggestion(mapCells(cells, (_trim, position) => isSelected(position)));
+    sessionTuner.applySuggestion(mapCells(cells, (_trim, position) => isSelected(position)));
     return listTrimChanges(cells, mapEditor.getEditedMap().cells);
   }
-  return { app, ride, sessionIds: [ride.session.id], mapEditor, rideTuner, applySuggestion };
+  return { app, ride, sessionIds: [ride.session.id], mapEditor, sessionTuner, applySuggestion };
 }
 
 /** The mean AFR error at a steady, open throttle. It shares no filter with the code under test. */
@@ -49,31 +49,31 @@ function measureAfrError({ samples }) {
 }
 
 test('a ride on the suggested and written map is closer to the target AFR', async () => {
-  const { app, ride, sessionIds, rideTuner, applySuggestion } = await startWithRide(10);
+  const { app, ride, sessionIds, sessionTuner, applySuggestion } = await startWithSession(10);
 
-  await rideTuner.analyzeRides(sessionIds);
+  await sessionTuner.analyzeSessions(sessionIds);
   applySuggestion();
   expect(app.getCommandNames()).not.toContain('writeMap');
   await setEngineMode(app, 'off');
   await writeMap(app, { source: 'editor' });
-  const secondRide = await recordMinutes(app, 10);
+  const secondSession = await recordMinutes(app, 10);
 
   expect(measureAfrError(ride)).toBeGreaterThan(0.4);
-  expect(measureAfrError(secondRide)).toBeLessThan(0.1);
+  expect(measureAfrError(secondSession)).toBeLessThan(0.1);
 
   // The latest ride is found by its start time, not by the order of the ids.
-  const tuning = await rideTuner.analyzeRides([secondRide.session.id, ...sessionIds]);
-  expect(tuning.evidence.riddenTable).toEqual(app.simulator.getState().trimTable);
+  const tuning = await sessionTuner.analyzeSessions([secondSession.session.id, ...sessionIds]);
+  expect(tuning.observationSet.appliedTable).toEqual(app.simulator.getState().trimTable);
   expect(tuning.usedSampleCount + sum(Object.values(tuning.rejectionCounts))).toBe(
-    ride.samples.length + secondRide.samples.length,
+    ride.samples.length + secondSession.samples.length,
   );
 }, 60_000);
 
 test('applies the selected cells, then the rest, as one undo step each', async () => {
-  const { sessionIds, mapEditor, rideTuner, applySuggestion } = await startWithRide();
+  const { sessionIds, mapEditor, sessionTuner, applySuggestion } = await startWithSession();
   const originalCells = mapEditor.getEditedMap().cells;
   const getRowIndices = (changes) => new Set(changes.map(({ position }) => position.rowIndex));
-  await rideTuner.analyzeRides(sessionIds);
+  await sessionTuner.analyzeSessions(sessionIds);
 
   expect(getRowIndices(applySuggestion(({ rowIndex }) => rowIndex === 4))).toEqual(new Set([4]));
   const remainingRowIndices = getRowIndices(applySuggestion());
@@ -87,65 +87,67 @@ test('applies the selected cells, then the rest, as one undo step each', async (
 });
 
 test('saved targets update the suggestion, and give the same one after a restart', async () => {
-  const { app, sessionIds, rideTuner, applySuggestion } = await startWithRide();
-  const { targets } = await rideTuner.analyzeRides(sessionIds);
+  const { app, sessionIds, sessionTuner, applySuggestion } = await startWithSession();
+  const { targets } = await sessionTuner.analyzeSessions(sessionIds);
   const newTargets = targets.map((target, index) => ({
     ...target,
     afr: 12.5,
     isEnabled: index !== 4,
   }));
 
-  await rideTuner.saveTargets(targets);
-  await rideTuner.saveTargets(newTargets);
-  const { cellAnalyses } = rideTuner.store.getState().tuning;
+  await sessionTuner.saveTargets(targets);
+  await sessionTuner.saveTargets(newTargets);
+  const { cellAnalyses } = sessionTuner.store.getState().tuning;
   expect(applySuggestion(({ rowIndex }) => rowIndex === 4)).toEqual([]);
 
   await app.restart();
   await app.waitUntilLive();
   await openControllerMap(app);
-  expect(await app.services.rideTuner.analyzeRides(sessionIds)).toMatchObject({
+  expect(await app.services.sessionTuner.analyzeSessions(sessionIds)).toMatchObject({
     targets: newTargets,
     cellAnalyses,
   });
 });
 
 test.each([1, 100])('cancelling at %d %% keeps the previous tuning', async (cancelPct) => {
-  const { sessionIds, rideTuner } = await startWithRide();
-  const previousTuning = await rideTuner.analyzeRides(sessionIds);
-  rideTuner.store.subscribe(({ progressPct }) => {
-    if (progressPct >= cancelPct) rideTuner.cancelAnalysis();
+  const { sessionIds, sessionTuner } = await startWithSession();
+  const previousTuning = await sessionTuner.analyzeSessions(sessionIds);
+  sessionTuner.store.subscribe(({ progressPct }) => {
+    if (progressPct >= cancelPct) sessionTuner.cancelAnalysis();
   });
 
-  expect(await rideTuner.analyzeRides(sessionIds)).toBeNull();
-  expect(rideTuner.store.getState().tuning).toBe(previousTuning);
-  expect(rideTuner.store.getState().progressPct).toBeNull();
+  expect(await sessionTuner.analyzeSessions(sessionIds)).toBeNull();
+  expect(sessionTuner.store.getState().tuning).toBe(previousTuning);
+  expect(sessionTuner.store.getState().progressPct).toBeNull();
 });
 
 test('a tuning survives a save and ends with its draft', async () => {
-  const { sessionIds, mapEditor, rideTuner, applySuggestion } = await startWithRide();
-  const tuning = await rideTuner.analyzeRides(sessionIds);
+  const { sessionIds, mapEditor, sessionTuner, applySuggestion } = await startWithSession();
+  const tuning = await sessionTuner.analyzeSessions(sessionIds);
   applySuggestion();
   await mapEditor.save();
-  expect(rideTuner.store.getState().tuning).toBe(tuning);
+  expect(sessionTuner.store.getState().tuning).toBe(tuning);
 
   mapEditor.close(tuning.draftId);
-  expect(rideTuner.store.getState().tuning).toBeNull();
+  expect(sessionTuner.store.getState().tuning).toBeNull();
 });
 
 test('refuses a ride that is recording, deleted, from another controller or without a table', async () => {
-  const { app, ride, sessionIds, rideTuner } = await startWithRide(0);
+  const { app, ride, sessionIds, sessionTuner } = await startWithSession(0);
   const { sessions } = app.services.repositories;
 
-  await expect(rideTuner.analyzeRides([await startRecording(app)])).rejects.toThrow('recording');
-  await expect(rideTuner.analyzeRides(['deleted'])).rejects.toThrow('does not exist');
+  await expect(sessionTuner.analyzeSessions([await startRecording(app)])).rejects.toThrow(
+    'recording',
+  );
+  await expect(sessionTuner.analyzeSessions(['deleted'])).rejects.toThrow('does not exist');
   await sessions.update(ride.session.id, { deviceId: 'other' });
-  await expect(rideTuner.analyzeRides(sessionIds)).rejects.toThrow('linkedControllerDiffers');
+  await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('linkedControllerDiffers');
   await sessions.update(ride.session.id, { trimTable: null });
-  await expect(rideTuner.analyzeRides(sessionIds)).rejects.toThrow('noTrimTable');
+  await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('noTrimTable');
 
   expect(await sessions.listTuningCandidates()).toMatchObject([
     { hasTrimTable: true },
     { hasTrimTable: false },
   ]);
-  expect(rideTuner.store.getState()).toEqual({ tuning: null, progressPct: null });
+  expect(sessionTuner.store.getState()).toEqual({ tuning: null, progressPct: null });
 });

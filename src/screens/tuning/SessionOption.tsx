@@ -4,26 +4,32 @@ import { Card } from '../../components/layout/Card';
 import { Icon } from '../../components/text/Icon';
 import { InfoRow } from '../../components/list/InfoRow';
 import { Touchable } from '../../components/controls/Touchable';
-import { RIDE_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
+import { SESSION_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
 import {
   formatSessionSize,
   formatSessionSubtitle,
   type SessionHeader,
 } from '../../domain/recording/session';
-import type { RideConflict } from '../../domain/trimSuggestion/rideConflict';
+import type { SessionConflict } from '../../domain/trimSuggestion/sessionConflict';
 import { createThemedStyles } from '../../theme/paletteContext';
 
-interface RideOptionProps {
-  ride: SessionHeader;
+interface SessionOptionProps {
+  session: SessionHeader;
   isSelected: boolean;
   isDisabled: boolean;
-  conflict: RideConflict | null;
+  conflict: SessionConflict | null;
   onPress: () => void;
 }
 
-export function RideOption({ ride, isSelected, isDisabled, conflict, onPress }: RideOptionProps) {
+export function SessionOption({
+  session,
+  isSelected,
+  isDisabled,
+  conflict,
+  onPress,
+}: SessionOptionProps) {
   const styles = useStyles();
-  const details = [formatSessionSubtitle(ride), formatSessionSize(ride)].filter(Boolean);
+  const details = [formatSessionSubtitle(session), formatSessionSize(session)].filter(Boolean);
   return (
     <Touchable
       role="checkbox"
@@ -34,7 +40,7 @@ export function RideOption({ ride, isSelected, isDisabled, conflict, onPress }: 
     >
       <Card style={[styles.card, isSelected && styles.selectedCard]}>
         <InfoRow
-          title={ride.name}
+          title={session.name}
           titleTone={conflict ? 'secondary' : 'text'}
           leading={
             <View
@@ -56,7 +62,7 @@ export function RideOption({ ride, isSelected, isDisabled, conflict, onPress }: 
           ))}
           {conflict && (
             <AppText variant="caption" tone="warning">
-              {RIDE_CONFLICT_MESSAGES[conflict].title}
+              {SESSION_CONFLICT_MESSAGES[conflict].title}
             </AppText>
           )}
         </InfoRow>

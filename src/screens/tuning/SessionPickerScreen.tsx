@@ -7,31 +7,31 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useRideSelection } from './useRideSelection';
+import { useSessionSelection } from './useSessionSelection';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import type { RouteProps } from '../../navigation/routes';
 import { CARD_GAP } from '../../theme/metrics';
 import { formatCount } from '../../utils/format';
 import { AnalysisProgress } from './AnalysisProgress';
-import { RideOption } from './RideOption';
+import { SessionOption } from './SessionOption';
 
-export function RidePickerScreen({ navigation }: RouteProps<'RidePicker'>) {
-  const { rideTuner } = useServices();
+export function SessionPickerScreen({ navigation }: RouteProps<'SessionPicker'>) {
+  const { sessionTuner } = useServices();
   const goBack = useGoBack();
-  const { query, selectedIds, findConflict, toggleRide } = useRideSelection();
+  const { query, selectedIds, findConflict, toggleSession } = useSessionSelection();
   const isAnalyzing = useTuning(({ progressPct }) => progressPct !== null);
-  const hasRides = Boolean(query.data?.length);
+  const hasSessions = Boolean(query.data?.length);
   const hasSelection = selectedIds.length > 0;
 
-  const analyzeRides = useAction(async () => {
-    const tuning = await rideTuner.analyzeRides(selectedIds);
+  const analyzeSessions = useAction(async () => {
+    const tuning = await sessionTuner.analyzeSessions(selectedIds);
     if (!tuning) return;
     if (tuning.usedSampleCount > 0) goBack();
     else navigation.replace('SampleUsage');
   });
 
-  useFocusEffect(useCallback(() => rideTuner.cancelAnalysis, [rideTuner]));
+  useFocusEffect(useCallback(() => sessionTuner.cancelAnalysis, [sessionTuner]));
 
   const footer = isAnalyzing ? (
     <AnalysisProgress />
@@ -41,27 +41,27 @@ export function RidePickerScreen({ navigation }: RouteProps<'RidePicker'>) {
       variant="primary"
       label={hasSelection ? `Analyse ${formatCount(selectedIds.length, 'ride')}` : 'Analyse'}
       isDisabled={!hasSelection}
-      onPress={analyzeRides.run}
+      onPress={analyzeSessions.run}
     />
   );
   return (
     <Screen
       title="Tune from rides"
-      subtitle={hasRides ? 'Choose one or more' : undefined}
+      subtitle={hasSessions ? 'Choose one or more' : undefined}
       isScrollable={false}
-      footer={hasRides && footer}
+      footer={hasSessions && footer}
     >
       <QueryContent query={query}>
-        {(rides) => (
+        {(sessions) => (
           <FlatList
-            data={rides}
-            renderItem={({ item: ride }) => (
-              <RideOption
-                ride={ride}
-                isSelected={selectedIds.includes(ride.id)}
+            data={sessions}
+            renderItem={({ item: session }) => (
+              <SessionOption
+                session={session}
+                isSelected={selectedIds.includes(session.id)}
                 isDisabled={isAnalyzing}
-                conflict={findConflict(ride)}
-                onPress={() => toggleRide(ride)}
+                conflict={findConflict(session)}
+                onPress={() => toggleSession(session)}
               />
             )}
             windowSize={5}

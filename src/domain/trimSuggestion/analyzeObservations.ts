@@ -9,32 +9,32 @@ import {
   isHighLoadRow,
   type CellAnalysis,
 } from './cellAnalysis';
-import { forEachInBatches, type Checkpoint } from './checkpoint';
+import { forEachInBatches, type YieldControl } from './batching';
 import { fitTrimChanges, type Equation } from './fitTrimChanges';
 import { getCellWeights } from './observations';
 import type { RejectionCounts } from './rejectionReasons';
-import type { RideEvidence } from './rideEvidence';
+import type { ObservationSet } from './observationSet';
 import { interpolateTargetAfr, type TargetAfrByRow } from './targetAfr';
 
-export interface RideAnalysis {
+export interface SessionAnalysis {
   cellAnalyses: CellAnalysis[][];
   usedSampleCount: number;
   rejectionCounts: RejectionCounts;
 }
 
 async function buildEquations(
-  evidence: RideEvidence,
+  observationSet: ObservationSet,
   targets: TargetAfrByRow,
-  checkpoint: Checkpoint,
+  yieldControl: YieldControl,
 ) {
-  const riddenTrims = evidence.riddenTable.cells.flat();
-  const columnCount = evidence.riddenTable.rpmBreakpoints.length;
-  const cellTotals = riddenTrims.map(createCellTotals);
-  const rejectionCounts = { ...evidence.rejectionCounts };
+  const appliedTrims = observationSet.appliedTable.cells.flat();
+  const columnCount = observationSet.appliedTable.rpmBreakpoints.length;
+  const cellTotals = appliedTrims.map(createCellTotals);
+  const rejectionCounts = { ...observationSet.rejectionCounts };
   const equations: Equation[] = [];
   let usedSampleCount = 0;
 
-  await forEachInBatches(evidence.observations, checkpoint, (observation) => {
+  await forEachInBatches(observationSet.observations, yieldControl, (observation) => {
     const { seconds, sampleCount, afr, airFlowIndex } = observation;
     const targetAfr = interpolateTargetAfr(targets, observation.rows);
     if (targetAfr === null) {
@@ -43,10 +43,10 @@ async function buildEquations(
     }
 
     const cellWeights = getCellWeights(observation, columnCount);
-    const tpsPct = interpolateAxis(evidence.riddenTable.tpsBreakpoints, observation.rows);
+    const tpsPct = interpolateAxis(observationSet.appliedTable.tpsBreakpoints, observation.rows);
     let requiredChange = airFlowIndex / targetAfr - 100;
     for (const { cellIndex, weight } of cellWeights) {
-      requiredChange -= weight * getElement(riddenTrims, cellIndex);
+      requiredChange -= weight * getElement(appliedTrims, cellIndex);
     }
     for (const { cellIndex, weight } of cellWeights) {
       const totals = getElement(cellTotals, cellIndex);
@@ -61,12 +61,12 @@ async function buildEquations(
   return { equations, cellTotals, usedSampleCount, rejectionCounts };
 }
 
-export async function analyzeEvidence(
-  evidence: RideEvidence,
+export async function analyzeObservations(
+  observationSet: ObservationSet,
   targets: TargetAfrByRow,
-  checkpoint: Checkpoint,
-): Promise<RideAnalysis> {
-  const { rpmBreakpoints, tpsBreakpoints, cells } = evidence.riddenTable;
+  yieldControl: YieldControl,
+): Promise<SessionAnalysis> {
+  const { rpmBreakpoints, tpsBreakpoints, cells } = observationSet.appliedTable;
   const rowCount = tpsBreakpoints.length;
   if (targets.length !== rowCount || targets.some((afr) => afr !== null && !(afr > 0))) {
     throw new RangeError(
@@ -75,17 +75,17 @@ export async function analyzeEvidence(
   }
 
   const { equations, cellTotals, ...sampleCounts } = await buildEquations(
-    evidence,
+    observationSet,
     targets,
-    checkpoint,
+    yieldControl,
   );
-  const changes = await fitTrimChanges(equations, evidence.riddenTable, checkpoint);
+  const changes = await fitTrimChanges(equations, observationSet.appliedTable, yieldControl);
   const totalsGrid = chunk(cellTotals, rpmBreakpoints.length);
   const changeGrid = chunk(changes, rpmBreakpoints.length);
 
-  const cellAnalyses = mapCells(cells, (riddenTrim, position) => {
+  const cellAnalyses = mapCells(cells, (appliedTrim, position) => {
     const analysis = analyzeCell({
-      riddenTrim,
+      appliedTrim,
       fittedChange: getCell(changeGrid, position),
       totals: getCell(totalsGrid, position),
       neighborhood: getNeighborhood(totalsGrid, position),

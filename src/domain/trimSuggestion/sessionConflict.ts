@@ -7,13 +7,13 @@ import { MAX_RECALIBRATION_SHIFT_PCT } from './thresholds';
 /** All that decides, apart from the map, how much fuel the engine gets at a throttle reading. */
 export type ControllerSetup = Pick<Session, 'deviceId' | 'tpsCalibration' | 'spoofSettings'>;
 
-export interface RideCandidate extends SessionHeader, ControllerSetup {
+export interface SessionCandidate extends SessionHeader, ControllerSetup {
   hasTrimTable: boolean;
 }
 
 type SetupDifference = 'Controller' | 'Calibration' | 'Spoof';
 
-export type RideConflict =
+export type SessionConflict =
   'recording' | 'noTrimTable' | `${'linked' | 'selected'}${SetupDifference}Differs`;
 
 function getShiftPct(first: TpsRange | null, second: TpsRange | null): number {
@@ -25,33 +25,33 @@ function getShiftPct(first: TpsRange | null, second: TpsRange | null): number {
 const getActiveSpoof = (settings: SpoofSettings | null) => (settings?.enabled ? settings : null);
 
 function findDifference(
-  ride: ControllerSetup,
+  session: ControllerSetup,
   other: ControllerSetup,
   maxShiftPct: number,
 ): SetupDifference | null {
-  if (ride.deviceId !== other.deviceId) return 'Controller';
-  if (getShiftPct(ride.tpsCalibration, other.tpsCalibration) > maxShiftPct) return 'Calibration';
+  if (session.deviceId !== other.deviceId) return 'Controller';
+  if (getShiftPct(session.tpsCalibration, other.tpsCalibration) > maxShiftPct) return 'Calibration';
   const isSameSpoof = isEqual(
-    getActiveSpoof(ride.spoofSettings),
+    getActiveSpoof(session.spoofSettings),
     getActiveSpoof(other.spoofSettings),
   );
   return isSameSpoof ? null : 'Spoof';
 }
 
 /**
- * Says why `ride` cannot be tuned from together with `selectedRide`. The result will be written to
+ * Says why `session` cannot be tuned from together with `selectedSession`. The result will be written to
  * the linked controller, so a ride that describes another setup than `linkedSetup` conflicts too.
  */
-export function findRideConflict(
-  ride: RideCandidate,
+export function findSessionConflict(
+  session: SessionCandidate,
   linkedSetup: ControllerSetup | null,
-  selectedRide: ControllerSetup = ride,
-): RideConflict | null {
-  if (ride.state === 'recording') return 'recording';
-  if (!ride.hasTrimTable) return 'noTrimTable';
+  selectedSession: ControllerSetup = session,
+): SessionConflict | null {
+  if (session.state === 'recording') return 'recording';
+  if (!session.hasTrimTable) return 'noTrimTable';
   const linkedDifference =
-    linkedSetup && findDifference(ride, linkedSetup, MAX_RECALIBRATION_SHIFT_PCT);
+    linkedSetup && findDifference(session, linkedSetup, MAX_RECALIBRATION_SHIFT_PCT);
   if (linkedDifference) return `linked${linkedDifference}Differs`;
-  const selectedDifference = findDifference(ride, selectedRide, 0);
+  const selectedDifference = findDifference(session, selectedSession, 0);
   return selectedDifference && `selected${selectedDifference}Differs`;
 }

@@ -3,11 +3,11 @@ import type { Oracles } from '../oracles/createOracles';
 import type { SoakContext } from '../soakContext';
 import { deleteRandomEntry, type WeightedActions } from './actionRunner';
 
-export function createRideActions(context: SoakContext, oracles: Oracles): WeightedActions {
+export function createSessionActions(context: SoakContext, oracles: Oracles): WeightedActions {
   const { app, pickElement, checkInvariant } = context;
-  const { expectedSamples } = oracles.rideOracle;
+  const { expectedSamples } = oracles.sessionOracle;
 
-  async function exportRide() {
+  async function exportSession() {
     const { sessionLibrary, repositories } = app.services;
     const [sessionId, samples] = pickElement([...expectedSamples]) ?? [];
     if (!sessionId) return;
@@ -21,7 +21,7 @@ export function createRideActions(context: SoakContext, oracles: Oracles): Weigh
     checkInvariant(rowCount === samples.length, `CSV has ${rowCount} of ${samples.length} rows`);
   }
 
-  const deleteRide = () =>
+  const deleteSession = () =>
     deleteRandomEntry(context, expectedSamples, app.services.sessionLibrary.delete);
   const setSampleRate = () =>
     app.services.preferences.update({ sampleRateHz: pickElement(SAMPLE_RATES_HZ) });
@@ -29,8 +29,8 @@ export function createRideActions(context: SoakContext, oracles: Oracles): Weigh
   return {
     startRecording: [3, () => app.services.recorder.start()],
     stopRecording: [7, () => app.services.recorder.stop()],
-    exportRide: [2, exportRide],
-    deleteRide: [1, deleteRide],
+    exportSession: [2, exportSession],
+    deleteSession: [1, deleteSession],
     setSampleRate: [2, setSampleRate],
   };
 }

@@ -1,7 +1,7 @@
-import { findRideConflict } from '../rideConflict';
+import { findSessionConflict } from '../sessionConflict';
 
 const SPOOF_OFF = { enabled: false, throttleCap: 99, rpmCorrection: [] };
-const RIDE = {
+const SESSION = {
   state: 'complete',
   hasTrimTable: true,
   deviceId: 'first',
@@ -16,7 +16,7 @@ test.each([
   [{ state: 'recording' }, 'recording'],
   [{ hasTrimTable: false }, 'noTrimTable'],
 ])('a ride with %j has conflict %s', (changes, expectedConflict) => {
-  expect(findRideConflict({ ...RIDE, ...changes }, RIDE, RIDE)).toBe(expectedConflict);
+  expect(findSessionConflict({ ...SESSION, ...changes }, SESSION, SESSION)).toBe(expectedConflict);
 });
 
 test.each([
@@ -25,15 +25,17 @@ test.each([
   [{ tpsCalibration: null }, 'Calibration'],
   [{ spoofSettings: { ...SPOOF_OFF, enabled: true } }, 'Spoof'],
 ])('a ride with %j is usable only alone and unlinked', (changes, difference) => {
-  const ride = { ...RIDE, ...changes };
-  expect(findRideConflict(ride, null)).toBeNull();
-  expect(findRideConflict(ride, RIDE)).toBe(`linked${difference}Differs`);
-  expect(findRideConflict(ride, null, RIDE)).toBe(`selected${difference}Differs`);
-  expect(findRideConflict(RIDE, null, ride)).toBe(`selected${difference}Differs`);
+  const session = { ...SESSION, ...changes };
+  expect(findSessionConflict(session, null)).toBeNull();
+  expect(findSessionConflict(session, SESSION)).toBe(`linked${difference}Differs`);
+  expect(findSessionConflict(session, null, SESSION)).toBe(`selected${difference}Differs`);
+  expect(findSessionConflict(SESSION, null, session)).toBe(`selected${difference}Differs`);
 });
 
 test('a recalibration by a few counts keeps a ride usable, but not combinable', () => {
-  const laterRide = { ...RIDE, tpsCalibration: { closedRaw: 202, openRaw: 897 } };
-  expect(findRideConflict(RIDE, laterRide)).toBeNull();
-  expect(findRideConflict(RIDE, laterRide, laterRide)).toBe('selectedCalibrationDiffers');
+  const laterSession = { ...SESSION, tpsCalibration: { closedRaw: 202, openRaw: 897 } };
+  expect(findSessionConflict(SESSION, laterSession)).toBeNull();
+  expect(findSessionConflict(SESSION, laterSession, laterSession)).toBe(
+    'selectedCalibrationDiffers',
+  );
 });

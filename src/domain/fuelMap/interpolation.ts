@@ -1,5 +1,5 @@
 import { getElement } from '../../utils/getElement';
-import type { TrimTable } from './trimTable';
+import type { TableAxes, TrimTable } from './trimTable';
 
 export interface AxisInterval {
   lowerIndex: number;
@@ -39,4 +39,15 @@ export function interpolateTrim(table: TrimTable, rpm: number, tpsPct: number): 
   const lower = interpolateAxis(getElement(table.cells, rows.lowerIndex), columns);
   const upper = interpolateAxis(getElement(table.cells, rows.upperIndex), columns);
   return lower + (upper - lower) * rows.upperWeight;
+}
+
+/** The unrounded trims of `table` at the breakpoints of `axes`. Its edge values extend outward. */
+export function resampleTrimTable(
+  table: TrimTable,
+  { rpmBreakpoints, tpsBreakpoints }: TableAxes,
+): TrimTable {
+  const cells = tpsBreakpoints.map((tpsPct) =>
+    rpmBreakpoints.map((rpm) => interpolateTrim(table, rpm, tpsPct)),
+  );
+  return { rpmBreakpoints, tpsBreakpoints, cells };
 }

@@ -1,6 +1,6 @@
 import type { Sample } from '../recording/session';
 import type { TrimTable } from '../fuelMap/trimTable';
-import { interpolateTrim } from '../fuelMap/interpolation';
+import { resampleTrimTable } from '../fuelMap/interpolation';
 import { forEachInBatches } from './batching';
 import { createObservationCollector, type Observation } from './observations';
 import { createRejectionCounts, type RejectionCounts } from './rejectionReasons';
@@ -47,10 +47,6 @@ export async function collectObservations(
     filter.flush();
   }
 
-  const { rpmBreakpoints, tpsBreakpoints } = editedTable;
-  const latestTable = sessions.at(-1)?.trimTable ?? editedTable;
-  const cells = tpsBreakpoints.map((tpsPct) =>
-    rpmBreakpoints.map((rpm) => interpolateTrim(latestTable, rpm, tpsPct)),
-  );
-  return { appliedTable: { rpmBreakpoints, tpsBreakpoints, cells }, observations, rejectionCounts };
+  const appliedTable = resampleTrimTable(sessions.at(-1)?.trimTable ?? editedTable, editedTable);
+  return { appliedTable, observations, rejectionCounts };
 }

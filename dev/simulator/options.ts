@@ -21,6 +21,7 @@ export interface SimulatorOptions {
   sensorOverrides: Partial<SensorReadings>;
   isWidebandPolling: boolean;
 
+  serial: string;
   firmwareVersion: string;
   trimTable: TrimTable;
   tpsCalibration: TpsRange | null;
@@ -86,6 +87,7 @@ export const DEFAULT_OPTIONS: SimulatorOptions = {
   engineMode: 'ride',
   sensorOverrides: {},
   isWidebandPolling: true,
+  serial: CONTROLLER_IDENTITY.serial,
   firmwareVersion: '0.42.0',
   trimTable: createFactoryTrimTable(),
   tpsCalibration: THROTTLE_SENSOR_RANGE,

@@ -1,7 +1,8 @@
-import type { Database } from './database';
+import type { Database, QueryRunner } from './database';
 import { createControllerMapRepository } from './repositories/controllerMapRepository';
 import { createDeviceRepository } from './repositories/deviceRepository';
 import { createFuelMapRepository } from './repositories/fuelMapRepository';
+import { createMapVersionRepository } from './repositories/mapVersionRepository';
 import { createPreferencesRepository } from './repositories/preferencesRepository';
 import { createRowTargetRepository } from './repositories/rowTargetRepository';
 import { createSampleRepository } from './repositories/sampleRepository';
@@ -9,20 +10,43 @@ import { createSessionRepository } from './repositories/sessionRepository';
 import { createSessionSummaryRepository } from './repositories/sessionSummaryRepository';
 import { createSpoofSettingsRepository } from './repositories/spoofSettingsRepository';
 import { createTpsCalibrationRepository } from './repositories/tpsCalibrationRepository';
+import { createTrimTableRepository } from './repositories/trimTableRepository';
+import { createWriteLogRepository } from './repositories/writeLogRepository';
 
 export type Repositories = ReturnType<typeof createRepositories>;
 
-export function createRepositories(database: Database) {
+/** Repositories whose calls all belong to one transaction. */
+export interface Transaction extends Repositories {
+  /** Registers a function that runs after the commit, before any other query. */
+  onCommit: (listener: () => void) => void;
+}
+
+/** `task` must use only its `transaction`: any other repository would wait for it forever. */
+export type RunTransaction = <Result>(
+  task: (transaction: Transaction) => Promise<Result>,
+) => Promise<Result>;
+
+export function createRepositories(runner: QueryRunner) {
   return {
-    controllerMaps: createControllerMapRepository(database),
-    devices: createDeviceRepository(database),
-    fuelMaps: createFuelMapRepository(database),
-    preferences: createPreferencesRepository(database),
-    rowTargets: createRowTargetRepository(database),
-    samples: createSampleRepository(database),
-    sessions: createSessionRepository(database),
-    sessionSummaries: createSessionSummaryRepository(database),
-    spoofSettings: createSpoofSettingsRepository(database),
-    tpsCalibrations: createTpsCalibrationRepository(database),
+    controllerMaps: createControllerMapRepository(runner),
+    devices: createDeviceRepository(runner),
+    fuelMaps: createFuelMapRepository(runner),
+    mapVersions: createMapVersionRepository(runner),
+    preferences: createPreferencesRepository(runner),
+    rowTargets: createRowTargetRepository(runner),
+    samples: createSampleRepository(runner),
+    sessions: createSessionRepository(runner),
+    sessionSummaries: createSessionSummaryRepository(runner),
+    spoofSettings: createSpoofSettingsRepository(runner),
+    tpsCalibrations: createTpsCalibrationRepository(runner),
+    trimTables: createTrimTableRepository(runner),
+    writeLog: createWriteLogRepository(runner),
   };
+}
+
+export function createTransactionRunner(database: Database): RunTransaction {
+  return (task) =>
+    database.runTransaction((runner, onCommit) =>
+      task({ ...createRepositories(runner), onCommit }),
+    );
 }

@@ -15,19 +15,32 @@ export type EntityName =
   | 'spoofSettings'
   | 'controllerMaps'
   | 'fuelMaps'
+  | 'trimTables'
+  | 'writeLog'
   | 'sessions'
   | 'samples'
   | 'sessionSummaries'
   | 'rowTargets'
   | 'preferences';
 
-type Query<Result> = (orm: BaseSQLiteDatabase<'async', SqliteRemoteResult>) => Promise<Result>;
+export type Orm = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
-/** One connection behind a mutex. Calling a method from inside a query deadlocks. */
-export interface Database {
+type Query<Result> = (orm: Orm) => Promise<Result>;
+
+export interface QueryRunner {
   read: <Result>(query: Query<Result>) => Promise<Result>;
-  /** Runs `query` in a transaction, then emits a change event for `entityName`. */
-  write: (entityName: EntityName, query: Query<unknown>) => Promise<void>;
+  /** Runs `query` in a transaction, and emits a change event for `entityName` after the commit. */
+  write: <Result>(entityName: EntityName, query: Query<Result>) => Promise<Result>;
+}
+
+type TransactionTask<Result> = (
+  runner: QueryRunner,
+  onCommit: (listener: () => void) => void,
+) => Promise<Result>;
+
+/** One connection behind a mutex. Calling a method from inside a query or a task deadlocks. */
+export interface Database extends QueryRunner {
+  runTransaction: <Result>(task: TransactionTask<Result>) => Promise<Result>;
   onChange: Subscribe<EntityName>;
   /** Deletes all data and closes the connection, so that no queued write can store any again. */
   eraseAndClose: () => Promise<void>;
@@ -76,19 +89,34 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     try {
       return await mutex.runExclusive(task);
     } catch (cause) {
+      if (cause instanceof AppError) throw cause;
       throw new AppError('SQLite query failed', failureMessage, { cause });
     }
   }
 
+  async function runTransaction<Result>(task: TransactionTask<Result>) {
+    const changedEntityNames = new Set<EntityName>();
+    const commit = createEmitter();
+    const runner: QueryRunner = {
+      read: async (query) => query(orm),
+      async write(entityName, query) {
+        changedEntityNames.add(entityName);
+        return query(orm);
+      },
+    };
+    const result = await runExclusive(async () => {
+      const taskResult = await runInTransaction(connection, () => task(runner, commit.subscribe));
+      commit.emit();
+      return taskResult;
+    }, WRITE_FAILURE_MESSAGE);
+    for (const entityName of changedEntityNames) changes.emit(entityName);
+    return result;
+  }
+
   return {
     read: (query) => runExclusive(() => query(orm), READ_FAILURE_MESSAGE),
-    async write(entityName, query) {
-      await runExclusive(
-        () => runInTransaction(connection, () => query(orm)),
-        WRITE_FAILURE_MESSAGE,
-      );
-      changes.emit(entityName);
-    },
+    write: (entityName, query) => runTransaction(({ write }) => write(entityName, query)),
+    runTransaction,
     onChange: changes.subscribe,
     // Unlike any SQL statement, deleting the file needs no free space.
     eraseAndClose: () =>

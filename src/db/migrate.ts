@@ -2,13 +2,20 @@ import type { SqlConnection } from '../platform/sqlConnection';
 import { AppError } from '../utils/appError';
 import migrationBundle from './migrations/migrations';
 import { runInTransaction } from './transaction';
+import { copyVersion2Rows } from './version3/copyVersion2Rows';
 
 /** The script at index `n` upgrades format version `n` to `n + 1`. */
 const MIGRATION_SCRIPTS = Object.values<string>(migrationBundle.migrations);
 
+/** By target version: the part of a migration that SQL cannot express. It runs after the script. */
+const DATA_MIGRATIONS: Record<number, (connection: SqlConnection) => Promise<void>> = {
+  3: copyVersion2Rows,
+};
+
 function applyMigration(connection: SqlConnection, script: string, targetVersion: number) {
   return runInTransaction(connection, async () => {
     await connection.runScript(script);
+    await DATA_MIGRATIONS[targetVersion]?.(connection);
     const violations = await connection.runStatement('PRAGMA foreign_key_check');
     if (violations.length > 0) {
       throw new Error(`migration ${targetVersion} left ${violations.length} orphaned rows`);

@@ -5,13 +5,13 @@ import { usePreferences } from './usePreferences';
 /** The stored `entityName` row of the linked controller. Its data is null if none is linked. */
 export function useLinkedDeviceQuery<Row>(
   entityName: EntityName,
-  findRow: (deviceId: string) => Promise<Row>,
+  findRow: (serial: string) => Promise<Row>,
   isSubscribed = true,
 ) {
-  const deviceId = usePreferences(({ linkedDeviceId }) => linkedDeviceId);
+  const serial = usePreferences(({ linkedSerial }) => linkedSerial);
   return useQuery({
-    queryKey: [entityName, deviceId],
-    queryFn: async () => (deviceId === null ? null : findRow(deviceId)),
+    queryKey: [entityName, serial],
+    queryFn: async () => (serial === null ? null : findRow(serial)),
     subscribed: isSubscribed,
   });
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { ControllerMapRecord } from '../db/repositories/controllerMapRepository';
+import type { ControllerMapRecord } from '../services/ecu/controllerRegistry';
 import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';
 

@@ -1,5 +1,5 @@
 import once from 'lodash/once';
-import { createRepositories } from '../db/createRepositories';
+import { createRepositories, createTransactionRunner } from '../db/createRepositories';
 import { openDatabase } from '../db/database';
 import type { AppDependencies } from '../platform/appDependencies';
 import { createEmitter } from '../utils/emitter';
@@ -40,6 +40,7 @@ export async function createServices(dependencies: AppDependencies) {
       ...dependencies,
       database,
       repositories: createRepositories(database),
+      runTransaction: createTransactionRunner(database),
       backgroundErrors: createEmitter<unknown>(),
       onDispose: disposal.subscribe,
     });

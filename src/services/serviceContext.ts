@@ -1,4 +1,4 @@
-import type { Repositories } from '../db/createRepositories';
+import type { Repositories, RunTransaction } from '../db/createRepositories';
 import type { Database } from '../db/database';
 import type { AppDependencies } from '../platform/appDependencies';
 import type { Emitter } from '../utils/emitter';
@@ -7,6 +7,7 @@ import type { Emitter } from '../utils/emitter';
 export interface ServiceContext extends AppDependencies {
   database: Database;
   repositories: Repositories;
+  runTransaction: RunTransaction;
   /** Failures of work that no screen awaits. The app shows each one in a dialog. */
   backgroundErrors: Emitter<unknown>;
   /** Registers the cleanup of a timer or subscription, for when the services are disposed. */

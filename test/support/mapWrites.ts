@@ -1,5 +1,5 @@
 import {
-  CONTROLLER_DEVICE_ID,
+  CONTROLLER_IDENTITY,
   DEFAULT_OPTIONS,
   type SimulatorOptions,
 } from '../../dev/simulator/options';
@@ -15,7 +15,7 @@ export function replaceFirstTrim(table: TrimTable, trim: number): TrimTable {
 export const EDITED_TABLE = replaceFirstTrim(DEFAULT_OPTIONS.trimTable, 7);
 
 export const getControllerRecord = (app: TestApp) =>
-  app.services.repositories.controllerMaps.get(CONTROLLER_DEVICE_ID);
+  app.services.controllerRegistry.getMapRecord(CONTROLLER_IDENTITY.serial);
 
 /** Starts a write workflow, and waits until its review has loaded or failed. */
 export async function openReview(app: TestApp, request: MapWriteSource) {
@@ -49,11 +49,11 @@ export async function writeMap(app: TestApp, request: MapWriteSource) {
   return workflow.confirmReview().finally(workflow.stop);
 }
 
-/** Reads the factory map with the engine off, edits it into `EDITED_TABLE` and opens its review. */
+/** Edits the Original map, with the engine off, into `EDITED_TABLE` and opens its review. */
 export async function reviewEditedMap(options?: Partial<SimulatorOptions>) {
   const app = await startConnectedApp({ engineMode: 'off', ...options });
   const { mapLibrary, mapEditor } = app.services;
-  mapEditor.open(await app.time.waitFor(mapLibrary.readFromController()), 'draft');
+  mapEditor.open((await mapLibrary.list())[0], 'draft');
   mapEditor.applyCells(EDITED_TABLE.cells);
   return { app, workflow: await openReview(app, { source: 'editor' }) };
 }

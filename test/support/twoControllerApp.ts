@@ -4,11 +4,12 @@ import { sleep } from '../../src/platform/clock';
 import { startApp } from './testApp';
 
 export const SECOND_DEVICE_ID = 'D4:3A:2C:20:41:02';
+export const SECOND_SERIAL = 'MJ1-002042';
 
 /** An unconnected app with two controllers in range, whose SQL statements can take virtual time. */
 export async function startTwoControllerApp(
   options: Partial<SimulatorOptions> = {},
-  { seed = 1, canRunBackgroundTimers = true } = {},
+  { seed = 1, canRunBackgroundTimers = true, databaseFile = undefined } = {},
 ) {
   const initialOptions: Partial<SimulatorOptions> = { engineMode: 'off', ...options };
   const simulators: Record<string, Simulator> = {};
@@ -16,9 +17,14 @@ export async function startTwoControllerApp(
 
   const app = await startApp(initialOptions, {
     seed,
+    databaseFile,
     canRunBackgroundTimers,
     createOverrides({ transport, openSqlConnection }, { controllerClock: clock }) {
-      simulators[SECOND_DEVICE_ID] = createSimulator({ clock, seed: seed + 1, initialOptions });
+      simulators[SECOND_DEVICE_ID] = createSimulator({
+        clock,
+        seed: seed + 1,
+        initialOptions: { ...initialOptions, serial: SECOND_SERIAL },
+      });
       const addLatency =
         (runSql) =>
         async (...parameters) => {

@@ -21,9 +21,10 @@ export function createCommandProcessor(
   const basicCommands: Record<string, CommandHandler> = {
     ...createFirmwareCommands(sensors, installFirmware),
     getInfo() {
-      const { firmwareVersion: fw, tpsCalibration, spoofSettings } = options.getState();
+      const { serial, firmwareVersion: fw, tpsCalibration, spoofSettings } = options.getState();
       return {
         ...CONTROLLER_IDENTITY,
+        serial,
         fw,
         ...(isSupported() && { tpsCalibration, spoofSettings }),
       };

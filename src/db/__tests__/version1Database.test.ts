@@ -6,6 +6,7 @@ import { startApp } from '../../../test/support/testApp';
 const databaseFile = readFileSync(`${__dirname}/../../../test/fixtures/version1.db`);
 
 const DEVICE_ID = 'D4:3A:2C:20:41:01';
+const SERIAL = 'MJ1-002041';
 const COMPLETE_SESSION_ID = '513bc080-0871-4098-baaf-254a6d055537';
 const AXES = { rpmBreakpoints: [2000, 4000, 6000], tpsBreakpoints: [0, 2.5] };
 const READ_TABLE = {
@@ -47,22 +48,22 @@ test('keeps the preferences and the controller', async () => {
     appearance: 'light',
     linkedDeviceId: DEVICE_ID,
   });
-  expect(await devices.find(DEVICE_ID)).toMatchObject({
+  expect(await devices.find(SERIAL)).toMatchObject({
     name: 'MJ-2041',
     firmwareVersion: '0.42.0',
     serial: 'MJ1-002041',
     lastConnectedAt: '2027-01-07T14:32:05.410Z',
     tpsCalibrated: true,
   });
-  expect(await tpsCalibrations.find(DEVICE_ID)).toMatchObject({
+  expect(await tpsCalibrations.find(SERIAL)).toMatchObject({
     ...TPS_RANGE,
     capturedAt: '2027-01-07T14:32:05.290Z',
   });
-  expect(await spoofSettings.find(DEVICE_ID)).toEqual(SPOOF_SETTINGS);
+  expect(await spoofSettings.find(SERIAL)).toEqual(SPOOF_SETTINGS);
 });
 
 test('keeps the saved maps and the previous map', async () => {
-  const { fuelMaps, controllerMaps } = await openFixture();
+  const { fuelMaps, services } = await openFixture();
 
   expect(await fuelMaps.list()).toMatchObject([
     {
@@ -75,11 +76,12 @@ test('keeps the saved maps and the previous map', async () => {
       ...READ_TABLE,
       name: 'ECU map 7 Jan, 14:32',
       source: 'ecu',
+      isOriginal: true,
       createdAt: '2027-01-07T14:32:05.500Z',
       ecuHash: '8f0b18e71eaea59b80b7941c6228b051a0765475f1216d3af8110f16c2e2c026',
     },
   ]);
-  expect(await controllerMaps.get(DEVICE_ID)).toMatchObject({
+  expect(await services.controllerRegistry.getMapRecord(SERIAL)).toMatchObject({
     lastReadTable: WRITTEN_TABLE,
     previousTable: READ_TABLE,
     hasUnverifiedWrite: false,

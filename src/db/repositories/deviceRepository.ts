@@ -1,20 +1,39 @@
-import { eq } from 'drizzle-orm';
-import type { Device } from '../../domain/ecu/device';
-import type { Database } from '../database';
-import { devices } from '../schema';
+import { eq, sql } from 'drizzle-orm';
+import { getPlaceholderSerial, type Device } from '../../domain/ecu/device';
+import type { EntityName, QueryRunner } from '../database';
+import { controllerMaps, devices, fuelMaps, rowTargets, sessions, writeLog } from '../schema';
 
-export function createDeviceRepository({ read, write }: Database) {
+/** The tables in which a migration can have left a placeholder serial. */
+const PLACEHOLDER_TABLES = { devices, controllerMaps, fuelMaps, rowTargets, sessions, writeLog };
+
+export function createDeviceRepository({ read, write }: QueryRunner) {
+  const find = async (serial: string) =>
+    (await read((orm) => orm.select().from(devices).where(eq(devices.serial, serial)).get())) ??
+    null;
+
   return {
-    find: async (id: string): Promise<Device | null> =>
-      (await read((orm) => orm.select().from(devices).where(eq(devices.id, id)).get())) ?? null,
+    find,
 
     save: (device: Device) =>
       write('devices', (orm) =>
-        orm.insert(devices).values(device).onConflictDoUpdate({ target: devices.id, set: device }),
+        orm
+          .insert(devices)
+          .values(device)
+          .onConflictDoUpdate({ target: devices.serial, set: device }),
       ),
 
-    /** Also deletes the device's calibration and spoof settings. */
-    delete: (id: string) =>
-      write('devices', (orm) => orm.delete(devices).where(eq(devices.id, id))),
+    /** Gives `serial` to the rows that were stored under the BLE id `deviceId` alone. */
+    async replacePlaceholderSerial(deviceId: string, serial: string) {
+      const placeholder = getPlaceholderSerial(deviceId);
+      if (!(await find(placeholder))) return;
+      for (const [entityName, table] of Object.entries(PLACEHOLDER_TABLES)) {
+        await write(entityName as EntityName, async (orm) => {
+          await orm.run(
+            sql`update or ignore ${table} set serial = ${serial} where serial = ${placeholder}`,
+          );
+          await orm.delete(table).where(eq(table.serial, placeholder));
+        });
+      }
+    },
   };
 }

@@ -1,67 +1,82 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
-import type { FuelMap } from '../../domain/fuelMap/fuelMap';
-import type { TrimTable } from '../../domain/fuelMap/trimTable';
-import type { Database } from '../database';
-import { fuelMaps } from '../schema';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { FuelMap, FuelMapHeader } from '../../domain/fuelMap/fuelMap';
+import type { QueryRunner } from '../database';
+import { fuelMaps, mapVersions, trimTables } from '../schema';
+import { decodeTrimTable, storeTrimTable } from './trimTableRepository';
 
 const matchId = (id: string) => eq(fuelMaps.id, id);
 
-/** Compares the JSON texts that `hashTrimTable` hashes, so a match implies equal hashes. */
-const matchTable = ({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable) =>
-  and(
-    eq(fuelMaps.cells, cells),
-    eq(fuelMaps.rpmBreakpoints, rpmBreakpoints),
-    eq(fuelMaps.tpsBreakpoints, tpsBreakpoints),
-  );
+const IS_LATEST_VERSION = and(
+  eq(mapVersions.mapId, fuelMaps.id),
+  eq(mapVersions.versionNumber, fuelMaps.versionNumber),
+);
 
-export function createFuelMapRepository({ read, write }: Database) {
+/** A map whose stored table is damaged is returned as its header alone. */
+export function createFuelMapRepository({ read, write }: QueryRunner) {
+  async function selectMaps(condition?: SQL): Promise<(FuelMap | FuelMapHeader)[]> {
+    const rows = await read((orm) =>
+      orm
+        .select({
+          header: fuelMaps,
+          version: { versionId: mapVersions.id, tableHash: mapVersions.tableHash },
+          table: trimTables,
+        })
+        .from(fuelMaps)
+        .innerJoin(mapVersions, IS_LATEST_VERSION)
+        .leftJoin(trimTables, eq(trimTables.hash, mapVersions.tableHash))
+        .where(condition)
+        .orderBy(desc(fuelMaps.updatedAt), desc(sql`${fuelMaps}.rowid`)),
+    );
+    return rows.map(({ header, version, table }) => ({
+      ...header,
+      ...version,
+      ...decodeTrimTable(table),
+    }));
+  }
+
   return {
     /** Most recently saved first. */
-    list: (): Promise<FuelMap[]> =>
-      read((orm) =>
-        orm
-          .select()
-          .from(fuelMaps)
-          .orderBy(desc(fuelMaps.updatedAt), desc(sql`rowid`)),
-      ),
+    list: () => selectMaps(),
 
     listNames: async (): Promise<string[]> =>
       (await read((orm) => orm.select({ name: fuelMaps.name }).from(fuelMaps))).map(
         ({ name }) => name,
       ),
 
-    /** The oldest map whose table equals `table`. */
-    findByTable: async (table: TrimTable): Promise<FuelMap | null> =>
-      (await read((orm) =>
-        orm
-          .select()
-          .from(fuelMaps)
-          .where(matchTable(table))
-          .orderBy(sql`rowid`)
-          .limit(1)
-          .get(),
-      )) ?? null,
+    find: async (id: string) => (await selectMaps(matchId(id)))[0] ?? null,
 
-    find: async (id: string): Promise<FuelMap | null> =>
-      (await read((orm) => orm.select().from(fuelMaps).where(matchId(id)).get())) ?? null,
-
-    insert: (fuelMap: FuelMap) => write('fuelMaps', (orm) => orm.insert(fuelMaps).values(fuelMap)),
-
-    /** Stores `cells` and `updatedAt`. Inserts `fuelMap` if it was deleted, so that no edit is lost. */
-    upsertCells: (fuelMap: FuelMap) =>
-      write('fuelMaps', (orm) =>
-        orm
+    /** Adds the latest version of `fuelMap`, and the map itself if it is not stored. */
+    saveVersion: (fuelMap: FuelMap, note: string) =>
+      write('fuelMaps', async (orm) => {
+        const { id: mapId, versionId, versionNumber, source, updatedAt } = fuelMap;
+        const tableHash = await storeTrimTable(orm, fuelMap);
+        await orm
           .insert(fuelMaps)
           .values(fuelMap)
-          .onConflictDoUpdate({
-            target: fuelMaps.id,
-            set: { cells: fuelMap.cells, updatedAt: fuelMap.updatedAt },
-          }),
+          .onConflictDoUpdate({ target: fuelMaps.id, set: { versionNumber, source, updatedAt } });
+        await orm
+          .insert(mapVersions)
+          .values({ id: versionId, mapId, versionNumber, tableHash, note, createdAt: updatedAt });
+      }),
+
+    rename: (id: string, name: string) =>
+      write('fuelMaps', (orm) => orm.update(fuelMaps).set({ name }).where(matchId(id))),
+
+    /** Records a verified write of a version. A map with no controller now belongs to `serial`. */
+    markWritten: (versionId: string, serial: string, lastWrittenAt: string) =>
+      write('fuelMaps', (orm) =>
+        orm
+          .update(fuelMaps)
+          .set({
+            lastWrittenAt,
+            ecuHash: mapVersions.tableHash,
+            serial: sql`coalesce(${fuelMaps.serial}, ${serial})`,
+          })
+          .from(mapVersions)
+          .where(and(eq(mapVersions.id, versionId), eq(mapVersions.mapId, fuelMaps.id))),
       ),
 
-    update: (id: string, changes: Partial<Omit<FuelMap, 'id'>>) =>
-      write('fuelMaps', (orm) => orm.update(fuelMaps).set(changes).where(matchId(id))),
-
+    /** Also deletes the map's versions. */
     delete: (id: string) => write('fuelMaps', (orm) => orm.delete(fuelMaps).where(matchId(id))),
   };
 }

@@ -1,11 +1,11 @@
 import omit from 'lodash/omit';
 import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/preferences/preferences';
-import type { Database } from '../database';
+import type { QueryRunner } from '../database';
 import { preferences } from '../schema';
 
 const ROW_ID = 1;
 
-export function createPreferencesRepository({ read, write }: Database) {
+export function createPreferencesRepository({ read, write }: QueryRunner) {
   return {
     get: async (): Promise<Preferences> => {
       const row = await read((orm) => orm.select().from(preferences).get());

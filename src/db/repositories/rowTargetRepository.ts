@@ -1,22 +1,30 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { StoredTarget } from '../../domain/trimSuggestion/rowTargets';
-import type { Database } from '../database';
+import type { QueryRunner } from '../database';
 import { rowTargets } from '../schema';
 
-export function createRowTargetRepository({ read, write }: Database) {
+const { tpsPct, afr, isEnabled } = rowTargets;
+
+export function createRowTargetRepository({ read, write }: QueryRunner) {
   return {
     /** In ascending order of `tpsPct`. */
-    list: (): Promise<StoredTarget[]> =>
-      read((orm) => orm.select().from(rowTargets).orderBy(rowTargets.tpsPct)),
+    list: (serial: string): Promise<StoredTarget[]> =>
+      read((orm) =>
+        orm
+          .select({ tpsPct, afr, isEnabled })
+          .from(rowTargets)
+          .where(eq(rowTargets.serial, serial))
+          .orderBy(tpsPct),
+      ),
 
     /** Keeps the targets at other throttle positions, which belong to the rows of other maps. */
-    save: (targets: StoredTarget[]) =>
+    save: (serial: string, targets: StoredTarget[]) =>
       write('rowTargets', (orm) =>
         orm
           .insert(rowTargets)
-          .values(targets)
+          .values(targets.map((target) => ({ ...target, serial })))
           .onConflictDoUpdate({
-            target: rowTargets.tpsPct,
+            target: [rowTargets.serial, tpsPct],
             set: { afr: sql`excluded.afr`, isEnabled: sql`excluded.is_enabled` },
           }),
       ),

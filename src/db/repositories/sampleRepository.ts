@@ -3,7 +3,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import minBy from 'lodash/minBy';
 import omit from 'lodash/omit';
 import type { Sample } from '../../domain/recording/session';
-import type { Database } from '../database';
+import type { QueryRunner } from '../database';
 import { samples, sessions } from '../schema';
 
 /** Bounds the memory of one read or write, and the time for which it holds the database. */
@@ -19,7 +19,7 @@ const { t } = samples;
 /** In the order of `FIELD_NAMES`, which is the table's order after `sessionId`. */
 type SampleRow = (number | null)[];
 
-const encodeRow = (sample: Sample): SampleRow => FIELD_NAMES.map((name) => sample[name]);
+const encodeRow = (sample: Sample): SampleRow => FIELD_NAMES.map((name) => sample[name] ?? null);
 
 function decodeRow(row: SampleRow): Sample {
   const sample: Partial<Record<keyof Sample, number | null>> = {};
@@ -31,7 +31,7 @@ function decodeRow(row: SampleRow): Sample {
 const matchSession = (sessionId: string) => eq(samples.sessionId, sessionId);
 
 /** Rows pass as arrays in both directions, because Drizzle's work per value is slow without a JIT. */
-export function createSampleRepository({ read, write }: Database) {
+export function createSampleRepository({ read, write }: QueryRunner) {
   async function selectSamples(sessionId: string, condition: SQL, limit: number, order?: SQL) {
     const rows = await read((orm) =>
       orm.values<SampleRow>(

@@ -1,20 +1,28 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { SessionSummary } from '../../domain/recording/sessionSummary';
-import type { Database } from '../database';
-import { sessionSummaries } from '../schema';
+import type { QueryRunner } from '../database';
+import { sessionCaches } from '../schema';
 
-export function createSessionSummaryRepository({ read, write }: Database) {
+const CACHE_ID = { name: 'summary', inputKey: '1' };
+
+export function createSessionSummaryRepository({ read, write }: QueryRunner) {
   return {
-    find: async (sessionId: string): Promise<SessionSummary | null> => {
+    async find(sessionId: string) {
       const row = await read((orm) =>
-        orm.select().from(sessionSummaries).where(eq(sessionSummaries.sessionId, sessionId)).get(),
+        orm
+          .select()
+          .from(sessionCaches)
+          .where(and(eq(sessionCaches.sessionId, sessionId), eq(sessionCaches.name, CACHE_ID.name)))
+          .get(),
       );
-      return row?.summary ?? null;
+      return row ? (JSON.parse(row.content) as SessionSummary) : null;
     },
 
     insert: (sessionId: string, summary: SessionSummary) =>
       write('sessionSummaries', (orm) =>
-        orm.insert(sessionSummaries).values({ sessionId, summary }),
+        orm
+          .insert(sessionCaches)
+          .values({ sessionId, ...CACHE_ID, content: JSON.stringify(summary) }),
       ),
   };
 }

@@ -1,27 +1,27 @@
 import { eq } from 'drizzle-orm';
 import type { SpoofSettings } from '../../domain/tps/spoofSettings';
-import type { Database } from '../database';
+import type { QueryRunner } from '../database';
 import { spoofSettings } from '../schema';
 
 const { enabled, throttleCap, rpmCorrection } = spoofSettings;
 
-export function createSpoofSettingsRepository({ read, write }: Database) {
+export function createSpoofSettingsRepository({ read, write }: QueryRunner) {
   return {
-    find: async (deviceId: string): Promise<SpoofSettings | null> =>
+    find: async (serial: string): Promise<SpoofSettings | null> =>
       (await read((orm) =>
         orm
           .select({ enabled, throttleCap, rpmCorrection })
           .from(spoofSettings)
-          .where(eq(spoofSettings.deviceId, deviceId))
+          .where(eq(spoofSettings.serial, serial))
           .get(),
       )) ?? null,
 
-    save: (deviceId: string, settings: SpoofSettings) =>
+    save: (serial: string, settings: SpoofSettings) =>
       write('spoofSettings', (orm) =>
         orm
           .insert(spoofSettings)
-          .values({ deviceId, ...settings })
-          .onConflictDoUpdate({ target: spoofSettings.deviceId, set: settings }),
+          .values({ serial, ...settings })
+          .onConflictDoUpdate({ target: spoofSettings.serial, set: settings }),
       ),
   };
 }

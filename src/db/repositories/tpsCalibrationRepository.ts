@@ -1,35 +1,34 @@
 import { eq, ne, or } from 'drizzle-orm';
 import type { TpsCalibration, TpsRange } from '../../domain/tps/tpsCalibration';
-import type { Database } from '../database';
+import type { QueryRunner } from '../database';
 import { tpsCalibrations } from '../schema';
 
-const matchDevice = (deviceId: string) => eq(tpsCalibrations.deviceId, deviceId);
+const matchSerial = (serial: string) => eq(tpsCalibrations.serial, serial);
 
-export function createTpsCalibrationRepository({ read, write }: Database) {
+export function createTpsCalibrationRepository({ read, write }: QueryRunner) {
   return {
-    find: async (deviceId: string): Promise<TpsCalibration | null> =>
-      (await read((orm) =>
-        orm.select().from(tpsCalibrations).where(matchDevice(deviceId)).get(),
-      )) ?? null,
+    find: async (serial: string): Promise<TpsCalibration | null> =>
+      (await read((orm) => orm.select().from(tpsCalibrations).where(matchSerial(serial)).get())) ??
+      null,
 
     save: (calibration: TpsCalibration) =>
       write('tpsCalibrations', (orm) =>
         orm
           .insert(tpsCalibrations)
           .values(calibration)
-          .onConflictDoUpdate({ target: tpsCalibrations.deviceId, set: calibration }),
+          .onConflictDoUpdate({ target: tpsCalibrations.serial, set: calibration }),
       ),
 
     /** Keeps `capturedAt` if the stored range equals `range`. Null deletes the calibration. */
-    saveReportedRange: (deviceId: string, range: TpsRange | null) =>
+    saveReportedRange: (serial: string, range: TpsRange | null) =>
       write('tpsCalibrations', (orm) => {
-        if (!range) return orm.delete(tpsCalibrations).where(matchDevice(deviceId));
+        if (!range) return orm.delete(tpsCalibrations).where(matchSerial(serial));
         const { closedRaw, openRaw } = tpsCalibrations;
         return orm
           .insert(tpsCalibrations)
-          .values({ deviceId, ...range })
+          .values({ serial, ...range })
           .onConflictDoUpdate({
-            target: tpsCalibrations.deviceId,
+            target: tpsCalibrations.serial,
             set: { ...range, capturedAt: null },
             setWhere: or(ne(closedRaw, range.closedRaw), ne(openRaw, range.openRaw)),
           });

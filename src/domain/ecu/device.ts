@@ -21,3 +21,6 @@ export interface Device {
   lastConnectedAt: string;
   tpsCalibrated: boolean;
 }
+
+/** Identifies a controller of which only the BLE id is stored, until it connects again. */
+export const getPlaceholderSerial = (deviceId: string) => `unknown:${deviceId}`;

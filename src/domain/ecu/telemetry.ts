@@ -8,6 +8,8 @@ export interface SensorValues {
   coolantC: number | null;
   intakeC: number | null;
   batteryV: number | null;
+  /** A reading that is too lean to measure, for which `afr` is null. */
+  overRangeAfr?: number | null;
 }
 
 export interface Telemetry extends SensorValues {

@@ -16,8 +16,8 @@ export interface FirmwareJob {
   /** The time that `bytesSent` took. */
   transferDurationMs: number;
   state: FirmwareJobState;
-  /** The saved map that equals the controller's; null if there was no valid map to read. */
-  backupName: string | null;
+  /** False if there was no valid map to read. */
+  isMapBackedUp: boolean;
   error: (UserMessage & { failedState: FirmwareJobState }) | null;
 }
 

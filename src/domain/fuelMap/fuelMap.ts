@@ -2,11 +2,19 @@ import type { TrimTable } from './trimTable';
 
 export const MAX_MAP_NAME_LENGTH = 40;
 
-export interface FuelMap extends TrimTable {
+/** A map at its latest version, without the table. */
+export interface FuelMapHeader {
   id: string;
   name: string;
-  /** The table of an `ecu` map never changes. */
+  /** The controller that the map belongs to. Null until its first write, if none was linked. */
+  serial: string | null;
+  /** `ecu` until the first save that changes cells. */
   source: 'ecu' | 'edited';
+  /** The first valid map that was read from the controller. Edits to it go into a new map. */
+  isOriginal: boolean;
+  versionId: string;
+  versionNumber: number;
+  tableHash: string;
   createdAt: string;
   updatedAt: string;
   lastWrittenAt: string | null;
@@ -14,6 +22,44 @@ export interface FuelMap extends TrimTable {
   ecuHash: string | null;
 }
 
-/** The map to write: the editor's draft, a saved map, or the controller's map before the last write. */
+export interface FuelMap extends FuelMapHeader, TrimTable {}
+
+/** False if the stored table is damaged. */
+export function hasTrimTable(fuelMap: FuelMapHeader): fuelMap is FuelMap {
+  return 'cells' in fuelMap;
+}
+
+/** One immutable saved state of a map. */
+export interface MapVersion {
+  id: string;
+  mapId: string;
+  /** From 1. */
+  versionNumber: number;
+  tableHash: string;
+  note: string;
+  createdAt: string;
+}
+
+/** Names a table for the rider. */
+export interface VersionLabel {
+  mapId: string;
+  mapName: string;
+  versionId: string;
+  versionNumber: number;
+}
+
+export function getVersionLabel({
+  id,
+  name,
+  versionId,
+  versionNumber,
+}: FuelMapHeader): VersionLabel {
+  return { mapId: id, mapName: name, versionId, versionNumber };
+}
+
+/** The map to write: the editor's draft, a saved map, any stored table, or the previous map. */
 export type MapWriteSource =
-  { source: 'editor' } | { source: 'library'; mapId: string } | { source: 'previous' };
+  | { source: 'editor' }
+  | { source: 'library'; mapId: string }
+  | { source: 'table'; tableHash: string }
+  | { source: 'previous' };

@@ -64,10 +64,24 @@ export function listTrimChanges(oldCells: number[][], newCells: number[][]): Tri
     .filter(({ oldTrim, newTrim }) => oldTrim !== newTrim);
 }
 
-/** The lowercase hex SHA-256 of the compact JSON text `[rpmBreakpoints,tpsBreakpoints,cells]`. */
-export function hashTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): string {
-  return bytesToHex(sha256(utf8ToBytes(JSON.stringify([rpmBreakpoints, tpsBreakpoints, cells]))));
+/** The compact JSON text `[rpmBreakpoints,tpsBreakpoints,cells]`. */
+export function serializeTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): string {
+  return JSON.stringify([rpmBreakpoints, tpsBreakpoints, cells]);
 }
+
+export function deserializeTrimTable(json: string): TrimTable {
+  const [rpmBreakpoints, tpsBreakpoints, cells] = JSON.parse(json) as [
+    number[],
+    number[],
+    number[][],
+  ];
+  return { rpmBreakpoints, tpsBreakpoints, cells };
+}
+
+/** The lowercase hex SHA-256 of `json`. */
+export const hashSerializedTable = (json: string) => bytesToHex(sha256(utf8ToBytes(json)));
+
+export const hashTrimTable = (table: TrimTable) => hashSerializedTable(serializeTrimTable(table));
 
 export function haveSameGridSize(first: TrimTable, second: TrimTable): boolean {
   return (

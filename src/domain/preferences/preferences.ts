@@ -8,7 +8,12 @@ export interface UnitPreferences {
 export interface Preferences extends UnitPreferences {
   sampleRateHz: (typeof SAMPLE_RATES_HZ)[number];
   appearance: 'dark' | 'light' | 'system';
+  /** The BLE id to reconnect to. */
   linkedDeviceId: string | null;
+  /** The serial that the linked controller reported, under which its data is stored. */
+  linkedSerial: string | null;
+  isAlertSoundEnabled: boolean;
+  lastBackupAt: string | null;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -17,4 +22,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   sampleRateHz: 10,
   appearance: 'dark',
   linkedDeviceId: null,
+  linkedSerial: null,
+  isAlertSoundEnabled: true,
+  lastBackupAt: null,
 };

@@ -28,6 +28,8 @@ export type AutomaticStopReason = 'linkLost' | 'timeLimit' | 'appClosed';
 export interface SessionHeader {
   id: string;
   name: string;
+  serial: string;
+  /** The controller's BLE id during the recording. */
   deviceId: string;
   startedAt: string;
   /** `startedAt` plus the last sample's `t`, so that a clock change cannot distort the duration. */
@@ -35,9 +37,13 @@ export interface SessionHeader {
   sampleRateHz: number;
   sampleCount: number;
   state: 'recording' | 'complete' | 'interrupted';
+  /** The hash of the snapshot's `trimTable`. */
+  tableHash: string | null;
 }
 
 export interface Session extends SessionHeader, ControllerSnapshot {}
+
+export type NewSession = Omit<Session, 'tableHash'>;
 
 /** Such as "22:34 · 20,317 samples". Null until the session has ended. */
 export function formatSessionSize({ startedAt, endedAt, sampleCount }: SessionHeader) {

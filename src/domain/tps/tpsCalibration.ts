@@ -7,7 +7,7 @@ export interface TpsRange {
 }
 
 export interface TpsCalibration extends TpsRange {
-  deviceId: string;
+  serial: string;
   /** Null unless this phone made the calibration. */
   capturedAt: string | null;
 }

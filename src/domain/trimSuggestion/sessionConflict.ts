@@ -5,7 +5,7 @@ import { computeMaxShiftPct, isCalibrated, type TpsRange } from '../tps/tpsCalib
 import { MAX_RECALIBRATION_SHIFT_PCT } from './thresholds';
 
 /** All that decides, apart from the map, how much fuel the engine gets at a throttle reading. */
-export type ControllerSetup = Pick<Session, 'deviceId' | 'tpsCalibration' | 'spoofSettings'>;
+export type ControllerSetup = Pick<Session, 'serial' | 'tpsCalibration' | 'spoofSettings'>;
 
 export interface SessionCandidate extends SessionHeader, ControllerSetup {
   hasTrimTable: boolean;
@@ -29,7 +29,7 @@ function findDifference(
   other: ControllerSetup,
   maxShiftPct: number,
 ): SetupDifference | null {
-  if (session.deviceId !== other.deviceId) return 'Controller';
+  if (session.serial !== other.serial) return 'Controller';
   if (getShiftPct(session.tpsCalibration, other.tpsCalibration) > maxShiftPct) return 'Calibration';
   const isSameSpoof = isEqual(
     getActiveSpoof(session.spoofSettings),

@@ -3,8 +3,8 @@ import type { JobStatus } from '../../domain/firmware/firmwareJob';
 import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import { formatCount } from '../../utils/format';
 
-function describeBackup({ state, error, backupName }: JobStatus) {
-  if (backupName !== null) return `Saved as “${backupName}”`;
+function describeBackup({ state, error, isMapBackedUp }: JobStatus) {
+  if (isMapBackedUp) return 'Kept in the write log';
   const isPending = (error?.failedState ?? state) === 'idle';
   return isPending ? 'A copy stays in Maps' : 'Skipped: the controller holds no valid map';
 }

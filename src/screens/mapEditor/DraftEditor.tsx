@@ -27,9 +27,9 @@ import { CellSheet } from './sheets/CellSheet';
 import { LayerSwitch } from './tuning/LayerSwitch';
 import { TuningControls } from './tuning/TuningControls';
 
-function describeSaveState({ source, updatedAt }: FuelMap, unsavedCount: number): string {
+function describeSaveState({ isOriginal, updatedAt }: FuelMap, unsavedCount: number): string {
   if (unsavedCount > 0) return formatCount(unsavedCount, 'unsaved change');
-  return source === 'ecu' ? 'Edits go into a copy' : `Saved ${formatShortDateTime(updatedAt)}`;
+  return isOriginal ? 'Edits go into a copy' : `Saved ${formatShortDateTime(updatedAt)}`;
 }
 
 export function DraftEditor({ draft }: { draft: MapDraft }) {

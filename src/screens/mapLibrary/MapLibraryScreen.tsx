@@ -5,7 +5,7 @@ import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import type { FuelMap } from '../../domain/fuelMap/fuelMap';
+import type { FuelMap, FuelMapHeader } from '../../domain/fuelMap/fuelMap';
 import { useAction } from '../../hooks/useAction';
 import { useControllerMapRecord, useFuelMaps } from '../../hooks/useMapLibrary';
 import { useServices } from '../../hooks/useServices';
@@ -14,13 +14,13 @@ import { formatCount } from '../../utils/format';
 import { MapRow } from './MapRow';
 import { PreviousMapCard } from './PreviousMapCard';
 
-const renderMapRow: ListRenderItem<FuelMap> = ({ item }) => <MapRow fuelMap={item} />;
+const renderMapRow: ListRenderItem<FuelMapHeader> = ({ item }) => <MapRow fuelMap={item} />;
 
 export function MapLibraryScreen() {
   const { mapLibrary, mapFiles } = useServices();
   const query = useFuelMaps();
   const record = useControllerMapRecord();
-  const listRef = useRef<FlatList<FuelMap>>(null);
+  const listRef = useRef<FlatList<FuelMapHeader>>(null);
 
   function revealNewMap(newMap: FuelMap | null) {
     if (newMap) listRef.current?.scrollToOffset({ offset: 0 });

@@ -1,12 +1,13 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/text/AppText';
+import { Notice } from '../../components/feedback/Notice';
 import { HeatPreview } from '../../components/fuelMap/HeatPreview';
 import { IconButton } from '../../components/controls/IconButton';
 import { ListRow } from '../../components/list/ListRow';
 import { StatusPill } from '../../components/text/StatusPill';
-import type { FuelMap } from '../../domain/fuelMap/fuelMap';
-import { formatGridSize, hashTrimTable } from '../../domain/fuelMap/trimTable';
+import { hasTrimTable, type FuelMap, type FuelMapHeader } from '../../domain/fuelMap/fuelMap';
+import { formatGridSize } from '../../domain/fuelMap/trimTable';
 import { useIsControllerMapHash } from '../../hooks/useMapLibrary';
 import { getFullScaleTrim } from '../../theme/heat';
 import { createThemedStyles } from '../../theme/paletteContext';
@@ -21,10 +22,10 @@ function describeHistory({ source, lastWrittenAt, ecuHash }: FuelMap, hash: stri
   return source === 'ecu' ? 'as read' : 'not written yet';
 }
 
-export const MapRow = memo(function MapRow({ fuelMap }: { fuelMap: FuelMap }) {
+function ReadableMapRow({ fuelMap }: { fuelMap: FuelMap }) {
   const styles = useStyles();
   const { openEditor, showActions } = useMapActions(fuelMap);
-  const hash = useMemo(() => hashTrimTable(fuelMap), [fuelMap]);
+  const hash = fuelMap.tableHash;
   const isOnController = useIsControllerMapHash(hash);
   const { name, cells, updatedAt } = fuelMap;
   return (
@@ -61,6 +62,14 @@ export const MapRow = memo(function MapRow({ fuelMap }: { fuelMap: FuelMap }) {
         </View>
       )}
     </ListRow>
+  );
+}
+
+export const MapRow = memo(function MapRow({ fuelMap }: { fuelMap: FuelMapHeader }) {
+  return hasTrimTable(fuelMap) ? (
+    <ReadableMapRow fuelMap={fuelMap} />
+  ) : (
+    <Notice tone="danger" title={`“${fuelMap.name}” is damaged`} />
   );
 });
 

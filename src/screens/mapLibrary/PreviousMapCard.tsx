@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
-import type { ControllerMapRecord } from '../../db/repositories/controllerMapRepository';
+import type { ControllerMapRecord } from '../../services/ecu/controllerRegistry';
 import { hashTrimTable } from '../../domain/fuelMap/trimTable';
 import { useIsControllerMapHash } from '../../hooks/useMapLibrary';
 

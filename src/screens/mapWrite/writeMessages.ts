@@ -68,11 +68,11 @@ export function describeOutcome(
   return { title: 'Write not verified', detail };
 }
 
-function describeBackupStep({ step, backupName }: WriteProgress): Step {
+function describeBackupStep({ replaced }: WriteReview, { step }: WriteProgress): Step {
   if (step === 'backup') return { title: 'Backing up the current map', status: 'running' };
-  return backupName === null
+  return !replaced.isValid
     ? { title: 'No backup', detail: 'The controller’s map was invalid', status: 'skipped' }
-    : { title: 'Current map backed up', detail: `Saved as “${backupName}”`, status: 'done' };
+    : { title: 'Current map backed up', detail: 'Kept in the write log', status: 'done' };
 }
 
 function describeSendStep(
@@ -105,7 +105,7 @@ export function listSteps(
 ): Step[] {
   return [
     { title: 'Engine stopped', detail: '0 rpm when the write began', status: 'done' },
-    describeBackupStep(progress),
+    describeBackupStep(review, progress),
     describeSendStep(review, progress, outcome),
     describeReadBackStep(progress, outcome),
   ];

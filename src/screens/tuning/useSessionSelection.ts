@@ -15,10 +15,10 @@ import { useTuning } from '../../hooks/useTuning';
 
 /** Null without a linked controller, and until its stored calibration has loaded. */
 function useLinkedSetup(): ControllerSetup | null {
-  const deviceId = usePreferences(({ linkedDeviceId }) => linkedDeviceId);
+  const serial = usePreferences(({ linkedSerial }) => linkedSerial);
   const { isKnown, range: tpsCalibration } = useTpsCalibration();
   const spoofSettings = useSpoofSettings();
-  return deviceId !== null && isKnown ? { deviceId, tpsCalibration, spoofSettings } : null;
+  return serial !== null && isKnown ? { serial, tpsCalibration, spoofSettings } : null;
 }
 
 /** The rides to tune from. `selectedIds` never holds a ride that has a conflict. */

@@ -111,7 +111,7 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
     const controller = { ...info, deviceId, connectionNumber: ++connectionCount };
     setState({ status: 'connected', deviceId, controller });
     await Promise.all([
-      preferences.linkDevice(deviceId),
+      preferences.linkDevice(deviceId, info.serial),
       saveController(dependencies, controller),
     ]).catch(backgroundErrors.emit);
   }

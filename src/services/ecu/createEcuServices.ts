@@ -2,6 +2,7 @@ import { createGuards } from '../guards/guards';
 import { createOperationLock } from '../guards/operationLock';
 import type { PreferencesService } from '../preferences/preferencesService';
 import type { ServiceContext } from '../serviceContext';
+import { createWriteLog } from '../writeLog/writeLog';
 import { createBackgroundClock } from './backgroundClock';
 import { createConnectionManager } from './connectionManager';
 import { createControllerRegistry } from './controllerRegistry';
@@ -20,6 +21,7 @@ export function createEcuServices(context: ServiceContext, preferences: Preferen
   const link = createEcuLink(context.transport, context.clock);
   const backgroundClock = createBackgroundClock(context.clock, link);
   const operationLock = createOperationLock();
+  const writeLog = createWriteLog(context);
   const connection = createConnectionManager({ ...context, link, preferences, operationLock });
   const linkServices = {
     ...context,
@@ -28,7 +30,8 @@ export function createEcuServices(context: ServiceContext, preferences: Preferen
     backgroundClock,
     operationLock,
     connection,
-    controllerRegistry: createControllerRegistry(context),
+    writeLog,
+    controllerRegistry: createControllerRegistry(context, writeLog),
   };
 
   const scanner = createScanner(linkServices);

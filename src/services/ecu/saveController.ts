@@ -5,23 +5,24 @@ import type { ConnectedController } from './connectionStore';
 import type { ServiceContext } from '../serviceContext';
 
 /** Stores what `controller` reported. The controller, not the database, is the source of truth. */
-export async function saveController(
-  { repositories, clock }: ServiceContext,
+export function saveController(
+  { runTransaction, clock }: ServiceContext,
   controller: ConnectedController,
 ): Promise<void> {
   const { deviceId, name, firmwareVersion, serial, tpsCalibration, spoofSettings } = controller;
-  // The writes are queued together, so that a deletion of the device cannot run between them.
-  await Promise.all([
-    repositories.devices.save({
+  return runTransaction(async (transaction) => {
+    await transaction.devices.replacePlaceholderSerial(deviceId, serial);
+    await transaction.devices.save({
       id: deviceId,
       name,
       firmwareVersion,
       serial,
       lastConnectedAt: getIsoDateTime(clock),
       tpsCalibrated: isCalibrated(tpsCalibration),
-    }),
-    spoofSettings && repositories.spoofSettings.save(deviceId, spoofSettings),
-    isFirmwareSupported(firmwareVersion) &&
-      repositories.tpsCalibrations.saveReportedRange(deviceId, tpsCalibration),
-  ]);
+    });
+    if (spoofSettings) await transaction.spoofSettings.save(serial, spoofSettings);
+    if (isFirmwareSupported(firmwareVersion)) {
+      await transaction.tpsCalibrations.saveReportedRange(serial, tpsCalibration);
+    }
+  });
 }

@@ -4,7 +4,6 @@ import type { FirmwareImage } from '../../domain/protocol/firmwareImage';
 import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
 import { CommandRejectedError } from '../ecu/link/commandErrors';
-import { getBackupBaseName } from '../fuelMap/mapLibrary';
 import { GuardError } from '../guards/guardError';
 import type { GuardScope } from '../guards/guards';
 import { sendImage } from './sendImage';
@@ -17,13 +16,13 @@ export interface Installation {
   signal: AbortSignal;
 }
 
-/** Returns the backup's name. An invalid map cannot be saved, and must not block an update. */
-async function backUpMap({ controllerMap, mapLibrary }: CoreServices, scope: GuardScope) {
-  if (!isFirmwareSupported(scope.controller.firmwareVersion)) return null;
-  const { table, violation } = await controllerMap.read();
-  if (violation) return null;
-  const record = await controllerMap.getRecord(scope.controller.deviceId);
-  return (await mapLibrary.ensureBackup(table, getBackupBaseName(record))).name;
+/** Returns false for an invalid map, which cannot be stored and must not block an update. */
+async function backUpMap({ controllerMap }: CoreServices, scope: GuardScope) {
+  if (!isFirmwareSupported(scope.controller.firmwareVersion)) return false;
+  const { violation, commit } = await controllerMap.read();
+  if (violation) return false;
+  await commit;
+  return true;
 }
 
 /**
@@ -53,9 +52,9 @@ export async function installImage(
   updateJob: (changes: Partial<FirmwareJob>) => void,
 ): Promise<void> {
   const { connection, clock } = services;
-  const backupName = await backUpMap(services, scope);
+  const isMapBackedUp = await backUpMap(services, scope);
 
-  updateJob({ state: 'transferring', backupName });
+  updateJob({ state: 'transferring', isMapBackedUp });
   const startMs = clock.getMonotonicMs();
   await sendImage(services, scope, image, (bytesSent) =>
     updateJob({ bytesSent, transferDurationMs: clock.getMonotonicMs() - startMs }),

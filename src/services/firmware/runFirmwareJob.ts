@@ -20,7 +20,7 @@ export async function runFirmwareJob(
     bytesSent: 0,
     transferDurationMs: 0,
     state: 'idle',
-    backupName: null,
+    isMapBackedUp: false,
     error: null,
   };
   function updateJob(changes: Partial<FirmwareJob>) {

@@ -1,128 +1,145 @@
-import type { ControllerMapRecord } from '../../db/repositories/controllerMapRepository';
+import { createStore } from 'zustand/vanilla';
+import type { Transaction } from '../../db/createRepositories';
 import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/fuelMap/trimTable';
 import {
   findTrimTableViolation,
   type TrimTableViolation,
 } from '../../domain/fuelMap/trimTableRules';
+import type { WriteLogEntry } from '../../domain/writeLog/writeLogEntry';
 import { TransportError } from '../../platform/transportError';
-import { createControllerMapStore, type ControllerMapState } from './controllerMapStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
+import type { ConnectedController } from '../ecu/connectionStore';
 import type { EcuServices } from '../ecu/createEcuServices';
-import { createPersistentWriteSender } from '../ecu/link/persistentWriteSender';
 import { runWhileConnected } from '../ecu/runWhileConnected';
 import type { GuardScope } from '../guards/guards';
+import type { MapVersioning } from './mapVersioning';
+
+interface LastReadMap {
+  table: TrimTable;
+  /** A saved map "matches ECU" if its hash equals this one. */
+  hash: string;
+  /** The connection that it was read on; null if it was read before the app started. */
+  connectionNumber: number | null;
+}
+
+interface ControllerMapState {
+  /** The map last read from the linked controller; null from the start of a write until a read. */
+  lastRead: LastReadMap | null;
+}
 
 interface ControllerMapReading {
   table: TrimTable;
   hash: string;
   /** Non-null if the controller holds a table that violates the map rules. */
   violation: TrimTableViolation | null;
-}
-
-interface Verification {
-  /** The hash of the table that was written. */
-  hash: string;
-  previousTable: TrimTable | null;
+  /** Settles when the reading is in the write log. Later queries run after it. */
+  commit?: Promise<void>;
 }
 
 /** Tracks the map on the linked controller, and reads it on every connection. */
 export interface ControllerMap {
   store: ReadonlyStore<ControllerMapState>;
-  /** The stored record, with any verification that could not be stored applied to it. */
-  getRecord: (deviceId: string) => Promise<ControllerMapRecord>;
-  /** Sends `readMap`, then updates the store and the database. */
+  /** Sends `readMap`, then updates the store and the write log. */
   read: () => Promise<ControllerMapReading>;
   /**
-   * Stores `previousTable` and the unverified mark, clears the last read map, then sends `writeMap`.
-   * Rejects only if nothing was sent. Despite a `sendError`, the controller may hold `table`.
+   * Commits `beginWrite`, clears the last read map, then sends `writeMap`. Rejects only if nothing
+   * was sent. Despite a `sendError`, the controller may hold `table`.
    */
   send: (
     table: TrimTable,
-    previousTable: TrimTable | null,
     scope: GuardScope,
-  ) => Promise<{ sendError: unknown }>;
-  /** As `read`. If the hash matches, also clears the unverified mark and stores `previousTable`. */
-  readBack: (verification: Verification | null) => Promise<ControllerMapReading>;
+    beginWrite: (transaction: Transaction) => Promise<WriteLogEntry>,
+  ) => Promise<{ entry: WriteLogEntry; sendError: unknown }>;
 }
 
-export async function loadControllerMap(services: EcuServices): Promise<ControllerMap> {
-  const { link, connection, preferences, backgroundErrors, onDispose } = services;
+export async function loadControllerMap(
+  services: EcuServices,
+  versioning: MapVersioning,
+): Promise<ControllerMap> {
+  const { link, connection, preferences, writeLog, runTransaction, backgroundErrors, onDispose } =
+    services;
   const { controllerMaps } = services.repositories;
-  const store = createControllerMapStore();
-  const sendWrite = createPersistentWriteSender(link);
-  /** By device id, if its latest write has verified. Each read stores them again, in case that failed. */
-  const verifiedChanges = new Map<string, Partial<ControllerMapRecord>>();
+  const store = createStore<ControllerMapState>(() => ({ lastRead: null }));
   let isSending = false;
 
   const clearLastRead = () => store.setState({ lastRead: null });
-  const getRecord = async (deviceId: string) => ({
-    ...(await controllerMaps.get(deviceId)),
-    ...verifiedChanges.get(deviceId),
-  });
 
-  async function readBack(verification: Verification | null) {
+  /** `table` is null if it is invalid. */
+  async function storeReading(
+    transaction: Transaction,
+    { serial, name }: ConnectedController,
+    table: TrimTable | null,
+  ) {
+    const target = { serial, subject: 'map' } as const;
+    if (table && !(await transaction.writeLog.findLatest(target))) {
+      const note = `First read from ${name}`;
+      const original = { table, serial, baseName: 'Original', note, isOriginal: true };
+      await versioning.insertMap(transaction, { ...original, source: 'ecu' });
+    }
+    const hash = table && (await transaction.trimTables.save(table));
+    await transaction.controllerMaps.setLastReadHash(serial, hash);
+    const entry = await writeLog.recordReading(transaction, target, hash);
+    if (entry?.outcome === 'verified' && entry.versionId !== null) {
+      await transaction.fuelMaps.markWritten(entry.versionId, serial, entry.createdAt);
+    }
+  }
+
+  async function read() {
     const { controller } = connection.store.getState();
     if (!controller) throw new TransportError('disconnected');
-    const { deviceId, connectionNumber } = controller;
+    const { connectionNumber } = controller;
     const table = await link.send('readMap', {});
     const hash = hashTrimTable(table);
     const violation = findTrimTableViolation(table);
     // A read that was queued ahead of `writeMap` returns the table that is being replaced.
-    if (!isSending) {
-      if (hash === verification?.hash) {
-        const { previousTable } = verification;
-        verifiedChanges.set(deviceId, { previousTable, hasUnverifiedWrite: false });
-      }
-      store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
-      // Not awaited: later queries run after it, and a kill before it leaves the write unverified.
-      controllerMaps
-        .update(deviceId, {
-          lastReadTable: violation ? null : table,
-          ...verifiedChanges.get(deviceId),
-        })
-        .catch(backgroundErrors.emit);
-    }
-    return { table, hash, violation };
+    if (isSending) return { table, hash, violation };
+
+    const commit = runTransaction((transaction) =>
+      storeReading(transaction, controller, violation ? null : table),
+    );
+    commit.catch(backgroundErrors.emit);
+    store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
+    return { table, hash, violation, commit };
   }
 
-  const send: ControllerMap['send'] = async (table, previousTable, scope) => {
+  const send: ControllerMap['send'] = async (table, scope, beginWrite) => {
     const parameters = { ...pickTrimTable(table), sha256: hashTrimTable(table) };
     scope.assertStillAllowed();
     isSending = true;
     try {
-      await controllerMaps.update(scope.controller.deviceId, {
-        lastReadTable: null,
-        previousTable,
-        hasUnverifiedWrite: true,
+      const entry = await runTransaction(async (transaction) => {
+        await transaction.controllerMaps.setLastReadHash(scope.controller.serial, null);
+        return beginWrite(transaction);
       });
-      verifiedChanges.delete(scope.controller.deviceId);
       clearLastRead();
-      const options = { assertPrecondition: scope.assertStillAllowed };
-      return await sendWrite('writeMap', parameters, options).then(
-        () => ({ sendError: null }),
-        (sendError: unknown) => ({ sendError }),
-      );
+      const sendError = await link
+        .send('writeMap', parameters, { assertPrecondition: scope.assertStillAllowed })
+        .then(
+          () => null,
+          (error: unknown) => error,
+        );
+      return { entry: writeLog.recordReply(entry, sendError), sendError };
     } finally {
       isSending = false;
     }
   };
 
-  const { linkedDeviceId } = preferences.store.getState();
-  if (linkedDeviceId !== null) {
-    const table = (await controllerMaps.get(linkedDeviceId)).lastReadTable;
+  const { linkedSerial } = preferences.store.getState();
+  if (linkedSerial !== null) {
+    const table = await controllerMaps.findLastReadTable(linkedSerial);
     store.setState({
       lastRead: table && { table, hash: hashTrimTable(table), connectionNumber: null },
     });
   }
 
   onDispose(
-    runWhileConnected(connection, ({ deviceId, firmwareVersion }) => {
+    runWhileConnected(connection, ({ serial, firmwareVersion }) => {
       // Another phone may have written since the last connection. If this read fails, no map
       // matches until the rider's next read, which reports its own error.
       clearLastRead();
-      controllerMaps.update(deviceId, { lastReadTable: null }).catch(backgroundErrors.emit);
-      if (isFirmwareSupported(firmwareVersion)) readBack(null).catch(() => null);
+      controllerMaps.setLastReadHash(serial, null).catch(backgroundErrors.emit);
+      if (isFirmwareSupported(firmwareVersion)) read().catch(() => null);
       return undefined;
     }),
   );
@@ -133,5 +150,5 @@ export async function loadControllerMap(services: EcuServices): Promise<Controll
     }),
   );
 
-  return { store, getRecord, read: () => readBack(null), send, readBack };
+  return { store, read, send };
 }

@@ -4,12 +4,18 @@ import { loadControllerMap } from './controllerMap';
 import { createMapEditor } from './mapEditor';
 import { createMapFiles } from './mapFiles';
 import { createMapLibrary } from './mapLibrary';
+import { createMapVersioning } from './mapVersioning';
 import { createWriteWorkflow } from './write/writeWorkflow';
 
 export async function createFuelMapServices(services: EcuServices) {
-  const controllerMap = await loadControllerMap(services);
-  const mapLibrary = createMapLibrary(services, controllerMap);
-  const mapServices = { controllerMap, mapLibrary, mapEditor: createMapEditor(mapLibrary) };
+  const versioning = createMapVersioning(services);
+  const controllerMap = await loadControllerMap(services, versioning);
+  const mapLibrary = createMapLibrary(services, controllerMap, versioning);
+  const mapServices = {
+    controllerMap,
+    mapLibrary,
+    mapEditor: createMapEditor(services, versioning),
+  };
   return {
     ...mapServices,
     mapFiles: createMapFiles(services.files, mapLibrary),

@@ -4,7 +4,7 @@ import type { FuelMap } from '../../domain/fuelMap/fuelMap';
 
 export interface MapDraft {
   id: string;
-  /** The map as last saved. The first save of an `ecu` map replaces it with the edited copy. */
+  /** The map as last saved. The first save of an Original replaces it with the edited copy. */
   savedMap: FuelMap;
   history: EditHistory<number[][]>;
 }

@@ -1,5 +1,5 @@
-import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual';
+import type { Transaction } from '../../db/createRepositories';
 import {
   createHistory,
   pushEdit,
@@ -15,7 +15,8 @@ import {
   type MapDraftState,
 } from './mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import type { MapLibrary } from './mapLibrary';
+import type { ServiceContext } from '../serviceContext';
+import type { MapVersioning } from './mapVersioning';
 
 /** The map that is open in the editor. It depends on no link state, so no link event can change it. */
 export interface MapEditor {
@@ -32,12 +33,15 @@ export interface MapEditor {
   getEditedMap: () => FuelMap;
   /** Saves any unsaved edits. Returns the saved map that holds them. */
   save: () => Promise<FuelMap>;
+  /** As `save`, but commits with `transaction`. */
+  saveWithin: (transaction: Transaction) => Promise<FuelMap>;
 }
 
-export function createMapEditor(mapLibrary: MapLibrary): MapEditor {
+export function createMapEditor(
+  { runTransaction }: ServiceContext,
+  versioning: MapVersioning,
+): MapEditor {
   const store = createMapDraftStore();
-  /** Without it, a double tap on Save would create two copies of an `ecu` map. */
-  const saveMutex = new Mutex();
 
   const getOtherDrafts = (draftId: string) =>
     store.getState().drafts.filter(({ id }) => id !== draftId);
@@ -64,6 +68,16 @@ export function createMapEditor(mapLibrary: MapLibrary): MapEditor {
     return { ...savedMap, cells: history.present };
   }
 
+  async function saveDraft(transaction: Transaction, draft: MapDraft) {
+    const cells = draft.history.present;
+    // A save that was queued earlier may have replaced `draft.savedMap`.
+    const { savedMap } = store.getState().drafts.find(({ id }) => id === draft.id) ?? draft;
+    if (isEqual(cells, savedMap.cells)) return savedMap;
+    const newMap = await versioning.saveEdits(transaction, { savedMap, cells });
+    transaction.onCommit(() => updateDraft(draft.id, { savedMap: newMap }));
+    return newMap;
+  }
+
   return {
     store,
     open(fuelMap, draftId) {
@@ -80,13 +94,10 @@ export function createMapEditor(mapLibrary: MapLibrary): MapEditor {
     undo: () => updateHistory(undoEdit),
     redo: () => updateHistory(redoEdit),
     getEditedMap,
-    save: () =>
-      saveMutex.runExclusive(async () => {
-        const { id, savedMap: previousMap, history } = getActiveDraft();
-        if (isEqual(history.present, previousMap.cells)) return previousMap;
-        const savedMap = await mapLibrary.saveCells(previousMap, history.present);
-        updateDraft(id, { savedMap });
-        return savedMap;
-      }),
+    async save() {
+      const draft = getActiveDraft();
+      return runTransaction((transaction) => saveDraft(transaction, draft));
+    },
+    saveWithin: (transaction) => saveDraft(transaction, getActiveDraft()),
   };
 }

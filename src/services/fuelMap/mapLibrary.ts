@@ -1,82 +1,61 @@
-import type { ControllerMapRecord } from '../../db/repositories/controllerMapRepository';
-import { MAX_MAP_NAME_LENGTH, type FuelMap } from '../../domain/fuelMap/fuelMap';
-import { createUniqueName } from '../../domain/input/nameInput';
-import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/fuelMap/trimTable';
-import { findTrimTableViolation } from '../../domain/fuelMap/trimTableRules';
-import { getIsoDateTime } from '../../platform/clock';
+import {
+  hasTrimTable,
+  type FuelMap,
+  type FuelMapHeader,
+  type VersionLabel,
+} from '../../domain/fuelMap/fuelMap';
+import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import { AppError } from '../../utils/appError';
 import { formatShortDateTime } from '../../utils/format';
 import type { EcuServices } from '../ecu/createEcuServices';
 import type { ControllerMap } from './controllerMap';
+import type { MapVersioning, NewMap } from './mapVersioning';
 
-/** Creates and changes saved maps. It stores no table that violates the map rules. */
+/** The saved maps. */
 export interface MapLibrary {
-  /** Most recently saved first. */
-  list: () => Promise<FuelMap[]>;
+  /** Most recently saved first. A map whose stored table is damaged has only its header. */
+  list: () => Promise<(FuelMap | FuelMapHeader)[]>;
+  /** Rejects if the stored table is damaged. */
   find: (mapId: string) => Promise<FuelMap | null>;
-  rename: (mapId: string, name: string) => Promise<void>;
-  delete: (mapId: string) => Promise<void>;
+  /** The version that a table of the controller `serial` is known as. */
+  findLabel: (serial: string, tableHash: string) => Promise<VersionLabel | null>;
+  rename: (mapId: string, name: string) => Promise<unknown>;
+  delete: (mapId: string) => Promise<unknown>;
   /** Adds the controller's map to the library. */
   readFromController: () => Promise<FuelMap>;
-  /** Adds an `edited` map. `name` is truncated to the limit, and numbered if it is in use. */
-  addMap: (table: TrimTable, name: string) => Promise<FuelMap>;
+  /** Adds a map for the linked controller. `name` is truncated, and numbered if it is in use. */
+  addMap: (table: TrimTable, name: string, note?: string) => Promise<FuelMap>;
   duplicateMap: (fuelMap: FuelMap) => Promise<FuelMap>;
-  /** Updates an `edited` map, or creates an `edited` copy of an `ecu` map. Returns the saved map. */
-  saveCells: (fuelMap: FuelMap, cells: number[][]) => Promise<FuelMap>;
-  /** Returns a saved map equal to `controllerTable`, which is first saved if there is none. */
-  ensureBackup: (controllerTable: TrimTable, baseName: string) => Promise<FuelMap>;
 }
 
-/** What an unverified write left may be damaged, so it must not pass for a known good map. */
-export const getBackupBaseName = ({ hasUnverifiedWrite }: ControllerMapRecord) =>
-  hasUnverifiedWrite ? 'Unverified backup' : 'Backup';
+export function createMapLibrary(
+  services: EcuServices,
+  controllerMap: ControllerMap,
+  versioning: MapVersioning,
+): MapLibrary {
+  const { guards, clock, preferences, runTransaction } = services;
+  const { fuelMaps, mapVersions } = services.repositories;
 
-function assertValidTable(table: TrimTable) {
-  const violation = findTrimTableViolation(table);
-  if (!violation) return;
-  throw new AppError(`table is invalid at ${violation.path.join('.')}`, {
-    title: 'This map cannot be saved',
-    detail: violation.message,
-  });
-}
-
-export function createMapLibrary(services: EcuServices, controllerMap: ControllerMap): MapLibrary {
-  const { guards, clock, createUuid } = services;
-  const { fuelMaps } = services.repositories;
-
-  async function insertMap(
-    table: TrimTable,
-    source: FuelMap['source'],
-    baseName: string,
-    nameSuffix: string,
-  ) {
-    assertValidTable(table);
-    const createdAt = getIsoDateTime(clock);
-    const fuelMap: FuelMap = {
-      ...pickTrimTable(table),
-      id: createUuid(),
-      name: createUniqueName(baseName, nameSuffix, await fuelMaps.listNames(), MAX_MAP_NAME_LENGTH),
-      source,
-      createdAt,
-      updatedAt: createdAt,
-      lastWrittenAt: null,
-      ecuHash: source === 'ecu' ? hashTrimTable(table) : null,
-    };
-    await fuelMaps.insert(fuelMap);
-    return fuelMap;
-  }
-
-  const insertControllerTable = (table: TrimTable, baseName: string) =>
-    insertMap(table, 'ecu', baseName, ` ${formatShortDateTime(clock.getWallMs())}`);
+  const insertMap = (newMap: NewMap) =>
+    runTransaction((transaction) => versioning.insertMap(transaction, newMap));
 
   return {
     list: fuelMaps.list,
-    find: fuelMaps.find,
-    rename: (mapId, name) => fuelMaps.update(mapId, { name }),
+    findLabel: mapVersions.findLabel,
+    rename: fuelMaps.rename,
     delete: fuelMaps.delete,
 
+    async find(mapId) {
+      const fuelMap = await fuelMaps.find(mapId);
+      if (fuelMap === null || hasTrimTable(fuelMap)) return fuelMap;
+      throw new AppError(`table ${fuelMap.tableHash} of map ${mapId} is damaged`, {
+        title: 'This map is damaged',
+        detail: 'Its saved cells cannot be read. Use an earlier version or another map.',
+      });
+    },
+
     async readFromController() {
-      guards.assertAllowed('read');
+      const { serial, name } = guards.assertAllowed('read');
       const { table, violation } = await controllerMap.read();
       if (violation) {
         throw new AppError(`readMap returned an invalid table at ${violation.path.join('.')}`, {
@@ -84,23 +63,28 @@ export function createMapLibrary(services: EcuServices, controllerMap: Controlle
           detail: `${violation.message} Write a saved map to replace it.`,
         });
       }
-      return insertControllerTable(table, 'ECU map');
+      return insertMap({
+        table,
+        serial,
+        source: 'ecu',
+        baseName: `ECU map ${formatShortDateTime(clock.getWallMs())}`,
+        note: `Read from ${name}`,
+      });
     },
 
-    addMap: (table, name) => insertMap(table, 'edited', name, ''),
-
-    duplicateMap: (fuelMap) => insertMap(fuelMap, 'edited', fuelMap.name, ' copy'),
-
-    async saveCells(fuelMap, cells) {
-      const editedMap = { ...fuelMap, cells, updatedAt: getIsoDateTime(clock) };
-      if (fuelMap.source === 'ecu') return insertMap(editedMap, 'edited', fuelMap.name, ' edited');
-      assertValidTable(editedMap);
-      await fuelMaps.upsertCells(editedMap);
-      return editedMap;
+    addMap(table, baseName, note = '') {
+      const serial = preferences.store.getState().linkedSerial;
+      return insertMap({ table, serial, source: 'edited', baseName, note });
     },
 
-    ensureBackup: async (controllerTable, baseName) =>
-      (await fuelMaps.findByTable(controllerTable)) ??
-      insertControllerTable(controllerTable, baseName),
+    duplicateMap: (fuelMap) =>
+      insertMap({
+        table: fuelMap,
+        serial: fuelMap.serial,
+        source: 'edited',
+        baseName: fuelMap.name,
+        nameSuffix: ' copy',
+        note: `Copy of ${fuelMap.name}`,
+      }),
   };
 }

@@ -8,7 +8,7 @@ export interface PreferencesService {
   /** The store changes only after the database has. */
   update: (changes: Partial<Preferences>) => Promise<void>;
   /** The store changes at once: reconnection and Forget device must work while storage is full. */
-  linkDevice: (linkedDeviceId: string) => Promise<void>;
+  linkDevice: (linkedDeviceId: string, linkedSerial: string) => Promise<void>;
   /** The store changes at once, so that nothing reconnects meanwhile. A failure restores it. */
   unlinkDevice: () => Promise<void>;
 }
@@ -24,17 +24,19 @@ export async function loadPreferencesService({
       await repositories.preferences.update(changes);
       store.setState(changes);
     },
-    linkDevice(linkedDeviceId) {
-      store.setState({ linkedDeviceId });
-      return repositories.preferences.update({ linkedDeviceId });
+    async linkDevice(linkedDeviceId, linkedSerial) {
+      store.setState({ linkedDeviceId, linkedSerial });
+      await repositories.preferences.update({ linkedDeviceId, linkedSerial });
     },
     async unlinkDevice() {
-      const previousDeviceId = store.getState().linkedDeviceId;
-      store.setState({ linkedDeviceId: null });
+      const { linkedDeviceId, linkedSerial } = store.getState();
+      const changes = { linkedDeviceId: null, linkedSerial: null };
+      store.setState(changes);
       try {
-        await repositories.preferences.update({ linkedDeviceId: null });
+        await repositories.preferences.update(changes);
       } catch (error) {
-        store.setState((state) => ({ linkedDeviceId: state.linkedDeviceId ?? previousDeviceId }));
+        const isStillUnlinked = store.getState().linkedDeviceId === null;
+        if (isStillUnlinked) store.setState({ linkedDeviceId, linkedSerial });
         throw error;
       }
     },

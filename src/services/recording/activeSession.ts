@@ -1,5 +1,5 @@
 import once from 'lodash/once';
-import type { AutomaticStopReason, Session } from '../../domain/recording/session';
+import type { AutomaticStopReason, NewSession } from '../../domain/recording/session';
 import { getIsoDateTime } from '../../platform/clock';
 import type { RecordingProgress } from './recordingStore';
 import { formatDateTime } from '../../utils/format';
@@ -10,7 +10,7 @@ import { createSnapshotTracker } from './snapshotTracker';
 
 export interface ActiveSession {
   /** As it was inserted. */
-  session: Session;
+  session: NewSession;
   flush: () => Promise<void>;
   /** Stops taking samples and releases the operation lock. The buffer stays for `flush`. */
   stopCapture: () => void;
@@ -30,9 +30,10 @@ export async function openActiveSession(
   const controller = guards.assertAllowed('recording');
   const { getSnapshot, verifySnapshot } = createSnapshotTracker(services, controller);
   const startedAt = getIsoDateTime(clock);
-  const session: Session = {
+  const session: NewSession = {
     id: services.createUuid(),
     name: formatDateTime(startedAt),
+    serial: controller.serial,
     deviceId: controller.deviceId,
     startedAt,
     endedAt: null,

@@ -5,7 +5,7 @@ import {
   MAX_SESSION_DURATION_MS,
   type AutomaticStopReason,
   type Sample,
-  type SessionHeader,
+  type NewSession,
 } from '../../domain/recording/session';
 import type { Telemetry } from '../../domain/ecu/telemetry';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
@@ -29,7 +29,7 @@ interface CaptureListener {
  */
 export function startSampleCapture(
   { clock, connection, lifecycle, liveData }: CoreServices,
-  { deviceId, sampleRateHz }: SessionHeader,
+  { serial, sampleRateHz }: NewSession,
   { onSample, onTick, onDeadline }: CaptureListener,
 ): () => void {
   const decimateFrame = createDecimator(sampleRateHz);
@@ -72,7 +72,7 @@ export function startSampleCapture(
   }
 
   function handleConnectionChange({ controller }: ConnectionState) {
-    if (controller && controller.deviceId !== deviceId) onDeadline('linkLost');
+    if (controller && controller.serial !== serial) onDeadline('linkLost');
     else handleWakeEvent();
   }
 

@@ -7,7 +7,10 @@ import type { ServiceContext } from '../serviceContext';
 
 export interface SessionFinalizer {
   /** Marks a session whose samples are all stored as ended. `reason` is null if the rider ended it. */
-  finalize: (session: SessionHeader, reason: AutomaticStopReason | null) => Promise<void>;
+  finalize: (
+    session: Pick<SessionHeader, 'id' | 'startedAt'>,
+    reason: AutomaticStopReason | null,
+  ) => Promise<void>;
   /** Returns the summary of an ended session, which is first computed and stored if there is none. */
   ensureSummary: (sessionId: string) => Promise<SessionSummary>;
 }

@@ -20,9 +20,9 @@ export interface SessionLibrary {
   /** Newest first. */
   list: (offset: number, limit: number) => Promise<SessionHeader[]>;
   find: (sessionId: string) => Promise<Session | null>;
-  rename: (sessionId: string, name: string) => Promise<void>;
+  rename: (sessionId: string, name: string) => Promise<unknown>;
   findUnseenStopReason: () => Promise<AutomaticStopReason | null>;
-  markStopsSeen: () => Promise<void>;
+  markStopsSeen: () => Promise<unknown>;
   /** Throws if `sessionId` is the active session. */
   assertEnded: (sessionId: string) => void;
   getSummary: (sessionId: string) => Promise<SessionSummary>;

@@ -26,7 +26,7 @@ export function createSessionWriter(
     queuedFlush = null;
     const snapshot = getSnapshot();
     if (snapshot !== storedSnapshot) {
-      await sessions.update(sessionId, snapshot);
+      await sessions.saveSnapshot(sessionId, snapshot);
       storedSnapshot = snapshot;
     }
     for (const page of chunk(buffer, SAMPLE_PAGE_SIZE)) {

@@ -4,8 +4,7 @@ import type { CoreServices } from '../createCoreServices';
 import type { Recorder } from '../recording/recorder';
 
 export function createSettingsService(services: CoreServices & { recorder: Recorder }) {
-  const { recorder, operationLock, connection, preferences, repositories, files, database } =
-    services;
+  const { recorder, operationLock, connection, preferences, files, database } = services;
 
   async function releaseController() {
     await recorder.stop();
@@ -13,12 +12,10 @@ export function createSettingsService(services: CoreServices & { recorder: Recor
     connection.disconnect();
   }
 
-  /** Disconnects and unlinks the controller. Rides and maps stay. */
+  /** Disconnects and unlinks the controller. What is stored about it stays. */
   async function forgetDevice() {
     await releaseController();
-    const { linkedDeviceId } = preferences.store.getState();
-    if (linkedDeviceId === null) return;
-    await Promise.all([repositories.devices.delete(linkedDeviceId), preferences.unlinkDevice()]);
+    await preferences.unlinkDevice();
   }
 
   /** Leaves the database closed: the caller restarts the app, which also discards its memory. */

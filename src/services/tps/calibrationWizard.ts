@@ -34,8 +34,8 @@ export function createCalibrationWizard(
 ): CalibrationWizard {
   const { guards, operationLock, connection, repositories, clock, phone, onDispose } = services;
   const store = createCalibrationWizardStore();
-  const writer = createSettingWriter(services, 'calTps', (range, deviceId) =>
-    repositories.tpsCalibrations.save({ deviceId, ...range, capturedAt: getIsoDateTime(clock) }),
+  const writer = createSettingWriter(services, 'calTps', (range, serial) =>
+    repositories.tpsCalibrations.save({ serial, ...range, capturedAt: getIsoDateTime(clock) }),
   );
 
   function enterStep(step: CalibrationStep) {

@@ -56,7 +56,7 @@ export interface SettingWriter<Value> {
 export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
   services: EcuServices,
   commandName: Name,
-  onVerified?: (value: CommandParameters<Name>, deviceId: string) => Promise<void>,
+  onVerified?: (value: CommandParameters<Name>, serial: string) => Promise<unknown>,
 ): SettingWriter<CommandParameters<Name>> {
   type Value = CommandParameters<Name>;
   const { link, connection, guards, phone, backgroundErrors, onDispose } = services;
@@ -84,7 +84,7 @@ export function createSettingWriter<Name extends keyof typeof SETTING_COMMANDS>(
 
   async function verifyValue(value: Value, controller: ConnectedController) {
     if (!isEqual(controller[infoField], value)) return false;
-    await onVerified?.(value, controller.deviceId).catch(backgroundErrors.emit);
+    await onVerified?.(value, controller.serial).catch(backgroundErrors.emit);
     return true;
   }
 

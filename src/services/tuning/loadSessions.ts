@@ -19,12 +19,12 @@ const createConflictError = (sessionId: string, conflict: SessionConflict) =>
 export async function loadSessions(
   { repositories, connection }: CoreServices,
   sessionIds: string[],
-): Promise<(RecordedSession & { sampleCount: number })[]> {
+): Promise<(RecordedSession & { serial: string; sampleCount: number })[]> {
   const sessions = await Promise.all(sessionIds.map((id) => getSession(repositories, id)));
   const { controller } = connection.store.getState();
 
   return sortBy(sessions, 'startedAt').map((session) => {
-    const { id, trimTable, sampleCount } = session;
+    const { id, serial, trimTable, sampleCount } = session;
     if (!trimTable) throw createConflictError(id, 'noTrimTable');
     const conflict = findSessionConflict(
       { ...session, hasTrimTable: true },
@@ -33,6 +33,7 @@ export async function loadSessions(
     );
     if (conflict) throw createConflictError(id, conflict);
     return {
+      serial,
       trimTable,
       sampleCount,
       samples: (onPage) => repositories.samples.readPages(id, onPage),

@@ -13,6 +13,7 @@ import { suggestTrims } from '../../domain/trimSuggestion/suggestTrims';
 import { findActiveDraft } from '../fuelMap/mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createTuningStore, type Tuning, type TuningState } from './tuningStore';
+import { getElement } from '../../utils/getElement';
 import type { CoreServices } from '../createCoreServices';
 import { loadSessions } from './loadSessions';
 import { createTimeSlicer } from './timeSlicer';
@@ -48,9 +49,10 @@ export function createSessionTuner(services: CoreServices): SessionTuner {
     if (!draft) throw new Error('drafts is empty: there is no map to tune');
     const trimTable = draft.savedMap;
     const sessions = await loadSessions(services, sessionIds);
+    const { serial } = getElement(sessions, 0);
     const sampleCount = Math.max(1, sumBy(sessions, 'sampleCount'));
     const targets = resolveRowTargets(
-      await repositories.rowTargets.list(),
+      await repositories.rowTargets.list(serial),
       trimTable.tpsBreakpoints,
     );
     const yieldIfDue = createTimeSlicer(clock);
@@ -69,7 +71,7 @@ export function createSessionTuner(services: CoreServices): SessionTuner {
       signal,
       onProgress,
     });
-    return { ...omit(suggestion, 'cells'), draftId: draft.id, sessionIds, targets };
+    return { ...omit(suggestion, 'cells'), draftId: draft.id, serial, sessionIds, targets };
   }
 
   function cancelAnalysis() {
@@ -111,7 +113,7 @@ export function createSessionTuner(services: CoreServices): SessionTuner {
     async saveTargets(targets) {
       const tuning = getTuning();
       const { observationSet } = tuning;
-      await repositories.rowTargets.save(targets);
+      await repositories.rowTargets.save(tuning.serial, targets);
       const analysis = await analyzeObservations(
         observationSet,
         getTargetAfrByRow(targets),

@@ -6,6 +6,8 @@ import type { RowTarget } from '../../domain/trimSuggestion/rowTargets';
 /** What some rides say about the grid of one draft. No edit of its cells invalidates it. */
 export interface Tuning extends SessionAnalysis {
   draftId: string;
+  /** The controller that the sessions and targets belong to. */
+  serial: string;
   sessionIds: string[];
   observationSet: ObservationSet;
   targets: RowTarget[];

@@ -48,7 +48,7 @@ export function createMapActions(context: SoakContext, oracles: Oracles): Weight
     mapEditor.applyCells(table.cells);
     mapEditor.applyCells(createTable().cells);
     mapEditor.undo();
-    if (fuelMap.source === 'edited') expectedHashes.get(fuelMap.id).push(hashTrimTable(table));
+    if (!fuelMap.isOriginal) expectedHashes.get(fuelMap.id).push(hashTrimTable(table));
     try {
       if (getBoolean(0.2)) await analyzeRandomSession();
       if (isWritePending()) return;

@@ -8,17 +8,11 @@ export function createMapOracle({ app, checkInvariant }: SoakContext) {
   /** Tables that another phone has replaced, which the app cannot detect while disconnected. */
   const externallyReplacedHashes = new Set<string>();
 
-  function readStoredHashes() {
-    const rows = app.storage.query(
-      'SELECT id, rpm_breakpoints, tps_breakpoints, cells FROM fuel_maps',
+  const readStoredHashes = () =>
+    new Map(
+      app.storage.query(`SELECT map_id, table_hash FROM map_versions
+        WHERE (map_id, version_number) IN (SELECT id, version_number FROM fuel_maps)`),
     );
-    return new Map(
-      rows.map(([id, ...columns]) => {
-        const [rpmBreakpoints, tpsBreakpoints, cells] = JSON.parse(`[${columns.join()}]`);
-        return [id, hashTrimTable({ rpmBreakpoints, tpsBreakpoints, cells })];
-      }),
-    );
-  }
 
   function checkMatchTag() {
     const { controllerMap, connection, preferences } = app.services;
@@ -38,7 +32,11 @@ export function createMapOracle({ app, checkInvariant }: SoakContext) {
     expectedHashes,
     expectMap: (fuelMap) => void expectedHashes.set(fuelMap.id, [hashTrimTable(fuelMap)]),
     reportExternalWrite: (oldTable) => void externallyReplacedHashes.add(hashTrimTable(oldTable)),
-    isTableSaved: (table) => [...readStoredHashes().values()].includes(hashTrimTable(table)),
+    isTableSaved: (table) =>
+      app.storage.query(
+        'SELECT 1 FROM write_log JOIN trim_tables ON hash = value_read_back WHERE hash = ?',
+        [hashTrimTable(table)],
+      ).length > 0,
     checkMatchTag,
     checkSavedMaps() {
       const storedHashes = readStoredHashes();

@@ -4,7 +4,7 @@ const SPOOF_OFF = { enabled: false, throttleCap: 99, rpmCorrection: [] };
 const SESSION = {
   state: 'complete',
   hasTrimTable: true,
-  deviceId: 'first',
+  serial: 'first',
   tpsCalibration: { closedRaw: 200, openRaw: 900 },
   spoofSettings: SPOOF_OFF,
 };
@@ -20,7 +20,7 @@ test.each([
 });
 
 test.each([
-  [{ deviceId: 'second' }, 'Controller'],
+  [{ serial: 'second' }, 'Controller'],
   [{ tpsCalibration: { closedRaw: 215, openRaw: 900 } }, 'Calibration'],
   [{ tpsCalibration: null }, 'Calibration'],
   [{ spoofSettings: { ...SPOOF_OFF, enabled: true } }, 'Spoof'],

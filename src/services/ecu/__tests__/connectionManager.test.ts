@@ -22,7 +22,8 @@ test('links the controller, and connects to it by id after a restart', async () 
   await app.restart();
   await waitForStatus(app, 'connected');
 
-  expect(await app.services.repositories.devices.find(CONTROLLER_DEVICE_ID)).toMatchObject({
+  expect(await app.services.repositories.devices.find('MJ1-002041')).toMatchObject({
+    id: CONTROLLER_DEVICE_ID,
     name: 'MJ-2041',
     firmwareVersion: '0.42.0',
     tpsCalibrated: true,

@@ -78,15 +78,17 @@ describe('the map backup', () => {
     let rowsAtBegin;
     app.simulator.setFaults({
       onCommand({ cmd }) {
-        if (cmd === 'fwBegin') rowsAtBegin = app.storage.query('SELECT name, cells FROM fuel_maps');
+        if (cmd === 'fwBegin')
+          rowsAtBegin = app.storage.query(
+            'SELECT json -> 2 FROM write_log JOIN trim_tables ON hash = value_read_back',
+          );
       },
     });
 
     const job = await app.runUpdate();
 
-    expect(rowsAtBegin).toEqual([
-      [job?.backupName, JSON.stringify(app.simulator.getState().trimTable.cells)],
-    ]);
+    expect(job?.isMapBackedUp).toBe(true);
+    expect(rowsAtBegin).toEqual([[JSON.stringify(app.simulator.getState().trimTable.cells)]]);
   });
 
   test('fails the job before fwBegin when storage is full', async () => {
@@ -109,7 +111,7 @@ describe('the map backup', () => {
   ])('is skipped on %s', async (_description, options) => {
     const app = await startFirmwareApp(options);
 
-    expect(await app.runUpdate()).toMatchObject({ state: 'done', backupName: null });
+    expect(await app.runUpdate()).toMatchObject({ state: 'done', isMapBackedUp: false });
   });
 });
 

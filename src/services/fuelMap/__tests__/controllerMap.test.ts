@@ -11,7 +11,7 @@ const FACTORY_TABLE = DEFAULT_OPTIONS.trimTable;
 
 const getLastRead = (app) => app.services.controllerMap.store.getState().lastRead;
 
-test('reads the map on every connection, and adds none to the library', async () => {
+test('reads the map on every connection, and keeps only the first in the library', async () => {
   const app = await startConnectedApp();
   expect(getLastRead(app)).toMatchObject({
     hash: hashTrimTable(FACTORY_TABLE),
@@ -26,7 +26,10 @@ test('reads the map on every connection, and adds none to the library', async ()
     hash: hashTrimTable(EDITED_TABLE),
     connectionNumber: 2,
   });
-  expect(await app.services.repositories.fuelMaps.list()).toEqual([]);
+  expect(await app.services.repositories.fuelMaps.list()).toMatchObject([
+    { ...FACTORY_TABLE, name: 'Original', isOriginal: true },
+  ]);
+  expect((await getControllerRecord(app)).previousTable).toEqual(FACTORY_TABLE);
 });
 
 test('the last read map survives a restart without the controller', async () => {

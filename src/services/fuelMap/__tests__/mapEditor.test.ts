@@ -12,12 +12,12 @@ import { startConnectedApp } from '../../../../test/support/testApp';
 async function openEcuMap() {
   const app = await startConnectedApp();
   const { mapEditor, mapLibrary, repositories } = app.services;
-  const ecuMap = await app.time.waitFor(mapLibrary.readFromController());
-  mapEditor.open(ecuMap, 'first');
+  const originalMap = (await mapLibrary.list())[0];
+  mapEditor.open(originalMap, 'first');
   return {
     app,
     mapEditor,
-    ecuMap,
+    originalMap,
     listMaps: repositories.fuelMaps.list,
     getTrim: () => mapEditor.getEditedMap().cells[1][2],
     setTrim: (trim) =>
@@ -28,7 +28,7 @@ async function openEcuMap() {
 }
 
 test('any sequence of operations, undos and redos matches a list of snapshots', async () => {
-  const { mapEditor, ecuMap } = await openEcuMap();
+  const { mapEditor, originalMap } = await openEcuMap();
   const commandsArbitrary = fc.array(
     fc.oneof(tableOperationArbitrary, fc.constantFrom('undo', 'redo')),
     { maxLength: 30, size: 'max' },
@@ -37,7 +37,7 @@ test('any sequence of operations, undos and redos matches a list of snapshots', 
     fc.property(selectedTableArbitrary, commandsArbitrary, ({ table, selection }, commands) => {
       let snapshots = [table.cells];
       let snapshotIndex = 0;
-      mapEditor.open({ ...ecuMap, ...table }, 'first');
+      mapEditor.open({ ...originalMap, ...table }, 'first');
 
       for (const command of commands) {
         if (command === 'undo') {
@@ -59,8 +59,8 @@ test('any sequence of operations, undos and redos matches a list of snapshots', 
   );
 });
 
-test('the first save of an ecu map creates a copy, and later saves update that copy', async () => {
-  const { mapEditor, ecuMap, listMaps, setTrim } = await openEcuMap();
+test('the first save of the Original creates a copy, and later saves update that copy', async () => {
+  const { mapEditor, originalMap, listMaps, setTrim } = await openEcuMap();
 
   setTrim(20);
   const copy = await mapEditor.save();
@@ -70,17 +70,17 @@ test('the first save of an ecu map creates a copy, and later saves update that c
   const { cells } = mapEditor.getEditedMap();
   expect(await listMaps()).toEqual([
     expect.objectContaining({ id: copy.id, source: 'edited', cells }),
-    ecuMap,
+    originalMap,
   ]);
 });
 
 test('a save with every edit undone creates no copy', async () => {
-  const { mapEditor, ecuMap, listMaps, setTrim } = await openEcuMap();
+  const { mapEditor, originalMap, listMaps, setTrim } = await openEcuMap();
   setTrim(20);
   mapEditor.undo();
 
-  expect(await mapEditor.save()).toEqual(ecuMap);
-  expect(await listMaps()).toEqual([ecuMap]);
+  expect(await mapEditor.save()).toEqual(originalMap);
+  expect(await listMaps()).toEqual([originalMap]);
 });
 
 test('concurrent saves create one copy', async () => {
@@ -93,13 +93,13 @@ test('concurrent saves create one copy', async () => {
 });
 
 test('undo reaches past a save', async () => {
-  const { mapEditor, ecuMap, setTrim } = await openEcuMap();
+  const { mapEditor, originalMap, setTrim } = await openEcuMap();
   setTrim(20);
   const copy = await mapEditor.save();
 
   mapEditor.undo();
 
-  expect(await mapEditor.save()).toMatchObject({ id: copy.id, cells: ecuMap.cells });
+  expect(await mapEditor.save()).toMatchObject({ id: copy.id, cells: originalMap.cells });
 });
 
 test('an edit during a save is kept for the next save', async () => {
@@ -137,16 +137,16 @@ test('a reconnection to a controller with another map leaves the draft untouched
 });
 
 test.each([51, 0.5, NaN])('refuses the trim %d', async (trim) => {
-  const { mapEditor, ecuMap, setTrim } = await openEcuMap();
+  const { mapEditor, originalMap, setTrim } = await openEcuMap();
 
   expect(() => setTrim(trim)).toThrow('cells.1.2 violates the map rules');
-  expect(mapEditor.getEditedMap()).toEqual(ecuMap);
+  expect(mapEditor.getEditedMap()).toEqual(originalMap);
 });
 
 test('closing a second draft returns to the first with its edits', async () => {
-  const { mapEditor, ecuMap, getTrim, setTrim } = await openEcuMap();
+  const { mapEditor, originalMap, getTrim, setTrim } = await openEcuMap();
   setTrim(20);
-  mapEditor.open(ecuMap, 'second');
+  mapEditor.open(originalMap, 'second');
   setTrim(30);
 
   mapEditor.close('second');
@@ -155,8 +155,8 @@ test('closing a second draft returns to the first with its edits', async () => {
 });
 
 test('closing an earlier draft keeps the active one', async () => {
-  const { mapEditor, ecuMap, getTrim, setTrim } = await openEcuMap();
-  mapEditor.open(ecuMap, 'second');
+  const { mapEditor, originalMap, getTrim, setTrim } = await openEcuMap();
+  mapEditor.open(originalMap, 'second');
   setTrim(30);
 
   mapEditor.close('first');

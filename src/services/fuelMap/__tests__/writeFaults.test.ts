@@ -4,6 +4,7 @@ import { createRandom } from '../../../../dev/simulator/random';
 import { getControllerRecord, openReview, writeMap } from '../../../../test/support/mapWrites';
 import { startConnectedApp } from '../../../../test/support/testApp';
 import { FAULT_CASES, LOSS_FAULTS, scheduleFault } from '../../../../test/support/writeFaults';
+import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
 import { CommandTimeoutError } from '../../ecu/link/commandErrors';
 
 /** Returns the outcome, or null if the write was refused before anything was sent. */
@@ -39,29 +40,23 @@ async function writeWithFault(app, request, faultCase, getInteger) {
   return outcome;
 }
 
-/** Checks the tag and the previous map at every change of the tag or of the controller's table. */
-function monitorInvariants(app, expectedPreviousTable, violations) {
+/** Checks the tag at every change of it, and that each table that is replaced has been stored. */
+function monitorInvariants(app, violations) {
   // A kill replaces `app.services`.
   const getStore = () => app.services.controllerMap.store;
-  const getStoredTable = (column) =>
-    JSON.parse(app.storage.query(`select ${column} from controller_maps`)[0][0]);
+  const initialHash = hashTrimTable(app.simulator.getState().trimTable);
 
   function checkTag() {
-    for (const table of [
-      getStore().getState().lastRead?.table,
-      getStoredTable('last_read_table'),
-    ]) {
-      if (table && !isEqual(table, app.simulator.getState().trimTable))
+    const [[storedHash]] = app.storage.query('select last_read_hash from controller_maps');
+    for (const hash of [getStore().getState().lastRead?.hash, storedHash]) {
+      if (hash && hash !== hashTrimTable(app.simulator.getState().trimTable))
         violations.push('false tag');
     }
   }
   function checkPreviousMap() {
-    const cellsJson = JSON.stringify(expectedPreviousTable.cells);
-    if (app.storage.query('select 1 from fuel_maps where cells = ?', [cellsJson]).length === 0) {
+    if (app.storage.query('select 1 from trim_tables where hash = ?', [initialHash]).length === 0) {
       violations.push('no backup');
     }
-    if (!isEqual(getStoredTable('previous_table'), expectedPreviousTable))
-      violations.push('wrong previous map');
   }
 
   const unsubscribers = [
@@ -106,6 +101,7 @@ test.each([
     );
     const getControllerTable = () => app.simulator.getState().trimTable;
     const outcomeKinds = new Set();
+    const verifiedTables = [getControllerTable()];
     let previousTable = null;
     let hasUnverifiedWrite = false;
 
@@ -119,10 +115,8 @@ test.each([
         : await app.services.mapLibrary.addMap(table, `Map ${writeIndex}`);
       const request = isRestore ? { source: 'previous' } : { source: 'library', mapId: fuelMap.id };
       const initialTable = getControllerTable();
-      const lastVerifiedTable = hasUnverifiedWrite ? previousTable : initialTable;
-      const expectedPreviousTable = isRestore ? table : lastVerifiedTable;
       const violations = [];
-      const stopMonitoring = monitorInvariants(app, expectedPreviousTable, violations);
+      const stopMonitoring = monitorInvariants(app, violations);
       app.phone.state.playedHaptics = [];
 
       const outcome = await writeWithFault(app, request, faultCase, getInteger);
@@ -130,17 +124,15 @@ test.each([
       const isVerified = outcome?.isVerified ?? false;
       if (isVerified && !isEqual(getControllerTable(), table)) violations.push('false success');
       if (!outcome && getControllerTable() !== initialTable) violations.push('unreported write');
-      if (outcome?.readBack === 'previous' && !isEqual(getControllerTable(), expectedPreviousTable))
+      if (outcome?.readBack === 'previous' && !isEqual(getControllerTable(), verifiedTables.at(-1)))
         violations.push('false previous map');
-      if (outcome) [previousTable, hasUnverifiedWrite] = [expectedPreviousTable, !isVerified];
-      if (isVerified) previousTable = lastVerifiedTable;
       outcomeKinds.add(outcome?.readBack ?? 'notSent');
 
       app.simulator.setFaults({});
       app.simulator.setOptions(options);
       await app.time.advanceUntil(() => app.services.guards.getBlockReason('mapWrite') === null);
-      // Drains the read of a reconnection, which the next case would take for its review.
-      await app.time.waitFor(app.services.link.send('getInfo', {}));
+      // Settles the write. It also follows a reconnection's read, which would pass for the next review.
+      await app.time.waitFor(app.services.controllerMap.read());
       stopMonitoring();
 
       expect({ writeIndex, faultCase, violations }).toEqual({
@@ -148,11 +140,21 @@ test.each([
         faultCase,
         violations: [],
       });
+      // A read on the next connection settles a write whose own read-back failed.
+      const isWritten = isEqual(getControllerTable(), table);
+      if (isWritten) verifiedTables.push(table);
+      if (isVerified || !isEqual(getControllerTable(), initialTable)) {
+        hasUnverifiedWrite = !isWritten;
+        previousTable =
+          isRestore && !isWritten
+            ? table
+            : (verifiedTables.findLast((other) => !isEqual(other, getControllerTable())) ?? null);
+      }
       expect(await getControllerRecord(app)).toMatchObject({ previousTable, hasUnverifiedWrite });
       expect(app.phone.state.playedHaptics.includes('success')).toBe(isVerified);
       if (fuelMap) {
         const { lastWrittenAt } = await app.services.repositories.fuelMaps.find(fuelMap.id);
-        expect(lastWrittenAt !== null).toBe(isVerified);
+        expect(lastWrittenAt !== null).toBe(isWritten);
       }
     }
 

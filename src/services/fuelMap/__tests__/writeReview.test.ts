@@ -15,7 +15,7 @@ test('the review compares the edits with the controller’s map, and saves nothi
   expect(workflow.getReview().replaced).toMatchObject({
     diff: { cellChanges: [{ rpm: 1000, tpsPct: 0, oldValue: -1, newValue: 7 }] },
   });
-  expect(await app.services.repositories.fuelMaps.listNames()).toEqual(['ECU map 7 Jan, 14:32']);
+  expect(await app.services.repositories.fuelMaps.listNames()).toEqual(['Original']);
 });
 
 test.each([

@@ -1,13 +1,10 @@
-import type { FuelMap, MapWriteSource } from '../../../domain/fuelMap/fuelMap';
-import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
-import { getIsoDateTime } from '../../../platform/clock';
-import type { WriteOutcome, WriteProgress, WriteReview } from './mapWriteStore';
+import type { Transaction } from '../../../db/createRepositories';
+import { getVersionLabel, type MapWriteSource } from '../../../domain/fuelMap/fuelMap';
+import { determineOutcome } from '../../../domain/writeLog/writeLogEntry';
 import { AppError, getUserMessage } from '../../../utils/appError';
-import { CommandRejectedError } from '../../ecu/link/commandErrors';
-import type { GuardScope } from '../../guards/guards';
 import { assertSameConnection } from '../../guards/assertSameConnection';
-import { getBackupBaseName } from '../mapLibrary';
-import { planPreviousTables } from './planPreviousTables';
+import type { GuardScope } from '../../guards/guards';
+import type { WriteOutcome, WriteProgress, WriteReview } from './mapWriteStore';
 import type { WriteServices } from './writeServices';
 
 interface WriteJob {
@@ -16,26 +13,7 @@ interface WriteJob {
   onProgress: (changes: Partial<WriteProgress>) => void;
 }
 
-/** Saves the requested map if it is unsaved. Returns the saved map. */
-function saveSourceMap(
-  services: WriteServices,
-  { request, review }: WriteJob,
-): Promise<FuelMap | null> {
-  switch (request.source) {
-    case 'editor':
-      return services.mapEditor.save();
-    case 'library':
-      return services.repositories.fuelMaps.find(request.mapId);
-    case 'previous':
-      return services.mapLibrary.ensureBackup(review.table, 'Restored');
-  }
-}
-
-function assertReviewedHash(
-  subject: string,
-  hash: string | undefined,
-  reviewedHash: string | undefined,
-) {
+function assertReviewedHash(subject: string, hash: string | null, reviewedHash: string | null) {
   if (hash === reviewedHash) return;
   throw new AppError(
     `hash of the ${subject} is ${String(hash)}, expected ${String(reviewedHash)}`,
@@ -46,53 +24,50 @@ function assertReviewedHash(
   );
 }
 
-/** Saves, backs up, sends and reads back the reviewed table. Rejects only if nothing was sent. */
+/** Saves, logs, sends and reads back the reviewed table. Rejects only if nothing was sent. */
 export async function executeWrite(
-  services: WriteServices,
-  job: WriteJob,
+  { controllerMap, mapEditor, writeLog }: WriteServices,
+  { request, review, onProgress }: WriteJob,
   scope: GuardScope,
 ): Promise<WriteOutcome> {
-  const { controllerMap, mapLibrary, repositories, clock, backgroundErrors } = services;
-  const { request, review, onProgress } = job;
-  const hash = hashTrimTable(review.table);
-  const replacedHash = review.replaced.isValid ? review.replaced.hash : undefined;
-  assertSameConnection(scope.controller, review.controller);
-  assertReviewedHash('last read map', controllerMap.store.getState().lastRead?.hash, replacedHash);
+  const { controller, table, replaced } = review;
+  const target = { serial: controller.serial, subject: 'map' } as const;
+  const valueBefore = replaced.isValid ? replaced.hash : null;
+  const { lastRead } = controllerMap.store.getState();
+  assertSameConnection(scope.controller, controller);
+  assertReviewedHash('last read map', lastRead?.hash ?? null, valueBefore);
 
-  const savedMap = await saveSourceMap(services, job);
-  assertReviewedHash('saved map', savedMap ? hashTrimTable(savedMap) : undefined, hash);
-  // The backup follows the save, which can overwrite the only copy of the replaced map.
-  const record = await controllerMap.getRecord(review.controller.deviceId);
-  const backup = review.replaced.isValid
-    ? await mapLibrary.ensureBackup(review.replaced.table, getBackupBaseName(record))
-    : null;
+  async function beginWrite(transaction: Transaction) {
+    if (replaced.isValid) await transaction.trimTables.save(replaced.table);
+    const valueAfter = await transaction.trimTables.save(table);
+    let { label } = review;
+    if (request.source === 'editor') {
+      const savedMap = await mapEditor.saveWithin(transaction);
+      assertReviewedHash('saved map', savedMap.tableHash, valueAfter);
+      label = getVersionLabel(savedMap);
+    }
+    transaction.onCommit(() => onProgress({ step: 'send' }));
+    const origin = request.source === 'previous' ? 'restore' : 'write';
+    return writeLog.beginWrite(transaction, {
+      ...target,
+      ...label,
+      origin,
+      valueBefore,
+      valueAfter,
+    });
+  }
 
-  onProgress({ step: 'send', backupName: backup?.name ?? null });
-  const { tableBeforeVerification, tableAfterVerification } = planPreviousTables(
-    record,
-    request,
-    review,
-    hash,
-  );
-  const { sendError } = await controllerMap.send(review.table, tableBeforeVerification, scope);
-
+  const { entry, sendError } = await controllerMap.send(table, scope, beginWrite);
   onProgress({ step: 'readBack', sendFailure: sendError ? getUserMessage(sendError) : null });
-  // After an `err` such as `storageFailure`, a table that reads back may not survive a power cycle.
-  const isRejected = sendError instanceof CommandRejectedError;
-  const verification = isRejected ? null : { hash, previousTable: tableAfterVerification };
-  const reading = await controllerMap.readBack(verification).catch(() => null);
+  const reading = await controllerMap.read().catch(() => null);
   if (!reading) return { isVerified: false, readBack: 'unavailable' };
-  if (reading.hash !== hash) {
-    const isPrevious =
-      tableBeforeVerification !== null && reading.hash === hashTrimTable(tableBeforeVerification);
-    return { isVerified: false, readBack: isPrevious ? 'previous' : 'other' };
+  if (reading.hash === entry.valueAfter) {
+    return {
+      isVerified: determineOutcome(entry, reading.hash) === 'verified',
+      readBack: 'written',
+    };
   }
-
-  if (savedMap && !isRejected) {
-    // The outcome does not depend on this update, and every later query runs after it.
-    repositories.fuelMaps
-      .update(savedMap.id, { lastWrittenAt: getIsoDateTime(clock), ecuHash: hash })
-      .catch(backgroundErrors.emit);
-  }
-  return { isVerified: !isRejected, readBack: 'written' };
+  const status = await writeLog.getStatus(target).catch(() => null);
+  const isUnchanged = reading.hash === valueBefore && status?.isUnverified === false;
+  return { isVerified: false, readBack: isUnchanged ? 'previous' : 'other' };
 }

@@ -1,4 +1,8 @@
-import type { MapWriteSource } from '../../../domain/fuelMap/fuelMap';
+import {
+  getVersionLabel,
+  type FuelMap,
+  type MapWriteSource,
+} from '../../../domain/fuelMap/fuelMap';
 import { diffTables } from '../../../domain/fuelMap/tableDiff';
 import { formatGridSize, haveSameGridSize, pickTrimTable } from '../../../domain/fuelMap/trimTable';
 import { hasValidGridSize } from '../../../domain/fuelMap/trimTableRules';
@@ -10,20 +14,26 @@ import type { WriteServices } from './writeServices';
 /** The map cannot be written to this controller, and a retry would not change that. */
 export class UnwritableMapError extends AppError {}
 
-async function findSourceMap(services: WriteServices, request: MapWriteSource, deviceId: string) {
-  const { fuelMaps, controllerMaps } = services.repositories;
+async function findSourceMap(services: WriteServices, request: MapWriteSource, serial: string) {
+  const { mapEditor, mapLibrary, repositories, writeLog } = services;
+  const convertMap = (fuelMap: FuelMap | null) =>
+    fuelMap && { table: pickTrimTable(fuelMap), label: getVersionLabel(fuelMap) };
+
+  async function findByHash(tableHash: string | null) {
+    if (tableHash === null) return null;
+    const table = await repositories.trimTables.find(tableHash);
+    return table && { table, label: await mapLibrary.findLabel(serial, tableHash) };
+  }
+
   switch (request.source) {
     case 'editor':
-      return services.mapEditor.getEditedMap();
+      return convertMap(mapEditor.getEditedMap());
     case 'library':
-      return fuelMaps.find(request.mapId);
-    case 'previous': {
-      const { previousTable } = await controllerMaps.get(deviceId);
-      if (!previousTable) return null;
-      return (
-        (await fuelMaps.findByTable(previousTable)) ?? { ...previousTable, name: 'Previous map' }
-      );
-    }
+      return convertMap(await mapLibrary.find(request.mapId));
+    case 'table':
+      return findByHash(request.tableHash);
+    case 'previous':
+      return findByHash((await writeLog.getStatus({ serial, subject: 'map' })).previousValue);
   }
 }
 
@@ -34,7 +44,7 @@ export async function loadReview(
   controller: ConnectedController,
 ): Promise<WriteReview> {
   const [sourceMap, { table: controllerTable, hash, violation }] = await Promise.all([
-    findSourceMap(services, request, controller.deviceId),
+    findSourceMap(services, request, controller.serial),
     services.controllerMap.read(),
   ]);
   if (!sourceMap) {
@@ -44,7 +54,7 @@ export async function loadReview(
     });
   }
 
-  const table = pickTrimTable(sourceMap);
+  const { table, label } = sourceMap;
   // If even the controller's grid size is invalid, the controller decides whether the map fits.
   if (hasValidGridSize(controllerTable) && !haveSameGridSize(table, controllerTable)) {
     const mapSize = formatGridSize(table);
@@ -57,7 +67,8 @@ export async function loadReview(
 
   return {
     controller,
-    mapName: sourceMap.name,
+    label,
+    mapName: label?.mapName ?? 'Earlier map',
     table,
     replaced: violation
       ? { isValid: false, violation }

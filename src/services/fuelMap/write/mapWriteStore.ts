@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { VersionLabel } from '../../../domain/fuelMap/fuelMap';
 import type { TableDiff } from '../../../domain/fuelMap/tableDiff';
 import type { TrimTable } from '../../../domain/fuelMap/trimTable';
 import type { TrimTableViolation } from '../../../domain/fuelMap/trimTableRules';
@@ -8,6 +9,8 @@ import type { ConnectedController } from '../../ecu/connectionStore';
 /** What the rider confirms. It is valid only on the connection of `controller`. */
 export interface WriteReview {
   controller: ConnectedController;
+  /** Null if no saved map has the table. */
+  label: VersionLabel | null;
   mapName: string;
   table: TrimTable;
   /** The controller's map. An invalid one can be neither compared nor backed up. */
@@ -18,15 +21,13 @@ export interface WriteReview {
 
 export interface WriteProgress {
   step: 'backup' | 'send' | 'readBack';
-  /** The saved map that equals the replaced one. */
-  backupName: string | null;
   /** Why `writeMap` received no `ok`. */
   sendFailure: UserMessage | null;
 }
 
 export interface WriteOutcome {
   isVerified: boolean;
-  /** Which table the read-back returned. `previous` is the one that Restore writes. */
+  /** Which table the read-back returned. `previous` is the verified one from before the write. */
   readBack: 'written' | 'previous' | 'other' | 'unavailable';
 }
 

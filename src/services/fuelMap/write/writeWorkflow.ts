@@ -78,7 +78,7 @@ export function createWriteWorkflow(
     const state = store.getState();
     if (state.status !== 'reviewing' || state.review !== review) return;
 
-    let progress: WriteProgress = { step: 'backup', backupName: null, sendFailure: null };
+    let progress: WriteProgress = { step: 'backup', sendFailure: null };
     function updateProgress(changes?: Partial<WriteProgress>) {
       progress = { ...progress, ...changes };
       setState({ status: 'writing', review, progress });

@@ -186,5 +186,5 @@ test('stores a null tpsPct while the throttle is uncalibrated', async () => {
   const sensorOverrides = { rpm: 4200, afr: 13.41, coolantC: -2.5, intakeC: null, batteryV: 13.8 };
   const app = await startAppBetweenFrames({ tpsCalibration: null, sensorOverrides });
   const { samples } = await recordSession(app, () => app.simulator.sendBurst(1));
-  expect(samples).toEqual([{ t: 0, tpsPct: null, ...sensorOverrides }]);
+  expect(samples).toEqual([{ t: 0, tpsPct: null, overRangeAfr: null, ...sensorOverrides }]);
 });

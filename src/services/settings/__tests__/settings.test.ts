@@ -27,8 +27,9 @@ test('Forget device ends the recording, keeps rides, maps and settings, and stay
 
   expect(app.simulator.isConnected()).toBe(false);
   expect(app.storage.query('SELECT state FROM sessions')).toEqual([['complete']]);
-  expect(listFilledTables(app.storage)).toEqual(expect.arrayContaining(['fuel_maps', 'samples']));
-  expect(listFilledTables(app.storage)).not.toContain('devices');
+  expect(listFilledTables(app.storage)).toEqual(
+    expect.arrayContaining(['fuel_maps', 'samples', 'tps_calibrations']),
+  );
 
   await app.restart();
   await app.time.advance(5000);
@@ -74,6 +75,9 @@ test.each(['forgetDevice', 'deleteAllData'] as const)(
     expect((await update)?.state).toBe('done');
     await app.time.advance(5000);
     expect(app.simulator.isConnected()).toBe(false);
-    expect(listFilledTables(app.storage)).not.toContain('devices');
+    await app.restart();
+    expect(app.storage.query('SELECT 1 FROM preferences WHERE linked_device_id NOT NULL')).toEqual(
+      [],
+    );
   },
 );

@@ -1,4 +1,4 @@
-import { CONTROLLER_DEVICE_ID, type SimulatorOptions } from '../../../../dev/simulator/options';
+import { CONTROLLER_IDENTITY, type SimulatorOptions } from '../../../../dev/simulator/options';
 import { CAPTURED_RANGE, startWizard } from '../../../../test/support/calibrationWizard';
 
 const OLD_RANGE = { closedRaw: 200, openRaw: 900 };
@@ -10,7 +10,7 @@ async function startReview(options: Partial<SimulatorOptions> = {}) {
   await app.advanceToStep('review');
   return {
     ...app,
-    findStoredCalibration: () => repositories.tpsCalibrations.find(CONTROLLER_DEVICE_ID),
+    findStoredCalibration: () => repositories.tpsCalibrations.find(CONTROLLER_IDENTITY.serial),
     getController: () => connection.store.getState().controller,
   };
 }

@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 import {
-  CONTROLLER_DEVICE_ID,
+  CONTROLLER_IDENTITY,
   DEFAULT_OPTIONS,
   type SimulatorOptions,
 } from '../../../../dev/simulator/options';
@@ -21,7 +21,7 @@ async function startSpoofApp(options: Partial<SimulatorOptions> = {}) {
     confirmWrite,
     startWrite: () => spoofWriter.write(SETTINGS, confirmWrite),
     getWriteState: spoofWriter.store.getState,
-    findStoredSettings: () => repositories.spoofSettings.find(CONTROLLER_DEVICE_ID),
+    findStoredSettings: () => repositories.spoofSettings.find(CONTROLLER_IDENTITY.serial),
   };
 }
 

@@ -140,9 +140,9 @@ test('refuses a ride that is recording, deleted, from another controller or with
     'recording',
   );
   await expect(sessionTuner.analyzeSessions(['deleted'])).rejects.toThrow('does not exist');
-  await sessions.update(ride.session.id, { deviceId: 'other' });
+  await sessions.update(ride.session.id, { serial: 'other' });
   await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('linkedControllerDiffers');
-  await sessions.update(ride.session.id, { trimTable: null });
+  await sessions.update(ride.session.id, { tableHash: null });
   await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('noTrimTable');
 
   expect(await sessions.listTuningCandidates()).toMatchObject([

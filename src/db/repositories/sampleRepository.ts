@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, gt, lte, max, sql, type SQL } from 'dri
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import minBy from 'lodash/minBy';
 import omit from 'lodash/omit';
+import { discardImpossibleValues } from '../../domain/ecu/sensorRanges';
 import type { Sample } from '../../domain/recording/session';
 import type { QueryRunner } from '../database';
 import { samples, sessions } from '../schema';
@@ -19,13 +20,17 @@ const { t } = samples;
 /** In the order of `FIELD_NAMES`, which is the table's order after `sessionId`. */
 type SampleRow = (number | null)[];
 
-const encodeRow = (sample: Sample): SampleRow => FIELD_NAMES.map((name) => sample[name] ?? null);
+/** The `rpm` column is NOT NULL. This value is out of range, so it is read back as null. */
+const MISSING_RPM = -1;
+
+const encodeRow = (sample: Sample): SampleRow =>
+  FIELD_NAMES.map((name) => sample[name] ?? (name === 'rpm' ? MISSING_RPM : null));
 
 function decodeRow(row: SampleRow): Sample {
   const sample: Partial<Record<keyof Sample, number | null>> = {};
   let index = 0;
   for (const name of FIELD_NAMES) sample[name] = row[index++];
-  return sample as Sample;
+  return discardImpossibleValues(sample as Sample);
 }
 
 const matchSession = (sessionId: string) => eq(samples.sessionId, sessionId);

@@ -1,7 +1,8 @@
 import type { Timestamp } from './timestamp';
 
+/** Null is a missing reading, which includes one outside `SENSOR_RANGES`. */
 export interface SensorValues {
-  rpm: number;
+  rpm: number | null;
   /** Null while the throttle is uncalibrated. */
   tpsPct: number | null;
   afr: number | null;
@@ -25,13 +26,13 @@ export type ChannelKey = (typeof CHANNEL_KEYS)[number];
 
 export type WidebandState = 'polling' | 'idle' | 'unknown';
 
-/** `unknown` means that there is no fresh frame. It never counts as stopped. */
+/** `unknown` means that there is no fresh RPM. It never counts as stopped. */
 export type EngineState = 'stopped' | 'running' | 'unknown';
 
 /** Data is stale from this age, which leaves the display 100 ms to be grey by 1 s. */
 export const STALE_AGE_MS = 900;
 
 export function deriveEngineState(telemetry: Telemetry | null, isStale: boolean): EngineState {
-  if (telemetry === null || isStale) return 'unknown';
+  if (telemetry === null || telemetry.rpm === null || isStale) return 'unknown';
   return telemetry.rpm === 0 ? 'stopped' : 'running';
 }

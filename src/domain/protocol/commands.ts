@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ControllerInfo } from '../ecu/device';
+import { discardImpossibleDiagnostic } from '../ecu/diagnosticRanges';
 import { isFirmwareSupported } from '../firmware/firmwareVersion';
 import type { SpoofSettings } from '../tps/spoofSettings';
 import type { TpsRange } from '../tps/tpsCalibration';
@@ -18,6 +19,7 @@ type NoFields = Record<string, never>;
 export interface DiagnosticReading {
   key: string;
   label: string;
+  /** Null if the reading is missing or impossible. */
   value: number | null;
   unit: string;
 }
@@ -73,12 +75,14 @@ export const transmittedMapSchema = z.object({
   sha256: z.string(),
 });
 
-const diagnosticReadingSchema = z.object({
-  key: z.string(),
-  label: z.string(),
-  value: z.number().nullable(),
-  unit: z.string(),
-});
+const diagnosticReadingSchema = z
+  .object({
+    key: z.string(),
+    label: z.string(),
+    value: z.number().nullable(),
+    unit: z.string(),
+  })
+  .transform(discardImpossibleDiagnostic);
 
 const emptyResultSchema = z.object({});
 

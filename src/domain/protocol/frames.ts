@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-/** A reading outside this range comes from a cold, failed or absent sensor. */
-const PLAUSIBLE_AFR_RANGE = { min: 7, max: 25 };
-
 export const versionSchema = z.string().regex(/^\d+\.\d+(\.\d+)?$/);
 export const widebandFlagSchema = z.literal([0, 1]);
 
@@ -10,8 +7,8 @@ const optionalNumberSchema = z.number().nullable().default(null);
 
 const telemetryFrameSchema = z.object({
   type: z.literal('tele'),
-  rpm: z.number().min(0),
-  tps: z.number(),
+  rpm: z.number().nullable(),
+  tps: z.number().nullable(),
   afr: optionalNumberSchema,
   clt: optionalNumberSchema,
   iat: optionalNumberSchema,
@@ -45,7 +42,3 @@ export const controllerFrameSchema = z.discriminatedUnion('type', [
 export type TelemetryFrame = z.infer<typeof telemetryFrameSchema>;
 export type StatusFrame = z.infer<typeof statusFrameSchema>;
 export type ReplyFrame = z.infer<typeof replyFrameSchema>;
-
-export function isAfrPlausible(afr: number | null): boolean {
-  return afr !== null && afr >= PLAUSIBLE_AFR_RANGE.min && afr <= PLAUSIBLE_AFR_RANGE.max;
-}

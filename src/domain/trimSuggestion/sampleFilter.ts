@@ -52,7 +52,7 @@ export function createSampleFilter(
     if (afr !== previousSample?.afr) lastAfrChangeMs = t;
     if (t - lastAfrChangeMs >= AFR_READING.constantMs)
       rejectPendingSince(lastAfrChangeMs, 'afrConstant');
-    if (tpsPct === null || !Number.isFinite(rpm + tpsPct)) return;
+    if (rpm === null || tpsPct === null || !Number.isFinite(rpm + tpsPct)) return;
 
     const point = { t, rpm, tpsPct };
     history.add(point);
@@ -66,6 +66,7 @@ export function createSampleFilter(
 
   function classifySample(sample: Sample): UsableSample | RejectionReason {
     const { t, afr } = sample;
+    if (sample.rpm === null) return 'gap';
     const combustionMs = t - getSensorDelayMs(sample.rpm);
     const warmUpReason = checkWarmUp(sample);
     if (warmUpReason) return warmUpReason;

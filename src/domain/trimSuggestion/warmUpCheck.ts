@@ -10,6 +10,7 @@ export function createWarmUpCheck(): (sample: Sample) => RejectionReason | null 
 
   return ({ t, rpm, coolantC }) => {
     lastCoolantC = coolantC ?? lastCoolantC;
+    if (rpm === null) return 'gap';
     if (rpm < WARM_UP.minRunningRpm) {
       lastStoppedMs = t;
       runningSinceMs = null;

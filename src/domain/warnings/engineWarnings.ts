@@ -30,7 +30,13 @@ export const INITIAL_DETECTOR_STATE: WarningDetectorState = {
 
 /** With the engine stopped the wideband reads fresh air, whatever the throttle. */
 function isLeanUnderLoad({ rpm, tpsPct, afr }: Telemetry): boolean {
-  return rpm > 0 && tpsPct !== null && tpsPct >= MIN_LOAD_TPS_PCT && afr !== null && afr > LEAN_AFR;
+  return (
+    (rpm ?? 0) > 0 &&
+    tpsPct !== null &&
+    tpsPct >= MIN_LOAD_TPS_PCT &&
+    afr !== null &&
+    afr > LEAN_AFR
+  );
 }
 
 /** Uptime keeps the true spacing of frames that arrive in a burst. A reboot is an unbounded gap. */

@@ -1,6 +1,6 @@
-import clamp from 'lodash/clamp';
 import { createStore } from 'zustand/vanilla';
-import { isAfrPlausible, type TelemetryFrame } from '../../domain/protocol/frames';
+import type { TelemetryFrame } from '../../domain/protocol/frames';
+import { discardImpossibleValues } from '../../domain/ecu/sensorRanges';
 import {
   deriveEngineState,
   STALE_AGE_MS,
@@ -74,17 +74,17 @@ export function createLiveData(dependencies: LiveDataDependencies): LiveData {
 
     const isStoreUpdateScheduled =
       latestTelemetry !== null && latestTelemetry !== store.getState().telemetry;
-    latestTelemetry = {
+    latestTelemetry = discardImpossibleValues({
       // Rounded up, so that only a true 0 counts as stopped.
-      rpm: Math.ceil(frame.rpm),
-      tpsPct: isCalibrated(controller.tpsCalibration) ? clamp(frame.tps, 0, 100) : null,
-      afr: isAfrPlausible(frame.afr) && wideband.store.getState() !== 'idle' ? frame.afr : null,
+      rpm: frame.rpm !== null && frame.rpm > 0 ? Math.ceil(frame.rpm) : frame.rpm,
+      tpsPct: isCalibrated(controller.tpsCalibration) ? frame.tps : null,
+      afr: wideband.store.getState() === 'idle' ? null : frame.afr,
       coolantC: frame.clt,
       intakeC: frame.iat,
       batteryV: frame.batteryV,
       uptimeMs: frame.uptimeMs,
       receivedAt: getTimestamp(clock),
-    };
+    });
     const updateDelayMs =
       lastStoreUpdateMs + MIN_STORE_UPDATE_INTERVAL_MS - latestTelemetry.receivedAt.monotonicMs;
     readings.emit(latestTelemetry);

@@ -5,7 +5,7 @@ import { useTelemetry } from '../../../hooks/useTelemetry';
 import type { TelemetryState } from '../../../services/ecu/liveData';
 
 function findLiveCell(axes: TableAxes, { telemetry, isStale }: TelemetryState) {
-  if (isStale || !telemetry || telemetry.tpsPct === null) return null;
+  if (isStale || !telemetry || telemetry.rpm === null || telemetry.tpsPct === null) return null;
   return {
     rowIndex: findNearestIndex(axes.tpsBreakpoints, telemetry.tpsPct),
     columnIndex: findNearestIndex(axes.rpmBreakpoints, telemetry.rpm),

@@ -1,11 +1,13 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { MapWriteSource } from '../domain/fuelMap/fuelMap';
+import type { OperatingPoint } from '../domain/fuelMap/trimTable';
 
 export type RouteParams = {
   Connect: undefined;
   Dashboard: undefined;
   MapLibrary: undefined;
-  MapEditor: { mapId: string };
+  /** The cells that set the trim at `operatingPoint` open selected and in view. */
+  MapEditor: { mapId: string; operatingPoint?: OperatingPoint };
   MapWrite: MapWriteSource;
   SessionPicker: undefined;
   SampleUsage: undefined;

@@ -1,5 +1,12 @@
-import { memo } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import {
+  buildCellMove,
+  buildCellShape,
+  PictureGeometryContext,
+  usePictureGeometry,
+} from './pictureGeometry';
 
 export interface MapPictureSize {
   width: number;
@@ -8,42 +15,44 @@ export interface MapPictureSize {
   gap?: number;
 }
 
-/** The relative path commands for a cell, from its top left corner. */
-function buildCellOutline(width: number, height: number, radius: number) {
-  if (radius === 0) return `h${width}v${height}h${-width}z`;
-  const buildCorner = (xSign: number, ySign: number) =>
-    `a${radius} ${radius} 0 0 1 ${xSign * radius} ${ySign * radius}`;
-  const [sideWidth, sideHeight] = [width - 2 * radius, height - 2 * radius];
-  return [
-    `m${radius} 0h${sideWidth}${buildCorner(1, 1)}v${sideHeight}${buildCorner(-1, 1)}`,
-    `h${-sideWidth}${buildCorner(-1, -1)}v${-sideHeight}${buildCorner(1, -1)}z`,
-  ].join('');
+interface MapPictureProps extends MapPictureSize {
+  colors: string[][];
+  /** Overlays such as `CellOutline`. While `colors` keeps its reference, they redraw no cell. */
+  children?: ReactNode;
 }
 
-/**
- * A whole map, one colour for each cell. Decorative: the text beside it carries the facts. The
- * cells of one colour share a path, because each path is a native view.
- */
-export const MapPicture = memo(function MapPicture(props: MapPictureSize & { colors: string[][] }) {
-  const { colors, width, height, gap = 0 } = props;
-  const columnPitch = (width + gap) / (colors[0]?.length ?? 1);
-  const rowPitch = (height + gap) / colors.length;
-  const radius = Math.min(1.5 * gap, (rowPitch - gap) / 3);
-  const outline = buildCellOutline(columnPitch - gap, rowPitch - gap, radius);
-
+/** The cells of one colour share a path, because each path is a native view. */
+const CellPaths = memo(function CellPaths({ colors, width, height }: MapPictureProps) {
+  const geometry = usePictureGeometry();
+  const shape = buildCellShape(geometry);
   const pathsByColor = new Map<string, string>();
   colors.forEach((row, rowIndex) =>
     row.forEach((color, columnIndex) => {
-      const cellPath = `M${columnIndex * columnPitch} ${rowIndex * rowPitch}${outline}`;
+      const cellPath = buildCellMove(geometry, { rowIndex, columnIndex }) + shape;
       pathsByColor.set(color, (pathsByColor.get(color) ?? '') + cellPath);
     }),
   );
 
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <Svg width={width} height={height}>
       {[...pathsByColor].map(([color, path]) => (
         <Path key={color} d={path} fill={color} />
       ))}
     </Svg>
   );
 });
+
+/** A whole map, one colour for each cell. Decorative: the text beside it carries the facts. */
+export function MapPicture({ colors, width, height, gap = 0, children }: MapPictureProps) {
+  const columnPitch = (width + gap) / (colors[0]?.length ?? 1);
+  const rowPitch = (height + gap) / colors.length;
+  const geometry = useMemo(() => ({ columnPitch, rowPitch, gap }), [columnPitch, rowPitch, gap]);
+  return (
+    <View aria-hidden style={{ width, height }}>
+      <PictureGeometryContext value={geometry}>
+        <CellPaths colors={colors} width={width} height={height} />
+        {children}
+      </PictureGeometryContext>
+    </View>
+  );
+}

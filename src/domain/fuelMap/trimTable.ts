@@ -17,6 +17,17 @@ export interface CellPosition {
   columnIndex: number;
 }
 
+/** A rectangle of cells, from its top left one. */
+export interface CellRange extends CellPosition {
+  rowCount: number;
+  columnCount: number;
+}
+
+export interface OperatingPoint {
+  rpm: number;
+  tpsPct: number;
+}
+
 export const MAX_BREAKPOINT_COUNT = 16;
 export const TRIM_RULE: NumberRule = { min: -50, max: 50, decimalPlaces: 0 };
 /** From this throttle, removing fuel can damage the engine. */
@@ -40,11 +51,23 @@ export function mapCells<Cell, Result>(
   );
 }
 
+/** The positions of the cells that pass `isIncluded`, row by row. */
+export function listCellPositions<Cell>(
+  cells: Cell[][],
+  isIncluded: (cell: Cell, position: CellPosition) => boolean,
+): CellPosition[] {
+  return mapCells(cells, (cell, position) =>
+    isIncluded(cell, position) ? position : null,
+  ).flatMap((row) => row.filter((position) => position !== null));
+}
+
+export function isSameCell(first: CellPosition, second: CellPosition): boolean {
+  return first.rowIndex === second.rowIndex && first.columnIndex === second.columnIndex;
+}
+
 /** Returns a copy of `cells` with `trim` at `position`. */
 export function setCell(cells: number[][], position: CellPosition, trim: number): number[][] {
-  return mapCells(cells, (oldTrim, { rowIndex, columnIndex }) =>
-    rowIndex === position.rowIndex && columnIndex === position.columnIndex ? trim : oldTrim,
-  );
+  return mapCells(cells, (oldTrim, other) => (isSameCell(other, position) ? trim : oldTrim));
 }
 
 export interface TrimChange {

@@ -13,7 +13,7 @@ import { useIsTelemetryStale } from '../../hooks/useTelemetry';
 import { CARD_RADIUS, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';
 import type { MapGridHandle } from './grid/MapGrid';
-import { useLiveCell } from './grid/useLiveCell';
+import { useLiveCell } from '../../hooks/useLiveCell';
 
 const DIGIT_WIDTH = 9;
 

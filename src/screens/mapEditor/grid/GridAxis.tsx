@@ -4,7 +4,7 @@ import { AppText } from '../../../components/text/AppText';
 import { Touchable } from '../../../components/controls/Touchable';
 import type { SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
 import type { TableAxes } from '../../../domain/fuelMap/trimTable';
-import { useLiveCell } from './useLiveCell';
+import { useLiveCell } from '../../../hooks/useLiveCell';
 
 interface AxisLabelProps {
   isRow: boolean;

@@ -5,7 +5,7 @@ import type { CellPosition, TableAxes } from '../../../domain/fuelMap/trimTable'
 import type { Size } from '../../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../../theme/paletteContext';
 import { CELL_MARGIN, CELL_RADIUS } from './gridMetrics';
-import { useLiveCell } from './useLiveCell';
+import { useLiveCell } from '../../../hooks/useLiveCell';
 
 const TRAIL_LENGTH = 4;
 const TRAIL_FADE_MS = 1500;

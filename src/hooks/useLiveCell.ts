@@ -1,8 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
-import { findNearestIndex } from '../../../domain/fuelMap/interpolation';
-import type { CellPosition, TableAxes } from '../../../domain/fuelMap/trimTable';
-import { useTelemetry } from '../../../hooks/useTelemetry';
-import type { TelemetryState } from '../../../services/ecu/liveData';
+import { findNearestIndex } from '../domain/fuelMap/interpolation';
+import type { CellPosition, TableAxes } from '../domain/fuelMap/trimTable';
+import { useTelemetry } from './useTelemetry';
+import type { TelemetryState } from '../services/ecu/liveData';
 
 function findLiveCell(axes: TableAxes, { telemetry, isStale }: TelemetryState) {
   if (isStale || !telemetry || telemetry.rpm === null || telemetry.tpsPct === null) return null;

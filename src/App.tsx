@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppShell } from './AppShell';
+import { DoubleTapGuard } from './components/controls/DoubleTapGuard';
 import { ErrorState } from './components/feedback/ErrorState';
 import { SafeBackground } from './components/layout/SafeBackground';
 import { RestartContext, useServicesLifecycle } from './hooks/useServicesLifecycle';
@@ -49,7 +50,9 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>{renderContent()}</KeyboardProvider>
+        <KeyboardProvider>
+          <DoubleTapGuard>{renderContent()}</DoubleTapGuard>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

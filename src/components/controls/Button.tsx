@@ -10,7 +10,7 @@ type ButtonVariant = 'primary' | 'secondary' | 'danger';
 
 export interface ButtonProps extends Pick<
   TouchableProps,
-  'onPress' | 'style' | 'testID' | 'aria-label'
+  'onPress' | 'style' | 'testID' | 'aria-label' | 'isRepeatable'
 > {
   label: string;
   variant?: ButtonVariant;

@@ -1,15 +1,13 @@
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { Icon } from '../text/Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'onPress' | 'testID' | 'isRepeatable'> {
   icon: string;
   /** The accessible name. */
   label: string;
-  onPress: () => void;
   isDisabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({ icon, label, isDisabled, ...touchableProps }: IconButtonProps) {

@@ -6,6 +6,7 @@ import { SwitchRow } from '../../src/components/controls/SwitchRow';
 import type { Simulator } from '../simulator/createSimulator';
 import { THROTTLE_SENSOR_RANGE, type SimulatorOptions } from '../simulator/options';
 import { SensorControls } from './SensorControls';
+import { SkipAheadButton } from './SkipAheadButton';
 
 type Choice = {
   [Name in keyof SimulatorOptions]: [
@@ -17,9 +18,23 @@ type Choice = {
 
 const ENGINE_CHOICE: Choice = ['engineMode', 'Engine', ['off', 'idle', 'ride']];
 
+const HABIT_SWITCHES = [
+  ['hasClosedLoop', 'Closed loop'],
+  ['hasRevLimiter', 'Rev limiter'],
+  ['hasFuelStarvation', 'Fuel starvation'],
+  ['hasExhaustLeak', 'Exhaust leak'],
+] as const;
+
+const HABIT_CHOICES: Choice[] = [
+  ['restingThrottlePct', 'Closed throttle reads, %', [0, 1, 2, 4]],
+  ['sensorDelayMs', 'Extra wideband delay, ms', [0, 300, 600, 900]],
+  ['afrStep', 'Wideband step, AFR', [0, 0.1, 0.2]],
+  ['riderStyle', 'Rider', ['rollOn', 'steady']],
+];
+
 const CHOICES: Choice[] = [
   ['firmwareVersion', 'Firmware, from the next connection', ['0.4.0', '0.41.0', '0.42.0']],
-  ['telemetryRateHz', 'Telemetry rate, Hz', [5, 10, 20, 50, 200]],
+  ['telemetryRateHz', 'Telemetry rate, Hz', [2, 5, 10, 20, 50, 200]],
   ['mtu', 'MTU', [23, 185, 247]],
   ['connectionIntervalMs', 'Connection interval, ms', [7.5, 15, 30, 50]],
   ['permissionState', 'Permission', ['granted', 'denied', 'undetermined']],
@@ -61,14 +76,26 @@ export function OptionControls({ simulator, children }: OptionControlsProps) {
     </Fragment>
   );
 
+  const renderSwitch = ([name, label]: (typeof SWITCHES | typeof HABIT_SWITCHES)[number]) => (
+    <SwitchRow
+      key={name}
+      label={label}
+      isOn={options[name]}
+      onChange={(isOn) => setOptions({ [name]: isOn })}
+    />
+  );
+
   return (
     <>
       {renderChoice(ENGINE_CHOICE)}
+      <SkipAheadButton simulator={simulator} />
       <SensorControls
         overrides={options.sensorOverrides}
         onChange={(sensorOverrides) => setOptions({ sensorOverrides })}
       />
       {children}
+      {HABIT_SWITCHES.map(renderSwitch)}
+      {HABIT_CHOICES.map(renderChoice)}
       <SwitchRow
         label="Throttle calibrated"
         isOn={options.tpsCalibration !== null}
@@ -78,14 +105,7 @@ export function OptionControls({ simulator, children }: OptionControlsProps) {
           simulator.dropLink();
         }}
       />
-      {SWITCHES.map(([name, label]) => (
-        <SwitchRow
-          key={name}
-          label={label}
-          isOn={options[name]}
-          onChange={(isOn) => setOptions({ [name]: isOn })}
-        />
-      ))}
+      {SWITCHES.map(renderSwitch)}
       {CHOICES.map(renderChoice)}
     </>
   );

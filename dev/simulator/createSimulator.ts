@@ -22,6 +22,7 @@ import { createRandom } from './random';
 /** From the reply to `fwEnd` until the controller resets, and from then until it advertises. */
 const RESET_DELAY_MS = 200;
 const BOOT_DURATION_MS = 1500;
+const SKIP_PAUSE_MS = 20;
 
 export interface SimulatorConfig {
   clock: Clock;
@@ -89,6 +90,22 @@ export function createSimulator({ clock, seed, initialOptions, engineConfig }: S
     return radio.phoneEnd;
   }
 
+  function sendBurst(frameCount: number) {
+    if (activeRadio) stream.sendBurst(activeRadio, frameCount);
+  }
+
+  /** Delivers a ride, or more of a replay, in bursts of a minute; the engine mode is kept. */
+  async function skipAhead(minuteCount: number) {
+    for (let minuteIndex = 0; minuteIndex < minuteCount; minuteIndex++) {
+      const { engineMode, telemetryRateHz } = options.getState();
+      options.setState({ engineMode: 'ride' });
+      sendBurst(60 * telemetryRateHz);
+      // The app stores and renders between bursts.
+      await sleep(clock, SKIP_PAUSE_MS);
+      options.setState({ engineMode });
+    }
+  }
+
   /** Like real hardware, the controller takes one connection, so a leaked one blocks the next. */
   const isAdvertising = () =>
     options.getState().isReachable && !activeRadio && clock.getMonotonicMs() >= bootEndMs;
@@ -118,9 +135,8 @@ export function createSimulator({ clock, seed, initialOptions, engineConfig }: S
     getState: options.getState,
     getCommandLog: () => [...commandLog],
     sendLine: (text: string) => activeRadio?.queueFrame(encodeLine(text)),
-    sendBurst: (frameCount: number) => {
-      if (activeRadio) stream.sendBurst(activeRadio, frameCount);
-    },
+    sendBurst,
+    skipAhead,
     replayCsv: (text: string) => stream.replayRows(parseReplayCsv(text)),
     isConnected: () => activeRadio !== null,
     /** Drops the link once; the controller stays reachable. */

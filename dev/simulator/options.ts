@@ -3,8 +3,7 @@ import type { SpoofSettings } from '../../src/domain/tps/spoofSettings';
 import type { TpsRange } from '../../src/domain/tps/tpsCalibration';
 import type { TrimTable } from '../../src/domain/fuelMap/trimTable';
 import type { Advertisement } from '../../src/platform/ecuTransport';
-
-export type EngineMode = 'off' | 'idle' | 'ride';
+import { NO_HABITS, type EngineHabits } from './engine/engineHabits';
 
 export interface SensorReadings {
   rpm: number;
@@ -15,8 +14,9 @@ export interface SensorReadings {
   batteryV: number;
 }
 
-export interface SimulatorOptions {
-  engineMode: EngineMode;
+export interface SimulatorOptions extends EngineHabits {
+  engineMode: 'off' | 'idle' | 'ride';
+  riderStyle: 'rollOn' | 'steady';
   /** Exact values, without noise. Replaced as a whole. */
   sensorOverrides: Partial<SensorReadings>;
   isWidebandPolling: boolean;
@@ -84,7 +84,9 @@ function createFactoryTrimTable(): TrimTable {
 }
 
 export const DEFAULT_OPTIONS: SimulatorOptions = {
+  ...NO_HABITS,
   engineMode: 'ride',
+  riderStyle: 'rollOn',
   sensorOverrides: {},
   isWidebandPolling: true,
   serial: CONTROLLER_IDENTITY.serial,

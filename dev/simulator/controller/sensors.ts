@@ -45,14 +45,14 @@ export function createSensors(
       lastReadUptimeMs = uptimeMs;
     },
     read(uptimeMs = getUptimeMs()) {
-      const { engineMode, trimTable, sensorOverrides } = options.getState();
+      const state = options.getState();
       const elapsedMs = Math.max(0, uptimeMs - lastReadUptimeMs);
       lastReadUptimeMs += elapsedMs;
       const engineReadings = advanceEngine(Math.min(elapsedMs, MAX_SIMULATED_GAP_MS), {
-        engineMode,
-        trimTable: getAppliedTable(trimTable),
+        ...state,
+        trimTable: getAppliedTable(state.trimTable),
       });
-      return { ...engineReadings, ...replayReadings, ...sensorOverrides };
+      return { ...engineReadings, ...replayReadings, ...state.sensorOverrides };
     },
     setReplayReadings(readings) {
       replayReadings = readings;

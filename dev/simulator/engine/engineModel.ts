@@ -1,103 +1,71 @@
-import clamp from 'lodash/clamp';
-import {
-  findAxisInterval,
-  interpolateAxis,
-  interpolateTrim,
-} from '../../../src/domain/fuelMap/interpolation';
-import type { TrimTable } from '../../../src/domain/fuelMap/trimTable';
-import { convertThrottleToRaw, type EngineMode, type SensorReadings } from '../options';
+import { convertThrottleToRaw, type SensorReadings, type SimulatorOptions } from '../options';
 import type { Random } from '../random';
+import { createCombustion, type EngineState } from './combustion';
+import type { EngineHabits } from './engineHabits';
 import { applyLag } from './firstOrderLag';
-import { createRideProfile, IDLE_RPM, type OperatingPoint } from './rideProfile';
+import type { FuelDemand } from './fuelDemand';
+import { IDLE_RPM, STEP_MS, type OperatingPoint } from './rider';
+import { createRollOnRider } from './rollOnRider';
+import { createSteadyRider } from './steadyRider';
+import { createWidebandSensor } from './widebandSensor';
 
-const STEP_MS = 10;
-const FREE_AIR_AFR = 20;
-const SENSOR_LAG_MS = 100;
-const MAX_TRANSPORT_DELAY_MS = 500;
-const COLD_SENSOR = { afr: 14.5, durationMs: 25_000 };
 const AMBIENT_C = 18;
 const WARM_COOLANT_C = 88;
+const REV_LIMITER = { rpm: 9500, dropRpm: 200, periodMs: 170 };
 
-/** The AFR that the engine has when the applied trim equals the required one. */
-const IDEAL_AFR_CURVE = { throttlePcts: [20, 40, 60, 80], afrs: [13.7, 13.4, 13.2, 13] };
-
-/** The trim that this engine needs at an operating point. The app cannot read it. */
-type RequiredTrimFunction = (rpm: number, throttlePct: number) => number;
-
-const getDefaultRequiredTrim: RequiredTrimFunction = (rpm, throttlePct) =>
-  (5 + 10 * Math.min(1, throttlePct / 40)) * Math.exp(-(((rpm - 5200) / 2600) ** 2)) - 1;
-
-export interface EngineConfig {
-  getRequiredTrim?: RequiredTrimFunction;
+export interface EngineConfig extends FuelDemand {
   /** Starts with ambient coolant and a wideband sensor that is still heating. */
   isColdStart?: boolean;
 }
 
-export interface EngineInputs {
-  engineMode: EngineMode;
-  trimTable: TrimTable;
-}
+export type EngineInputs = EngineHabits &
+  Pick<SimulatorOptions, 'engineMode' | 'riderStyle' | 'trimTable'>;
 
 /** Returns a function that advances the engine by `elapsedMs` and reads its sensors. */
 export function createEngineModel(
   random: Random,
-  { getRequiredTrim = getDefaultRequiredTrim, isColdStart = false }: EngineConfig = {},
+  { isColdStart = false, ...demand }: EngineConfig = {},
 ): (elapsedMs: number, inputs: EngineInputs) => SensorReadings {
-  const advanceSession = createRideProfile(random);
-  /** The combustion AFR of the latest steps, newest last. */
-  const exhaustAfrs = new Array<number>(MAX_TRANSPORT_DELAY_MS / STEP_MS + 1).fill(COLD_SENSOR.afr);
+  const riders = { rollOn: createRollOnRider(random), steady: createSteadyRider(random) };
+  const computeExhaustAfr = createCombustion(random, demand);
+  const wideband = createWidebandSensor(random, isColdStart);
   let ridePoint: OperatingPoint = { rpm: IDLE_RPM, throttlePct: 0 };
-  let laggedThrottlePct = 0;
-  let mixtureDriftAfr = 0;
-  let sensorAfr = COLD_SENSOR.afr;
   let coolantC = isColdStart ? AMBIENT_C : WARM_COOLANT_C;
-  let remainingHeatingMs = isColdStart ? COLD_SENSOR.durationMs : 0;
+  let limiterPhase = 0;
   let unsimulatedMs = 0;
 
-  function getOperatingPoint(engineMode: EngineMode): OperatingPoint {
-    if (engineMode === 'ride') return ridePoint;
-    return { rpm: engineMode === 'idle' ? IDLE_RPM : 0, throttlePct: 0 };
+  function getEngineState({ engineMode, hasRevLimiter }: EngineInputs): EngineState {
+    if (engineMode === 'off') return { rpm: 0, throttlePct: 0, isFuelCut: true };
+    if (engineMode === 'idle') return { rpm: IDLE_RPM, throttlePct: 0, isFuelCut: false };
+    const { rpm, throttlePct } = ridePoint;
+    const isOverrun = throttlePct < 1 && rpm > 2200;
+    if (!hasRevLimiter || rpm < REV_LIMITER.rpm) return { rpm, throttlePct, isFuelCut: isOverrun };
+    return {
+      rpm: REV_LIMITER.rpm - REV_LIMITER.dropRpm * (1 - Math.abs(2 * limiterPhase - 1)),
+      throttlePct,
+      isFuelCut: isOverrun || limiterPhase < 0.5,
+    };
   }
 
-  function computeCombustionAfr({ rpm, throttlePct }: OperatingPoint, trimTable: TrimTable) {
-    const isFuelCut = throttlePct < 1 && rpm > 2200;
-    if (rpm === 0 || isFuelCut) return FREE_AIR_AFR + 2 * mixtureDriftAfr;
-
-    const { throttlePcts, afrs } = IDEAL_AFR_CURVE;
-    const idealAfr = interpolateAxis(afrs, findAxisInterval(throttlePcts, throttlePct));
-    const requiredFuel = 100 + getRequiredTrim(rpm, throttlePct);
-    const deliveredFuel = 100 + interpolateTrim(trimTable, rpm, throttlePct);
-    const transientAfr = clamp((throttlePct - laggedThrottlePct) * 0.15, -1, 2);
-    return (idealAfr * requiredFuel) / deliveredFuel + transientAfr + mixtureDriftAfr;
-  }
-
-  function simulateStep({ engineMode, trimTable }: EngineInputs) {
-    if (engineMode === 'ride') ridePoint = advanceSession(STEP_MS);
-    const point = getOperatingPoint(engineMode);
-    laggedThrottlePct = applyLag(laggedThrottlePct, point.throttlePct, STEP_MS, 200);
-    // An Ornstein-Uhlenbeck process with SD 0.33; with sensor noise, the SD within a cell is 0.35.
-    mixtureDriftAfr = applyLag(mixtureDriftAfr, 0, STEP_MS, 500) + random.getNormal(0.065);
-
-    exhaustAfrs.shift();
-    exhaustAfrs.push(computeCombustionAfr(point, trimTable));
-    const transportDelayMs = clamp(400_000 / point.rpm, 60, MAX_TRANSPORT_DELAY_MS);
-    const arrivingAfr = exhaustAfrs.at(-1 - Math.round(transportDelayMs / STEP_MS)) ?? sensorAfr;
-    sensorAfr = applyLag(sensorAfr, arrivingAfr, STEP_MS, SENSOR_LAG_MS);
-
-    if (engineMode === 'off') return;
-    coolantC = applyLag(coolantC, WARM_COOLANT_C + point.throttlePct / 10, STEP_MS, 120_000);
-    remainingHeatingMs -= STEP_MS;
+  function simulateStep(inputs: EngineInputs) {
+    if (inputs.engineMode === 'ride') ridePoint = riders[inputs.riderStyle].next().value;
+    limiterPhase = (limiterPhase + STEP_MS / REV_LIMITER.periodMs) % 1;
+    const state = getEngineState(inputs);
+    wideband.addExhaust(computeExhaustAfr(state, inputs), state.rpm, inputs);
+    if (state.rpm === 0) return;
+    coolantC = applyLag(coolantC, WARM_COOLANT_C + state.throttlePct / 10, STEP_MS, 120_000);
   }
 
   return (elapsedMs, inputs) => {
     for (unsimulatedMs += elapsedMs; unsimulatedMs >= STEP_MS; unsimulatedMs -= STEP_MS) {
       simulateStep(inputs);
     }
-    const { rpm, throttlePct } = getOperatingPoint(inputs.engineMode);
+    const { rpm, throttlePct } = getEngineState(inputs);
+    const sensedThrottlePct = Math.max(throttlePct, inputs.restingThrottlePct);
     return {
       rpm: rpm === 0 ? 0 : Math.round(rpm + random.getNormal(12)),
-      tpsRaw: Math.round(convertThrottleToRaw(throttlePct) + random.getNormal(0.4)),
-      afr: remainingHeatingMs > 0 ? COLD_SENSOR.afr : sensorAfr + random.getNormal(0.12),
+      tpsRaw: Math.round(convertThrottleToRaw(sensedThrottlePct) + random.getNormal(0.4)),
+      afr: wideband.readAfr(inputs),
       coolantC,
       intakeC: AMBIENT_C + (coolantC - AMBIENT_C) * 0.19,
       batteryV: rpm === 0 ? 12.6 : 14.1,

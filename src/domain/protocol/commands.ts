@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ControllerInfo } from '../ecu/device';
 import { discardImpossibleDiagnostic } from '../ecu/diagnosticRanges';
 import { isFirmwareSupported } from '../firmware/firmwareVersion';
+import { spoofSettingsSchema, tpsRangeSchema } from '../tps/settingSchemas';
 import type { SpoofSettings } from '../tps/spoofSettings';
 import type { TpsRange } from '../tps/tpsCalibration';
 import { hashTrimTable, pickTrimTable, type TrimTable } from '../fuelMap/trimTable';
@@ -54,12 +55,8 @@ const identitySchema = z.object({
 
 const supportedInfoSchema = identitySchema.extend({
   fw: versionSchema.pipe(z.string().refine(isFirmwareSupported)),
-  tpsCalibration: z.object({ closedRaw: z.int(), openRaw: z.int() }).nullable(),
-  spoofSettings: z.object({
-    enabled: z.boolean(),
-    throttleCap: z.number(),
-    rpmCorrection: z.array(z.object({ rpm: z.number(), offsetPct: z.number() })),
-  }),
+  tpsCalibration: tpsRangeSchema.nullable(),
+  spoofSettings: spoofSettingsSchema,
 });
 
 /** On unsupported firmware only the identity fields have a defined meaning. */

@@ -30,7 +30,7 @@ export const browserFileAccess: FileAccess = {
       input.click();
     }),
 
-  async shareCsvFile(fileName, writeContent) {
+  async shareTextFile(fileName, _mimeType, writeContent) {
     // A Blob is held outside the JavaScript heap, as a file's contents are.
     const parts: Blob[] = [];
     await writeContent((text) => parts.push(new Blob([text])));

@@ -2,6 +2,7 @@ import type { Database, QueryRunner } from './database';
 import { createControllerMapRepository } from './repositories/controllerMapRepository';
 import { createDeviceRepository } from './repositories/deviceRepository';
 import { createFuelMapRepository } from './repositories/fuelMapRepository';
+import { createLogEntryRepository } from './repositories/logEntryRepository';
 import { createMapVersionRepository } from './repositories/mapVersionRepository';
 import { createPreferencesRepository } from './repositories/preferencesRepository';
 import { createRowTargetRepository } from './repositories/rowTargetRepository';
@@ -31,6 +32,7 @@ export function createRepositories(runner: QueryRunner) {
     controllerMaps: createControllerMapRepository(runner),
     devices: createDeviceRepository(runner),
     fuelMaps: createFuelMapRepository(runner),
+    logEntries: createLogEntryRepository(runner),
     mapVersions: createMapVersionRepository(runner),
     preferences: createPreferencesRepository(runner),
     rowTargets: createRowTargetRepository(runner),

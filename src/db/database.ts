@@ -21,6 +21,7 @@ export type EntityName =
   | 'samples'
   | 'sessionSummaries'
   | 'rowTargets'
+  | 'logEntries'
   | 'preferences';
 
 export type Orm = BaseSQLiteDatabase<'async', SqliteRemoteResult>;

@@ -14,8 +14,9 @@ export interface FileAccess {
    * Creates `fileName` in the cache directory, fills it with the text that `writeContent` appends,
    * and opens the share sheet. If `writeContent` rejects, nothing is shared and its error is rethrown.
    */
-  shareCsvFile: (
+  shareTextFile: (
     fileName: string,
+    mimeType: string,
     writeContent: (appendText: (text: string) => void) => Promise<void> | void,
   ) => Promise<void>;
   /** Deletes exported files and the cached copies of picked files. */

@@ -5,6 +5,7 @@ import type { AppDependencies } from '../platform/appDependencies';
 import { createEmitter } from '../utils/emitter';
 import { createCoreServices } from './createCoreServices';
 import { createFirmwareUpdater } from './firmware/firmwareUpdater';
+import { createDiagnosticLog, type DiagnosticLog } from './log/diagnosticLog';
 import { createRecordingServices } from './recording/createRecordingServices';
 import type { ServiceContext } from './serviceContext';
 import { createSettingsService } from './settings/settingsService';
@@ -13,7 +14,7 @@ import { createSessionTuner } from './tuning/sessionTuner';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
-async function wireServices(context: ServiceContext) {
+async function wireServices(context: ServiceContext, log: DiagnosticLog) {
   const coreServices = await createCoreServices(context);
   const recordingServices = await createRecordingServices(coreServices);
   return {
@@ -22,7 +23,7 @@ async function wireServices(context: ServiceContext) {
     sessionTuner: createSessionTuner(coreServices),
     ...createTpsServices(coreServices),
     firmwareUpdater: createFirmwareUpdater(coreServices),
-    settings: createSettingsService({ ...coreServices, ...recordingServices }),
+    settings: createSettingsService({ ...coreServices, ...recordingServices }, log),
   };
 }
 
@@ -30,20 +31,29 @@ async function wireServices(context: ServiceContext) {
 export async function createServices(dependencies: AppDependencies) {
   const database = await openDatabase(await dependencies.openSqlConnection());
   const disposal = createEmitter();
+  const repositories = createRepositories(database);
+  const log = createDiagnosticLog(dependencies.clock, repositories);
+  const backgroundErrors = createEmitter<unknown>();
+  backgroundErrors.subscribe((error) => log.logger.logError('background task', error));
+  // The system can end a background app without notice.
+  disposal.subscribe(dependencies.lifecycle.onForegroundChange(() => void log.flush()));
   const dispose = once(() => {
     disposal.emit();
     return database.close();
   });
 
   try {
-    const services = await wireServices({
+    const context = {
       ...dependencies,
       database,
-      repositories: createRepositories(database),
+      repositories,
       runTransaction: createTransactionRunner(database),
-      backgroundErrors: createEmitter<unknown>(),
+      logger: log.logger,
+      backgroundErrors,
       onDispose: disposal.subscribe,
-    });
+    };
+    const services = await wireServices(context, log);
+    services.operationLock.store.subscribe((operation) => log.setPaused(operation === 'mapWrite'));
     services.connection.reconnect();
     // An exported file would otherwise outlive its deleted ride or map.
     services.files.deleteCachedFiles().catch(services.backgroundErrors.emit);

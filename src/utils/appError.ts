@@ -22,3 +22,13 @@ const UNEXPECTED_ERROR_MESSAGE: UserMessage = {
 export function getUserMessage(error: unknown): UserMessage {
   return error instanceof AppError ? error.userMessage : UNEXPECTED_ERROR_MESSAGE;
 }
+
+/** `error`, then its cause, and so on. */
+export function listCauseChain(error: unknown): unknown[] {
+  // Iteration visits the added elements, and ends at a cycle.
+  const chain = new Set([error]);
+  for (const element of chain) {
+    if (element instanceof Error && element.cause !== undefined) chain.add(element.cause);
+  }
+  return [...chain];
+}

@@ -39,7 +39,7 @@ export function createFakePhone(
     },
     files: {
       pickFile: async () => state.fileToPick,
-      async shareCsvFile(fileName, writeContent) {
+      async shareTextFile(fileName, _mimeType, writeContent) {
         let text = '';
         await writeContent((part) => (text += part));
         state.sharedFiles.push({ fileName, text });

@@ -7,7 +7,6 @@ import type { FileAccess, PickedFile } from '../fileAccess';
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** The cache subdirectory to which expo-document-picker copies a picked file. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
-const CSV_SHARE_OPTIONS = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 
 const FAILURE_MESSAGES = {
   read: {
@@ -99,7 +98,7 @@ export const nativeFileAccess: FileAccess = {
     runOperation('delete', () =>
       [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME].forEach(deleteCacheDirectory),
     ),
-  async shareCsvFile(fileName, writeContent) {
+  async shareTextFile(fileName, mimeType, writeContent) {
     const file = await runOperation('write', () => createExportFile(fileName));
     try {
       await writeContent((text) => appendText(file, text));
@@ -108,6 +107,6 @@ export const nativeFileAccess: FileAccess = {
       throw error;
     }
     // The file stays, because on Android the receiving app can read it after the sheet has closed.
-    await runOperation('share', () => shareAsync(file.uri, CSV_SHARE_OPTIONS));
+    await runOperation('share', () => shareAsync(file.uri, { mimeType }));
   },
 };

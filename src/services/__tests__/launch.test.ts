@@ -3,7 +3,9 @@ import { createTestStorage } from '../../../test/support/testStorage';
 
 test('a launch deletes the exported files', async () => {
   const app = await startApp();
-  await app.services.files.shareCsvFile('ride.csv', (appendText) => appendText('t_ms'));
+  await app.services.files.shareTextFile('ride.csv', 'text/csv', (appendText) =>
+    appendText('t_ms'),
+  );
 
   await app.restart();
 

@@ -21,7 +21,7 @@ const createImportError = (message: string, detail: string) =>
 export function createMapFiles(files: FileAccess, mapLibrary: MapLibrary): MapFiles {
   return {
     exportMap: (fuelMap) =>
-      files.shareCsvFile(createSafeFileName(fuelMap.name, 'csv'), (appendText) =>
+      files.shareTextFile(createSafeFileName(fuelMap.name, 'csv'), 'text/csv', (appendText) =>
         appendText(formatMapCsv(fuelMap.name, fuelMap)),
       ),
 

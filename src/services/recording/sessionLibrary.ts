@@ -65,7 +65,7 @@ export function createSessionLibrary(
     async exportCsv(sessionId, onProgress) {
       assertEnded(sessionId);
       const { name, sampleCount } = await getSession(repositories, sessionId);
-      await files.shareCsvFile(createSafeFileName(name, 'csv'), async (appendText) => {
+      await files.shareTextFile(createSafeFileName(name, 'csv'), 'text/csv', async (appendText) => {
         let rowCount = 0;
         appendText(SESSION_CSV_HEADER);
         await samples.readPages(sessionId, (page) => {

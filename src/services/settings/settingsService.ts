@@ -1,9 +1,13 @@
 import { isChangingController } from '../../domain/guards/guards';
 import { waitForState } from '../../store/waitForState';
 import type { CoreServices } from '../createCoreServices';
+import type { DiagnosticLog } from '../log/diagnosticLog';
 import type { Recorder } from '../recording/recorder';
 
-export function createSettingsService(services: CoreServices & { recorder: Recorder }) {
+export function createSettingsService(
+  services: CoreServices & { recorder: Recorder },
+  log: DiagnosticLog,
+) {
   const { recorder, operationLock, connection, preferences, files, database } = services;
 
   async function releaseController() {
@@ -26,5 +30,11 @@ export function createSettingsService(services: CoreServices & { recorder: Recor
     await database.eraseAndClose();
   }
 
-  return { forgetDevice, deleteAllData };
+  const exportLog = () =>
+    files.shareTextFile('mainjet-log.txt', 'text/plain', async (appendText) => {
+      const lines = [`Mainjet ${services.phone.appVersion}`, ...(await log.listLines())];
+      appendText(`${lines.join('\n')}\n`);
+    });
+
+  return { forgetDevice, deleteAllData, exportLog };
 }

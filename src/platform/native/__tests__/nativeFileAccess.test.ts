@@ -5,7 +5,7 @@ import { nativeFileAccess as files } from '../nativeFileAccess';
 
 const getSharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall[0]);
 const shareText = (fileName, text) =>
-  files.shareCsvFile(fileName, (appendText) => appendText(text));
+  files.shareTextFile(fileName, 'text/csv', (appendText) => appendText(text));
 const expectFailure = (promise, title) =>
   expect(promise).rejects.toMatchObject({ userMessage: { title } });
 
@@ -66,7 +66,7 @@ test('a failed pick and a read of an evicted copy are explained', async () => {
 test('shares the appended text as UTF-8, replacing an earlier export of that name', async () => {
   await shareText('ride.csv', 'a longer, earlier export\n');
 
-  await files.shareCsvFile('ride.csv', async (appendText) => {
+  await files.shareTextFile('ride.csv', 'text/csv', async (appendText) => {
     appendText('clt °C\n');
     await Promise.resolve();
     appendText('88\n');
@@ -89,7 +89,7 @@ test.each(['Ride [wet] ^2.csv', '100% #1.csv', 'Col d’Izoard 🏍.csv'])(
 test('an error of writeContent is rethrown, and nothing is shared or kept', async () => {
   const error = new Error('injected query failure');
 
-  const result = files.shareCsvFile('ride.csv', (appendText) => {
+  const result = files.shareTextFile('ride.csv', 'text/csv', (appendText) => {
     appendText('1\n');
     throw error;
   });

@@ -14,7 +14,7 @@ async function startUsedApp() {
   const { preferences, mapLibrary, files, recorder } = app.services;
   await preferences.update({ tempUnit: 'fahrenheit' });
   await app.time.waitFor(mapLibrary.readFromController());
-  await files.shareCsvFile('ride.csv', (appendText) => appendText('t_ms'));
+  await files.shareTextFile('ride.csv', 'text/csv', (appendText) => appendText('t_ms'));
   await app.time.waitFor(recorder.start());
   await app.time.advance(2500);
   return app;

@@ -7,8 +7,9 @@ import { createMapVersionRepository } from './repositories/mapVersionRepository'
 import { createPreferencesRepository } from './repositories/preferencesRepository';
 import { createRowTargetRepository } from './repositories/rowTargetRepository';
 import { createSampleRepository } from './repositories/sampleRepository';
+import { createSessionCacheRepository } from './repositories/sessionCacheRepository';
+import { createSessionMarkerRepository } from './repositories/sessionMarkerRepository';
 import { createSessionRepository } from './repositories/sessionRepository';
-import { createSessionSummaryRepository } from './repositories/sessionSummaryRepository';
 import { createSpoofSettingsRepository } from './repositories/spoofSettingsRepository';
 import { createTpsCalibrationRepository } from './repositories/tpsCalibrationRepository';
 import { createTrimTableRepository } from './repositories/trimTableRepository';
@@ -38,7 +39,8 @@ export function createRepositories(runner: QueryRunner) {
     rowTargets: createRowTargetRepository(runner),
     samples: createSampleRepository(runner),
     sessions: createSessionRepository(runner),
-    sessionSummaries: createSessionSummaryRepository(runner),
+    sessionCaches: createSessionCacheRepository(runner),
+    sessionMarkers: createSessionMarkerRepository(runner),
     spoofSettings: createSpoofSettingsRepository(runner),
     tpsCalibrations: createTpsCalibrationRepository(runner),
     trimTables: createTrimTableRepository(runner),

@@ -19,7 +19,8 @@ export type EntityName =
   | 'writeLog'
   | 'sessions'
   | 'samples'
-  | 'sessionSummaries'
+  | 'sessionCaches'
+  | 'sessionMarkers'
   | 'rowTargets'
   | 'logEntries'
   | 'preferences';

@@ -29,7 +29,7 @@ export function useSession(sessionId: string) {
 export function useSessionSummary(sessionId: string) {
   const { sessionLibrary } = useServices();
   return useQuery({
-    queryKey: ['sessionSummaries', sessionId],
+    queryKey: ['sessions', sessionId, 'summary'],
     queryFn: () => sessionLibrary.getSummary(sessionId),
   });
 }

@@ -1,11 +1,12 @@
+import { z } from 'zod';
+import type { Condenser } from './condenser';
 import type { Sample } from './session';
 import { CHANNEL_KEYS, type ChannelKey } from '../ecu/telemetry';
 import { createChannelSummarizer, type ChannelSummary } from './channelSummary';
 
-/** At two points per bucket, this is about one point per pixel of a phone's chart. */
-const BUCKET_COUNT = 150;
+const BUCKET_DURATION_MS = 8000;
 
-/** Everything that the charts and statistics need. Its size does not depend on the ride's length. */
+/** Everything that the charts and statistics need. */
 export interface SessionSummary {
   /** The `t` of the last sample. */
   durationMs: number;
@@ -13,16 +14,17 @@ export interface SessionSummary {
   channels: Partial<Record<ChannelKey, ChannelSummary>>;
 }
 
-/** Builds a summary from pages of samples, added in time order. */
-export function createSessionSummarizer(durationMs: number) {
+function createSessionSummarizer() {
+  let durationMs = 0;
   const summarizers = CHANNEL_KEYS.map((channelKey) => ({
     channelKey,
-    ...createChannelSummarizer((durationMs + 1) / BUCKET_COUNT),
+    ...createChannelSummarizer(BUCKET_DURATION_MS),
   }));
 
-  function addSamples(samples: Sample[]): void {
+  function addSample(sample: Sample): void {
+    durationMs = sample.t;
     for (const { channelKey, addValue } of summarizers) {
-      for (const sample of samples) addValue(sample.t, sample[channelKey]);
+      addValue(sample.t, sample[channelKey]);
     }
   }
 
@@ -35,8 +37,25 @@ export function createSessionSummarizer(durationMs: number) {
     return { durationMs, channels };
   }
 
-  return { addSamples, getSummary };
+  return { add: addSample, finish: getSummary };
 }
+
+const channelSchema = z.object({
+  min: z.number(),
+  max: z.number(),
+  mean: z.number(),
+  points: z.array(z.tuple([z.number(), z.number().nullable()])),
+});
+
+export const SUMMARY_CONDENSER: Condenser<SessionSummary> = {
+  name: 'summary',
+  getInputKey: () => [1],
+  schema: z.object({
+    durationMs: z.number(),
+    channels: z.partialRecord(z.enum(CHANNEL_KEYS), channelSchema),
+  }),
+  createReducer: createSessionSummarizer,
+};
 
 /** The first sample's position in the ride, from 0 to 1. Every sample has an RPM. */
 export function getFirstSampleFraction({ channels, durationMs }: SessionSummary): number {

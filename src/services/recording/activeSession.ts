@@ -4,7 +4,9 @@ import { getIsoDateTime } from '../../platform/clock';
 import type { RecordingProgress } from './recordingStore';
 import { formatDateTime } from '../../utils/format';
 import type { CoreServices } from '../createCoreServices';
+import { finalizeSession } from './finalizeSession';
 import { startSampleCapture } from './sampleCapture';
+import type { SessionCache } from './sessionCache';
 import { createSessionWriter } from './sessionWriter';
 import { createSnapshotTracker } from './snapshotTracker';
 
@@ -14,6 +16,9 @@ export interface ActiveSession {
   flush: () => Promise<void>;
   /** Stops taking samples and releases the operation lock. The buffer stays for `flush`. */
   stopCapture: () => void;
+  addMarker: () => Promise<void>;
+  /** Stores what is buffered and marks the session as ended. It can be repeated after a failure. */
+  finalize: (reason: AutomaticStopReason | null) => Promise<void>;
 }
 
 interface ActiveSessionListener {
@@ -24,6 +29,7 @@ interface ActiveSessionListener {
 /** Takes the operation lock, inserts a session and starts to buffer its samples. */
 export async function openActiveSession(
   services: CoreServices,
+  sessionCache: SessionCache,
   { onTick, onDeadline }: ActiveSessionListener,
 ): Promise<ActiveSession> {
   const { clock, guards, operationLock, preferences, repositories } = services;
@@ -53,11 +59,18 @@ export async function openActiveSession(
     throw error;
   }
 
-  const { addSample, flush } = createSessionWriter(repositories, session.id, getSnapshot);
+  const livePass = sessionCache.startLivePass(session.id);
+  const writer = createSessionWriter(repositories, session.id, getSnapshot, livePass.addSamples);
+  /** Ticks advance it while the link is down. */
+  let currentTimeMs = 0;
   const stopSampleCapture = startSampleCapture(services, session, {
-    onSample: addSample,
+    onSample(sample) {
+      currentTimeMs = sample.t;
+      writer.addSample(sample);
+    },
     onDeadline,
     onTick(progress) {
+      currentTimeMs = Math.round(progress.elapsedMs);
       verifySnapshot();
       onTick(progress);
     },
@@ -69,5 +82,19 @@ export async function openActiveSession(
     releaseLock();
   });
 
-  return { session, flush, stopCapture };
+  return {
+    session,
+    flush: writer.flush,
+    stopCapture,
+    addMarker() {
+      writer.addMarker(currentTimeMs);
+      return writer.flush();
+    },
+    async finalize(reason) {
+      await writer.flush();
+      await finalizeSession(repositories, session, reason);
+      // Only a reader of the caches waits for them.
+      void livePass.finish();
+    },
+  };
 }

@@ -1,15 +1,18 @@
 import type { CoreServices } from '../createCoreServices';
+import { finalizeSession } from './finalizeSession';
 import { createRecorder } from './recorder';
-import { createSessionFinalizer } from './sessionFinalizer';
+import { createSessionCache } from './sessionCache';
 import { createSessionLibrary } from './sessionLibrary';
 
 export async function createRecordingServices(services: CoreServices) {
-  const finalizer = createSessionFinalizer(services);
-  for (const session of await services.repositories.sessions.listUnfinished()) {
+  const { repositories } = services;
+  for (const session of await repositories.sessions.listUnfinished()) {
     // Full storage must not prevent a launch. The ride still opens, and the next launch retries.
-    await finalizer.finalize(session, 'appClosed').catch(() => null);
+    await finalizeSession(repositories, session, 'appClosed').catch(() => null);
   }
 
-  const recorder = createRecorder(services, finalizer);
-  return { recorder, sessionLibrary: createSessionLibrary(services, recorder, finalizer) };
+  const sessionCache = createSessionCache(services);
+  const recorder = createRecorder(services, sessionCache);
+  const sessionLibrary = createSessionLibrary(services, recorder, sessionCache);
+  return { recorder, sessionCache, sessionLibrary };
 }

@@ -12,7 +12,7 @@ import {
 import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
 import { openActiveSession, type ActiveSession } from './activeSession';
-import type { SessionFinalizer } from './sessionFinalizer';
+import type { SessionCache } from './sessionCache';
 
 const RETRY_INTERVAL_MS = 1000;
 
@@ -25,9 +25,14 @@ export interface Recorder {
    * reported as a background error, and the status stays `saving` until a retry succeeds.
    */
   stop: () => Promise<void>;
+  /**
+   * Stores a marker at the current time, with the samples up to it. Does nothing unless recording.
+   * If it rejects, the marker stays buffered and is stored with the next samples.
+   */
+  addMarker: () => Promise<void>;
 }
 
-export function createRecorder(services: CoreServices, finalizer: SessionFinalizer): Recorder {
+export function createRecorder(services: CoreServices, sessionCache: SessionCache): Recorder {
   const { backgroundTask, backgroundClock, backgroundErrors, phone, onDispose } = services;
   const store = createRecordingStore();
   const transitionMutex = new Mutex();
@@ -61,8 +66,7 @@ export function createRecorder(services: CoreServices, finalizer: SessionFinaliz
     cancelRetry?.();
     if (!activeSession || store.getState().status !== 'saving') return;
     try {
-      await activeSession.flush();
-      await finalizer.finalize(activeSession.session, stopReason);
+      await activeSession.finalize(stopReason);
     } catch (error) {
       handleSaveFailure(error);
       if (!isDisposed) cancelRetry = backgroundClock.startTimer(RETRY_INTERVAL_MS, queueSave);
@@ -97,7 +101,7 @@ export function createRecorder(services: CoreServices, finalizer: SessionFinaliz
     await saveEndedSession();
     if (activeSession) throw createSaveError();
 
-    activeSession = await openActiveSession(services, {
+    activeSession = await openActiveSession(services, sessionCache, {
       onTick: handleTick,
       onDeadline: handleDeadline,
     });
@@ -127,5 +131,8 @@ export function createRecorder(services: CoreServices, finalizer: SessionFinaliz
     store,
     start: () => transitionMutex.runExclusive(startRecording),
     stop: () => transitionMutex.runExclusive(stopRecording),
+    async addMarker() {
+      if (store.getState().status === 'recording') await activeSession?.addMarker();
+    },
   };
 }

@@ -1,7 +1,8 @@
 import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
 import { CHART_GAP_THRESHOLD_MS } from '../../domain/recording/channelSummary';
 import { formatCsvRows, SESSION_CSV_HEADER } from '../../domain/recording/sessionCsv';
-import type { SessionSummary } from '../../domain/recording/sessionSummary';
+import type { SessionEvent } from '../../domain/recording/sessionEvent';
+import { SUMMARY_CONDENSER, type SessionSummary } from '../../domain/recording/sessionSummary';
 import type {
   AutomaticStopReason,
   Sample,
@@ -12,8 +13,9 @@ import { AppError } from '../../utils/appError';
 import { createSafeFileName } from '../../utils/fileName';
 import type { ServiceContext } from '../serviceContext';
 import { getSession } from './getSession';
+import { listSessionEvents } from './listSessionEvents';
 import type { Recorder } from './recorder';
-import type { SessionFinalizer } from './sessionFinalizer';
+import type { SessionCache } from './sessionCache';
 
 /** Operations on stored rides. None needs a controller. */
 export interface SessionLibrary {
@@ -26,6 +28,8 @@ export interface SessionLibrary {
   /** Throws if `sessionId` is the active session. */
   assertEnded: (sessionId: string) => void;
   getSummary: (sessionId: string) => Promise<SessionSummary>;
+  /** Warnings, markers and full-throttle pulls, in time order. */
+  listEvents: (sessionId: string) => Promise<SessionEvent[]>;
   /** The sample nearest to `timeMs`, or null inside a gap. */
   findSampleAt: (sessionId: string, timeMs: number) => Promise<Sample | null>;
   /** Writes the CSV file page by page and opens the share sheet. */
@@ -36,7 +40,7 @@ export interface SessionLibrary {
 export function createSessionLibrary(
   { files, repositories }: ServiceContext,
   recorder: Recorder,
-  finalizer: SessionFinalizer,
+  sessionCache: SessionCache,
 ): SessionLibrary {
   const { samples, sessions } = repositories;
 
@@ -54,10 +58,8 @@ export function createSessionLibrary(
     markStopsSeen: sessions.markStopsSeen,
     assertEnded,
 
-    async getSummary(sessionId) {
-      assertEnded(sessionId);
-      return finalizer.ensureSummary(sessionId);
-    },
+    getSummary: (sessionId) => sessionCache.load(sessionId, SUMMARY_CONDENSER),
+    listEvents: (sessionId) => listSessionEvents(repositories, sessionCache, sessionId),
 
     findSampleAt: (sessionId, timeMs) =>
       samples.findNearest(sessionId, timeMs, CHART_GAP_THRESHOLD_MS / 2),

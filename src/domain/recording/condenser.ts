@@ -1,0 +1,32 @@
+import type { z } from 'zod';
+import type { StoredTarget } from '../trimSuggestion/rowTargets';
+import type { Sample, Session } from './session';
+
+/** What a result may depend on besides the samples. */
+export interface CondenserInputs {
+  /** Omits the fields that are unknown while the session is recorded. */
+  session: Omit<Session, 'name' | 'endedAt' | 'sampleCount' | 'state'>;
+  storedTargets: StoredTarget[];
+  /** Null selects the default. */
+  hotLimitC: number | null;
+}
+
+export interface SampleReducer<Result> {
+  /** Receives every sample of a session, in time order. */
+  add: (sample: Sample) => void;
+  /** Called once, after the last sample. The result must survive a round trip through JSON. */
+  finish: () => Result;
+}
+
+/** Stores `part` beside the result, so that it can be loaded without the other parts. */
+export type EmitPart = (partName: string, part: unknown) => void;
+
+/** Reduces the samples of a session to a small result, which is cached. */
+export interface Condenser<Result> {
+  name: string;
+  /** The method's version, then every input that it uses. A cache with another key is rebuilt. */
+  getInputKey: (inputs: CondenserInputs) => [version: number, ...inputs: unknown[]];
+  /** A cache that does not match is rebuilt. */
+  schema: z.ZodType<Result>;
+  createReducer: (inputs: CondenserInputs, emitPart: EmitPart) => SampleReducer<Result>;
+}

@@ -1,0 +1,6 @@
+import type { Condenser } from '../../domain/recording/condenser';
+import { PULL_CONDENSER } from '../../domain/recording/pulls';
+import { SUMMARY_CONDENSER } from '../../domain/recording/sessionSummary';
+
+/** The recorder feeds all of these, and one pass rebuilds those without a valid cache. */
+export const CONDENSERS: Condenser<unknown>[] = [SUMMARY_CONDENSER, PULL_CONDENSER];

@@ -1,0 +1,22 @@
+import sortBy from 'lodash/sortBy';
+import type { Repositories } from '../../db/createRepositories';
+import { PULL_CONDENSER } from '../../domain/recording/pulls';
+import type { SessionEvent } from '../../domain/recording/sessionEvent';
+import type { SessionCache } from './sessionCache';
+
+const MAX_MARKER_DISTANCE_MS = 1000;
+
+/** In the order of their `focusMs`. */
+export async function listSessionEvents(
+  { samples, sessionMarkers }: Repositories,
+  sessionCache: SessionCache,
+  sessionId: string,
+): Promise<SessionEvent[]> {
+  const pulls = await sessionCache.load(sessionId, PULL_CONDENSER);
+  const events: SessionEvent[] = pulls.map((pull) => ({ kind: 'pull', ...pull }));
+  for (const t of await sessionMarkers.listTimesMs(sessionId)) {
+    const sample = await samples.findNearest(sessionId, t, MAX_MARKER_DISTANCE_MS);
+    events.push({ kind: 'marker', startMs: t, endMs: t, focusMs: t, sample });
+  }
+  return sortBy(events, 'focusMs');
+}

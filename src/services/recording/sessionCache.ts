@@ -1,0 +1,178 @@
+import { Mutex } from 'async-mutex';
+import chunk from 'lodash/chunk';
+import memoize from 'lodash/memoize';
+import unionBy from 'lodash/unionBy';
+import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
+import { getPartEntryName, type CacheEntry } from '../../db/repositories/sessionCacheRepository';
+import type { Condenser, CondenserInputs } from '../../domain/recording/condenser';
+import type { Sample } from '../../domain/recording/session';
+import type { ReadonlyStore } from '../../store/readonlyStore';
+import { AppError } from '../../utils/appError';
+import type { ServiceContext } from '../serviceContext';
+import { createTimeSlicer } from '../tuning/timeSlicer';
+import { createEntryBuilder, decodeEntry, encodeInputKey, type EntryBuilder } from './cacheEntries';
+import { CONDENSERS } from './condensers';
+import { getSession } from './getSession';
+
+/** About 10 ms of work for all the condensers without a JIT. */
+const BATCH_SIZE = 250;
+/** A second pass is needed if an input changes during the first. */
+const MAX_PASS_COUNT = 2;
+
+/** Condenses the active session. Neither function rejects, since a cache can be rebuilt. */
+export interface LivePass {
+  /** Calls must not overlap. */
+  addSamples: (samples: Sample[]) => Promise<void>;
+  finish: () => Promise<void>;
+}
+
+export interface SessionCache {
+  /** By session id, the percentage of each rebuild that is running. */
+  progressStore: ReadonlyStore<Partial<Record<string, number>>>;
+  /** Rebuilds a cache that is missing, outdated or damaged. Rejects for the active session. */
+  load: <Result>(
+    sessionId: string,
+    condenser: Condenser<Result>,
+    onProgress?: (percent: number) => void,
+  ) => Promise<Result>;
+  /** Rebuilds a missing or damaged part. It checks no input key, so `load` must precede it. */
+  loadParts: <Part>(
+    sessionId: string,
+    condenser: Condenser<unknown>,
+    partNames: string[],
+    schema: z.ZodType<Part>,
+  ) => Promise<Part[]>;
+  startLivePass: (sessionId: string) => LivePass;
+}
+
+export function createSessionCache({ clock, repositories }: ServiceContext): SessionCache {
+  const { devices, rowTargets, samples, sessionCaches } = repositories;
+  const progressStore = createStore<Partial<Record<string, number>>>(() => ({}));
+  const getMutex = memoize<(sessionId: string) => Mutex>(() => new Mutex());
+  /** What full storage refused, by session id. It spares the open session a rebuild at each read. */
+  const unsavedEntries = new Map<string, CacheEntry[]>();
+  let activeSessionId: string | null = null;
+
+  async function loadInputs(sessionId: string) {
+    const session = await getSession(repositories, sessionId);
+    const storedTargets = await rowTargets.list(session.serial);
+    const device = await devices.find(session.serial);
+    return { session, storedTargets, hotLimitC: device?.hotLimitC ?? null };
+  }
+
+  async function findEntries(sessionId: string, entryNames: string[]) {
+    const storedEntries = await sessionCaches.list(sessionId, entryNames);
+    const entries = [...(unsavedEntries.get(sessionId) ?? []), ...storedEntries];
+    return entryNames.map((entryName) => entries.find(({ name }) => name === entryName));
+  }
+
+  async function findResult<Result>(condenser: Condenser<Result>, inputs: CondenserInputs) {
+    const [entry] = await findEntries(inputs.session.id, [condenser.name]);
+    const isCurrent = entry?.inputKey === encodeInputKey(condenser, inputs);
+    return isCurrent ? decodeEntry(entry, condenser.schema) : undefined;
+  }
+
+  async function saveEntries(sessionId: string, newEntries: CacheEntry[]) {
+    const entries = unionBy(newEntries, unsavedEntries.get(sessionId), 'name');
+    for (const id of unsavedEntries.keys()) {
+      if (id === sessionId || !getMutex(id).isLocked()) unsavedEntries.delete(id);
+    }
+    await sessionCaches
+      .replace(sessionId, entries)
+      .catch(() => unsavedEntries.set(sessionId, entries));
+  }
+
+  /** Rebuilds the cache of `requested`, and in the same pass every other that is not valid. */
+  async function rebuildCaches(sessionId: string, requested: Condenser<unknown>) {
+    const inputs = await loadInputs(sessionId);
+    const condensers = [requested];
+    for (const condenser of CONDENSERS.filter(({ name }) => name !== requested.name)) {
+      if ((await findResult(condenser, inputs)) === undefined) condensers.push(condenser);
+    }
+
+    const builder = createEntryBuilder(condensers, inputs);
+    const yieldIfDue = createTimeSlicer(clock);
+    let sampleCount = 0;
+    try {
+      await samples.readPages(sessionId, async (page) => {
+        for (const batch of chunk(page, BATCH_SIZE)) {
+          builder.addSamples(batch);
+          await yieldIfDue();
+        }
+        sampleCount += page.length;
+        const percent = Math.floor((sampleCount / inputs.session.sampleCount) * 100);
+        progressStore.setState({ [sessionId]: percent });
+      });
+      await saveEntries(sessionId, builder.finish());
+    } finally {
+      progressStore.setState({ [sessionId]: undefined });
+    }
+  }
+
+  async function findOrRebuild<Value>(
+    sessionId: string,
+    condenser: Condenser<unknown>,
+    findValue: () => Promise<Value | undefined>,
+  ) {
+    if (sessionId === activeSessionId) {
+      throw new AppError(`session ${sessionId} is active`, RECORDING_MESSAGES.sessionActive);
+    }
+    // A caller that has waited for the mutex finds the result of the previous caller's pass.
+    const findAfterPass = async () => {
+      for (let passCount = 0; ; passCount++) {
+        const value = await findValue();
+        if (value !== undefined) return value;
+        if (passCount === MAX_PASS_COUNT) {
+          throw new Error(`condenser ${condenser.name} gave no result that matches its schema`);
+        }
+        await rebuildCaches(sessionId, condenser);
+      }
+    };
+    return (await findValue()) ?? getMutex(sessionId).runExclusive(findAfterPass);
+  }
+
+  return {
+    progressStore,
+
+    load(sessionId, condenser, onProgress) {
+      const unsubscribe = progressStore.subscribe(({ [sessionId]: percent }) => {
+        if (percent !== undefined) onProgress?.(percent);
+      });
+      const findValue = async () => findResult(condenser, await loadInputs(sessionId));
+      return findOrRebuild(sessionId, condenser, findValue).finally(unsubscribe);
+    },
+
+    loadParts: (sessionId, condenser, partNames, schema) =>
+      findOrRebuild(sessionId, condenser, async () => {
+        const entryNames = partNames.map((partName) => getPartEntryName(condenser.name, partName));
+        const entries = await findEntries(sessionId, entryNames);
+        const parts = entries.map((entry) => decodeEntry(entry, schema));
+        return parts.every((part) => part !== undefined) ? parts : undefined;
+      }),
+
+    startLivePass(sessionId) {
+      /** Undefined until the first samples, by when the map has been read. Null after a failure. */
+      let builder: EntryBuilder | null | undefined;
+      activeSessionId = sessionId;
+      return {
+        async addSamples(newSamples) {
+          if (builder === null) return;
+          try {
+            builder ??= createEntryBuilder(CONDENSERS, await loadInputs(sessionId));
+            builder.addSamples(newSamples);
+          } catch {
+            builder = null;
+          }
+        },
+        async finish() {
+          activeSessionId = null;
+          await getMutex(sessionId)
+            .runExclusive(() => builder && saveEntries(sessionId, builder.finish()))
+            .catch(() => null);
+        },
+      };
+    },
+  };
+}

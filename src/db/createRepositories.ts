@@ -13,6 +13,7 @@ import { createSessionRepository } from './repositories/sessionRepository';
 import { createSpoofSettingsRepository } from './repositories/spoofSettingsRepository';
 import { createTpsCalibrationRepository } from './repositories/tpsCalibrationRepository';
 import { createTrimTableRepository } from './repositories/trimTableRepository';
+import { createWriteHistoryRepository } from './repositories/writeHistoryRepository';
 import { createWriteLogRepository } from './repositories/writeLogRepository';
 
 export type Repositories = ReturnType<typeof createRepositories>;
@@ -44,6 +45,7 @@ export function createRepositories(runner: QueryRunner) {
     spoofSettings: createSpoofSettingsRepository(runner),
     tpsCalibrations: createTpsCalibrationRepository(runner),
     trimTables: createTrimTableRepository(runner),
+    writeHistory: createWriteHistoryRepository(runner),
     writeLog: createWriteLogRepository(runner),
   };
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { Database, EntityName } from '../db/database';
 
@@ -17,13 +17,13 @@ function createQueryClient() {
   });
 }
 
-/** A query client whose queries stay fresh until `database` reports a change to their entity. */
+/** Its queries stay fresh until `database` reports a change to an entity in their key. */
 export function useDatabaseQueryClient(database: Database): QueryClient {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
     const unsubscribe = database.onChange((entityName) => {
-      const filters = { queryKey: [entityName] as const };
+      const filters: QueryFilters = { predicate: ({ queryKey }) => queryKey.includes(entityName) };
       // Invalidation alone does not restart a first fetch, which may have read the old rows.
       void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
     });

@@ -27,3 +27,14 @@ export function useControllerMapRecord(): ControllerMapRecord | null {
   const { getMapRecord } = useServices().controllerRegistry;
   return useLinkedDeviceQuery('controllerMaps', getMapRecord, useIsFocused()).data ?? null;
 }
+
+/** The map and version that a controller's table is known as, such as "Street, version 2". */
+export function useTableName(serial: string | null, tableHash: string | null): string | null {
+  const { mapHistory } = useServices();
+  const query = useQuery({
+    queryKey: ['fuelMaps', 'writeLog', 'tableName', serial, tableHash],
+    queryFn: () => (serial && tableHash ? mapHistory.identifyTable(serial, tableHash) : null),
+    subscribed: useIsFocused(),
+  });
+  return query.data?.name ?? null;
+}

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { getPlaceholderSerial, type Device } from '../../domain/ecu/device';
 import type { EntityName, QueryRunner } from '../database';
 import { controllerMaps, devices, fuelMaps, rowTargets, sessions, writeLog } from '../schema';
@@ -13,6 +13,9 @@ export function createDeviceRepository({ read, write }: QueryRunner) {
 
   return {
     find,
+
+    /** Most recently connected first. */
+    list: () => read((orm) => orm.select().from(devices).orderBy(desc(devices.lastConnectedAt))),
 
     save: (device: Device) =>
       write('devices', (orm) =>

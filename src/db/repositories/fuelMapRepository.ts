@@ -1,8 +1,8 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { FuelMap, FuelMapHeader } from '../../domain/fuelMap/fuelMap';
 import type { QueryRunner } from '../database';
 import { fuelMaps, mapVersions, trimTables } from '../schema';
-import { decodeTrimTable, storeTrimTable } from './trimTableRepository';
+import { decodeTrimTable, deleteExclusiveTables, storeTrimTable } from './trimTableRepository';
 
 const matchId = (id: string) => eq(fuelMaps.id, id);
 
@@ -38,10 +38,12 @@ export function createFuelMapRepository({ read, write }: QueryRunner) {
     /** Most recently saved first. */
     list: () => selectMaps(),
 
-    listNames: async (): Promise<string[]> =>
-      (await read((orm) => orm.select({ name: fuelMaps.name }).from(fuelMaps))).map(
-        ({ name }) => name,
-      ),
+    async listNames(excludedId = ''): Promise<string[]> {
+      const rows = await read((orm) =>
+        orm.select({ name: fuelMaps.name }).from(fuelMaps).where(ne(fuelMaps.id, excludedId)),
+      );
+      return rows.map(({ name }) => name);
+    },
 
     find: async (id: string) => (await selectMaps(matchId(id)))[0] ?? null,
 
@@ -76,7 +78,11 @@ export function createFuelMapRepository({ read, write }: QueryRunner) {
           .where(and(eq(mapVersions.id, versionId), eq(mapVersions.mapId, fuelMaps.id))),
       ),
 
-    /** Also deletes the map's versions. */
-    delete: (id: string) => write('fuelMaps', (orm) => orm.delete(fuelMaps).where(matchId(id))),
+    /** Also deletes the map's versions, and the tables that nothing else refers to. */
+    delete: (id: string) =>
+      write('fuelMaps', async (orm) => {
+        await deleteExclusiveTables(orm, id);
+        await orm.delete(fuelMaps).where(matchId(id));
+      }),
   };
 }

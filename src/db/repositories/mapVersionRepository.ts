@@ -1,20 +1,48 @@
-import { and, desc, eq, max, sql } from 'drizzle-orm';
-import type { MapVersion, VersionLabel } from '../../domain/fuelMap/fuelMap';
+import { and, desc, eq, getTableColumns, max, not, sql } from 'drizzle-orm';
+import type { VersionLabel } from '../../domain/fuelMap/fuelMap';
 import type { QueryRunner } from '../database';
-import { fuelMaps, mapVersions, writeLog } from '../schema';
+import { fuelMaps, mapVersions, sessions, writeLog } from '../schema';
 
-export function createMapVersionRepository({ read }: QueryRunner) {
+const IS_OWN_MAP = eq(fuelMaps.id, mapVersions.mapId);
+const COLUMNS = {
+  ...getTableColumns(mapVersions),
+  mapName: fuelMaps.name,
+  serial: fuelMaps.serial,
+};
+const IS_OWN_SESSION = and(
+  eq(sessions.tableHash, mapVersions.tableHash),
+  eq(sessions.serial, fuelMaps.serial),
+  not(sessions.isDeleted),
+);
+
+export function createMapVersionRepository({ read, write }: QueryRunner) {
   return {
     /** Newest first. */
-    list: (mapId: string, offset: number, limit: number): Promise<MapVersion[]> =>
+    list: (mapId: string, offset: number, limit: number) =>
       read((orm) =>
         orm
-          .select()
+          .select({ ...COLUMNS, sessionCount: orm.$count(sessions, IS_OWN_SESSION) })
           .from(mapVersions)
+          .innerJoin(fuelMaps, IS_OWN_MAP)
           .where(eq(mapVersions.mapId, mapId))
           .orderBy(desc(mapVersions.versionNumber))
           .limit(limit)
           .offset(offset),
+      ),
+
+    find: async (id: string) =>
+      (await read((orm) =>
+        orm
+          .select(COLUMNS)
+          .from(mapVersions)
+          .innerJoin(fuelMaps, IS_OWN_MAP)
+          .where(eq(mapVersions.id, id))
+          .get(),
+      )) ?? null,
+
+    saveNote: (id: string, note: string) =>
+      write('fuelMaps', (orm) =>
+        orm.update(mapVersions).set({ note }).where(eq(mapVersions.id, id)),
       ),
 
     /** Of the versions with this table: the last written to `serial`, else its own, else the oldest. */
@@ -33,7 +61,7 @@ export function createMapVersionRepository({ read }: QueryRunner) {
             versionNumber: mapVersions.versionNumber,
           })
           .from(mapVersions)
-          .innerJoin(fuelMaps, eq(fuelMaps.id, mapVersions.mapId))
+          .innerJoin(fuelMaps, IS_OWN_MAP)
           .where(eq(mapVersions.tableHash, tableHash))
           .orderBy(
             desc(lastWriteSequence),

@@ -1,4 +1,4 @@
-import { eq, ne } from 'drizzle-orm';
+import { eq, inArray, ne, sql } from 'drizzle-orm';
 import {
   deserializeTrimTable,
   hashSerializedTable,
@@ -6,7 +6,7 @@ import {
   type TrimTable,
 } from '../../domain/fuelMap/trimTable';
 import type { Orm, QueryRunner } from '../database';
-import { trimTables } from '../schema';
+import { controllerMaps, mapVersions, sessions, trimTables, writeLog } from '../schema';
 
 /** Stores a valid table, which also repairs a damaged copy of it. Returns its hash. */
 export async function storeTrimTable(orm: Orm, table: TrimTable): Promise<string> {
@@ -21,6 +21,21 @@ export async function storeTrimTable(orm: Orm, table: TrimTable): Promise<string
       setWhere: ne(trimTables.json, json),
     });
   return hash;
+}
+
+/** Deletes the tables that only the versions of `mapId` refer to. */
+export async function deleteExclusiveTables(orm: Orm, mapId: string): Promise<void> {
+  const otherReferences = [
+    writeLog.valueBefore,
+    writeLog.valueAfter,
+    writeLog.valueReadBack,
+    sessions.tableHash,
+    controllerMaps.lastReadHash,
+  ].map((column) => sql` except select ${column} from ${column.table}`);
+  const selectVersions = sql`select ${mapVersions.tableHash} from ${mapVersions}`;
+  const exclusiveHashes = sql`(${selectVersions} where ${eq(mapVersions.mapId, mapId)}
+    except ${selectVersions} where ${ne(mapVersions.mapId, mapId)}${sql.join(otherReferences)})`;
+  await orm.delete(trimTables).where(inArray(trimTables.hash, exclusiveHashes));
 }
 
 /** Null if the row is absent or damaged. */

@@ -26,6 +26,15 @@ export function createWriteLogRepository({ read, write }: QueryRunner) {
   return {
     findLatest: (target: WriteTarget) => findLatest(target),
 
+    find: (entry: WriteLogEntry) => findLatest(entry, eq(writeLog.id, entry.id)),
+
+    hasVerifiedValue: async (target: WriteTarget, value: string) =>
+      (await findLatest(
+        target,
+        eq(writeLog.outcome, 'verified'),
+        eq(writeLog.valueReadBack, value),
+      )) !== null,
+
     /** The latest entry that has, or may have, changed the controller. */
     findLatestChange: (target: WriteTarget) =>
       findLatest(target, ne(writeLog.outcome, 'unchanged')),

@@ -1,6 +1,7 @@
 import type { TrimTable } from './trimTable';
 
 export const MAX_MAP_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 120;
 
 /** A map at its latest version, without the table. */
 export interface FuelMapHeader {
@@ -57,9 +58,22 @@ export function getVersionLabel({
   return { mapId: id, mapName: name, versionId, versionNumber };
 }
 
+/** A stored table, under the name by which the rider reached it. */
+export interface TableReference {
+  tableHash: string;
+  name: string;
+  /** Null if it was never a version of a map. */
+  versionId: string | null;
+}
+
+/** "Street, version 2". A backup from format version 2 has no `versionNumber`. */
+export function formatVersionName(mapName: string, versionNumber: number | null): string {
+  return versionNumber === null ? mapName : `${mapName}, version ${versionNumber}`;
+}
+
 /** The map to write: the editor's draft, a saved map, any stored table, or the previous map. */
 export type MapWriteSource =
   | { source: 'editor' }
   | { source: 'library'; mapId: string }
-  | { source: 'table'; tableHash: string }
+  | { source: 'table'; tableHash: string; versionId?: string | null }
   | { source: 'previous' };

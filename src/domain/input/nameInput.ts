@@ -16,6 +16,12 @@ export function parseNameInput(text: string, maxLength: number): InputResult<str
   return acceptInput(name);
 }
 
+/** Ignores case. */
+export function isNameInUse(name: string, existingNames: string[]): boolean {
+  const foldName = (text: string) => text.normalize().toLowerCase();
+  return existingNames.map(foldName).includes(foldName(name));
+}
+
 /**
  * Builds `baseName + suffix`, with a number appended if that name is in `existingNames`.
  * `baseName` is truncated so that the result has at most `maxLength` code points.
@@ -30,6 +36,6 @@ export function createUniqueName(
     const fullSuffix = sequenceNumber === 1 ? suffix : `${suffix} (${sequenceNumber})`;
     const baseCodePoints = Array.from(baseName).slice(0, maxLength - fullSuffix.length);
     const name = baseCodePoints.join('').trimEnd() + fullSuffix;
-    if (!existingNames.includes(name)) return name;
+    if (!isNameInUse(name, existingNames)) return name;
   }
 }

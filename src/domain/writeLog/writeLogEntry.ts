@@ -61,7 +61,7 @@ export function determineOutcome(
   if (valueAfter === null) return 'unconfirmed';
   if (valueReadBack !== valueAfter && valueReadBack !== valueBefore) return 'corrupted';
   if (reply !== null && reply !== 'ok' && !REFUSAL_CODES.includes(reply)) return 'unconfirmed';
-  if (reply === 'ok' && valueReadBack === valueAfter) return 'verified';
-  if (valueReadBack === valueBefore) return 'unchanged';
-  return reply === null && !isReplyRequired ? 'verified' : 'unconfirmed';
+  const isAccepted = reply === 'ok' || (reply === null && !isReplyRequired);
+  if (isAccepted && valueReadBack === valueAfter) return 'verified';
+  return valueReadBack === valueBefore ? 'unchanged' : 'unconfirmed';
 }

@@ -6,15 +6,19 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useEngineWarnings } from '../../hooks/useTelemetry';
 import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
 import { useDeviceSummary } from './useDeviceSummary';
+import { useInstalledMapName } from './useInstalledMapName';
 import { WarningBanner } from './WarningBanner';
 
 /** A warning replaces the controller's name, so that no instrument moves when it appears. */
 function TitleOrWarning() {
   const device = useDeviceSummary();
+  const mapName = useInstalledMapName();
   const warnings = useEngineWarnings();
   if (warnings.length > 0) return <WarningBanner warnings={warnings} />;
   if (!device) return <ScreenHeader title="Dashboard" />;
-  return <ScreenHeader title={device.name} subtitle={`Firmware ${device.firmwareVersion}`} />;
+  return (
+    <ScreenHeader title={device.name} subtitle={mapName ?? `Firmware ${device.firmwareVersion}`} />
+  );
 }
 
 /** In landscape it holds Record too, which leaves the whole height to the instruments. */

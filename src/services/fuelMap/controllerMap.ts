@@ -43,8 +43,8 @@ export interface ControllerMap {
   /** Sends `readMap`, then updates the store and the write log. */
   read: () => Promise<ControllerMapReading>;
   /**
-   * Commits `beginWrite`, clears the last read map, then sends `writeMap`. Rejects only if nothing
-   * was sent. Despite a `sendError`, the controller may hold `table`.
+   * Commits `beginWrite` with the last reading, clears that reading, then sends `writeMap`. Rejects
+   * only if nothing was sent. Despite a `sendError`, the controller may hold `table`.
    */
   send: (
     table: TrimTable,
@@ -62,6 +62,8 @@ export async function loadControllerMap(
   const { controllerMaps } = services.repositories;
   const store = createStore<ControllerMapState>(() => ({ lastRead: null }));
   let isSending = false;
+  /** Stores the last reading. Null once that has committed. */
+  let uncommittedTask: ((transaction: Transaction) => Promise<void>) | null = null;
 
   const clearLastRead = () => store.setState({ lastRead: null });
 
@@ -95,9 +97,14 @@ export async function loadControllerMap(
     // A read that was queued ahead of `writeMap` returns the table that is being replaced.
     if (isSending) return { table, hash, violation };
 
-    const commit = runTransaction((transaction) =>
-      storeReading(transaction, controller, violation ? null : table),
-    );
+    const storeTask = (transaction: Transaction) => {
+      transaction.onCommit(() => {
+        if (uncommittedTask === storeTask) uncommittedTask = null;
+      });
+      return storeReading(transaction, controller, violation ? null : table);
+    };
+    uncommittedTask = storeTask;
+    const commit = runTransaction(storeTask);
     commit.catch(backgroundErrors.emit);
     store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
     return { table, hash, violation, commit };
@@ -108,7 +115,9 @@ export async function loadControllerMap(
     scope.assertStillAllowed();
     isSending = true;
     try {
+      const storeLastReading = uncommittedTask;
       const entry = await runTransaction(async (transaction) => {
+        await storeLastReading?.(transaction);
         await transaction.controllerMaps.setLastReadHash(scope.controller.serial, null);
         return beginWrite(transaction);
       });

@@ -1,8 +1,10 @@
 import type { MapWriteSource } from '../../domain/fuelMap/fuelMap';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { loadControllerMap } from './controllerMap';
+import { loadLibraryOverview } from './libraryOverview';
 import { createMapEditor } from './mapEditor';
 import { createMapFiles } from './mapFiles';
+import { createMapHistory } from './mapHistory';
 import { createMapLibrary } from './mapLibrary';
 import { createMapVersioning } from './mapVersioning';
 import { createWriteWorkflow } from './write/writeWorkflow';
@@ -11,14 +13,18 @@ export async function createFuelMapServices(services: EcuServices) {
   const versioning = createMapVersioning(services);
   const controllerMap = await loadControllerMap(services, versioning);
   const mapLibrary = createMapLibrary(services, controllerMap, versioning);
+  const mapHistory = createMapHistory(services);
   const mapServices = {
     controllerMap,
+    mapHistory,
     mapLibrary,
     mapEditor: createMapEditor(services, versioning),
   };
   return {
     ...mapServices,
     mapFiles: createMapFiles(services.files, mapLibrary),
+    loadLibraryOverview: (serial: string | null) =>
+      loadLibraryOverview(services, mapHistory, serial),
     createWriteWorkflow: (request: MapWriteSource) =>
       createWriteWorkflow({ ...services, ...mapServices }, request),
   };

@@ -6,7 +6,6 @@ import {
 } from '../../domain/fuelMap/fuelMap';
 import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import { AppError } from '../../utils/appError';
-import { formatShortDateTime } from '../../utils/format';
 import type { EcuServices } from '../ecu/createEcuServices';
 import type { ControllerMap } from './controllerMap';
 import type { MapVersioning, NewMap } from './mapVersioning';
@@ -19,6 +18,7 @@ export interface MapLibrary {
   find: (mapId: string) => Promise<FuelMap | null>;
   /** The version that a table of the controller `serial` is known as. */
   findLabel: (serial: string, tableHash: string) => Promise<VersionLabel | null>;
+  /** Rejects if another map has `name`. */
   rename: (mapId: string, name: string) => Promise<unknown>;
   delete: (mapId: string) => Promise<unknown>;
   /** Adds the controller's map to the library. */
@@ -33,8 +33,8 @@ export function createMapLibrary(
   controllerMap: ControllerMap,
   versioning: MapVersioning,
 ): MapLibrary {
-  const { guards, clock, preferences, runTransaction } = services;
-  const { fuelMaps, mapVersions } = services.repositories;
+  const { guards, preferences, runTransaction } = services;
+  const { fuelMaps, mapVersions, writeHistory } = services.repositories;
 
   const insertMap = (newMap: NewMap) =>
     runTransaction((transaction) => versioning.insertMap(transaction, newMap));
@@ -42,8 +42,15 @@ export function createMapLibrary(
   return {
     list: fuelMaps.list,
     findLabel: mapVersions.findLabel,
-    rename: fuelMaps.rename,
     delete: fuelMaps.delete,
+
+    rename: (mapId, name) =>
+      runTransaction(async (transaction) => {
+        // Maps from format version 2 can share a name, and may keep it.
+        if ((await transaction.fuelMaps.find(mapId))?.name === name) return;
+        await versioning.assertNameUnused(transaction, name, mapId);
+        await transaction.fuelMaps.rename(mapId, name);
+      }),
 
     async find(mapId) {
       const fuelMap = await fuelMaps.find(mapId);
@@ -56,18 +63,20 @@ export function createMapLibrary(
 
     async readFromController() {
       const { serial, name } = guards.assertAllowed('read');
-      const { table, violation } = await controllerMap.read();
+      const { table, hash, violation } = await controllerMap.read();
       if (violation) {
         throw new AppError(`readMap returned an invalid table at ${violation.path.join('.')}`, {
           title: 'The controller’s map is invalid',
           detail: `${violation.message} Write a saved map to replace it.`,
         });
       }
+      const isCorrupted = (await writeHistory.listCorruptedHashes(hash)).length > 0;
       return insertMap({
         table,
         serial,
         source: 'ecu',
-        baseName: `ECU map ${formatShortDateTime(clock.getWallMs())}`,
+        // The name carries the mark into the editor, copies and exported files.
+        baseName: isCorrupted ? 'Damaged ECU map' : 'ECU map',
         note: `Read from ${name}`,
       });
     },

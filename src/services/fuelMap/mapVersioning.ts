@@ -7,7 +7,7 @@ import {
   type TrimTable,
 } from '../../domain/fuelMap/trimTable';
 import { findTrimTableViolation } from '../../domain/fuelMap/trimTableRules';
-import { createUniqueName } from '../../domain/input/nameInput';
+import { createUniqueName, isNameInUse } from '../../domain/input/nameInput';
 import { getIsoDateTime } from '../../platform/clock';
 import { AppError } from '../../utils/appError';
 import { formatCount } from '../../utils/format';
@@ -32,6 +32,8 @@ interface MapEdits {
 
 /** Adds maps and versions within the caller's transaction. It stores no invalid table. */
 export interface MapVersioning {
+  /** Rejects if a map other than `ownMapId` has `name`, ignoring case. */
+  assertNameUnused: (transaction: Transaction, name: string, ownMapId?: string) => Promise<void>;
   insertMap: (transaction: Transaction, newMap: NewMap) => Promise<FuelMap>;
   /** Adds a version; for an Original, a new map. A deleted map is created again. */
   saveEdits: (transaction: Transaction, edits: MapEdits) => Promise<FuelMap>;
@@ -55,13 +57,16 @@ export function createMapVersioning({ clock, createUuid }: ServiceContext): MapV
     };
   }
 
-  const insertMap: MapVersioning['insertMap'] = async ({ fuelMaps }, newMap) => {
-    const { table, serial, source, baseName, nameSuffix = '', note, isOriginal = false } = newMap;
+  const findUnusedName = async ({ fuelMaps }: Transaction, baseName: string, suffix = '') =>
+    createUniqueName(baseName, suffix, await fuelMaps.listNames(), MAX_MAP_NAME_LENGTH);
+
+  const insertMap: MapVersioning['insertMap'] = async (transaction, newMap) => {
+    const { table, serial, source, baseName, nameSuffix, note, isOriginal = false } = newMap;
     const version = createVersionFields(table, 1);
     const fuelMap: FuelMap = {
       ...version,
       id: createUuid(),
-      name: createUniqueName(baseName, nameSuffix, await fuelMaps.listNames(), MAX_MAP_NAME_LENGTH),
+      name: await findUnusedName(transaction, baseName, nameSuffix),
       serial,
       source,
       isOriginal,
@@ -69,12 +74,20 @@ export function createMapVersioning({ clock, createUuid }: ServiceContext): MapV
       lastWrittenAt: null,
       ecuHash: source === 'ecu' ? version.tableHash : null,
     };
-    await fuelMaps.saveVersion(fuelMap, note);
+    await transaction.fuelMaps.saveVersion(fuelMap, note);
     return fuelMap;
   };
 
   return {
     insertMap,
+
+    async assertNameUnused({ fuelMaps }, name, ownMapId) {
+      if (!isNameInUse(name, await fuelMaps.listNames(ownMapId))) return;
+      throw new AppError('name equals that of another map', {
+        title: 'A map already has this name',
+        detail: 'Choose another.',
+      });
+    },
 
     async saveEdits(transaction, { savedMap, cells, sourceName }) {
       const table = { ...savedMap, cells };
@@ -93,7 +106,7 @@ export function createMapVersioning({ clock, createUuid }: ServiceContext): MapV
 
       const storedMap = await transaction.fuelMaps.find(savedMap.id);
       const fuelMap: FuelMap = {
-        ...(storedMap ?? savedMap),
+        ...(storedMap ?? { ...savedMap, name: await findUnusedName(transaction, savedMap.name) }),
         ...createVersionFields(table, (storedMap?.versionNumber ?? 0) + 1),
         source: 'edited',
       };

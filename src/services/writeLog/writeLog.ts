@@ -75,6 +75,20 @@ export function createWriteLog(context: ServiceContext): WriteLog {
     return { ...entry, ...settlement };
   }
 
+  /** After an unverified write, a value that nobody chose may be what a failed flash write left. */
+  async function isTrustedValue(
+    { writeLog }: Transaction,
+    target: WriteTarget,
+    value: string | null,
+  ) {
+    const latestChange = await writeLog.findLatestChange(target);
+    if (!latestChange || latestChange.outcome === 'verified') return true;
+    return (
+      value !== null &&
+      (value === latestChange.valueAfter || writeLog.hasVerifiedValue(target, value))
+    );
+  }
+
   const recordReading: WriteLog['recordReading'] = async (transaction, target, value) => {
     const latestEntry = await transaction.writeLog.findLatest(target);
     if (latestEntry?.outcome === 'pending') return settleEntry(transaction, latestEntry, value);
@@ -87,7 +101,7 @@ export function createWriteLog(context: ServiceContext): WriteLog {
       valueBefore,
       valueAfter: value,
       valueReadBack: value,
-      outcome: 'verified',
+      outcome: (await isTrustedValue(transaction, target, value)) ? 'verified' : 'unconfirmed',
       isUnseen: valueBefore !== null,
     });
   };

@@ -27,8 +27,8 @@ test('each read adds a map, with the engine running too', async () => {
 
   const expectedFields = { ...FACTORY_TABLE, source: 'ecu', ecuHash: hashTrimTable(FACTORY_TABLE) };
   expect(await listMaps(app)).toMatchObject([
-    { ...expectedFields, name: 'ECU map 7 Jan, 14:32 (2)' },
-    { ...expectedFields, name: 'ECU map 7 Jan, 14:32' },
+    { ...expectedFields, name: 'ECU map (2)' },
+    { ...expectedFields, name: 'ECU map' },
     { ...expectedFields, name: 'Original' },
   ]);
 });
@@ -94,7 +94,7 @@ test('a duplicate is editable and has no history', async () => {
   const duplicate = await app.services.mapLibrary.duplicateMap(await readMap(app));
   expect(duplicate).toMatchObject({
     ...FACTORY_TABLE,
-    name: 'ECU map 7 Jan, 14:32 copy',
+    name: 'ECU map copy',
     source: 'edited',
     ecuHash: null,
   });

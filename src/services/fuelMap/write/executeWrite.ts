@@ -1,9 +1,11 @@
+import pick from 'lodash/pick';
 import type { Transaction } from '../../../db/createRepositories';
 import { getVersionLabel, type MapWriteSource } from '../../../domain/fuelMap/fuelMap';
 import { determineOutcome } from '../../../domain/writeLog/writeLogEntry';
 import { AppError, getUserMessage } from '../../../utils/appError';
 import { assertSameConnection } from '../../guards/assertSameConnection';
 import type { GuardScope } from '../../guards/guards';
+import { deriveOutcome } from './deriveOutcome';
 import type { WriteOutcome, WriteProgress, WriteReview } from './mapWriteStore';
 import type { WriteServices } from './writeServices';
 
@@ -31,43 +33,41 @@ export async function executeWrite(
   scope: GuardScope,
 ): Promise<WriteOutcome> {
   const { controller, table, replaced } = review;
-  const target = { serial: controller.serial, subject: 'map' } as const;
   const valueBefore = replaced.isValid ? replaced.hash : null;
   const { lastRead } = controllerMap.store.getState();
   assertSameConnection(scope.controller, controller);
   assertReviewedHash('last read map', lastRead?.hash ?? null, valueBefore);
 
-  async function beginWrite(transaction: Transaction) {
-    if (replaced.isValid) await transaction.trimTables.save(replaced.table);
-    const valueAfter = await transaction.trimTables.save(table);
-    let { label } = review;
+  /** Stores the table. Returns the label of its version, which for the editor's may be a new one. */
+  async function saveTable(transaction: Transaction) {
     if (request.source === 'editor') {
       const savedMap = await mapEditor.saveWithin(transaction);
-      assertReviewedHash('saved map', savedMap.tableHash, valueAfter);
-      label = getVersionLabel(savedMap);
+      assertReviewedHash('saved map', savedMap.tableHash, review.tableHash);
+      if (savedMap.versionId !== review.label?.versionId) return getVersionLabel(savedMap);
     }
+    await transaction.trimTables.save(table);
+    return review.label;
+  }
+
+  async function beginWrite(transaction: Transaction) {
+    const label = await saveTable(transaction);
     transaction.onCommit(() => onProgress({ step: 'send' }));
-    const origin = request.source === 'previous' ? 'restore' : 'write';
     return writeLog.beginWrite(transaction, {
-      ...target,
-      ...label,
-      origin,
+      ...pick(label, ['versionId', 'mapName', 'versionNumber']),
+      serial: controller.serial,
+      subject: 'map',
+      origin: request.source === 'previous' ? 'restore' : 'write',
       valueBefore,
-      valueAfter,
+      valueAfter: review.tableHash,
     });
   }
 
   const { entry, sendError } = await controllerMap.send(table, scope, beginWrite);
   onProgress({ step: 'readBack', sendFailure: sendError ? getUserMessage(sendError) : null });
   const reading = await controllerMap.read().catch(() => null);
-  if (!reading) return { isVerified: false, readBack: 'unavailable' };
-  if (reading.hash === entry.valueAfter) {
-    return {
-      isVerified: determineOutcome(entry, reading.hash) === 'verified',
-      readBack: 'written',
-    };
-  }
-  const status = await writeLog.getStatus(target).catch(() => null);
-  const isUnchanged = reading.hash === valueBefore && status?.isUnverified === false;
-  return { isVerified: false, readBack: isUnchanged ? 'previous' : 'other' };
+  if (!reading) return deriveOutcome(writeLog, entry);
+  // The log settles the entry by the same rule, so the result need not wait for that commit.
+  const valueReadBack = reading.violation ? null : reading.hash;
+  const outcome = determineOutcome(entry, valueReadBack);
+  return deriveOutcome(writeLog, { ...entry, valueReadBack, outcome });
 }

@@ -3,16 +3,23 @@ import type { VersionLabel } from '../../../domain/fuelMap/fuelMap';
 import type { TableDiff } from '../../../domain/fuelMap/tableDiff';
 import type { TrimTable } from '../../../domain/fuelMap/trimTable';
 import type { TrimTableViolation } from '../../../domain/fuelMap/trimTableRules';
+import type { WriteLogEntry } from '../../../domain/writeLog/writeLogEntry';
 import type { UserMessage } from '../../../utils/appError';
 import type { ConnectedController } from '../../ecu/connectionStore';
 
-/** What the rider confirms. It is valid only on the connection of `controller`. */
-export interface WriteReview {
-  controller: ConnectedController;
+export interface SourceTable {
+  table: TrimTable;
+  tableHash: string;
+  mapName: string;
   /** Null if no saved map has the table. */
   label: VersionLabel | null;
-  mapName: string;
-  table: TrimTable;
+  /** The controller that the map belongs to, unless it is the connected one. */
+  otherControllerName: string | null;
+}
+
+/** What the rider confirms. It is valid only on the connection of `controller`. */
+export interface WriteReview extends SourceTable {
+  controller: ConnectedController;
   /** The controller's map. An invalid one can be neither compared nor backed up. */
   replaced:
     | { isValid: true; table: TrimTable; hash: string; diff: TableDiff }
@@ -26,6 +33,8 @@ export interface WriteProgress {
 }
 
 export interface WriteOutcome {
+  /** The log entry from which the other fields derive. */
+  entry: WriteLogEntry;
   isVerified: boolean;
   /** Which table the read-back returned. `previous` is the verified one from before the write. */
   readBack: 'written' | 'previous' | 'other' | 'unavailable';

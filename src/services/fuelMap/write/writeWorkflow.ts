@@ -1,9 +1,8 @@
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/gestures';
 import type { MapWriteSource } from '../../../domain/fuelMap/fuelMap';
-import { sleep } from '../../../platform/clock';
 import {
   createMapWriteStore,
   type MapWriteState,
+  type SourceTable,
   type WriteProgress,
   type WriteReview,
 } from './mapWriteStore';
@@ -11,7 +10,9 @@ import type { ConnectedController } from '../../ecu/connectionStore';
 import type { ReadonlyStore } from '../../../store/readonlyStore';
 import { AppError, getUserMessage } from '../../../utils/appError';
 import type { Unsubscribe } from '../../../utils/emitter';
+import { deriveOutcome } from './deriveOutcome';
 import { executeWrite } from './executeWrite';
+import { findSourceTable } from './findSourceTable';
 import { loadReview } from './loadReview';
 import type { WriteServices } from './writeServices';
 
@@ -30,23 +31,29 @@ export function createWriteWorkflow(
   services: WriteServices,
   request: MapWriteSource,
 ): WriteWorkflow {
-  const { guards, connection, clock, phone } = services;
+  const { guards, connection, phone, database, repositories, writeLog, backgroundErrors } =
+    services;
   const store = createMapWriteStore();
   const setState = (state: MapWriteState) => store.setState(state, true);
   let isActive = false;
   /** The pending or completed load of the current review. */
   let reviewLoad: { connectionNumber: number; cancellation: AbortController } | null = null;
+  /** By serial. Once a restore is settled, "previous" is the map that it removed. */
+  const restoreSources = new Map<string, SourceTable | null>();
+
+  async function findSource(serial: string) {
+    const source = restoreSources.get(serial) ?? (await findSourceTable(services, request, serial));
+    if (request.source === 'previous') restoreSources.set(serial, source);
+    return source;
+  }
 
   async function loadReviewState(controller: ConnectedController, signal: AbortSignal) {
-    const [state] = await Promise.all([
-      loadReview(services, request, controller).then<MapWriteState, MapWriteState>(
-        (review) => ({ status: 'reviewing', review }),
-        (error: unknown) => ({ status: 'reviewFailed', error }),
-      ),
-      // The confirming button appears where Write or Retry was, so a double tap must end first.
-      sleep(clock, DOUBLE_TAP_INTERVAL_MS, signal),
-    ]);
-    if (!signal.aborted) setState(state);
+    try {
+      const review = await loadReview(services, findSource(controller.serial), controller);
+      if (!signal.aborted) setState({ status: 'reviewing', review });
+    } catch (error) {
+      if (!signal.aborted) setState({ status: 'reviewFailed', error });
+    }
   }
 
   function cancelReviewLoad() {
@@ -101,16 +108,30 @@ export function createWriteWorkflow(
     phone.playHaptic(outcome.isVerified ? 'success' : 'rejection');
   }
 
+  /** A later read, such as that of a reconnection, settles a write whose own read-back failed. */
+  async function refreshPendingOutcome() {
+    const state = store.getState();
+    if (state.status !== 'finished' || state.outcome.entry.outcome !== 'pending') return;
+    const entry = await repositories.writeLog.find(state.outcome.entry);
+    if (!entry || entry.outcome === 'pending') return;
+    const outcome = await deriveOutcome(writeLog, entry);
+    if (store.getState() === state) setState({ ...state, outcome });
+  }
+
   return {
     store,
     confirm,
     start() {
-      const unsubscribe = guards.onInputChange(synchronizeReview);
+      const unsubscribeFromGuards = guards.onInputChange(synchronizeReview);
+      const unsubscribeFromLog = database.onChange((entityName) => {
+        if (entityName === 'writeLog') refreshPendingOutcome().catch(backgroundErrors.emit);
+      });
       isActive = true;
       synchronizeReview();
       return () => {
         isActive = false;
-        unsubscribe();
+        unsubscribeFromGuards();
+        unsubscribeFromLog();
         cancelReviewLoad();
       };
     },

@@ -114,6 +114,8 @@ export const mapVersions = sqliteTable(
 /** The unsaved edits of a map's latest version. */
 export const mapDrafts = sqliteTable('map_drafts', {
   mapId: defineMapId().primaryKey(),
+  /** The saved table that was edited. The draft is outdated once the map has another. */
+  baseTableHash: text().notNull(),
   /** JSON text. */
   cells: text().notNull(),
   /** The sessions whose suggestion the edits include, for the note of the next version. */

@@ -73,6 +73,7 @@ CREATE TABLE `log_entries` (
 --> statement-breakpoint
 CREATE TABLE `map_drafts` (
 	`map_id` text PRIMARY KEY NOT NULL,
+	`base_table_hash` text NOT NULL,
 	`cells` text NOT NULL,
 	`source_name` text,
 	`updated_at` text NOT NULL,

@@ -6,3 +6,4 @@ import m0001 from './0001_row_targets.sql';
 import m0002 from './0002_versions_and_write_log.sql';
 
 export default { journal, migrations: { m0000, m0001, m0002 } };
+// cache key 5e34b0e1

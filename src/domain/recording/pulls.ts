@@ -4,9 +4,9 @@ import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
+import { getSensorDelayMs } from '../engine/sensorDelay';
 import {
   createOperatingPointHistory,
-  getSensorDelayMs,
   type OperatingPoint,
 } from '../trimSuggestion/operatingPointHistory';
 import type { Condenser, SampleReducer } from './condenser';

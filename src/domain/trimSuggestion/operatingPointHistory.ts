@@ -1,14 +1,10 @@
-import clamp from 'lodash/clamp';
-import { PAIRING_GAP_THRESHOLD_MS, SENSOR_DELAY, TRANSIENT } from './thresholds';
+import { MAX_SENSOR_DELAY_MS } from '../engine/sensorDelay';
+import { PAIRING_GAP_THRESHOLD_MS, TRANSIENT } from './thresholds';
 
 export interface OperatingPoint {
   t: number;
   rpm: number;
   tpsPct: number;
-}
-
-export function getSensorDelayMs(rpm: number): number {
-  return clamp(SENSOR_DELAY.rpmMilliseconds / rpm, SENSOR_DELAY.minMs, SENSOR_DELAY.maxMs);
 }
 
 /** The recent operating points of one ride, back to the last gap. */
@@ -20,7 +16,7 @@ export function createOperatingPointHistory() {
       const intervalMs = point.t - (points.at(-1)?.t ?? -Infinity);
       if (intervalMs <= 0 || intervalMs > PAIRING_GAP_THRESHOLD_MS) points = [];
       points.push(point);
-      while ((points[1]?.t ?? Infinity) <= point.t - SENSOR_DELAY.maxMs) points.shift();
+      while ((points[1]?.t ?? Infinity) <= point.t - MAX_SENSOR_DELAY_MS) points.shift();
     },
 
     /** Returns null if `t` is before the history. */

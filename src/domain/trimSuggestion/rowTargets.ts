@@ -25,7 +25,7 @@ export function getDefaultTarget(tpsPct: number): StoredTarget {
  * Interpolates the offset from the default and not the AFR, and never extrapolates, so that the
  * targets of a coarse map cannot flatten the enrichment toward full throttle.
  */
-function interpolateTarget(storedTargets: StoredTarget[], tpsPct: number): StoredTarget {
+export function interpolateTarget(storedTargets: StoredTarget[], tpsPct: number): StoredTarget {
   const tpsPcts = storedTargets.map((target) => target.tpsPct);
   if (tpsPct < Math.min(...tpsPcts) || tpsPct > Math.max(...tpsPcts))
     return getDefaultTarget(tpsPct);

@@ -1,5 +1,6 @@
 import type { Sample } from '../recording/session';
-import { createOperatingPointHistory, getSensorDelayMs } from './operatingPointHistory';
+import { getSensorDelayMs } from '../engine/sensorDelay';
+import { createOperatingPointHistory } from './operatingPointHistory';
 import type { RejectionCounts, RejectionReason } from './rejectionReasons';
 import { AFR_READING, OVERRUN, TRANSIENT } from './thresholds';
 import { createWarmUpCheck } from './warmUpCheck';

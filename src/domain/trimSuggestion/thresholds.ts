@@ -1,8 +1,5 @@
 /** Every tunable value of the trim suggestion. */
 
-/** Exhaust gas reaches the sensor after `rpmMilliseconds / rpm`. */
-export const SENSOR_DELAY = { rpmMilliseconds: 750_000, minMs: 80, maxMs: 600 };
-
 /** A longer interval between samples is a gap. One lost sample at 5 Hz is not. */
 export const PAIRING_GAP_THRESHOLD_MS = 450;
 

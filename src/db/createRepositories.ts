@@ -3,6 +3,7 @@ import { createControllerMapRepository } from './repositories/controllerMapRepos
 import { createDeviceRepository } from './repositories/deviceRepository';
 import { createFuelMapRepository } from './repositories/fuelMapRepository';
 import { createLogEntryRepository } from './repositories/logEntryRepository';
+import { createMapDraftRepository } from './repositories/mapDraftRepository';
 import { createMapVersionRepository } from './repositories/mapVersionRepository';
 import { createPreferencesRepository } from './repositories/preferencesRepository';
 import { createRowTargetRepository } from './repositories/rowTargetRepository';
@@ -35,6 +36,7 @@ export function createRepositories(runner: QueryRunner) {
     devices: createDeviceRepository(runner),
     fuelMaps: createFuelMapRepository(runner),
     logEntries: createLogEntryRepository(runner),
+    mapDrafts: createMapDraftRepository(runner),
     mapVersions: createMapVersionRepository(runner),
     preferences: createPreferencesRepository(runner),
     rowTargets: createRowTargetRepository(runner),

@@ -15,6 +15,7 @@ export type EntityName =
   | 'spoofSettings'
   | 'controllerMaps'
   | 'fuelMaps'
+  | 'mapDrafts'
   | 'trimTables'
   | 'writeLog'
   | 'sessions'

@@ -8,8 +8,6 @@ import {
 } from '../../domain/fuelMap/editing/cellSelection';
 import type { FuelMap } from '../../domain/fuelMap/fuelMap';
 import { getCell, listTrimChanges } from '../../domain/fuelMap/trimTable';
-import { useDialogs } from '../../hooks/useDialogs';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
@@ -26,6 +24,7 @@ import { AdjustSheet } from './sheets/AdjustSheet';
 import { CellSheet } from './sheets/CellSheet';
 import { LayerSwitch } from './tuning/LayerSwitch';
 import { TuningControls } from './tuning/TuningControls';
+import { useDiscardGuard } from './useDiscardGuard';
 
 function describeSaveState({ isOriginal, updatedAt }: FuelMap, unsavedCount: number): string {
   if (unsavedCount > 0) return formatCount(unsavedCount, 'unsaved change');
@@ -35,7 +34,6 @@ function describeSaveState({ isOriginal, updatedAt }: FuelMap, unsavedCount: num
 export function DraftEditor({ draft }: { draft: MapDraft }) {
   const { savedMap, history } = draft;
   const { mapEditor } = useServices();
-  const dialogs = useDialogs();
   const palette = usePalette();
   const mixtureUnit = useChannelUnit('afr');
   const tuning = useTuning((state) => (state.tuning?.draftId === draft.id ? state.tuning : null));
@@ -51,14 +49,10 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
   const [isAdjusting, setIsAdjusting] = useState(false);
   const openAdjustSheet = useCallback(() => setIsAdjusting(true), []);
   const { selection, tool, openCell } = selectionState;
-  const table = { ...savedMap, cells: history.present };
-  const unsavedCount = listTrimChanges(savedMap.cells, history.present).length;
+  const table = { ...savedMap, cells: history.present.cells };
+  const unsavedCount = listTrimChanges(savedMap.cells, history.present.cells).length;
 
-  useLeaveGuard(unsavedCount > 0, () =>
-    dialogs.confirmDiscard(
-      `Your edits to ${formatCount(unsavedCount, 'cell')} have not been saved.`,
-    ),
-  );
+  useDiscardGuard(unsavedCount);
 
   function closeSheet() {
     // A multi-selection is kept for the next operation.
@@ -74,7 +68,7 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
   /** The cells that an undo or redo changes may have been scrolled out of view. */
   function stepHistory(direction: 'undo' | 'redo') {
     mapEditor[direction]();
-    const changes = listTrimChanges(history.present, mapEditor.getEditedMap().cells);
+    const changes = listTrimChanges(history.present.cells, mapEditor.getEditedMap().cells);
     gridRef.current?.revealCells(changes.map(({ position }) => position));
   }
 
@@ -124,7 +118,7 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
             <TuningControls
               tuning={tuning}
               layerName={layerName}
-              cells={history.present}
+              cells={history.present.cells}
               selection={selection}
               onClearSelection={() => dispatch({ type: 'clear' })}
             />

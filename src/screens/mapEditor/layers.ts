@@ -24,7 +24,7 @@ export function createTrimLayer({
   palette,
 }: Pick<LayerInputs, 'draft' | 'palette'>): CellAppearance[][] {
   const getShade = getTrimColorScale(palette);
-  return mapCells(draft.history.present, (trim, position) => ({
+  return mapCells(draft.history.present.cells, (trim, position) => ({
     text: formatSigned(trim),
     shade: getShade(trim),
     isEdited: trim !== getCell(draft.savedMap.cells, position),
@@ -38,8 +38,8 @@ function createSessionLayer(
   { draft, palette, tuning }: LayerInputs,
   describeCell: (cell: SessionCell) => Omit<CellAppearance, 'isEdited'> | null,
 ): CellAppearance[][] {
-  const suggestedCells = applyProposals(draft.history.present, tuning.cellAnalyses);
-  return mapCells(draft.history.present, (trim, position) => {
+  const suggestedCells = applyProposals(draft.history.present.cells, tuning.cellAnalyses);
+  return mapCells(draft.history.present.cells, (trim, position) => {
     const { afr: targetAfr, isEnabled } = getElement(tuning.targets, position.rowIndex);
     const suggestedChange = getCell(suggestedCells, position) - trim;
     const cell = { ...getCell(tuning.cellAnalyses, position), targetAfr, suggestedChange };

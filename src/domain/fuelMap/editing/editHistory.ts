@@ -23,3 +23,14 @@ export function redoEdit<State>(history: EditHistory<State>): EditHistory<State>
   const [next, ...future] = history.future;
   return next === undefined ? history : { ...pushEdit(history, next), future };
 }
+
+export function mapHistory<State>(
+  { past, present, future }: EditHistory<State>,
+  transformState: (state: State) => State,
+): EditHistory<State> {
+  return {
+    past: past.map(transformState),
+    present: transformState(present),
+    future: future.map(transformState),
+  };
+}

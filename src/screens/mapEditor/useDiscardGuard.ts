@@ -1,0 +1,17 @@
+import { useDialogs } from '../../hooks/useDialogs';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { formatCount } from '../../utils/format';
+
+/** Asks before the rider leaves unsaved edits, and deletes their stored copy on confirmation. */
+export function useDiscardGuard(unsavedCount: number): void {
+  const { mapEditor } = useServices();
+  const dialogs = useDialogs();
+  useLeaveGuard(unsavedCount > 0, async () => {
+    const shouldDiscard = await dialogs.confirmDiscard(
+      `Your edits to ${formatCount(unsavedCount, 'cell')} have not been saved.`,
+    );
+    if (shouldDiscard) mapEditor.discardStoredDraft().catch(dialogs.showError);
+    return shouldDiscard;
+  });
+}

@@ -34,6 +34,8 @@ const HABIT_CHOICES: Choice[] = [
 
 const CHOICES: Choice[] = [
   ['firmwareVersion', 'Firmware, from the next connection', ['0.4.0', '0.41.0', '0.42.0']],
+  ['updateEffect', 'Effect of a firmware update', ['none', 'reset', 'newGrid']],
+  ['bootDurationMs', 'Reboot time, ms', [1500, 30_000, 75_000]],
   ['telemetryRateHz', 'Telemetry rate, Hz', [2, 5, 10, 20, 50, 200]],
   ['mtu', 'MTU', [23, 185, 247]],
   ['connectionIntervalMs', 'Connection interval, ms', [7.5, 15, 30, 50]],

@@ -8,6 +8,7 @@ import {
   createCommandProcessor,
   type CommandFrame,
 } from './controller/commandProcessor';
+import { applyUpdate } from './controller/firmwareCommands';
 import { createSensors } from './controller/sensors';
 import { createTelemetryStream } from './controller/telemetryStream';
 import { parseReplayCsv } from './engine/csvReplay';
@@ -19,9 +20,8 @@ import { createSimulatedBluetoothAccess, getAvailability } from './radio/simulat
 import { createSimulatedTransport } from './radio/simulatedTransport';
 import { createRandom } from './random';
 
-/** From the reply to `fwEnd` until the controller resets, and from then until it advertises. */
+/** From the reply to `fwEnd` until the controller resets. */
 const RESET_DELAY_MS = 200;
-const BOOT_DURATION_MS = 1500;
 const SKIP_PAUSE_MS = 20;
 
 export interface SimulatorConfig {
@@ -44,15 +44,15 @@ export function createSimulator({ clock, seed, initialOptions, engineConfig }: S
   let bootEndMs = -Infinity;
 
   function installFirmware(firmwareVersion: string) {
-    bootEndMs = clock.getMonotonicMs() + RESET_DELAY_MS + BOOT_DURATION_MS;
+    bootEndMs = clock.getMonotonicMs() + RESET_DELAY_MS + options.getState().bootDurationMs;
     clock.startTimer(RESET_DELAY_MS, () => {
-      if (!options.getState().shouldCorruptWrites) options.setState({ firmwareVersion });
+      if (!options.getState().shouldCorruptWrites) applyUpdate(options, firmwareVersion);
       reboot();
     });
   }
 
   function reboot() {
-    bootEndMs = clock.getMonotonicMs() + BOOT_DURATION_MS;
+    bootEndMs = clock.getMonotonicMs() + options.getState().bootDurationMs;
     activeRadio?.drop();
     sensors.setUptimeMs(0);
   }

@@ -26,6 +26,10 @@ export interface SimulatorOptions extends EngineHabits {
   trimTable: TrimTable;
   tpsCalibration: TpsRange | null;
   spoofSettings: SpoofSettings;
+  /** `reset` erases map, calibration and spoof settings; `newGrid` leaves an empty 12 × 8 map. */
+  updateEffect: 'none' | 'reset' | 'newGrid';
+  /** From a reset until the controller advertises again. */
+  bootDurationMs: number;
 
   telemetryRateHz: number;
   /** False omits `uptimeMs` and `batteryV` from `tele` frames. */
@@ -94,6 +98,8 @@ export const DEFAULT_OPTIONS: SimulatorOptions = {
   trimTable: createFactoryTrimTable(),
   tpsCalibration: THROTTLE_SENSOR_RANGE,
   spoofSettings: { enabled: false, throttleCap: 80, rpmCorrection: [] },
+  updateEffect: 'none',
+  bootDurationMs: 1500,
   telemetryRateHz: 20,
   hasOptionalFields: true,
   mtu: 247,

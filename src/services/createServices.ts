@@ -11,6 +11,7 @@ import type { ServiceContext } from './serviceContext';
 import { createSettingsService } from './settings/settingsService';
 import { createTpsServices } from './tps/createTpsServices';
 import { createSessionTuner } from './tuning/sessionTuner';
+import { createControllerChecks } from './writeLog/controllerChecks';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
@@ -22,6 +23,7 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
     ...recordingServices,
     sessionTuner: createSessionTuner(coreServices),
     ...createTpsServices(coreServices),
+    controllerChecks: createControllerChecks(coreServices),
     firmwareUpdater: createFirmwareUpdater(coreServices),
     settings: createSettingsService({ ...coreServices, ...recordingServices }, log),
   };

@@ -11,6 +11,7 @@ export function pickScreenServices(services: Services) {
       'bluetooth',
       'calibrationWizard',
       'clock',
+      'controllerChecks',
       'controllerRegistry',
       'createWriteWorkflow',
       'diagnostics',

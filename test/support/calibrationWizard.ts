@@ -15,9 +15,11 @@ export async function startWizard(options: Partial<SimulatorOptions> = {}) {
     await app.time.advance(2000);
   }
 
+  const captureReading = () => app.time.waitFor(wizard.capture());
+
   async function captureThrottle(tpsRaw: number) {
     await holdThrottle(tpsRaw);
-    wizard.capture();
+    await captureReading();
   }
 
   const writeCalibration = () => app.time.waitFor(wizard.write());
@@ -29,6 +31,7 @@ export async function startWizard(options: Partial<SimulatorOptions> = {}) {
     wizard,
     setThrottle,
     holdThrottle,
+    captureReading,
     captureThrottle,
     writeCalibration,
     getStep,

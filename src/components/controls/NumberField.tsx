@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import {
+  isBlankNumberInput,
   preserveInputSign,
   toggleInputSign,
   type NumberRule,
@@ -16,22 +17,40 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'leading' | 'trailing'> 
   unitSymbol?: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** For a form that stays open after it is submitted. Each submission completes the number. */
+  submitCount?: number;
+  /** Focuses the field at a submission, which scrolls it into view. */
+  isFirstError?: boolean;
 }
 
-export function NumberField({ rule, unitSymbol, style, ...fieldProps }: NumberFieldProps) {
+export function NumberField(props: NumberFieldProps) {
+  const { rule, unitSymbol, submitCount = 0, isFirstError, style, ...fieldProps } = props;
   const { label, value, onChangeText } = fieldProps;
-  const [toggledText, setToggledText] = useState<string | null>(null);
+  const inputRef = useRef<TextInput>(null);
+  /** Describes the number that is being entered. `signedText` is set if ± came before its digits. */
+  const entryRef = useRef<{ submitCount: number; hasDigits?: boolean; signedText?: string }>({
+    submitCount,
+  });
+
+  const completeEntry = useEffectEvent(() => {
+    entryRef.current = { submitCount };
+    if (isFirstError) inputRef.current?.focus();
+  });
+  useEffect(() => {
+    if (submitCount !== entryRef.current.submitCount) completeEntry();
+  }, [submitCount]);
 
   function toggleSign() {
     const text = toggleInputSign(value);
-    setToggledText(text);
+    if (!entryRef.current.hasDigits) entryRef.current.signedText = text;
     onChangeText(text);
   }
 
-  /** Focus selects the whole text, so the first digit would replace a sign that was just chosen. */
+  /** Focus selects the whole text, so the first digit would replace a sign that was chosen for it. */
   function handleChangeText(text: string) {
-    setToggledText(null);
-    onChangeText(value === toggledText ? preserveInputSign(value, text) : text);
+    const isSignPending = value === entryRef.current.signedText;
+    entryRef.current = { submitCount, hasDigits: !isBlankNumberInput(text) };
+    onChangeText(isSignPending ? preserveInputSign(value, text) : text);
   }
 
   // The iOS number pads have no minus key.
@@ -40,6 +59,7 @@ export function NumberField({ rule, unitSymbol, style, ...fieldProps }: NumberFi
   );
   return (
     <TextField
+      ref={inputRef}
       inputMode={rule.decimalPlaces > 0 ? 'decimal' : 'numeric'}
       selectTextOnFocus
       leading={signButton}
@@ -52,5 +72,5 @@ export function NumberField({ rule, unitSymbol, style, ...fieldProps }: NumberFi
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily: FONT_FAMILIES.mono, fontSize: 18 },
+  input: { fontFamily: FONT_FAMILIES.mono, fontSize: 18, paddingHorizontal: 8 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { CONTROL_RADIUS } from '../../theme/metrics';
 import { createThemedStyles, usePalette } from '../../theme/paletteContext';
@@ -6,6 +6,7 @@ import { FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../text/AppText';
 
 export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   /** For a field under a column heading. `label` remains its accessible name. */
   isLabelHidden?: boolean;

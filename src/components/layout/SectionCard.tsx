@@ -25,6 +25,6 @@ export function SectionCard({ title, status, children }: SectionCardProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 26 },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, minHeight: 26 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

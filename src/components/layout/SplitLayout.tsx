@@ -10,16 +10,21 @@ interface SplitLayoutProps {
   /** Makes the layout fill its parent's height. In portrait, this section takes the spare height. */
   growingSection?: SectionName;
   minHeight?: number;
+  /** In landscape, the width of the trailing section relative to the leading one. */
+  trailingFlex?: number;
   /** The trailing section. */
   children: ReactNode;
 }
 
 /** Puts `leading` above `children` or, in landscape, beside them. Rotating remounts neither. */
-export function SplitLayout({ leading, growingSection, minHeight, children }: SplitLayoutProps) {
+export function SplitLayout(props: SplitLayoutProps) {
+  const { leading, growingSection, minHeight, trailingFlex = 1, children } = props;
   const isLandscape = useIsLandscape();
   const getSectionStyle = (name: SectionName) => [
     styles.stack,
-    isLandscape ? styles.column : name === growingSection && styles.growing,
+    isLandscape
+      ? { flex: name === 'trailing' ? trailingFlex : 1 }
+      : name === growingSection && styles.growing,
   ];
   return (
     <View
@@ -41,6 +46,5 @@ export function SplitLayout({ leading, growingSection, minHeight, children }: Sp
 const styles = StyleSheet.create({
   stack: { gap: CARD_GAP },
   row: { flexDirection: 'row' },
-  column: { flex: 1 },
   growing: { flexGrow: 1 },
 });

@@ -1,21 +1,24 @@
-import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, min, ne, type SQL } from 'drizzle-orm';
 import type { WriteLogEntry, WriteTarget } from '../../domain/writeLog/writeLogEntry';
 import type { QueryRunner } from '../database';
 import { writeLog } from '../schema';
 
 type Settlement = Partial<Pick<WriteLogEntry, 'reply' | 'valueReadBack' | 'outcome'>>;
 
+const IS_VERIFIED = eq(writeLog.outcome, 'verified');
+
+const matchTarget = ({ serial, subject }: WriteTarget) =>
+  and(eq(writeLog.serial, serial), eq(writeLog.subject, subject));
+
+const matchUnseen = (target: WriteTarget) => and(matchTarget(target), eq(writeLog.isUnseen, true));
+
 export function createWriteLogRepository({ read, write }: QueryRunner) {
-  async function findLatest(
-    { serial, subject }: WriteTarget,
-    ...conditions: SQL[]
-  ): Promise<WriteLogEntry | null> {
-    const isTarget = and(eq(writeLog.serial, serial), eq(writeLog.subject, subject));
+  async function findLatest(target: WriteTarget, ...conditions: SQL[]) {
     const entry = await read((orm) =>
       orm
         .select()
         .from(writeLog)
-        .where(and(isTarget, ne(writeLog.origin, 'backup'), ...conditions))
+        .where(and(matchTarget(target), ne(writeLog.origin, 'backup'), ...conditions))
         .orderBy(desc(writeLog.sequence))
         .limit(1)
         .get(),
@@ -29,11 +32,7 @@ export function createWriteLogRepository({ read, write }: QueryRunner) {
     find: (entry: WriteLogEntry) => findLatest(entry, eq(writeLog.id, entry.id)),
 
     hasVerifiedValue: async (target: WriteTarget, value: string) =>
-      (await findLatest(
-        target,
-        eq(writeLog.outcome, 'verified'),
-        eq(writeLog.valueReadBack, value),
-      )) !== null,
+      (await findLatest(target, IS_VERIFIED, eq(writeLog.valueReadBack, value))) !== null,
 
     /** The latest entry that has, or may have, changed the controller. */
     findLatestChange: (target: WriteTarget) =>
@@ -42,9 +41,37 @@ export function createWriteLogRepository({ read, write }: QueryRunner) {
     /** The latest verified value that is neither null nor `excludedValue`. */
     findVerifiedValue: async (target: WriteTarget, excludedValue: string | null) => {
       const isOtherValue = ne(writeLog.valueAfter, excludedValue ?? '');
-      const entry = await findLatest(target, eq(writeLog.outcome, 'verified'), isOtherValue);
+      const entry = await findLatest(target, IS_VERIFIED, isOtherValue);
       return entry?.valueAfter ?? null;
     },
+
+    /** The verified value from before the unseen changes that follow the latest verified write. */
+    findValueBeforeUnseen: async (target: WriteTarget) => {
+      const latestWrite = await findLatest(
+        target,
+        IS_VERIFIED,
+        inArray(writeLog.origin, ['write', 'restore']),
+      );
+      const firstUnseen = await read((orm) =>
+        orm
+          .select({ sequence: min(writeLog.sequence) })
+          .from(writeLog)
+          .where(and(matchUnseen(target), gt(writeLog.sequence, latestWrite?.sequence ?? 0)))
+          .get(),
+      );
+      if (!firstUnseen?.sequence) return null;
+      const entry = await findLatest(
+        target,
+        IS_VERIFIED,
+        lt(writeLog.sequence, firstUnseen.sequence),
+      );
+      return entry?.valueAfter ?? null;
+    },
+
+    markSeen: (target: WriteTarget) =>
+      write('writeLog', (orm) =>
+        orm.update(writeLog).set({ isUnseen: false }).where(matchUnseen(target)),
+      ),
 
     append: (entry: WriteLogEntry) =>
       write('writeLog', (orm) => orm.insert(writeLog).values(entry)),

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import { rejectInput, type InputResult } from '../input/inputResult';
 import { parseNumberInput, type NumberRule } from '../input/numberInput';
 import type { SpoofSettings } from './spoofSettings';
@@ -12,7 +13,7 @@ export const SPOOF_RULES = {
 } satisfies Record<string, NumberRule>;
 
 export interface CorrectionDraft {
-  /** Stays the same when other rows are removed. */
+  /** Stays the same when rows are removed or sorted. */
   id: number;
   rpmText: string;
   offsetText: string;
@@ -33,7 +34,7 @@ export interface ParsedCorrection {
 export interface ParsedSpoofDraft {
   throttleCap: InputResult<number>;
   rows: ParsedCorrection[];
-  /** Null if any field is invalid. */
+  /** With its rows sorted by RPM. Null if any field is invalid. */
   settings: SpoofSettings | null;
 }
 
@@ -54,37 +55,40 @@ export function appendEmptyRow(rows: CorrectionDraft[]): CorrectionDraft[] {
   return [...rows, { id, rpmText: '', offsetText: '' }];
 }
 
-function parseRows(rows: CorrectionDraft[]): ParsedCorrection[] {
-  let previous: { rpm: number; rowNumber: number } | null = null;
+const parseRpm = ({ rpmText }: CorrectionDraft) => parseNumberInput(rpmText, SPOOF_RULES.rpm);
 
-  function parseRpm(rpmText: string, rowNumber: number) {
-    if (rowNumber > MAX_CORRECTION_ROW_COUNT) {
+/** Rows without a valid RPM go last. */
+export function sortRows(rows: CorrectionDraft[]): CorrectionDraft[] {
+  return sortBy(rows, (row) => parseRpm(row).value);
+}
+
+function parseRows(rows: CorrectionDraft[]): ParsedCorrection[] {
+  const usedRpms = new Set<number>();
+
+  function parseUniqueRpm(row: CorrectionDraft, rowIndex: number) {
+    if (rowIndex >= MAX_CORRECTION_ROW_COUNT) {
       return rejectInput(`The table holds up to ${MAX_CORRECTION_ROW_COUNT} rows.`);
     }
-    const result = parseNumberInput(rpmText, SPOOF_RULES.rpm);
+    const result = parseRpm(row);
     if (!result.isValid) return result;
-    if (result.value === previous?.rpm) {
-      return rejectInput(`Row ${previous.rowNumber} already has this RPM.`);
-    }
-    if (previous && result.value < previous.rpm) {
-      return rejectInput(`RPM must ascend. Enter more than ${previous.rpm}.`);
-    }
-    previous = { rpm: result.value, rowNumber };
+    if (usedRpms.has(result.value)) return rejectInput('Another row has this RPM.');
+    usedRpms.add(result.value);
     return result;
   }
 
-  return rows.map(({ rpmText, offsetText }, rowIndex) => ({
-    rpm: parseRpm(rpmText, rowIndex + 1),
-    offsetPct: parseNumberInput(offsetText, SPOOF_RULES.offsetPct),
+  return rows.map((row, rowIndex) => ({
+    rpm: parseUniqueRpm(row, rowIndex),
+    offsetPct: parseNumberInput(row.offsetText, SPOOF_RULES.offsetPct),
   }));
 }
 
 export function parseSpoofDraft(draft: SpoofDraft): ParsedSpoofDraft {
   const throttleCap = parseNumberInput(draft.throttleCapText, SPOOF_RULES.throttleCap);
   const rows = parseRows(draft.rows);
-  const rpmCorrection = rows.flatMap(({ rpm, offsetPct }) =>
+  const validRows = rows.flatMap(({ rpm, offsetPct }) =>
     rpm.isValid && offsetPct.isValid ? [{ rpm: rpm.value, offsetPct: offsetPct.value }] : [],
   );
+  const rpmCorrection = sortBy(validRows, 'rpm');
   const settings =
     throttleCap.isValid && rpmCorrection.length === rows.length
       ? { enabled: draft.enabled, throttleCap: throttleCap.value, rpmCorrection }

@@ -3,11 +3,11 @@ import { UnsupportedFirmwareNotice } from '../../components/connection/Unsupport
 import { RecordButton } from '../../components/recording/RecordButton';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { CheckNotice } from './CheckNotice';
 import { MixtureCard } from './MixtureCard';
 import { RpmGauge } from './RpmGauge';
 import { TemperatureTiles } from './TemperatureTiles';
 import { ThrottleCard } from './ThrottleCard';
-import { UnverifiedWriteNotice } from './UnverifiedWriteNotice';
 
 /** The heights at which the dial has its full size. The links get the rest of the screen. */
 const PREFERRED_HEIGHTS = { portrait: 530, landscape: 240 };
@@ -21,7 +21,7 @@ export function Instruments({ availableHeight }: { availableHeight: number }) {
     <>
       <ConnectionNotice />
       <UnsupportedFirmwareNotice />
-      <UnverifiedWriteNotice />
+      <CheckNotice />
       <RpmGauge />
     </>
   );

@@ -1,18 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/text/AppText';
-import { Button } from '../../components/controls/Button';
 import { LabeledValue } from '../../components/readout/LabeledValue';
 import { LiveBar } from '../../components/readout/LiveBar';
 import { LiveValue } from '../../components/readout/LiveValue';
 import { Readout } from '../../components/readout/Readout';
 import { SectionCard } from '../../components/layout/SectionCard';
+import type { StatusPillProps } from '../../components/text/StatusPill';
 import { COUNTS_SYMBOL } from '../../domain/tps/diagnostics';
 import { THROTTLE_RANGE } from '../../domain/display/gaugeScales';
 import { isCalibrated } from '../../domain/tps/tpsCalibration';
+import { useControllerChecks } from '../../hooks/useControllerChecks';
 import { useTpsCalibration } from '../../hooks/useControllerSettings';
 import { useRawThrottle } from '../../hooks/useRawThrottle';
 import { formatDateTime, formatNumber } from '../../utils/format';
+import { CHECK_PILLS } from './checkPills';
 
 function CountsStat({ label, counts, testID }: { label: string; counts: number; testID: string }) {
   return (
@@ -47,20 +49,22 @@ function describeCalibration(hasCalibration: boolean, capturedAt: string | null)
     : `Made on this phone, ${formatDateTime(capturedAt)}.`;
 }
 
-export function CalibrationCard() {
-  const navigation = useNavigation();
+export function CalibrationCard({ children }: { children: ReactNode }) {
   const { isKnown, range, capturedAt } = useTpsCalibration();
+  const checks = useControllerChecks();
   if (!isKnown) return null;
   const hasCalibration = isCalibrated(range);
+  const check = checks?.find(({ subject }) => subject === 'calibration');
+
+  function getStatus(): StatusPillProps | undefined {
+    if (check?.kind === 'unverified') return CHECK_PILLS.unverified;
+    if (!hasCalibration) return { label: 'uncalibrated', tone: 'warning' };
+    if (check) return CHECK_PILLS.changed;
+    return checks ? { label: 'Calibrated', tone: 'success' } : undefined;
+  }
+
   return (
-    <SectionCard
-      title="Throttle sensor"
-      status={
-        hasCalibration
-          ? { label: 'Calibrated', tone: 'success' }
-          : { label: 'uncalibrated', tone: 'warning' }
-      }
-    >
+    <SectionCard title="Throttle sensor" status={getStatus()}>
       <View style={styles.stats}>
         {hasCalibration ? (
           <LabeledValue style={styles.stat} label="Throttle" unitSymbol="%">
@@ -76,18 +80,14 @@ export function CalibrationCard() {
       </View>
       {hasCalibration && <LiveBar channelKey="tpsPct" range={THROTTLE_RANGE} />}
       <AppText variant="caption" tone="secondary">
-        {describeCalibration(hasCalibration, capturedAt)}
+        {check?.detail ?? describeCalibration(hasCalibration, capturedAt)}
       </AppText>
-      <Button
-        label="Calibrate"
-        variant="primary"
-        onPress={() => navigation.navigate('TpsCalibration')}
-      />
+      {children}
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', gap: 6 },
-  stat: { flex: 1 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  stat: { flex: 1, minWidth: 72 },
 });

@@ -11,6 +11,8 @@ interface CorrectionRowProps extends CorrectionDraft {
   rowNumber: number;
   rpmError?: string;
   offsetError?: string;
+  submitCount: number;
+  hasFirstError: boolean;
   editDraft: SpoofForm['editDraft'];
 }
 
@@ -31,6 +33,7 @@ export function CorrectionHeadings() {
 /** Memoized, so that a keystroke renders one row and not all 32 fields. */
 export const CorrectionRow = memo(function CorrectionRow(props: CorrectionRowProps) {
   const { id, rpmText, offsetText, rowNumber, rpmError, offsetError, editDraft } = props;
+  const { submitCount, hasFirstError } = props;
   const editRow = (changes: Partial<CorrectionDraft>) =>
     editDraft(({ rows }) => ({
       rows: rows.map((row) => (row.id === id ? { ...row, ...changes } : row)),
@@ -45,6 +48,8 @@ export const CorrectionRow = memo(function CorrectionRow(props: CorrectionRowPro
           rule={SPOOF_RULES.rpm}
           value={rpmText}
           errorMessage={rpmError}
+          submitCount={submitCount}
+          isFirstError={hasFirstError && rpmError !== undefined}
           onChangeText={(text) => editRow({ rpmText: text })}
         />
       </View>
@@ -55,6 +60,8 @@ export const CorrectionRow = memo(function CorrectionRow(props: CorrectionRowPro
           rule={SPOOF_RULES.offsetPct}
           value={offsetText}
           errorMessage={offsetError}
+          submitCount={submitCount}
+          isFirstError={hasFirstError && rpmError === undefined}
           onChangeText={(text) => editRow({ offsetText: text })}
         />
       </View>
@@ -67,7 +74,7 @@ export const CorrectionRow = memo(function CorrectionRow(props: CorrectionRowPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
-  rpmColumn: { flex: 2 },
-  offsetColumn: { flex: 3 },
+  rpmColumn: { flex: 5 },
+  offsetColumn: { flex: 9 },
   removeColumn: { width: MIN_TOUCH_SIZE, paddingTop: 2 },
 });

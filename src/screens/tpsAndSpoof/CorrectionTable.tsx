@@ -6,8 +6,9 @@ import { isBlankNumberInput } from '../../domain/input/numberInput';
 import {
   appendEmptyRow,
   MAX_CORRECTION_ROW_COUNT,
+  sortRows,
   type CorrectionDraft,
-  type ParsedCorrection,
+  type ParsedSpoofDraft,
 } from '../../domain/tps/spoofDraft';
 import type { SpoofForm } from './useSpoofForm';
 import { createThemedStyles } from '../../theme/paletteContext';
@@ -16,27 +17,33 @@ import { CorrectionHeadings, CorrectionRow } from './CorrectionRow';
 
 interface CorrectionTableProps {
   rows: CorrectionDraft[];
-  parsedRows: ParsedCorrection[];
+  parsedDraft: ParsedSpoofDraft;
+  submitCount: number;
   shouldFlagEmptyFields: boolean;
   editDraft: SpoofForm['editDraft'];
 }
 
 export function CorrectionTable(props: CorrectionTableProps) {
-  const { rows, parsedRows, shouldFlagEmptyFields, editDraft } = props;
+  const { rows, parsedDraft, submitCount, shouldFlagEmptyFields, editDraft } = props;
   const styles = useStyles();
+  const firstErrorRow =
+    parsedDraft.throttleCap.isValid &&
+    parsedDraft.rows.find(({ rpm, offsetPct }) => !rpm.isValid || !offsetPct.isValid);
 
   const getErrorMessage = (text: string, { message }: InputResult<number>) =>
     shouldFlagEmptyFields || !isBlankNumberInput(text) ? message : undefined;
 
   function renderRow(row: CorrectionDraft, rowIndex: number) {
-    const { rpm, offsetPct } = getElement(parsedRows, rowIndex);
+    const parsedRow = getElement(parsedDraft.rows, rowIndex);
     return (
       <CorrectionRow
         key={row.id}
         {...row}
         rowNumber={rowIndex + 1}
-        rpmError={getErrorMessage(row.rpmText, rpm)}
-        offsetError={getErrorMessage(row.offsetText, offsetPct)}
+        rpmError={getErrorMessage(row.rpmText, parsedRow.rpm)}
+        offsetError={getErrorMessage(row.offsetText, parsedRow.offsetPct)}
+        submitCount={submitCount}
+        hasFirstError={parsedRow === firstErrorRow}
         editDraft={editDraft}
       />
     );
@@ -63,7 +70,7 @@ export function CorrectionTable(props: CorrectionTableProps) {
         label="Add row"
         icon="plus"
         isDisabled={rows.length >= MAX_CORRECTION_ROW_COUNT}
-        onPress={() => editDraft((draft) => ({ rows: appendEmptyRow(draft.rows) }))}
+        onPress={() => editDraft((draft) => ({ rows: appendEmptyRow(sortRows(draft.rows)) }))}
       />
     </View>
   );

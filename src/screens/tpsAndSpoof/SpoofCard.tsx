@@ -4,16 +4,16 @@ import { SectionCard } from '../../components/layout/SectionCard';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { SPOOF_RULES } from '../../domain/tps/spoofDraft';
 import type { SpoofForm } from './useSpoofForm';
+import { CHECK_PILLS } from './checkPills';
 import { CorrectionTable } from './CorrectionTable';
 
 export function SpoofCard({ form }: { form: SpoofForm }) {
-  const { draft, parsedDraft, hasChanges, wasSubmitRejected, editDraft } = form;
+  const { draft, parsedDraft, hasChanges, check, submitCount, writeState, editDraft } = form;
   if (!draft || !parsedDraft) return null;
+  const editedPill = hasChanges ? ({ label: 'Edited', tone: 'warning' } as const) : undefined;
   return (
-    <SectionCard
-      title="Spoof"
-      status={hasChanges ? { label: 'Edited', tone: 'warning' } : undefined}
-    >
+    <SectionCard title="Spoof" status={check ? CHECK_PILLS[check.kind] : editedPill}>
+      {check && !writeState.failure && <AppText variant="caption">{check.detail}</AppText>}
       <SwitchRow
         label="Spoofing enabled"
         isOn={draft.enabled}
@@ -26,6 +26,8 @@ export function SpoofCard({ form }: { form: SpoofForm }) {
         unitSymbol="%"
         value={draft.throttleCapText}
         errorMessage={parsedDraft.throttleCap.message}
+        submitCount={submitCount}
+        isFirstError={!parsedDraft.throttleCap.isValid}
         onChangeText={(throttleCapText) => editDraft(() => ({ throttleCapText }))}
       />
       <AppText variant="caption" tone="secondary">
@@ -33,8 +35,9 @@ export function SpoofCard({ form }: { form: SpoofForm }) {
       </AppText>
       <CorrectionTable
         rows={draft.rows}
-        parsedRows={parsedDraft.rows}
-        shouldFlagEmptyFields={wasSubmitRejected}
+        parsedDraft={parsedDraft}
+        submitCount={submitCount}
+        shouldFlagEmptyFields={form.wasSubmitRejected}
         editDraft={editDraft}
       />
     </SectionCard>

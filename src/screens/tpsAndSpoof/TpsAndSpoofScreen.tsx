@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/controls/Button';
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { EngineBadge } from '../../components/connection/EngineBadge';
@@ -7,27 +7,52 @@ import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useIsFirmwareUnsupported } from '../../hooks/useBlockReason';
-import { useController, useLinkedDevice } from '../../hooks/useConnection';
+import { useLinkedDevice } from '../../hooks/useConnection';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useSpoofForm } from './useSpoofForm';
 import { CalibrationCard } from './CalibrationCard';
 import { SpoofCard } from './SpoofCard';
 import { describeSpoofOutcome } from './spoofMessages';
 
+/** A correction row needs more than half of a small phone's width in landscape. */
+const SPOOF_COLUMN_FLEX = 1.5;
+
 export function TpsAndSpoofScreen() {
+  const navigation = useNavigation();
   const form = useSpoofForm();
+  const isLandscape = useIsLandscape();
   const isFirmwareUnsupported = useIsFirmwareUnsupported();
-  const outcome = describeSpoofOutcome(form, useController()?.spoofSettings ?? null);
+  const outcome = describeSpoofOutcome(form);
+  const calibrateButton = (
+    <Button
+      label="Calibrate"
+      variant={form.hasChanges ? 'secondary' : 'primary'}
+      onPress={() => navigation.navigate('TpsCalibration')}
+    />
+  );
   const footer = form.draft && (
-    <SplitLayout leading={outcome && <Notice {...outcome} />}>
-      <Button
-        label="Write"
-        icon="upload"
-        variant={form.hasChanges ? 'primary' : 'secondary'}
-        isBusy={form.writeState.status === 'writing'}
-        onPress={form.writeSettings.run}
-        style={styles.button}
-      />
-    </SplitLayout>
+    <>
+      {outcome && <Notice {...outcome} />}
+      <SplitLayout leading={isLandscape ? calibrateButton : null} trailingFlex={SPOOF_COLUMN_FLEX}>
+        <Button
+          label="Write"
+          icon="upload"
+          variant={form.hasChanges ? 'primary' : 'secondary'}
+          isBusy={form.writeSettings.isPending}
+          onPress={form.writeSettings.run}
+        />
+      </SplitLayout>
+    </>
+  );
+  const sensorSection = (
+    <>
+      <ConnectionNotice />
+      {isFirmwareUnsupported ? (
+        <UnsupportedFirmwareNotice />
+      ) : (
+        <CalibrationCard>{!isLandscape && calibrateButton}</CalibrationCard>
+      )}
+    </>
   );
   return (
     <Screen
@@ -36,20 +61,9 @@ export function TpsAndSpoofScreen() {
       headerRight={<EngineBadge />}
       footer={footer}
     >
-      <SplitLayout
-        leading={
-          <>
-            <ConnectionNotice />
-            {isFirmwareUnsupported ? <UnsupportedFirmwareNotice /> : <CalibrationCard />}
-          </>
-        }
-      >
+      <SplitLayout leading={sensorSection} trailingFlex={SPOOF_COLUMN_FLEX}>
         <SpoofCard form={form} />
       </SplitLayout>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

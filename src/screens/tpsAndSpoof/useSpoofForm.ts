@@ -1,13 +1,16 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { Keyboard } from 'react-native';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import {
   createSpoofDraft,
   hasSpoofChanges,
   parseSpoofDraft,
+  sortRows,
   type SpoofDraft,
 } from '../../domain/tps/spoofDraft';
 import { useAction } from '../../hooks/useAction';
+import { useControllerChecks } from '../../hooks/useControllerChecks';
 import { useSpoofSettings } from '../../hooks/useControllerSettings';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -18,6 +21,14 @@ const CONFIRMATION_TITLES = {
   unknown: 'Write while the engine may be running?',
 };
 
+const UNVERIFIED_LEAVE_DIALOG = {
+  title: 'Leave without a verified write?',
+  detail:
+    'The controller may hold the values that you sent, or others. Check them before you ride.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
+
 export type SpoofForm = ReturnType<typeof useSpoofForm>;
 
 /** The form follows the controller until the first edit. From then on only the rider changes it. */
@@ -25,9 +36,11 @@ export function useSpoofForm() {
   const { spoofWriter, phone } = useServices();
   const dialogs = useDialogs();
   const settings = useSpoofSettings();
+  const check = useControllerChecks()?.find(({ subject }) => subject === 'spoof');
   const writeState = useStore(spoofWriter.store);
   const [editedDraft, setEditedDraft] = useState<SpoofDraft | null>(null);
   const [wasSubmitRejected, setWasSubmitRejected] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
 
   const draft = editedDraft ?? (settings && createSpoofDraft(settings));
   const parsedDraft = draft && parseSpoofDraft(draft);
@@ -49,6 +62,11 @@ export function useSpoofForm() {
   );
 
   const writeSettings = useAction(async () => {
+    Keyboard.dismiss();
+    setEditedDraft(
+      (typedDraft) => typedDraft && { ...typedDraft, rows: sortRows(typedDraft.rows) },
+    );
+    setSubmitCount((count) => count + 1);
     if (!parsedDraft?.settings) {
       setWasSubmitRejected(true);
       phone.playHaptic('rejection');
@@ -70,6 +88,7 @@ export function useSpoofForm() {
       dialogs.showMessage(BLOCK_MESSAGES.operationActive);
       return false;
     }
+    if (check?.kind === 'unverified') return dialogs.confirm(UNVERIFIED_LEAVE_DIALOG);
     return dialogs.confirmDiscard('Your spoof changes have not been written to the controller.');
   });
 
@@ -77,6 +96,8 @@ export function useSpoofForm() {
     draft,
     parsedDraft,
     hasChanges,
+    check,
+    submitCount,
     wasSubmitRejected,
     writeState,
     editDraft,

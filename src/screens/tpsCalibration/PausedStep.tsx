@@ -35,7 +35,6 @@ export function PausedStep({ reason, step }: { reason: BlockReason; step: Calibr
       <PauseNotice reason={reason} />
       {step.name === 'open' && <CountsTile label="Closed" counts={step.closedRaw} />}
       {step.name === 'review' && <UnverifiedRange range={step.range} />}
-      {step.name === 'sweep' && <RangeTiles range={step.range} />}
     </StepLayout>
   );
 }

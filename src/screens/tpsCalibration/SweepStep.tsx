@@ -9,13 +9,18 @@ import { RangeTiles } from './CountsTile';
 import { ReadoutCard } from './ReadoutCard';
 import { StepLayout } from './StepLayout';
 
-export function SweepStep({ range }: { range: TpsRange }) {
+const SWEEP_TEXT = {
+  title: 'Test sweep',
+  instruction:
+    'Roll the throttle slowly to its stop and back. The bar should run smoothly from 0 to 100\u00A0%.',
+};
+
+const FINISHED_TEXT = { title: 'All done', instruction: 'You can let go of the throttle.' };
+
+/** It asks for throttle only if `canSweep`, since the engine may be running otherwise. */
+export function SweepStep({ range, canSweep }: { range: TpsRange; canSweep: boolean }) {
   return (
-    <StepLayout
-      title="Test sweep"
-      instruction="Roll the throttle slowly to its stop and back. The bar should run smoothly from 0 to 100 %."
-      notice={<CalibrationOutcome />}
-    >
+    <StepLayout {...(canSweep ? SWEEP_TEXT : FINISHED_TEXT)} notice={<CalibrationOutcome />}>
       <ReadoutCard
         label="Throttle"
         renderReadout={(style) => (

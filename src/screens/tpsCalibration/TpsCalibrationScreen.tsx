@@ -29,6 +29,7 @@ export function TpsCalibrationScreen() {
   });
 
   function renderStep() {
+    if (step.name === 'sweep') return <SweepStep range={step.range} canSweep={!pauseReason} />;
     // A pause replaces the whole step, so nothing asks for throttle unless the guard passes.
     if (pauseReason) return <PausedStep reason={pauseReason} step={step} />;
     switch (step.name) {
@@ -38,8 +39,6 @@ export function TpsCalibrationScreen() {
         return <CaptureStep closedRaw={step.closedRaw} rejection={rejection} />;
       case 'review':
         return <ReviewStep range={step.range} writeStatus={writeState.status} />;
-      case 'sweep':
-        return <SweepStep range={step.range} />;
     }
   }
 

@@ -1,8 +1,6 @@
 import { Button, type ButtonProps } from '../../components/controls/Button';
 import { EqualColumns } from '../../components/layout/EqualColumns';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/gestures';
 import { useAction } from '../../hooks/useAction';
-import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
@@ -22,9 +20,6 @@ export function WizardActions({ stepName, writeStatus, isPaused }: WizardActions
   const captureReading = useAction(calibrationWizard.capture);
   const writeCalibration = useAction(calibrationWizard.write);
   const isWriting = writeStatus === 'writing';
-  // Capture, Write and Done share one position, so a double tap would otherwise skip a step.
-  const canWrite = useDelayedFlag(stepName === 'review', DOUBLE_TAP_INTERVAL_MS);
-  const canFinish = useDelayedFlag(stepName === 'sweep', DOUBLE_TAP_INTERVAL_MS);
 
   const captureProps = { label: 'Capture', onPress: captureReading.run };
   const propsByStep: Record<CalibrationStep['name'], ButtonProps> = {
@@ -35,15 +30,9 @@ export function WizardActions({ stepName, writeStatus, isPaused }: WizardActions
       label: writeStatus === 'failed' ? 'Retry' : 'Write',
       icon: writeStatus === 'failed' ? 'redo' : 'upload',
       isBusy: isWriting,
-      isDisabled: !canWrite,
       onPress: writeCalibration.run,
     },
-    sweep: {
-      label: 'Done',
-      variant: 'primary',
-      isDisabled: !canFinish,
-      onPress: goBack,
-    },
+    sweep: { label: 'Done', variant: 'primary', onPress: goBack },
   };
 
   const primaryButton = (

@@ -42,7 +42,7 @@ test('Retry does not write the throttle range of one controller to another', asy
   for (const tpsRaw of [210, 880]) {
     app.simulator.setOptions({ sensorOverrides: { tpsRaw } });
     await app.time.advance(2000);
-    calibrationWizard.capture();
+    await app.time.waitFor(calibrationWizard.capture());
   }
   stopSampling();
   await app.time.waitFor(calibrationWizard.write());

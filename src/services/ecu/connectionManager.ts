@@ -10,6 +10,7 @@ import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { OperationLock } from '../guards/operationLock';
 import type { PreferencesService } from '../preferences/preferencesService';
 import type { ServiceContext } from '../serviceContext';
+import type { WriteLog } from '../writeLog/writeLog';
 import type { EcuLink } from './link/ecuLink';
 import { saveController } from './saveController';
 
@@ -38,6 +39,7 @@ interface ConnectionDependencies extends ServiceContext {
   link: EcuLink;
   preferences: PreferencesService;
   operationLock: OperationLock;
+  writeLog: WriteLog;
 }
 
 interface AttemptPlan {

@@ -22,7 +22,13 @@ export function createEcuServices(context: ServiceContext, preferences: Preferen
   const backgroundClock = createBackgroundClock(context.clock, link);
   const operationLock = createOperationLock();
   const writeLog = createWriteLog(context);
-  const connection = createConnectionManager({ ...context, link, preferences, operationLock });
+  const connection = createConnectionManager({
+    ...context,
+    link,
+    preferences,
+    operationLock,
+    writeLog,
+  });
   const linkServices = {
     ...context,
     preferences,

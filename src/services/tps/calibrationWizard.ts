@@ -1,7 +1,6 @@
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import type { BlockReason } from '../../domain/guards/guards';
 import { isCalibrated } from '../../domain/tps/tpsCalibration';
-import { getIsoDateTime } from '../../platform/clock';
 import {
   createCalibrationWizardStore,
   type CalibrationStep,
@@ -20,8 +19,8 @@ export interface CalibrationWizard {
   store: ReadonlyStore<CalibrationWizardState>;
   writeStore: ReadonlyStore<SettingWriteState>;
   getPauseReason: () => BlockReason | null;
-  /** Advances, or sets `rejection`. Throws while paused. */
-  capture: () => void;
+  /** Advances, or sets `rejection`. Rejects while paused. */
+  capture: () => Promise<void>;
   /** Writes the reviewed range, and advances if it is verified. Rejects while paused. */
   write: () => Promise<void>;
   goBack: () => void;
@@ -32,11 +31,9 @@ export function createCalibrationWizard(
   services: EcuServices,
   sampler: ThrottleSampler,
 ): CalibrationWizard {
-  const { guards, operationLock, connection, repositories, clock, phone, onDispose } = services;
+  const { guards, operationLock, connection, phone, onDispose } = services;
   const store = createCalibrationWizardStore();
-  const writer = createSettingWriter(services, 'calTps', (range, serial) =>
-    repositories.tpsCalibrations.save({ serial, ...range, capturedAt: getIsoDateTime(clock) }),
-  );
+  const writer = createSettingWriter(services, 'calibration');
 
   function enterStep(step: CalibrationStep) {
     if (writer.store.getState().status === 'writing') return;
@@ -89,10 +86,11 @@ export function createCalibrationWizard(
     writeStore: writer.store,
     getPauseReason,
     restart,
-    capture() {
+    async capture() {
       assertNotPaused();
       const { step } = store.getState();
-      const steadiness = sampler.getSteadiness();
+      const steadiness = await sampler.confirmSteadiness();
+      if (store.getState().step !== step) return;
       if (steadiness.status !== 'steady') {
         rejectCapture({ reason: steadiness.status });
       } else if (step.name === 'closed') {

@@ -2,7 +2,6 @@ import type { SpoofSettings } from '../../domain/tps/spoofSettings';
 import type { EngineState } from '../../domain/ecu/telemetry';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { assertSameConnection } from '../guards/assertSameConnection';
-import { GuardError } from '../guards/guardError';
 import { createSettingWriter, type SettingWriter } from './settingWriter';
 
 export interface SpoofWriter extends Omit<SettingWriter<SpoofSettings>, 'write'> {
@@ -15,16 +14,7 @@ export interface SpoofWriter extends Omit<SettingWriter<SpoofSettings>, 'write'>
 
 export function createSpoofWriter(services: EcuServices): SpoofWriter {
   const { guards, liveData } = services;
-  const writer = createSettingWriter(services, 'setSpoof');
-
-  function assertEngineStopped() {
-    const engineState = liveData.getEngineState();
-    if (engineState === 'stopped') return;
-    throw new GuardError(
-      'spoofWrite',
-      engineState === 'running' ? 'engineRunning' : 'engineStateUnknown',
-    );
-  }
+  const writer = createSettingWriter(services, 'spoof');
 
   return {
     ...writer,
@@ -32,10 +22,10 @@ export function createSpoofWriter(services: EcuServices): SpoofWriter {
       const controller = guards.assertAllowed('spoofWrite');
       const engineState = liveData.getEngineState();
       if (engineState === 'stopped') {
-        await writer.write(settings, assertEngineStopped);
+        await writer.write(settings);
       } else if (await confirmWrite(engineState)) {
         assertSameConnection(guards.assertAllowed('spoofWrite'), controller);
-        await writer.write(settings);
+        await writer.write(settings, { canEngineRun: true });
       }
     },
   };

@@ -3,8 +3,9 @@ import { findTpsRaw } from '../../domain/tps/diagnostics';
 import type { DiagnosticReading } from '../../domain/protocol/commands';
 import {
   CAPTURE_POLL_INTERVAL_MS,
-  CAPTURE_READING_COUNT,
   evaluateSteadiness,
+  trimToWindow,
+  type RawReading,
   type Steadiness,
 } from '../../domain/tps/throttleCapture';
 import type { ReadonlyStore } from '../../store/readonlyStore';
@@ -19,15 +20,17 @@ export interface ThrottleSampler {
   discardReadings: () => void;
   /** Evaluated from the latest reading's timestamp, so it is right even if timers were suspended. */
   getSteadiness: () => Steadiness;
+  /** If steady, takes one more reading first, since the grip may have moved after the latest poll. */
+  confirmSteadiness: () => Promise<Steadiness>;
 }
 
 export function createThrottleSampler(
-  { guards }: EcuServices,
+  { guards, clock }: EcuServices,
   diagnostics: Diagnostics,
 ): ThrottleSampler {
   const store = createStore<Steadiness>(() => ({ status: 'stale' }));
   /** Null until the first reply after a discard, which may have been sampled before the discard. */
-  let rawReadings: number[] | null = null;
+  let rawReadings: RawReading[] | null = null;
 
   function updateSteadiness() {
     const { readings, isStale } = diagnostics.store.getState();
@@ -47,14 +50,21 @@ export function createThrottleSampler(
 
   function addReading(readings: DiagnosticReading[]) {
     const tpsRaw = findTpsRaw(readings);
+    const timeMs = clock.getMonotonicMs();
     if (tpsRaw === null || isBlocked()) rawReadings = null;
-    else rawReadings = rawReadings ? [...rawReadings, tpsRaw].slice(-CAPTURE_READING_COUNT) : [];
+    else rawReadings = rawReadings ? trimToWindow([...rawReadings, { tpsRaw, timeMs }]) : [];
     updateSteadiness();
+  }
+
+  function getSteadiness() {
+    diagnostics.updateStaleness();
+    return store.getState();
   }
 
   return {
     store,
     discardReadings,
+    getSteadiness,
     startSampling() {
       discardReadings();
       const cleanups = [
@@ -70,9 +80,9 @@ export function createThrottleSampler(
       ];
       return () => cleanups.forEach((cleanUp) => cleanUp());
     },
-    getSteadiness() {
-      diagnostics.updateStaleness();
-      return store.getState();
+    async confirmSteadiness() {
+      if (getSteadiness().status !== 'steady') return getSteadiness();
+      return diagnostics.refresh().then(getSteadiness, (): Steadiness => ({ status: 'stale' }));
     },
   };
 }

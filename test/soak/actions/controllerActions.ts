@@ -43,12 +43,12 @@ export function createControllerActions(context: SoakContext, oracles: Oracles):
         for (const { setOptions, getState } of Object.values(app.simulators)) {
           setOptions({ sensorOverrides: { ...getState().sensorOverrides, tpsRaw } });
         }
-        await sleepBetween(900, 1200, signal);
+        await sleepBetween(1100, 1400, signal);
         if (signal.aborted) return;
-        wizard.capture();
+        await wizard.capture();
       }
       const { step } = wizard.store.getState();
-      if (step.name !== 'review') return;
+      if (step.name !== 'review' || signal.aborted) return;
       expectWrite('tpsCalibration', getDeviceId(), step.range);
       await wizard.write();
       await sleepBetween(0, 3000, signal);

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import times from 'lodash/times';
 import { checkProperty } from '../../../../test/support/checkProperty';
-import { appendEmptyRow, createSpoofDraft, hasSpoofChanges, parseSpoofDraft } from '../spoofDraft';
+import {
+  appendEmptyRow,
+  createSpoofDraft,
+  hasSpoofChanges,
+  parseSpoofDraft,
+  sortRows,
+} from '../spoofDraft';
 
 const createDraft = (throttleCapText: string, rows: [string, string][] = []) => ({
   enabled: true,
@@ -62,12 +68,23 @@ describe('parseSpoofDraft', () => {
     expect(settings).toBeNull();
   });
 
-  test('reports duplicate and descending RPM, also across an invalid row', () => {
-    expect(getRpmMessages(['3000', 'x', '3000', '2000', '3001'])).toEqual([
+  test('sorts the settings by RPM', () => {
+    const { settings } = parseSpoofDraft(
+      createDraft('80', [
+        ['10000', '1'],
+        ['900', '2'],
+      ]),
+    );
+
+    expect(settings?.rpmCorrection.map(({ rpm }) => rpm)).toEqual([900, 10_000]);
+  });
+
+  test('reports a duplicate RPM in any row', () => {
+    expect(getRpmMessages(['3000', 'x', '2000', '3000', '3001'])).toEqual([
       undefined,
       'Enter a whole number from 0 to 20000.',
-      'Row 1 already has this RPM.',
-      'RPM must ascend. Enter more than 3000.',
+      undefined,
+      'Another row has this RPM.',
       undefined,
     ]);
   });
@@ -116,4 +133,14 @@ test('appendEmptyRow gives a unique id after a row was removed', () => {
   const rows = appendEmptyRow(appendEmptyRow(appendEmptyRow([])).slice(1));
 
   expect(rows.map(({ id }) => id)).toEqual([1, 2]);
+});
+
+test('sortRows puts rows without a valid RPM last', () => {
+  const { rows } = createDraft('80', [
+    ['', '0'],
+    ['10000', '0'],
+    ['900', 'x'],
+  ]);
+
+  expect(sortRows(rows).map(({ id }) => id)).toEqual([2, 1, 0]);
 });

@@ -82,7 +82,7 @@ test('sends no further attempt once the engine has started', async () => {
   await app.time.waitFor(write);
 
   expect(app.getCommandNames()).not.toContain('calTps');
-  expect(app.getWriteState().failure?.title).toBe('Write stopped');
+  expect(app.getWriteState().failure?.detail).toMatch(/^The engine started.*kept its old values/);
   expect(await app.findStoredCalibration()).toMatchObject({ ...OLD_RANGE, capturedAt: null });
 });
 
@@ -97,7 +97,7 @@ test('fails on storageFailure even if the read-back matches', async () => {
 
   await app.writeCalibration();
 
-  expect(app.getWriteState().failure?.title).toBe('The controller’s memory failed');
+  expect(app.getWriteState().failure?.detail).toContain('may not have saved');
   expect(await app.findStoredCalibration()).toMatchObject({ ...CAPTURED_RANGE, capturedAt: null });
 });
 
@@ -139,16 +139,19 @@ test('does not keep reporting the old calibration if the read-back times out', a
   expect(app.getStep().name).toBe('sweep');
 });
 
-test('reports a verified write and the storage error if the phone cannot save', async () => {
+test('sends nothing that it cannot log, and verifies only what the log has verified', async () => {
   const app = await startReview();
-  const handleError = jest.fn();
-  app.services.backgroundErrors.subscribe(handleError);
-  app.storage.failStatements((sql) => sql.startsWith('insert into "tps_calibrations"'));
+  app.storage.failStatements((sql) => sql.startsWith('insert into "write_log"'));
+  await expect(app.writeCalibration()).rejects.toThrow('SQLite query failed');
+  expect(app.getCommandNames()).not.toContain('calTps');
 
+  app.storage.failStatements((sql) => sql.startsWith('update "write_log"'));
   await app.writeCalibration();
+  expect(app.getWriteState().failure?.title).toBe('Write not verified');
 
+  app.storage.failStatements(null);
+  await app.writeCalibration();
   expect(app.getStep().name).toBe('sweep');
-  expect(handleError.mock.lastCall[0].userMessage.title).toBe('Could not save');
 });
 
 test('keeps capturedAt across connections until another phone calibrates', async () => {

@@ -71,7 +71,7 @@ test('aborts an unconfirmed write when the engine starts', async () => {
   app.simulator.setOptions({ sensorOverrides: { rpm: 1300 } });
   await app.time.waitFor(write);
 
-  expect(app.getWriteState().failure?.title).toBe('Write stopped');
+  expect(app.getWriteState().failure?.title).toBe('Nothing was changed');
   expect(app.simulator.getState().spoofSettings).toEqual(DEFAULT_OPTIONS.spoofSettings);
 });
 

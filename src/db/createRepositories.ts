@@ -1,6 +1,7 @@
 import type { Database, QueryRunner } from './database';
 import { createControllerMapRepository } from './repositories/controllerMapRepository';
 import { createDeviceRepository } from './repositories/deviceRepository';
+import { createFirmwareJobRepository } from './repositories/firmwareJobRepository';
 import { createFuelMapRepository } from './repositories/fuelMapRepository';
 import { createLogEntryRepository } from './repositories/logEntryRepository';
 import { createMapDraftRepository } from './repositories/mapDraftRepository';
@@ -34,6 +35,7 @@ export function createRepositories(runner: QueryRunner) {
   return {
     controllerMaps: createControllerMapRepository(runner),
     devices: createDeviceRepository(runner),
+    firmwareJobs: createFirmwareJobRepository(runner),
     fuelMaps: createFuelMapRepository(runner),
     logEntries: createLogEntryRepository(runner),
     mapDrafts: createMapDraftRepository(runner),

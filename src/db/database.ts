@@ -18,6 +18,7 @@ export type EntityName =
   | 'mapDrafts'
   | 'trimTables'
   | 'writeLog'
+  | 'firmwareJobs'
   | 'sessions'
   | 'samples'
   | 'sessionCaches'

@@ -4,6 +4,7 @@ import { useIsLinked } from '../hooks/usePreferences';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
+import { FirmwareBanner } from '../screens/firmware/FirmwareBanner';
 import { FirmwareScreen } from '../screens/firmware/FirmwareScreen';
 import { MapEditorScreen } from '../screens/mapEditor/MapEditorScreen';
 import { MapLibraryScreen } from '../screens/mapLibrary/MapLibraryScreen';
@@ -35,6 +36,12 @@ export function RootNavigator() {
       <Stack.Navigator
         initialRouteName={isLinked ? 'Dashboard' : 'Connect'}
         screenOptions={SCREEN_OPTIONS}
+        layout={({ state, children }) => (
+          <>
+            {state.routes.every(({ name }) => name !== 'Firmware') && <FirmwareBanner />}
+            {children}
+          </>
+        )}
       >
         <Stack.Screen name="Connect" component={ConnectScreen} />
         <Stack.Screen name="Dashboard" component={DashboardScreen} />

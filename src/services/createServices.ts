@@ -4,7 +4,7 @@ import { openDatabase } from '../db/database';
 import type { AppDependencies } from '../platform/appDependencies';
 import { createEmitter } from '../utils/emitter';
 import { createCoreServices } from './createCoreServices';
-import { createFirmwareUpdater } from './firmware/firmwareUpdater';
+import { loadFirmwareUpdater } from './firmware/firmwareUpdater';
 import { createDiagnosticLog, type DiagnosticLog } from './log/diagnosticLog';
 import { createRecordingServices } from './recording/createRecordingServices';
 import type { ServiceContext } from './serviceContext';
@@ -24,7 +24,7 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
     sessionTuner: createSessionTuner(coreServices),
     ...createTpsServices(coreServices),
     controllerChecks: createControllerChecks(coreServices),
-    firmwareUpdater: createFirmwareUpdater(coreServices),
+    firmwareUpdater: await loadFirmwareUpdater(coreServices),
     settings: createSettingsService({ ...coreServices, ...recordingServices }, log),
   };
 }

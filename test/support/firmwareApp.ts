@@ -19,8 +19,8 @@ export async function startFirmwareApp(options: Partial<SimulatorOptions> = {}) 
   }
   await chooseFile(NEW_IMAGE);
 
-  return {
-    ...app,
+  // Not a copy, because `restart` replaces `app.services`.
+  return Object.assign(app, {
     updater,
     confirmWarning,
     chooseFile,
@@ -31,5 +31,5 @@ export async function startFirmwareApp(options: Partial<SimulatorOptions> = {}) 
         .getCommandLog()
         .map(({ frame }) => frame)
         .filter(({ cmd }) => cmd === commandName),
-  };
+  });
 }

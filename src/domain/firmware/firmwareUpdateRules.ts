@@ -11,11 +11,16 @@ export type UpdateWarning =
   | { kind: 'downgrade'; fromVersion: string; toVersion: string }
   | { kind: 'lowBattery'; chargePct: number };
 
+export interface ImageRefusal extends UserMessage {
+  /** True if nothing is wrong, because the controller runs the image's version. */
+  isInstalled?: boolean;
+}
+
 /** Returns why `image` must not be sent to `controller`, or null if it may be. */
 export function findImageMismatch(
   image: FirmwareImage,
   { model, firmwareVersion }: ControllerInfo,
-): UserMessage | null {
+): ImageRefusal | null {
   if (image.model !== model) {
     const cause = image.model
       ? `It was made for model ${image.model.slice(0, MAX_SHOWN_MODEL_LENGTH)}.`
@@ -29,6 +34,7 @@ export function findImageMismatch(
     return {
       title: 'This version is already installed',
       detail: `The controller runs ${firmwareVersion}, so there is nothing to send.`,
+      isInstalled: true,
     };
   }
   return null;

@@ -14,7 +14,7 @@ import { VersionCard } from './VersionCard';
 function SelectedFile({ fileName, image, refusal }: FirmwareSelection) {
   if (refusal) {
     return (
-      <Notice tone="danger" {...refusal}>
+      <Notice tone={refusal.isInstalled ? 'secondary' : 'danger'} {...refusal}>
         <AppText variant="caption" numberOfLines={2}>
           {fileName}
         </AppText>

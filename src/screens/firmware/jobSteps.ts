@@ -4,18 +4,17 @@ import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import { formatCount } from '../../utils/format';
 
 function describeBackup({ state, error, isMapBackedUp }: JobStatus) {
-  if (isMapBackedUp) return 'Kept in the write log';
   const isPending = (error?.failedState ?? state) === 'idle';
-  return isPending ? 'A copy stays in Maps' : 'Skipped: the controller holds no valid map';
+  return isPending || isMapBackedUp ? 'Map, calibration and spoof' : 'Without the invalid map';
 }
 
 /** One step for each state that a running job passes through. */
 export function getJobSteps(job: JobStatus): Step[] {
   const steps = [
-    { state: 'idle', title: 'Back up the map', detail: describeBackup(job) },
+    { state: 'idle', title: 'Back up the settings', detail: describeBackup(job) },
     { state: 'transferring', title: 'Send the file', detail: formatCount(job.fileSize, 'byte') },
     { state: 'verifying', title: 'Verify', detail: 'The controller checks every byte' },
-    { state: 'rebooting', title: 'Reboot', detail: 'The new version is read back' },
+    { state: 'rebooting', title: 'Reboot', detail: 'Version and settings are read back' },
   ].filter(({ state }) => state !== 'idle' || isFirmwareSupported(job.fromVersion));
 
   const currentState = job.error?.failedState ?? job.state;

@@ -1,16 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import type { FirmwareJob } from '../../domain/firmware/firmwareJob';
+import type { ImageRefusal } from '../../domain/firmware/firmwareUpdateRules';
 import type { FirmwareImage } from '../../domain/protocol/firmwareImage';
-import type { UserMessage } from '../../utils/appError';
 
 export type FirmwareSelection =
   | { fileName: string; image: FirmwareImage; refusal?: never }
-  | { fileName: string; image?: never; refusal: UserMessage };
+  | { fileName: string; image?: never; refusal: ImageRefusal };
 
 export interface FirmwareState {
   /** The file that was chosen last. */
   selection: FirmwareSelection | null;
-  /** The latest attempt to install `selection`. */
+  /** The latest attempt to install `selection` or, without one, a job of an earlier launch. */
   job: FirmwareJob | null;
 }
 

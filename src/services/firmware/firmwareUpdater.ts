@@ -1,17 +1,19 @@
-import { isJobActive, type FirmwareJob } from '../../domain/firmware/firmwareJob';
+import type { FirmwareJob } from '../../domain/firmware/firmwareJob';
 import {
   findImageMismatch,
   findUpdateWarnings,
   type UpdateWarning,
 } from '../../domain/firmware/firmwareUpdateRules';
-import { createFirmwareStore, type FirmwareSelection, type FirmwareState } from './firmwareStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
+import { waitForState } from '../../store/waitForState';
 import { getUserMessage } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
 import { assertSameConnection } from '../guards/assertSameConnection';
+import type { FirmwareState } from './firmwareStore';
+import { loadJobTracker } from './jobTracker';
 import { readFirmwareFile } from './readFirmwareFile';
-import { restoreConnection } from './restoreConnection';
 import { runFirmwareJob } from './runFirmwareJob';
+import { waitForEngineData } from './waitForEngineData';
 
 /** Resolves to false if the rider cancels the update. */
 type ConfirmWarning = (warning: UpdateWarning) => Promise<boolean>;
@@ -26,19 +28,18 @@ export interface FirmwareUpdater {
   startUpdate: RunUpdate;
   /** Reconnects if needed, then starts again at byte 0. Discards the job of another controller. */
   retryUpdate: RunUpdate;
-  /** Releases the image and the last result, unless a job is running. */
+  /** Ends the running job, unless its whole image has been sent. */
+  cancelUpdate: () => void;
+  /** Releases the image and dismisses the last result, unless a job is running. */
   clearSelection: () => void;
 }
 
-export function createFirmwareUpdater(services: CoreServices): FirmwareUpdater {
+export async function loadFirmwareUpdater(services: CoreServices): Promise<FirmwareUpdater> {
   const { files, phone, clock, connection, guards, onDispose } = services;
-  const store = createFirmwareStore();
   const disposal = new AbortController();
   onDispose(() => disposal.abort());
-
-  function setSelection(selection: FirmwareSelection | null) {
-    if (!isJobActive(store.getState().job)) store.setState({ selection, job: null });
-  }
+  const { store, setJob, setSelection } = await loadJobTracker(services, disposal.signal);
+  let cancellation = new AbortController();
 
   async function chooseFile() {
     const file = await files.pickFile();
@@ -74,8 +75,9 @@ export function createFirmwareUpdater(services: CoreServices): FirmwareUpdater {
 
     return guards.runExclusive('firmwareUpdate', (scope) => {
       assertSameConnection(scope.controller, controller);
-      const onJobChange = (job: FirmwareJob) => store.setState({ job });
-      return runFirmwareJob(services, { image, scope, signal: disposal.signal }, onJobChange);
+      cancellation = new AbortController();
+      const signals = { cancellationSignal: cancellation.signal, disposalSignal: disposal.signal };
+      return runFirmwareJob(services, { image, scope, ...signals }, setJob);
     });
   };
 
@@ -84,12 +86,17 @@ export function createFirmwareUpdater(services: CoreServices): FirmwareUpdater {
     chooseFile,
     startUpdate,
     async retryUpdate(confirmWarning) {
-      const { selection, job } = store.getState();
-      await restoreConnection(services);
+      const { selection } = store.getState();
+      connection.reconnect();
+      await waitForState(connection.store, ({ attemptNumber }) => attemptNumber === 0);
+      await waitForEngineData(services);
+      const { job } = store.getState();
       const { controller } = connection.store.getState();
-      if (job && controller && controller.deviceId !== job.deviceId) setSelection(null);
+      if (job?.state === 'done') return job;
+      if (job && controller && controller.serial !== job.serial) setSelection(null);
       return store.getState().selection === selection ? startUpdate(confirmWarning) : null;
     },
+    cancelUpdate: () => cancellation.abort(),
     clearSelection: () => setSelection(null),
   };
 }

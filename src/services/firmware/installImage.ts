@@ -1,64 +1,64 @@
-import type { FirmwareJob } from '../../domain/firmware/firmwareJob';
+import isEqual from 'lodash/isEqual';
 import { isFirmwareSupported, isSameVersion } from '../../domain/firmware/firmwareVersion';
-import type { FirmwareImage } from '../../domain/protocol/firmwareImage';
 import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
+import type { ConnectedController } from '../ecu/connectionStore';
 import { CommandRejectedError } from '../ecu/link/commandErrors';
-import { GuardError } from '../guards/guardError';
+import { saveController } from '../ecu/saveController';
 import type { GuardScope } from '../guards/guards';
+import { JobEndedError, type Installation } from './installation';
 import { sendImage } from './sendImage';
+import { waitForEngineData } from './waitForEngineData';
 import { waitForReboot } from './waitForReboot';
 
-export interface Installation {
-  image: FirmwareImage;
-  scope: GuardScope;
-  /** Aborted when the services are disposed. */
-  signal: AbortSignal;
-}
+const REBOOT_TIMEOUT_MS = 60_000;
+const LATE_REBOOT_TIMEOUT_MS = 240_000;
 
-/** Returns false for an invalid map, which cannot be stored and must not block an update. */
-async function backUpMap({ controllerMap }: CoreServices, scope: GuardScope) {
-  if (!isFirmwareSupported(scope.controller.firmwareVersion)) return false;
-  const { violation, commit } = await controllerMap.read();
-  if (violation) return false;
+/**
+ * Resolves to what `controller` holds, once that is in the write log. Resolves to null for old
+ * firmware or an invalid map, neither of which may block an update.
+ */
+async function recordSettings(services: CoreServices, controller: ConnectedController) {
+  const { firmwareVersion, tpsCalibration, spoofSettings } = controller;
+  if (!isFirmwareSupported(firmwareVersion)) return null;
+  await saveController(services, controller);
+  const { hash, violation, commit } = await services.controllerMap.read();
   await commit;
-  return true;
+  return violation ? null : { hash, tpsCalibration, spoofSettings };
 }
 
 /**
  * Sends `fwEnd`. Rejects if the controller has certainly not accepted the image. Resolves to the
  * error if an attempt may have been executed without a reply, and otherwise to null.
  */
-async function endTransfer({ link }: CoreServices, scope: GuardScope) {
+async function endTransfer(services: CoreServices, scope: GuardScope) {
   let writtenFragmentCount = 0;
   function assertPrecondition() {
     scope.assertStillAllowed();
     writtenFragmentCount++;
   }
 
+  await waitForEngineData(services);
   try {
-    await link.send('fwEnd', {}, { assertPrecondition });
+    await services.link.send('fwEnd', {}, { assertPrecondition });
     return null;
   } catch (error) {
     if (writtenFragmentCount === 0 || error instanceof CommandRejectedError) throw error;
-    return error;
+    return error as Error;
   }
 }
 
-/** Resolves once the controller has restarted and reported the version of `image`. */
+/** Resolves once the controller has restarted and reported the version of the image. */
 export async function installImage(
   services: CoreServices,
-  { image, scope, signal }: Installation,
-  updateJob: (changes: Partial<FirmwareJob>) => void,
+  installation: Installation,
 ): Promise<void> {
-  const { connection, clock } = services;
-  const isMapBackedUp = await backUpMap(services, scope);
+  const { connection } = services;
+  const { image, scope, disposalSignal, updateJob } = installation;
+  const oldSettings = await recordSettings(services, scope.controller);
 
-  updateJob({ state: 'transferring', isMapBackedUp });
-  const startMs = clock.getMonotonicMs();
-  await sendImage(services, scope, image, (bytesSent) =>
-    updateJob({ bytesSent, transferDurationMs: clock.getMonotonicMs() - startMs }),
-  );
+  updateJob({ state: 'transferring', isMapBackedUp: oldSettings !== null });
+  await sendImage(services, installation);
 
   updateJob({ state: 'verifying' });
   // Requested before `fwEnd`, because the reboot can drop the link ahead of the reply.
@@ -67,19 +67,32 @@ export async function installImage(
 
   // Without a reply, the image counts as verified only once its version has been read.
   if (endError === null) updateJob({ state: 'rebooting' });
-  const controller = await waitForReboot(services, scope.controller, signal);
+  const controller = await waitForReboot(
+    services,
+    scope.controller,
+    REBOOT_TIMEOUT_MS,
+    disposalSignal,
+  );
   if (!controller) {
-    if (endError instanceof GuardError && endError.reason === 'engineRunning') throw endError;
-    throw new AppError('no new connection followed fwEnd before the timeout', {
-      title: 'The controller did not restart within a minute',
-      detail: 'The new firmware is not confirmed. Turn the ignition off and on, then try again.',
+    const connectionNumber = connection.store.getState().controller?.connectionNumber;
+    if (endError && connectionNumber === scope.controller.connectionNumber) throw endError;
+    // Keeps reconnecting without the lock. A connection then settles the job.
+    void waitForReboot(services, scope.controller, LATE_REBOOT_TIMEOUT_MS, disposalSignal);
+    throw new JobEndedError('unconfirmed', {
+      title: 'The controller did not come back within a minute',
+      detail: 'Leave the ignition on. If it is not back in five minutes, turn it off and on.',
     });
   }
   const { firmwareVersion } = controller;
   if (!isSameVersion(firmwareVersion, image.version)) {
+    if (endError) throw endError;
     throw new AppError(`getInfo returned fw ${firmwareVersion}, not ${image.version}`, {
       title: `The controller reports ${firmwareVersion}, not ${image.version}`,
       detail: 'Try again. If it keeps happening, ask its maker for a new file.',
     });
   }
+
+  // The firmware is installed even if this fails. The next connection then reveals any change.
+  const newSettings = await recordSettings(services, controller).catch(() => null);
+  updateJob({ areSettingsUnchanged: newSettings !== null && isEqual(newSettings, oldSettings) });
 }

@@ -1,54 +1,83 @@
 import { fromByteArray } from 'base64-js';
-import { MAX_CHUNK_BYTE_COUNT } from '../../domain/protocol/commands';
-import type { FirmwareImage } from '../../domain/protocol/firmwareImage';
+import { COMMAND_RETRY_COUNT, MAX_CHUNK_BYTE_COUNT } from '../../domain/protocol/commands';
 import type { CancelTimer } from '../../platform/clock';
 import { AppError } from '../../utils/appError';
 import { splitBytes } from '../../utils/bytes';
 import type { EcuServices } from '../ecu/createEcuServices';
-import type { EcuLink } from '../ecu/link/ecuLink';
-import type { GuardScope } from '../guards/guards';
+import type { SendCommand } from '../ecu/link/commandQueue';
+import { JobEndedError, type Installation } from './installation';
+import { waitForEngineData } from './waitForEngineData';
 
 /** Its frame fits 16 fragments of 244 bytes. The maximum spills into a 17th, which is 6 % slower. */
 const CHUNK_BYTE_COUNT = MAX_CHUNK_BYTE_COUNT - 12;
+/** Its frame fits 2 such fragments. The loss of either leaves invalid JSON, which is retried. */
+const RETRY_CHUNK_BYTE_COUNT = 300;
 
-async function sendChunk(link: EcuLink, byteOffset: number, chunk: Uint8Array) {
-  const payloadBase64 = fromByteArray(chunk);
-  const { nextByteOffset } = await link.send('fwChunk', { byteOffset, payloadBase64 });
-  const expectedOffset = byteOffset + chunk.length;
-  // A fragment lost inside the payload can leave valid base64, which the controller has stored.
-  if (nextByteOffset !== expectedOffset) {
-    throw new AppError(`fwChunk returned nextByteOffset ${nextByteOffset}, not ${expectedOffset}`, {
-      title: 'Part of the file was lost on the way',
-      detail: 'Move closer to the bike and try again.',
-    });
+function assertNotCancelled({ scope, cancellationSignal }: Installation) {
+  if (!cancellationSignal.aborted) return;
+  throw new JobEndedError('cancelled', {
+    title: 'Nothing was installed',
+    detail: `The controller still runs ${scope.controller.firmwareVersion}.`,
+  });
+}
+
+/** A gap in the telemetry delays the next command; an engine start or Cancel stops the current one. */
+function createGuardedSender(services: EcuServices, installation: Installation): SendCommand {
+  const { scope } = installation;
+  function assertPrecondition() {
+    assertNotCancelled(installation);
+    if (services.liveData.getEngineState() === 'running') scope.assertStillAllowed();
+  }
+
+  return async (name, parameters) => {
+    await waitForEngineData(services);
+    scope.assertStillAllowed();
+    return services.link.send(name, parameters, { assertPrecondition });
+  };
+}
+
+/** Resolves to false if a fragment was lost inside a payload and left valid base64. */
+async function attemptTransfer(
+  services: EcuServices,
+  installation: Installation,
+  chunkByteCount: number,
+) {
+  const { clock } = services;
+  const { bytes, version, sha256 } = installation.image;
+  const sendCommand = createGuardedSender(services, installation);
+  const startMs = clock.getMonotonicMs();
+  let bytesSent = 0;
+  let cancelReport: CancelTimer | undefined;
+  const reportProgress = () =>
+    installation.updateJob({ bytesSent, transferDurationMs: clock.getMonotonicMs() - startMs });
+
+  await sendCommand('fwBegin', { byteCount: bytes.length, version, sha256 });
+  try {
+    for (const chunk of splitBytes(bytes, chunkByteCount)) {
+      const parameters = { byteOffset: bytesSent, payloadBase64: fromByteArray(chunk) };
+      const { nextByteOffset } = await sendCommand('fwChunk', parameters);
+      if (nextByteOffset !== bytesSent + chunk.length) return false;
+      bytesSent = nextByteOffset;
+      // Deferred, so that the screen renders while the next fragment is in flight, not before it.
+      cancelReport?.();
+      cancelReport = clock.startTimer(0, reportProgress);
+    }
+    assertNotCancelled(installation);
+    return true;
+  } finally {
+    cancelReport?.();
+    reportProgress();
   }
 }
 
-/** Sends `fwBegin` and every chunk. `onProgress` receives the count of acknowledged bytes. */
-export async function sendImage(
-  { link, clock }: EcuServices,
-  scope: GuardScope,
-  { bytes, version, sha256 }: FirmwareImage,
-  onProgress: (bytesSent: number) => void,
-): Promise<void> {
-  await link.send(
-    'fwBegin',
-    { byteCount: bytes.length, version, sha256 },
-    { assertPrecondition: scope.assertStillAllowed },
-  );
-
-  let bytesSent = 0;
-  let cancelReport: CancelTimer | undefined;
-  try {
-    for (const chunk of splitBytes(bytes, CHUNK_BYTE_COUNT)) {
-      await sendChunk(link, bytesSent, chunk);
-      bytesSent += chunk.length;
-      // Deferred, so that the screen renders while the next fragment is in flight, not before it.
-      cancelReport?.();
-      cancelReport = clock.startTimer(0, () => onProgress(bytesSent));
-    }
-  } finally {
-    cancelReport?.();
-    onProgress(bytesSent);
+/** A short chunk is already stored and the protocol cannot rewind, so a retry starts at `fwBegin`. */
+export async function sendImage(services: EcuServices, installation: Installation): Promise<void> {
+  for (let retryCount = 0; retryCount <= COMMAND_RETRY_COUNT; retryCount++) {
+    const chunkByteCount = retryCount === 0 ? CHUNK_BYTE_COUNT : RETRY_CHUNK_BYTE_COUNT;
+    if (await attemptTransfer(services, installation, chunkByteCount)) return;
   }
+  throw new AppError('fwChunk returned a wrong nextByteOffset in every attempt', {
+    title: 'Part of the file was lost on the way',
+    detail: 'Move closer to the bike and try again.',
+  });
 }

@@ -2,7 +2,6 @@ import { getAgeMs, getTimestamp, sleep } from '../../platform/clock';
 import type { ConnectedController } from '../ecu/connectionStore';
 import type { EcuServices } from '../ecu/createEcuServices';
 
-const REBOOT_TIMEOUT_MS = 60_000;
 /** A phone does not always report the disconnect of a reboot, and the link watchdog is paused. */
 const FRAME_TIMEOUT_MS = 10_000;
 const CHECK_INTERVAL_MS = 100;
@@ -11,6 +10,7 @@ const CHECK_INTERVAL_MS = 100;
 export async function waitForReboot(
   { link, connection, clock }: EcuServices,
   previous: ConnectedController,
+  timeoutMs: number,
   signal: AbortSignal,
 ): Promise<ConnectedController | null> {
   const startedAt = getTimestamp(clock);
@@ -19,14 +19,15 @@ export async function waitForReboot(
 
   try {
     while (!signal.aborted) {
-      const { controller, failureCode } = connection.store.getState();
+      const { controller, deviceId, failureCode } = connection.store.getState();
       const isSameConnection = controller?.connectionNumber === previous.connectionNumber;
       if (controller?.deviceId === previous.deviceId && !isSameConnection) return controller;
-      if (getAgeMs(clock, startedAt) >= REBOOT_TIMEOUT_MS) break;
+      if (getAgeMs(clock, startedAt) >= timeoutMs) break;
 
       if (isSameConnection && getAgeMs(clock, lastFrameAt) >= FRAME_TIMEOUT_MS) link.reportDrop();
-      // The connection manager's own attempts end before `REBOOT_TIMEOUT_MS`.
-      if (failureCode === 'connectionFailed') connection.reconnect();
+      // The connection manager's own attempts end before `timeoutMs`.
+      if (failureCode === 'connectionFailed' && deviceId === previous.deviceId)
+        connection.reconnect();
       await sleep(clock, CHECK_INTERVAL_MS, signal);
     }
     return null;

@@ -55,18 +55,21 @@ test.each([
   expect(app.services.operationLock.store.getState()).toBeNull();
 });
 
-test('a retry after a late reboot finds the version installed and sends nothing', async () => {
-  const app = await startFirmwareApp();
-  const finishUpdate = await advanceToState(app, 'rebooting');
-  app.simulator.setOptions({ isReachable: false });
-  await finishUpdate();
-  app.simulator.setOptions({ isReachable: true });
+test.each([
+  ['an automatic reconnection', 150_000, (app) => app.waitUntilLive()],
+  ['a retry', 400_000, (app) => app.time.advance(340_000).then(app.runRetry)],
+])(
+  'after a late reboot, %s completes the job and sends nothing',
+  async (_name, bootDurationMs, reconnect) => {
+    const app = await startFirmwareApp({ bootDurationMs });
+    expect((await app.runUpdate())?.error?.kind).toBe('unconfirmed');
 
-  expect(await app.runRetry()).toBeNull();
+    await reconnect(app);
 
-  expect(app.updater.store.getState().selection?.refusal?.title).toContain('already installed');
-  expect(app.getFrames('fwBegin')).toHaveLength(1);
-});
+    expect(app.updater.store.getState().job).toMatchObject({ state: 'done', error: null });
+    expect(app.getFrames('fwBegin')).toHaveLength(1);
+  },
+);
 
 test('fails at once when the controller rejects fwEnd', async () => {
   const app = await startFirmwareApp();
@@ -92,7 +95,7 @@ test('does not repeat a lost fwEnd once the engine runs', async () => {
 
   app.simulator.setOptions({ sensorOverrides: { rpm: 1200 } });
 
-  expect((await finishUpdate())?.error?.title).toBe('Stop the engine');
+  expect((await finishUpdate())?.error?.title).toBe('The engine started');
   expect(app.getFrames('fwEnd')).toEqual([]);
 });
 

@@ -14,6 +14,7 @@ test.each([247, 23])('installs an image at MTU %i, with the screen awake', async
 
   expect([...awakeStates]).toEqual(['idle', 'transferring', 'verifying', 'rebooting', 'done']);
   expect(job).toMatchObject({ fromVersion: '0.42.0', bytesSent: NEW_IMAGE.length, error: null });
+  expect(job?.areSettingsUnchanged).toBe(true);
   expect(app.storage.query('SELECT firmware_version FROM devices')).toEqual([['0.43.0']]);
   expect(app.phone.state).toMatchObject({ keepAwakeCount: 0, playedHaptics: ['success'] });
 });
@@ -128,7 +129,7 @@ test.each([
       onCommand: ({ cmd }) => cmd === commandName && app.simulator.dropLink(),
     });
 
-    expect(await app.runUpdate()).toMatchObject({ state: 'failed', error: { failedState } });
+    expect((await app.runUpdate())?.error).toMatchObject({ title: 'Connection lost', failedState });
     expect(app.phone.state.keepAwakeCount).toBe(0);
 
     app.simulator.setFaults({});
@@ -172,29 +173,61 @@ test('repeats a chunk whose reply was lost', async () => {
   expect(app.getFrames('fwChunk')[2]).toEqual(app.getFrames('fwChunk')[1]);
 });
 
-test('fails at once when a lost fragment leaves a valid, shorter payload', async () => {
+test('starts again with smaller chunks when a lost fragment leaves a shorter payload', async () => {
   const app = await startFirmwareApp();
   let fragmentCount = 0;
   app.simulator.setFaults({
-    shouldLoseFragment: (direction) => direction === 'toController' && ++fragmentCount === 8,
+    shouldLoseFragment: (direction) => direction === 'toController' && ++fragmentCount % 11 === 0,
+  });
+
+  expect((await app.runUpdate())?.state).toBe('done');
+  expect(app.getFrames('fwBegin')).toHaveLength(2);
+});
+
+test('fails after three transfers with a short chunk', async () => {
+  const app = await startFirmwareApp({ mtu: 23 });
+  let fragmentIndex = 0;
+  app.simulator.setFaults({
+    onCommand: () => (fragmentIndex = 0),
+    shouldLoseFragment: (direction) => direction === 'toController' && ++fragmentIndex === 15,
   });
 
   expect((await app.runUpdate())?.error?.title).toBe('Part of the file was lost on the way');
-  expect(app.getFrames('fwChunk')).toHaveLength(1);
+  expect(app.getFrames('fwBegin')).toHaveLength(3);
+  expect(app.getFrames('fwEnd')).toEqual([]);
 });
 
-test.each([
-  ['readMap', 'fwBegin'],
-  ['fwChunk', 'fwEnd'],
-])('an engine start during %s prevents %s', async (commandName, blockedCommandName) => {
-  const app = await startFirmwareApp();
-  app.simulator.setFaults({
-    onCommand({ cmd }) {
-      if (cmd === commandName) app.simulator.setOptions({ sensorOverrides: { rpm: 1200 } });
-    },
-    getReplyDelayMs: () => 500,
-  });
+test.each(['readMap', 'fwChunk'])(
+  'sends nothing after an engine start at %s',
+  async (commandName) => {
+    const app = await startFirmwareApp();
+    let commandCount;
+    app.simulator.setFaults({
+      onCommand({ cmd }) {
+        if (cmd !== commandName) return;
+        commandCount ??= app.getCommandNames().length;
+        app.simulator.setOptions({ sensorOverrides: { rpm: 1200 } });
+      },
+      getReplyDelayMs: () => 500,
+    });
 
-  expect((await app.runUpdate())?.error?.title).toBe('Stop the engine');
-  expect(app.getFrames(blockedCommandName)).toEqual([]);
+    expect((await app.runUpdate())?.error?.title).toBe('The engine started');
+    expect(app.getCommandNames()).toHaveLength(commandCount);
+  },
+);
+
+test('pauses for a gap in the telemetry, and continues after it', async () => {
+  const app = await startFirmwareApp();
+  await app.chooseFile(buildFirmwareImage({ version: '0.43.0' }));
+  const update = app.updater.startUpdate(app.confirmWarning);
+  await app.time.advanceUntil(() => app.getFrames('fwChunk').length === 1);
+
+  app.simulator.setOptions({ isStreaming: false });
+  await app.time.advance(1500);
+  const chunkCount = app.getFrames('fwChunk').length;
+  await app.time.advance(1200);
+  expect(app.getFrames('fwChunk')).toHaveLength(chunkCount);
+
+  app.simulator.setOptions({ isStreaming: true });
+  expect((await app.time.waitFor(update))?.state).toBe('done');
 });

@@ -92,6 +92,17 @@ describe('Android', () => {
     ]);
   });
 
+  test('the activity survives a remote, a rotation and changes of display settings', async () => {
+    const [{ $: attributes }] = (await readApplication()).activity;
+
+    expect(attributes['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining([
+        ...['keyboard', 'keyboardHidden', 'navigation', 'orientation', 'screenSize', 'uiMode'],
+        ...['fontScale', 'fontWeightAdjustment', 'density', 'locale', 'layoutDirection'],
+      ]),
+    );
+  });
+
   test.each(['cloud-backup', 'device-transfer'])('%s excludes the database', async (section) => {
     const { $: attributes } = await readApplication();
     const rulesPath = getResourcePath(`${attributes['android:dataExtractionRules'].slice(1)}.xml`);
@@ -137,13 +148,19 @@ describe('iOS', () => {
     );
   });
 
+  test('uses the scene life cycle, which iOS 27 requires', () => {
+    expect(readInfoPlist()).toMatch(/UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</);
+    expect(readText('ios/Mainjet/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(readText('ios/Mainjet/AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
   test('a development build opens the link of the dev entry', () => {
     expect(readInfoPlist()).toContain(`<string>exp+${devConfig.slug}</string>`);
   });
 
-  test('the database directory is excluded from backup before React Native starts', () => {
+  test('the database directory is excluded from backup before a scene connects', () => {
     expect(readText('ios/Mainjet/AppDelegate.swift')).toMatch(
-      /documentsDirectory\.appendingPathComponent\("SQLite".*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+      /didFinishLaunchingWithOptions.*documentsDirectory\.appendingPathComponent\("SQLite".*isExcludedFromBackup = true.*setResourceValues.*return super\.application\(application, didFinishLaunching/s,
     );
     expect(readText('node_modules/expo-sqlite/ios/SQLiteModule.swift')).toContain(
       'documentDirectory?.appendingPathComponent("SQLite")',

@@ -3,26 +3,28 @@ import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from './src/App';
-import type { AppDependencies } from './src/platform/appDependencies';
 import { createBleAdapters } from './src/platform/native/ble/createBleAdapters';
 import { openExpoSqlConnection } from './src/platform/native/expoSqlConnection';
 import { nativeAppLifecycle } from './src/platform/native/nativeAppLifecycle';
 import { nativeBackgroundTask } from './src/platform/native/nativeBackgroundTask';
+import { nativeDatabaseFiles } from './src/platform/native/nativeDatabaseFiles';
 import { nativeFileAccess } from './src/platform/native/nativeFileAccess';
 import { nativePhone } from './src/platform/native/nativePhone';
 import { systemClock } from './src/platform/native/systemClock';
+import { createAppRuntime } from './src/services/appRuntime';
 
 const androidApiLevel = Platform.OS === 'android' ? Platform.Version : null;
 
-const dependencies: AppDependencies = {
+const runtime = createAppRuntime({
   ...createBleAdapters(systemClock, androidApiLevel),
   files: nativeFileAccess,
   phone: nativePhone,
   backgroundTask: nativeBackgroundTask,
   clock: systemClock,
   lifecycle: nativeAppLifecycle,
+  databaseFiles: nativeDatabaseFiles,
   openSqlConnection: openExpoSqlConnection,
   createUuid: randomUUID,
-};
+});
 
-registerRootComponent(() => createElement(App, { dependencies }));
+registerRootComponent(() => createElement(App, { runtime }));

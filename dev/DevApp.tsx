@@ -1,20 +1,20 @@
 import { App } from '../src/App';
-import type { AppDependencies } from '../src/platform/appDependencies';
+import type { AppRuntime } from '../src/services/appRuntime';
 import type { DevHost } from './hosts/devHost';
 import { ControlPanel } from './panel/ControlPanel';
 import type { Simulator } from './simulator/createSimulator';
 import { SystemOverlay } from './SystemOverlay';
 
 interface DevAppProps {
-  dependencies: AppDependencies;
+  runtime: AppRuntime;
   simulator: Simulator;
   host: DevHost;
 }
 
-export function DevApp({ dependencies, simulator, host }: DevAppProps) {
+export function DevApp({ runtime, simulator, host }: DevAppProps) {
   return (
     <>
-      <App dependencies={dependencies} />
+      <App runtime={runtime} />
       {host.hasPanel && <ControlPanel simulator={simulator} host={host} />}
       <SystemOverlay simulator={simulator} />
     </>

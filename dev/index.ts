@@ -4,9 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { createElement, lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 import type { AppDependencies } from '../src/platform/appDependencies';
-import { openExpoSqlConnection } from '../src/platform/native/expoSqlConnection';
 import { nativeAppLifecycle } from '../src/platform/native/nativeAppLifecycle';
 import { systemClock } from '../src/platform/native/systemClock';
+import { createAppRuntime } from '../src/services/appRuntime';
 import { DevApp } from './DevApp';
 import { createBrowserHost } from './hosts/browserHost';
 import { startPersistentSimulator } from './persistentSimulator';
@@ -26,13 +26,15 @@ async function loadDevApp() {
     backgroundTask: host.backgroundTask,
     clock: systemClock,
     lifecycle: createSimulatedLifecycle(nativeAppLifecycle, simulator),
-    openSqlConnection: openExpoSqlConnection,
+    databaseFiles: host.databaseFiles,
+    openSqlConnection: host.openSqlConnection,
     createUuid: randomUUID,
   };
 
   globalThis.simulator = simulator;
   globalThis.appDependencies = dependencies;
-  return { default: () => createElement(DevApp, { dependencies, simulator, host }) };
+  const runtime = createAppRuntime(dependencies);
+  return { default: () => createElement(DevApp, { runtime, simulator, host }) };
 }
 
 const pendingDevApp = loadDevApp();

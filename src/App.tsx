@@ -1,49 +1,50 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { AppShell } from './AppShell';
 import { DoubleTapGuard } from './components/controls/DoubleTapGuard';
-import { ErrorState } from './components/feedback/ErrorState';
 import { SafeBackground } from './components/layout/SafeBackground';
-import { RestartContext, useServicesLifecycle } from './hooks/useServicesLifecycle';
-import type { AppDependencies } from './platform/appDependencies';
+import { RestartContext } from './hooks/useRestartApp';
+import { ServicesContext } from './hooks/useServices';
+import { RenderFailureScreen } from './screens/failure/RenderFailureScreen';
+import { StartupFailureScreen } from './screens/failure/StartupFailureScreen';
+import type { AppRuntime } from './services/appRuntime';
 import { FONT_ASSETS } from './theme/typography';
 
 void SplashScreen.preventAutoHideAsync();
 
-function FailureScreen({ error, resetErrorBoundary }: FallbackProps) {
-  return (
-    <SafeBackground>
-      <ErrorState error={error} onRetry={resetErrorBoundary} />
-    </SafeBackground>
-  );
-}
-
-export function App({ dependencies }: { dependencies: AppDependencies }) {
-  const { startup, restart } = useServicesLifecycle(dependencies);
+export function App({ runtime }: { runtime: AppRuntime }) {
+  const state = useStore(runtime.store);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isLoading = startup.status === 'starting' || !(areFontsLoaded || fontError);
+  const isSettled = state.status === 'started' || state.status === 'failed';
+  const isReady = isSettled && (areFontsLoaded || fontError !== null);
 
+  useEffect(() => runtime.start(), [runtime]);
   useEffect(() => {
-    if (!isLoading) SplashScreen.hide();
-  }, [isLoading]);
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   function renderContent() {
-    if (isLoading) return <SafeBackground />;
-    if (startup.status === 'failed') {
-      return <FailureScreen error={startup.error} resetErrorBoundary={restart} />;
+    if (!isReady) return <SafeBackground />;
+    if (state.status === 'failed') {
+      return <StartupFailureScreen error={state.error} runtime={runtime} />;
     }
-    // The services are outside the boundary, so a render error does not end a recording or a write.
     return (
-      <ErrorBoundary FallbackComponent={FailureScreen}>
-        <RestartContext value={restart}>
-          <AppShell services={startup.services} />
-        </RestartContext>
-      </ErrorBoundary>
+      <ServicesContext key={state.startCount} value={state.screenServices}>
+        <ErrorBoundary
+          FallbackComponent={RenderFailureScreen}
+          onError={(error) => state.services.logger.logError('render', error)}
+        >
+          <RestartContext value={runtime.restart}>
+            <AppShell />
+          </RestartContext>
+        </ErrorBoundary>
+      </ServicesContext>
     );
   }
 

@@ -1,13 +1,26 @@
 import noop from 'lodash/noop';
+import { openExpoSqlConnection } from '../../src/platform/native/expoSqlConnection';
 import type { DevHost } from './devHost';
 import type { SimulatorOptions } from '../simulator/options';
+import { browserDatabaseFiles } from './browserDatabaseFiles';
 import { browserFileAccess, downloadFile } from './browserFileAccess';
+
+/** react-native-web lacks this method of `TextInput`. */
+function polyfillSetSelection() {
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, { setSelection: Reflect.get(prototype, 'setSelectionRange') });
+  }
+}
 
 /** A desktop browser has no haptics, screen lock or background mode, so those do nothing. */
 export function createBrowserHost(): DevHost {
+  polyfillSetSelection();
   const query = new URLSearchParams(location.search);
   return {
     files: browserFileAccess,
+    databaseFiles: browserDatabaseFiles,
+    // Browser tests and benchmarks call this too, to run SQL on the app's own connection.
+    openSqlConnection: () => openExpoSqlConnection({ useNewConnection: false }),
     phone: { appVersion: 'development', playHaptic: noop, keepScreenAwake: () => noop },
     backgroundTask: {
       canRunTimers: true,

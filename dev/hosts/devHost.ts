@@ -1,11 +1,15 @@
 import type { BackgroundTask } from '../../src/platform/backgroundTask';
+import type { DatabaseFiles } from '../../src/platform/databaseFiles';
 import type { FileAccess } from '../../src/platform/fileAccess';
 import type { Phone } from '../../src/platform/phone';
+import type { SqlConnection } from '../../src/platform/sqlConnection';
 import type { SimulatorOptions } from '../simulator/options';
 
 /** What differs between running the dev entry in a browser and on a phone. */
 export interface DevHost {
   files: FileAccess;
+  databaseFiles: DatabaseFiles;
+  openSqlConnection: () => Promise<SqlConnection>;
   phone: Omit<Phone, 'getBatteryStatus'>;
   backgroundTask: BackgroundTask;
   /** Holds the simulated controller's flash memory. */

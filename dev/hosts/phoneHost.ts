@@ -1,7 +1,9 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Storage } from 'expo-sqlite/kv-store';
+import { openExpoSqlConnection } from '../../src/platform/native/expoSqlConnection';
 import { nativeBackgroundTask } from '../../src/platform/native/nativeBackgroundTask';
+import { nativeDatabaseFiles } from '../../src/platform/native/nativeDatabaseFiles';
 import { nativeFileAccess } from '../../src/platform/native/nativeFileAccess';
 import { nativePhone } from '../../src/platform/native/nativePhone';
 import type { DevHost } from './devHost';
@@ -9,6 +11,8 @@ import type { DevHost } from './devHost';
 /** In a development build only Bluetooth and the battery level are simulated. */
 export const phoneHost: DevHost = {
   files: nativeFileAccess,
+  databaseFiles: nativeDatabaseFiles,
+  openSqlConnection: openExpoSqlConnection,
   phone: nativePhone,
   backgroundTask: nativeBackgroundTask,
   storage: {

@@ -1,31 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { buildFirmwareImage } from '../../dev/simulator/firmwareImage';
 import {
   advanceTime,
-  launchProductionApp,
+  enterText,
+  getSharedFile,
+  launchConnectedApp,
+  preparePickedFile,
   pressButton,
   pressTestId,
-  waitForResult,
+  waitForTestId,
+  waitForText,
 } from '../../test/support/native/productionApp';
-
-jest.mock('expo-battery', () => ({
-  ...jest.requireActual('expo-battery'),
-  getPowerStateAsync: async () => ({ batteryLevel: 0.8, batteryState: 1 }),
-}));
-
-const waitForText = (text) => waitForResult(() => screen.getByText(text));
-const waitForTestId = (testId) => waitForResult(() => screen.getByTestId(testId));
-const enterText = async (testId, text) => fireEvent.changeText(await waitForTestId(testId), text);
-
-async function launchConnectedApp(options) {
-  const app = await launchProductionApp({ engineMode: 'off', ...options });
-  await app.connectController();
-  return app;
-}
 
 test('reads, edits and writes a map', async () => {
   const app = await launchConnectedApp();
@@ -60,7 +46,7 @@ test('records in the background, then shows and exports the ride', async () => {
   await pressTestId('session-row');
   await pressButton('Export');
 
-  const exportedText = await new File(jest.mocked(shareAsync).mock.lastCall[0]).text();
+  const exportedText = await getSharedFile().text();
   const [[sampleCount]] = app.storage.query('select count(*) from samples');
   expect(sampleCount).toBeGreaterThanOrEqual(35);
   expect(exportedText.trimEnd().split('\n')).toHaveLength(1 + sampleCount);
@@ -119,11 +105,7 @@ test('calibrates the throttle and shows it in the diagnostics', async () => {
 
 test('installs a picked firmware file', async () => {
   const app = await launchConnectedApp();
-  const file = new File(Paths.cache, 'firmware.bin');
-  file.write(buildFirmwareImage({ version: '0.43.0', bodyByteCount: 6000 }));
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValueOnce({ assets: [{ name: file.name, uri: file.uri }] });
+  preparePickedFile('firmware.bin', buildFirmwareImage({ version: '0.43.0', bodyByteCount: 6000 }));
 
   await pressTestId('nav-firmware');
   await pressButton('Choose file');

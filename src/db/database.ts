@@ -3,9 +3,9 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import once from 'lodash/once';
 import type { SqlConnection, SqlValue } from '../platform/sqlConnection';
-import { AppError, type UserMessage } from '../utils/appError';
 import { createEmitter, type Subscribe } from '../utils/emitter';
 import { migrateDatabase } from './migrate';
+import { runStorageOperation, type StorageOperation } from './storageErrors';
 import { runInTransaction } from './transaction';
 
 /** Names a change event. It is also the first element of the query keys that the event invalidates. */
@@ -46,35 +46,34 @@ type TransactionTask<Result> = (
 export interface Database extends QueryRunner {
   runTransaction: <Result>(task: TransactionTask<Result>) => Promise<Result>;
   onChange: Subscribe<EntityName>;
-  /** Deletes all data and closes the connection, so that no queued write can store any again. */
-  eraseAndClose: () => Promise<void>;
+  /**
+   * Returns free pages to the file system, and lets the next transaction reuse the WAL. A database
+   * created by release 1.0 keeps its free pages for later writes.
+   */
+  reclaimSpace: () => Promise<void>;
+  /** Waits for the queued queries. Every later one fails. */
   close: () => Promise<void>;
 }
 
-const READ_FAILURE_MESSAGE: UserMessage = {
-  title: 'Could not read your data',
-  detail: 'Try again. If it keeps happening, restart Mainjet.',
-};
-
-const WRITE_FAILURE_MESSAGE: UserMessage = {
-  title: 'Could not save',
-  detail: 'Your phone’s storage may be full. Free some space and try again.',
-};
-
-const ERASE_FAILURE_MESSAGE: UserMessage = {
-  title: 'Not everything was deleted',
-  detail: 'Restart Mainjet and try again.',
-};
-
-export async function openDatabase(connection: SqlConnection): Promise<Database> {
+async function prepareConnection(openConnection: () => Promise<SqlConnection>) {
+  const connection = await openConnection();
   try {
+    // This is possible only before the first page exists, and would be a write at every launch.
+    const isEmpty = (await connection.runStatement('PRAGMA page_count'))[0]?.[0] === 0;
+    if (isEmpty) await connection.runScript('PRAGMA auto_vacuum = INCREMENTAL');
     await connection.runScript('PRAGMA journal_mode = WAL');
     await migrateDatabase(connection);
+    return connection;
   } catch (error) {
-    await connection.close();
+    await Promise.allSettled([connection.close()]);
     throw error;
   }
+}
 
+export async function openDatabase(
+  openConnection: () => Promise<SqlConnection>,
+): Promise<Database> {
+  const connection = await runStorageOperation('open', () => prepareConnection(openConnection));
   const mutex = new Mutex();
   const closeConnection = once(connection.close);
   const changes = createEmitter<EntityName>();
@@ -89,14 +88,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     { casing: 'snake_case' },
   );
 
-  async function runExclusive<Result>(task: () => Promise<Result>, failureMessage: UserMessage) {
-    try {
-      return await mutex.runExclusive(task);
-    } catch (cause) {
-      if (cause instanceof AppError) throw cause;
-      throw new AppError('SQLite query failed', failureMessage, { cause });
-    }
-  }
+  const runExclusive = <Result>(operation: StorageOperation, task: () => Promise<Result>) =>
+    runStorageOperation(operation, () => mutex.runExclusive(task));
 
   async function runTransaction<Result>(task: TransactionTask<Result>) {
     const changedEntityNames = new Set<EntityName>();
@@ -108,23 +101,24 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
         return query(orm);
       },
     };
-    const result = await runExclusive(async () => {
+    const result = await runExclusive('write', async () => {
       const taskResult = await runInTransaction(connection, () => task(runner, commit.subscribe));
       commit.emit();
       return taskResult;
-    }, WRITE_FAILURE_MESSAGE);
+    });
     for (const entityName of changedEntityNames) changes.emit(entityName);
     return result;
   }
 
   return {
-    read: (query) => runExclusive(() => query(orm), READ_FAILURE_MESSAGE),
+    read: (query) => runExclusive('read', () => query(orm)),
     write: (entityName, query) => runTransaction(({ write }) => write(entityName, query)),
     runTransaction,
     onChange: changes.subscribe,
-    // Unlike any SQL statement, deleting the file needs no free space.
-    eraseAndClose: () =>
-      runExclusive(() => closeConnection().then(connection.deleteFile), ERASE_FAILURE_MESSAGE),
+    reclaimSpace: () =>
+      runExclusive('write', () =>
+        connection.runScript('PRAGMA incremental_vacuum; PRAGMA wal_checkpoint'),
+      ),
     close: () => mutex.runExclusive(closeConnection),
   };
 }

@@ -1,8 +1,8 @@
-import { useStore } from 'zustand';
 import type { Device } from '../domain/ecu/device';
 import type { ConnectedController, ConnectionState } from '../services/ecu/connectionStore';
 import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';
+import { useStore } from './useStore';
 
 export function useConnection<Selection>(select: (state: ConnectionState) => Selection) {
   return useStore(useServices().connection.store, select);

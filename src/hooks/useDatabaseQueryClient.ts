@@ -1,6 +1,16 @@
-import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import {
+  defaultScheduler,
+  MutationCache,
+  notifyManager,
+  QueryCache,
+  QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { Database, EntityName } from '../db/database';
+import type { EntityName } from '../db/database';
+import { deferInBackground } from '../platform/appLifecycle';
+import type { Logger } from '../services/log/logger';
+import { useServices } from './useServices';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -8,8 +18,13 @@ declare module '@tanstack/react-query' {
   }
 }
 
-function createQueryClient() {
+function createQueryClient({ logError }: Logger) {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryHash }) => logError(`query ${queryHash}`, error),
+    }),
+    // Every `useAction` is a mutation.
+    mutationCache: new MutationCache({ onError: (error) => logError('action', error) }),
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
       mutations: { networkMode: 'always' },
@@ -17,9 +32,17 @@ function createQueryClient() {
   });
 }
 
-/** Its queries stay fresh until `database` reports a change to an entity in their key. */
-export function useDatabaseQueryClient(database: Database): QueryClient {
-  const [queryClient] = useState(createQueryClient);
+/** Its queries stay fresh until the database reports a change to an entity in their key. */
+export function useDatabaseQueryClient(): QueryClient {
+  const { database, lifecycle, logger } = useServices();
+  const [queryClient] = useState(() => createQueryClient(logger));
+
+  // As with `useStore`, a result that arrives in the background renders only on return.
+  useEffect(() => {
+    notifyManager.setScheduler((notify) =>
+      defaultScheduler(deferInBackground(lifecycle, notify).run),
+    );
+  }, [lifecycle]);
 
   useEffect(() => {
     const unsubscribe = database.onChange((entityName) => {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import type { ControllerMapRecord } from '../services/ecu/controllerRegistry';
 import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';
+import { useStore } from './useStore';
 
 /** Every saved map, most recently saved first. */
 export function useFuelMaps() {

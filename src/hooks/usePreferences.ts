@@ -1,9 +1,9 @@
-import { useStore } from 'zustand';
 import { CHANNELS } from '../constants/channels';
 import type { Preferences } from '../domain/preferences/preferences';
 import type { ChannelKey } from '../domain/ecu/telemetry';
 import type { DisplayUnit } from '../domain/display/units';
 import { useServices } from './useServices';
+import { useStore } from './useStore';
 
 export function usePreferences<Selection>(select: (preferences: Preferences) => Selection) {
   return useStore(useServices().preferences.store, select);

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import type { AutomaticStopReason } from '../domain/recording/session';
 import type { RecordingState } from '../services/recording/recordingStore';
 import { useEntityDialogs } from './useEntityDialogs';
 import { useServices } from './useServices';
+import { useStore } from './useStore';
 
 const NAME_PROMPT_MESSAGE = {
   title: 'Name this ride',

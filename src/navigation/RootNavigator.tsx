@@ -20,6 +20,7 @@ import { TargetsScreen } from '../screens/tuning/TargetsScreen';
 import { SCREEN_PADDING } from '../theme/metrics';
 import { usePalette } from '../theme/paletteContext';
 import type { RouteParams } from './routes';
+import { useResumableNavigation } from './useResumableNavigation';
 
 const Stack = createStackNavigator<RouteParams>();
 
@@ -30,9 +31,10 @@ const SCRUBBER_SCREEN_OPTIONS: StackNavigationOptions = { gestureResponseDistanc
 export function RootNavigator() {
   const { isDark, background } = usePalette();
   const isLinked = useIsLinked();
+  const stateProps = useResumableNavigation();
   const theme = { ...DarkTheme, dark: isDark, colors: { ...DarkTheme.colors, background } };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...stateProps}>
       <Stack.Navigator
         initialRouteName={isLinked ? 'Dashboard' : 'Connect'}
         screenOptions={SCREEN_OPTIONS}

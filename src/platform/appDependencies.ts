@@ -2,6 +2,7 @@ import type { AppLifecycle } from './appLifecycle';
 import type { BackgroundTask } from './backgroundTask';
 import type { BluetoothAccess } from './bluetoothAccess';
 import type { Clock } from './clock';
+import type { DatabaseFiles } from './databaseFiles';
 import type { EcuTransport } from './ecuTransport';
 import type { FileAccess } from './fileAccess';
 import type { Phone } from './phone';
@@ -16,6 +17,8 @@ export interface AppDependencies {
   clock: Clock;
   lifecycle: AppLifecycle;
   backgroundTask: BackgroundTask;
+  databaseFiles: DatabaseFiles;
+  /** Opens `DATABASE_FILE_NAME`. */
   openSqlConnection: () => Promise<SqlConnection>;
   createUuid: () => string;
 }

@@ -7,6 +7,4 @@ export interface SqlConnection {
   /** Runs several statements that have no parameters. */
   runScript: (sql: string) => Promise<void>;
   close: () => Promise<void>;
-  /** Call after `close`. SQLite deletes a remaining WAL when the database is next opened. */
-  deleteFile: () => Promise<void>;
 }

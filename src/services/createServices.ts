@@ -2,9 +2,11 @@ import once from 'lodash/once';
 import { createRepositories, createTransactionRunner } from '../db/createRepositories';
 import { openDatabase } from '../db/database';
 import type { AppDependencies } from '../platform/appDependencies';
+import { createDialogs } from '../store/dialogStore';
 import { createEmitter } from '../utils/emitter';
 import { createCoreServices } from './createCoreServices';
 import { loadFirmwareUpdater } from './firmware/firmwareUpdater';
+import { runBackgroundTaskDuringUpdates } from './firmware/updateBackgroundTask';
 import { createDiagnosticLog, type DiagnosticLog } from './log/diagnosticLog';
 import { createRecordingServices } from './recording/createRecordingServices';
 import type { ServiceContext } from './serviceContext';
@@ -17,6 +19,10 @@ export type Services = Awaited<ReturnType<typeof createServices>>;
 
 async function wireServices(context: ServiceContext, log: DiagnosticLog) {
   const coreServices = await createCoreServices(context);
+  coreServices.operationLock.store.subscribe((operation) =>
+    log.setPaused(operation === 'mapWrite'),
+  );
+  runBackgroundTaskDuringUpdates(coreServices);
   const recordingServices = await createRecordingServices(coreServices);
   return {
     ...coreServices,
@@ -31,14 +37,19 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
 
 /** Opens the database, wires every service and starts connecting to the linked controller. */
 export async function createServices(dependencies: AppDependencies) {
-  const database = await openDatabase(await dependencies.openSqlConnection());
+  const database = await openDatabase(dependencies.openSqlConnection);
   const disposal = createEmitter();
   const repositories = createRepositories(database);
   const log = createDiagnosticLog(dependencies.clock, repositories);
   const backgroundErrors = createEmitter<unknown>();
+  const dialogs = createDialogs();
+  backgroundErrors.subscribe(dialogs.showError);
   backgroundErrors.subscribe((error) => log.logger.logError('background task', error));
-  // The system can end a background app without notice.
-  disposal.subscribe(dependencies.lifecycle.onForegroundChange(() => void log.flush()));
+  disposal.subscribe(
+    dependencies.lifecycle.onForegroundChange((isForeground) =>
+      log.logger.logEvent(`app entered the ${isForeground ? 'foreground' : 'background'}`),
+    ),
+  );
   const dispose = once(() => {
     disposal.emit();
     return database.close();
@@ -55,13 +66,12 @@ export async function createServices(dependencies: AppDependencies) {
       onDispose: disposal.subscribe,
     };
     const services = await wireServices(context, log);
-    services.operationLock.store.subscribe((operation) => log.setPaused(operation === 'mapWrite'));
     services.connection.reconnect();
     // An exported file would otherwise outlive its deleted ride or map.
     services.files.deleteCachedFiles().catch(services.backgroundErrors.emit);
-    return { ...services, dispose };
+    return { ...services, dialogs, dispose };
   } catch (error) {
-    await dispose();
+    await Promise.allSettled([dispose()]);
     throw error;
   }
 }

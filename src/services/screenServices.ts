@@ -1,23 +1,28 @@
+import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
+import { createSlot } from '../utils/slot';
 import type { Services } from './createServices';
 
 export type ScreenServices = ReturnType<typeof pickScreenServices>;
 
 /** What React may use. It has no link, repository or unguarded write, so screens bypass no rule. */
 export function pickScreenServices(services: Services) {
+  // A remounted screen has the same route parameters, and so finds its running or finished write.
+  const createWriteWorkflow = memoize(services.createWriteWorkflow);
+  createWriteWorkflow.cache = new WeakMap();
   return {
     ...pick(services, [
-      'backgroundErrors',
       'bluetooth',
       'calibrationWizard',
       'clock',
       'controllerChecks',
       'controllerRegistry',
-      'createWriteWorkflow',
       'diagnostics',
+      'dialogs',
       'firmwareUpdater',
       'lifecycle',
       'liveData',
+      'logger',
       'loadLibraryOverview',
       'mapEditor',
       'mapFiles',
@@ -35,6 +40,9 @@ export function pickScreenServices(services: Services) {
       'warningMonitor',
       'wideband',
     ]),
+    createWriteWorkflow,
+    savedNavigation: createSlot<unknown>(),
+    database: pick(services.database, ['onChange']),
     connection: pick(services.connection, ['store', 'connect', 'reconnect', 'disconnect']),
     controllerMap: pick(services.controllerMap, ['store']),
     guards: pick(services.guards, ['getBlockReason', 'onInputChange']),

@@ -60,6 +60,8 @@ export interface Dialogs {
   confirmDiscard: (detail: string) => Promise<boolean>;
   /** Resolves to true after `submit` has succeeded, and to false if the rider cancels. */
   prompt: (options: PromptOptions) => Promise<boolean>;
+  /** Cancels every dialog but the messages, which do not depend on the screen that opened them. */
+  cancelQuestions: () => void;
 }
 
 export function createDialogs(): Dialogs {
@@ -108,5 +110,10 @@ export function createDialogs(): Dialogs {
         isDestructive: true,
       }),
     prompt: openPrompt,
+    cancelQuestions() {
+      for (const { request, close } of store.getState().queue) {
+        if (request.kind !== 'message') close(false);
+      }
+    },
   };
 }

@@ -41,6 +41,7 @@ export async function startApp(
     transport: simulator.transport,
     bluetooth: simulator.bluetooth,
     clock: time.appClock,
+    databaseFiles: storage.databaseFiles,
     openSqlConnection: storage.openConnection,
     createUuid: randomUUID,
   };

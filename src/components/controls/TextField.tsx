@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type FocusEvent, type TextInputProps } from 'react-native';
 import { CONTROL_RADIUS } from '../../theme/metrics';
 import { createThemedStyles, usePalette } from '../../theme/paletteContext';
 import { FONT_FAMILIES } from '../../theme/typography';
@@ -19,6 +19,17 @@ export function TextField(props: TextFieldProps) {
   const { label, isLabelHidden, errorMessage, leading, trailing, style, ...inputProps } = props;
   const styles = useStyles();
   const palette = usePalette();
+
+  /**
+   * The native `selectTextOnFocus` selects again at a layout change on Android, so that the second
+   * digit replaces the first, and does nothing with `autoFocus` on iOS.
+   */
+  function handleFocus(event: FocusEvent) {
+    const input = event.currentTarget as TextInput;
+    if (props.selectTextOnFocus) input.setSelection(0, props.value?.length ?? 0);
+    props.onFocus?.(event);
+  }
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -37,6 +48,8 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={palette.secondary}
           returnKeyType="done"
           {...inputProps}
+          selectTextOnFocus={false}
+          onFocus={handleFocus}
           style={[styles.input, errorMessage !== undefined && styles.invalidInput, style]}
         />
         {trailing}

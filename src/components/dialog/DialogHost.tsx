@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { DialogsContext } from '../../hooks/useDialogs';
-import { useServices } from '../../hooks/useServices';
-import { createDialogs, type OpenDialog } from '../../store/dialogStore';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useStore } from '../../hooks/useStore';
+import type { OpenDialog } from '../../store/dialogStore';
 import { Button } from '../controls/Button';
 import { ConfirmButtons } from './ConfirmButtons';
 import { DialogFrame } from './DialogFrame';
@@ -29,16 +28,15 @@ function DialogContent({ request, close }: OpenDialog) {
   }
 }
 
-/** Provides `useDialogs` to `children`, and draws the current dialog over them. */
+/** Draws the current dialog over `children`. A message waits for the next mount. */
 export function DialogHost({ children }: { children: ReactNode }) {
-  const { backgroundErrors } = useServices();
-  const [dialogs] = useState(createDialogs);
+  const dialogs = useDialogs();
   const dialog = useStore(dialogs.store, ({ queue }) => queue[0]);
 
-  useEffect(() => backgroundErrors.subscribe(dialogs.showError), [backgroundErrors, dialogs]);
+  useEffect(() => dialogs.cancelQuestions, [dialogs]);
 
   return (
-    <DialogsContext value={dialogs}>
+    <>
       <View aria-hidden={dialog !== undefined} collapsable={false} style={styles.content}>
         {children}
       </View>
@@ -52,7 +50,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
           <DialogContent {...dialog} />
         </DialogFrame>
       )}
-    </DialogsContext>
+    </>
   );
 }
 

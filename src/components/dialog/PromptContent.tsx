@@ -12,7 +12,7 @@ interface PromptContentProps {
 }
 
 export function PromptContent({ options, close }: PromptContentProps) {
-  const { phone } = useServices();
+  const { phone, logger } = useServices();
   const [text, setText] = useState(options.initialText ?? '');
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -31,6 +31,7 @@ export function PromptContent({ options, close }: PromptContentProps) {
       await options.submit(input.value);
       close(true);
     } catch (error) {
+      logger.logError('prompt', error);
       const { title, detail } = getUserMessage(error);
       rejectText(`${title}. ${detail}`);
     }

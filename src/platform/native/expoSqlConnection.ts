@@ -1,10 +1,12 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteOpenOptions, type SQLiteStatement } from 'expo-sqlite';
+import { DATABASE_FILE_NAME } from '../databaseFiles';
 import type { SqlConnection, SqlValue } from '../sqlConnection';
 
-const DATABASE_FILE_NAME = 'mainjet.db';
+/** A shared native connection is closed as soon as any of its wrappers is garbage collected. */
+const DEFAULT_OPTIONS: SQLiteOpenOptions = { useNewConnection: true };
 
-export async function openExpoSqlConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+export async function openExpoSqlConnection(options = DEFAULT_OPTIONS): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(DATABASE_FILE_NAME, options);
   /** Values are always parameters, so the number of distinct statements is bounded. */
   const statementsBySql = new Map<string, SQLiteStatement>();
 
@@ -28,6 +30,5 @@ export async function openExpoSqlConnection(): Promise<SqlConnection> {
       for (const statement of statementsBySql.values()) await statement.finalizeAsync();
       await database.closeAsync();
     },
-    deleteFile: () => deleteDatabaseAsync(DATABASE_FILE_NAME),
   };
 }

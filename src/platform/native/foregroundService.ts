@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import noop from 'lodash/noop';
 import { PermissionsAndroid } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
-import type { BackgroundTask } from '../backgroundTask';
+import type { BackgroundOperation, BackgroundTask } from '../backgroundTask';
 import { raceTimeout, TIMED_OUT, type Clock } from '../clock';
 import { requestBluetoothPermissions } from './ble/androidPermissions';
 
@@ -10,6 +10,17 @@ const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 /** From this level, a `connectedDevice` service crashes an app that has no Bluetooth permission. */
 const SERVICE_TYPE_CHECK_API_LEVEL = 34;
 const START_TIMEOUT_MS = 10_000;
+
+const NOTIFICATION_TEXTS = {
+  recording: {
+    taskTitle: 'Recording your ride',
+    taskDesc: 'Mainjet keeps recording while the screen is locked.',
+  },
+  firmwareUpdate: {
+    taskTitle: 'Updating the controller',
+    taskDesc: 'Keep the ignition on and your phone near the bike.',
+  },
+};
 
 async function requestServicePermissions(apiLevel: number) {
   if (apiLevel >= SERVICE_TYPE_CHECK_API_LEVEL && !(await requestBluetoothPermissions(apiLevel))) {
@@ -22,7 +33,7 @@ async function requestServicePermissions(apiLevel: number) {
 }
 
 /** Resolves once the service is in the foreground. Stopping it any earlier crashes the app. */
-function startHeadlessTask() {
+function startHeadlessTask(operation: BackgroundOperation) {
   return new Promise<void>((resolve, reject) => {
     function runTask() {
       resolve();
@@ -30,9 +41,8 @@ function startHeadlessTask() {
       return new Promise<void>(noop);
     }
     BackgroundService.start(runTask, {
-      taskName: 'recording',
-      taskTitle: 'Recording your ride',
-      taskDesc: 'Mainjet keeps recording while the screen is locked.',
+      taskName: operation,
+      ...NOTIFICATION_TEXTS[operation],
       taskIcon: { name: 'ic_launcher_foreground', type: 'mipmap' },
       foregroundServiceType: ['connectedDevice'],
     }).catch(reject);
@@ -44,10 +54,10 @@ export function createForegroundService(clock: Clock, apiLevel: number): Backgro
   // A `stop` during the permission prompt must follow the start, or the service would outlive it.
   const mutex = new Mutex();
 
-  async function startService() {
+  async function startService(operation: BackgroundOperation) {
     if (BackgroundService.isRunning()) return;
     await requestServicePermissions(apiLevel);
-    if ((await raceTimeout(clock, START_TIMEOUT_MS, startHeadlessTask())) === TIMED_OUT) {
+    if ((await raceTimeout(clock, START_TIMEOUT_MS, startHeadlessTask(operation))) === TIMED_OUT) {
       await BackgroundService.stop();
       throw new Error(`headless task did not start within ${START_TIMEOUT_MS} ms`);
     }
@@ -55,7 +65,7 @@ export function createForegroundService(clock: Clock, apiLevel: number): Backgro
 
   return {
     canRunTimers: true,
-    start: () => mutex.runExclusive(startService),
+    start: (operation) => mutex.runExclusive(() => startService(operation)),
     stop: () => mutex.runExclusive(() => BackgroundService.stop()),
   };
 }

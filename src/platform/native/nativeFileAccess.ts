@@ -1,44 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { AppError, type UserMessage } from '../../utils/appError';
 import type { FileAccess, PickedFile } from '../fileAccess';
+import { createFileError, runFileOperation } from './fileErrors';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** The cache subdirectory to which expo-document-picker copies a picked file. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
-
-const FAILURE_MESSAGES = {
-  read: {
-    title: 'Could not read the file',
-    detail: 'Check that it is saved on this phone, then choose it again.',
-  },
-  write: {
-    title: 'Could not create the file',
-    detail: 'Free up some space on your phone and try again.',
-  },
-  share: {
-    title: 'Could not share the file',
-    detail: 'Close any other share sheet and try again.',
-  },
-  delete: {
-    title: 'Could not delete exported files',
-    detail: 'Restart Mainjet and try again.',
-  },
-} satisfies Record<string, UserMessage>;
-
-type FileOperation = keyof typeof FAILURE_MESSAGES;
-
-const createFileError = (operation: FileOperation, cause: unknown) =>
-  new AppError(`file operation ${operation} failed`, FAILURE_MESSAGES[operation], { cause });
-
-async function runOperation<Result>(operation: FileOperation, run: () => Result | Promise<Result>) {
-  try {
-    return await run();
-  } catch (cause) {
-    throw createFileError(operation, cause);
-  }
-}
 
 function runWithHandle<Result>(file: File, mode: FileMode, run: (handle: FileHandle) => Result) {
   const handle = file.open(mode);
@@ -65,7 +33,7 @@ async function pickFile(): Promise<PickedFile | null> {
     name: asset.name,
     byteCount: file.size,
     readBytes: (byteOffset, byteCount) =>
-      runOperation('read', () =>
+      runFileOperation('read', () =>
         runWithHandle(file, FileMode.ReadOnly, (handle) => {
           handle.offset = byteOffset;
           return handle.readBytes(byteCount);
@@ -93,20 +61,20 @@ function appendText(file: File, text: string) {
 }
 
 export const nativeFileAccess: FileAccess = {
-  pickFile: () => runOperation('read', pickFile),
+  pickFile: () => runFileOperation('read', pickFile),
   deleteCachedFiles: () =>
-    runOperation('delete', () =>
+    runFileOperation('delete', () =>
       [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME].forEach(deleteCacheDirectory),
     ),
   async shareTextFile(fileName, mimeType, writeContent) {
-    const file = await runOperation('write', () => createExportFile(fileName));
+    const file = await runFileOperation('write', () => createExportFile(fileName));
     try {
       await writeContent((text) => appendText(file, text));
     } catch (error) {
-      await Promise.allSettled([runOperation('delete', () => file.delete())]);
+      await Promise.allSettled([runFileOperation('delete', () => file.delete())]);
       throw error;
     }
     // The file stays, because on Android the receiving app can read it after the sheet has closed.
-    await runOperation('share', () => shareAsync(file.uri, { mimeType }));
+    await runFileOperation('share', () => shareAsync(file.uri, { mimeType }));
   },
 };

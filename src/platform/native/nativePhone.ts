@@ -1,11 +1,10 @@
 import { nativeApplicationVersion } from 'expo-application';
 import { BatteryState, getPowerStateAsync } from 'expo-battery';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import noop from 'lodash/noop';
-import uniqueId from 'lodash/uniqueId';
 import { Vibration } from 'react-native';
 import type { Phone } from '../phone';
+import { createScreenWakeLock } from './screenWakeLock';
 
 /** iOS ignores the duration and vibrates for about 400 ms. */
 const ALERT_DURATION_MS = 1200;
@@ -18,7 +17,7 @@ const FEEDBACK_TYPES = {
   rejection: NotificationFeedbackType.Error,
 };
 
-/** Haptics and keep-awake reject without a vibrator or an activity, which no caller can remedy. */
+/** Haptics reject without a vibrator, which no caller can remedy. */
 export const nativePhone: Phone = {
   appVersion: nativeApplicationVersion ?? 'unknown',
 
@@ -37,9 +36,5 @@ export const nativePhone: Phone = {
     else notificationAsync(FEEDBACK_TYPES[pattern]).catch(noop);
   },
 
-  keepScreenAwake() {
-    const tag = uniqueId('mainjet-');
-    activateKeepAwakeAsync(tag).catch(noop);
-    return () => void deactivateKeepAwake(tag).catch(noop);
-  },
+  keepScreenAwake: createScreenWakeLock(),
 };

@@ -1,6 +1,6 @@
-import { useStore } from 'zustand';
 import type { ScanState } from '../../services/ecu/scanStore';
 import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
 
 export function useScan<Selection>(select: (state: ScanState) => Selection): Selection {
   return useStore(useServices().scanner.store, select);

@@ -10,11 +10,12 @@ import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
 import { DashboardHeader } from './DashboardHeader';
 import { Instruments } from './Instruments';
 
+/** Also while reconnecting, or a phone on the handlebar would lock during a short drop. */
 function useKeepAwakeWhileConnected() {
   const { phone } = useServices();
-  const isConnected = useConnection(({ status }) => status === 'connected');
+  const isActive = useConnection(({ status }) => status !== 'disconnected');
   useFocusEffect(
-    useCallback(() => (isConnected ? phone.keepScreenAwake() : undefined), [phone, isConnected]),
+    useCallback(() => (isActive ? phone.keepScreenAwake() : undefined), [phone, isActive]),
   );
 }
 

@@ -1,9 +1,9 @@
 import omit from 'lodash/omit';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { JobStatus } from '../../domain/firmware/firmwareJob';
 import type { FirmwareState } from '../../services/firmware/firmwareStore';
 import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
 
 export function useFirmware<Selection>(select: (state: FirmwareState) => Selection): Selection {
   return useStore(useServices().firmwareUpdater.store, select);

@@ -1,5 +1,5 @@
-import { useStore } from 'zustand';
 import { Screen } from '../../components/layout/Screen';
+import { useStore } from '../../hooks/useStore';
 import { useWriteWorkflow } from './useWriteWorkflow';
 import type { RouteProps } from '../../navigation/routes';
 import { WriteContent } from './WriteContent';

@@ -1,8 +1,8 @@
-import { useStore } from 'zustand';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { useBlockReason } from '../../hooks/useBlockReason';
+import { useStore } from '../../hooks/useStore';
 import { UnwritableMapError } from '../../services/fuelMap/write/loadReview';
 import type { WriteWorkflow } from '../../services/fuelMap/write/writeWorkflow';
 import { BlockedState } from './BlockedState';

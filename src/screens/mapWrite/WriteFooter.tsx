@@ -1,7 +1,7 @@
-import { useStore } from 'zustand';
 import { Button } from '../../components/controls/Button';
 import { useAction } from '../../hooks/useAction';
 import { useBlockReason } from '../../hooks/useBlockReason';
+import { useStore } from '../../hooks/useStore';
 import type { WriteWorkflow } from '../../services/fuelMap/write/writeWorkflow';
 import { OutcomePanel } from './OutcomePanel';
 import { WritingNotice } from './WritingNotice';

@@ -2,8 +2,8 @@ import clamp from 'lodash/clamp';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useStore } from '../../hooks/useStore';
 import type { ScrubberStore } from './scrubberStore';
 
 /** A drag that first moves this far sideways scrubs; one that first moves this far vertically scrolls. */

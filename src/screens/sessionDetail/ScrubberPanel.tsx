@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/text/AppText';
 import { Card } from '../../components/layout/Card';
 import { CHANNELS } from '../../constants/channels';
 import { CHANNEL_KEYS, type ChannelKey } from '../../domain/ecu/telemetry';
 import { formatInUnit } from '../../domain/display/units';
 import { useSampleAt } from '../../hooks/useSessions';
+import { useStore } from '../../hooks/useStore';
 import type { ScrubberStore } from './scrubberStore';
 import { getUserMessage } from '../../utils/appError';
 import { formatPreciseDuration } from '../../utils/format';

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/text/AppText';
+import { useStore } from '../../hooks/useStore';
 import type { ScrubberStore } from './scrubberStore';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';

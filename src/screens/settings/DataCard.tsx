@@ -1,16 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
 import { AppText } from '../../components/text/AppText';
 import { Button } from '../../components/controls/Button';
 import { SectionCard } from '../../components/layout/SectionCard';
 import { DELETE_KEYWORD, parseDeleteConfirmation } from '../../domain/input/deleteConfirmation';
+import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
-import { useRestartApp } from '../../hooks/useServicesLifecycle';
+import { useRestartApp } from '../../hooks/useRestartApp';
 import { useDetailWithDelayNote } from './useDetailWithDelayNote';
 
 export function DataCard() {
   const { settings } = useServices();
   const dialogs = useDialogs();
   const restartApp = useRestartApp();
+  const exportLog = useAction(settings.exportLog);
+  const exportOldFiles = useAction(settings.exportQuarantinedFiles);
+  // The result changes only with a restart, which discards this query.
+  const { data: hasOldFiles } = useQuery({
+    queryKey: ['preferences', 'hasQuarantinedFiles'],
+    queryFn: settings.hasQuarantinedFiles,
+  });
   const detail = useDetailWithDelayNote(
     'Every ride, map, backup and setting on this phone is erased for good. The controller keeps its tune.',
   );
@@ -24,14 +33,32 @@ export function DataCard() {
       confirmLabel: 'Delete',
       isDestructive: true,
       parseText: parseDeleteConfirmation,
-      submit: () => settings.deleteAllData().then(restartApp),
+      // A failure can also leave the database closed.
+      submit: () => settings.deleteAllData().then(restartApp, restartApp),
     });
 
   return (
     <SectionCard title="Your data">
       <AppText variant="caption" tone="secondary">
-        Rides, maps and settings are stored only on this phone.
+        Rides, maps and settings are stored only on this phone. So is a log of connections and
+        errors, which you can export to get help with a problem.
       </AppText>
+      <Button
+        isCompact
+        label="Export log"
+        icon="file-alt"
+        isBusy={exportLog.isPending}
+        onPress={exportLog.run}
+      />
+      {hasOldFiles && (
+        <Button
+          isCompact
+          label="Export old data file"
+          icon="database"
+          isBusy={exportOldFiles.isPending}
+          onPress={exportOldFiles.run}
+        />
+      )}
       <Button
         isCompact
         label="Delete all data"

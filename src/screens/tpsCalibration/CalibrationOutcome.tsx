@@ -1,6 +1,6 @@
-import { useStore } from 'zustand';
 import { Notice } from '../../components/feedback/Notice';
 import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
 
 /** Empty until a write has ended. */
 export function CalibrationOutcome() {

@@ -1,6 +1,6 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { useStore } from 'zustand';
+import { useEffect } from 'react';
 import { useServices } from '../../hooks/useServices';
+import { useExternalValue, useStore } from '../../hooks/useStore';
 
 /** The wizard's state. Its captures are discarded when the calling screen unmounts. */
 export function useCalibrationWizard() {
@@ -9,6 +9,6 @@ export function useCalibrationWizard() {
   return {
     ...useStore(calibrationWizard.store),
     writeState: useStore(calibrationWizard.writeStore),
-    pauseReason: useSyncExternalStore(guards.onInputChange, calibrationWizard.getPauseReason),
+    pauseReason: useExternalValue(guards.onInputChange, calibrationWizard.getPauseReason),
   };
 }

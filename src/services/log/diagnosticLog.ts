@@ -36,12 +36,6 @@ export function createDiagnosticLog(clock: Clock, { logEntries }: Repositories) 
       void queueWrite();
     },
 
-    /** Also stores the counts of repeated messages. Never rejects. */
-    flush() {
-      flushRepeats();
-      return queueWrite();
-    },
-
     /** Oldest first, including the lines that could not be stored. */
     listLines() {
       flushRepeats();

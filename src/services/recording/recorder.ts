@@ -110,7 +110,7 @@ export function createRecorder(services: CoreServices, sessionCache: SessionCach
       return;
     }
     store.setState({ status: 'recording', sessionId: activeSession.session.id });
-    await backgroundTask.start().catch((cause: unknown) => {
+    await backgroundTask.start('recording').catch((cause: unknown) => {
       const { backgroundRefused } = RECORDING_MESSAGES;
       backgroundErrors.emit(
         new AppError('backgroundTask.start failed', backgroundRefused, { cause }),

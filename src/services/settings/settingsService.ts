@@ -3,12 +3,14 @@ import { waitForState } from '../../store/waitForState';
 import type { CoreServices } from '../createCoreServices';
 import type { DiagnosticLog } from '../log/diagnosticLog';
 import type { Recorder } from '../recording/recorder';
+import { listQuarantinedFiles } from './quarantine';
 
 export function createSettingsService(
   services: CoreServices & { recorder: Recorder },
   log: DiagnosticLog,
 ) {
-  const { recorder, operationLock, connection, preferences, files, database } = services;
+  const { recorder, operationLock, connection, preferences, files, database, databaseFiles } =
+    services;
 
   async function releaseController() {
     await recorder.stop();
@@ -25,9 +27,15 @@ export function createSettingsService(
   /** Leaves the database closed: the caller restarts the app, which also discards its memory. */
   async function deleteAllData() {
     await releaseController();
-    // The files go first, because erasing the database may need their space.
     await files.deleteCachedFiles();
-    await database.eraseAndClose();
+    await database.close();
+    // Unlike any SQL statement, deleting a file needs no free space.
+    for (const fileName of await databaseFiles.listNames()) await databaseFiles.delete(fileName);
+  }
+
+  async function exportQuarantinedFiles() {
+    for (const fileName of await listQuarantinedFiles(services))
+      await databaseFiles.share(fileName);
   }
 
   const exportLog = () =>
@@ -36,5 +44,11 @@ export function createSettingsService(
       appendText(`${lines.join('\n')}\n`);
     });
 
-  return { forgetDevice, deleteAllData, exportLog };
+  return {
+    forgetDevice,
+    deleteAllData,
+    exportLog,
+    exportQuarantinedFiles,
+    hasQuarantinedFiles: async () => (await listQuarantinedFiles(services)).length > 0,
+  };
 }

@@ -4,6 +4,7 @@ import { installFakeAndroidPermissions } from './fakeAndroidPermissions';
 import { installFakeAppState } from './fakeAppState';
 import { installFakeBackgroundActions } from './fakeBackgroundActions';
 import { installFakeBlePlx } from './fakeBlePlx';
+import { installFakeKeepAwake } from './fakeKeepAwake';
 
 /** Replaces the fakes of any earlier test. `clock` times the native side, which is never suspended. */
 export function installFakeNativeModules(simulator: Simulator, clock: Clock) {
@@ -12,6 +13,7 @@ export function installFakeNativeModules(simulator: Simulator, clock: Clock) {
     setAppState,
     ble: installFakeBlePlx(simulator, clock),
     permissions: installFakeAndroidPermissions(simulator, clock, setAppState),
+    activityWindow: installFakeKeepAwake(),
     foregroundService: installFakeBackgroundActions(clock),
   };
 }

@@ -1,9 +1,14 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Profiler } from 'react';
 import { AppRegistry, Platform, ScrollView, type AppStateStatus } from 'react-native';
 import { createSimulator } from '../../../dev/simulator/createSimulator';
 import type { SimulatorOptions } from '../../../dev/simulator/options';
 import { systemClock } from '../../../src/platform/native/systemClock';
-import { createTestStorage } from '../testStorage';
+import * as appRuntimeModule from '../../../src/services/appRuntime';
+import { createTestStorage, type TestStorage } from '../testStorage';
 import { assertNativeTree } from './assertNativeTree';
 import { installFakeExpoSqlite } from './fakeExpoSqlite';
 import { installFakeNativeModules } from './fakeNativeModules';
@@ -22,6 +27,9 @@ const IGNORED_WARNINGS = [
 
 const consoleMessages: unknown[][] = [];
 
+/** Whatever a test does not take fails it. */
+export const takeConsoleMessages = () => consoleMessages.splice(0);
+
 for (const level of ['warn', 'error'] as const) {
   jest.spyOn(console, level).mockImplementation((...parts) => {
     const isIgnored = IGNORED_WARNINGS.some((prefix) => String(parts[0]).startsWith(prefix));
@@ -32,18 +40,20 @@ for (const level of ['warn', 'error'] as const) {
 // Reanimated subscribes to scroll events by view tag, which the mocked ScrollView lacks.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
-function loadRootComponent() {
+function loadEntry() {
   if (Platform.OS === 'android') {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(ANDROID_API_LEVEL);
   }
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  const createAppRuntime = jest.spyOn(appRuntimeModule, 'createAppRuntime');
   jest.requireActual('../../../index');
   const [, getComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
-  return getComponent();
+  return { RootComponent: getComponent(), runtime: createAppRuntime.mock.results[0].value };
 }
 
-/** index.ts is evaluated once per test file, so its adapters outlive a launch. */
-const RootComponent = loadRootComponent();
+/** index.ts is evaluated once per test file, so its adapters and its runtime outlive a launch. */
+const { RootComponent, runtime } = loadEntry();
+const onCommit = jest.fn();
 
 // With an empty cache, the first render also transforms React Native's lazily loaded modules.
 jest.setTimeout(240_000);
@@ -94,21 +104,54 @@ export const pressButton = (name: string | RegExp) =>
 /** Presses the first visible element that has `testId`. */
 export const pressTestId = (testId: string) => pressElement(() => screen.getAllByTestId(testId)[0]);
 
-async function renderRootComponent() {
-  render(<RootComponent />);
+export const waitForText = (text: string | RegExp) => waitForResult(() => screen.getByText(text));
+
+export const waitForTestId = (testId: string) => waitForResult(() => screen.getByTestId(testId));
+
+export const enterText = async (testId: string, text: string) =>
+  fireEvent.changeText(await waitForTestId(testId), text);
+
+export const getSharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall[0]);
+
+export function preparePickedFile(fileName: string, content: string | Uint8Array) {
+  const file = new File(Paths.cache, fileName);
+  file.write(content);
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValueOnce({ assets: [{ name: fileName, uri: file.uri }] });
+}
+
+/** As when Android creates the activity. */
+export async function mountApp() {
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <RootComponent />
+    </Profiler>,
+  );
   await advanceTime(STEP_DURATION_MS);
 }
 
-/** Also waits until the services have released their native resources. */
-export async function unmountApp() {
+/** As when Android destroys the activity, and the process then runs without it for `durationMs`. */
+export async function unmountApp(durationMs = 0) {
   await cleanupAsync();
+  await advanceTimers(durationMs);
+}
+
+async function killApp() {
+  await unmountApp();
+  void runtime.store.getState().services?.dispose();
   await advanceTimers(1000);
 }
 
+function launchApp() {
+  runtime.store.setState(runtime.store.getInitialState(), true);
+  return mountApp();
+}
+
 afterEach(async () => {
-  await unmountApp();
+  await killApp();
   jest.useRealTimers();
-  expect(consoleMessages.splice(0)).toEqual([]);
+  expect(takeConsoleMessages()).toEqual([]);
 });
 
 /**
@@ -117,19 +160,22 @@ afterEach(async () => {
  */
 export async function launchProductionApp(
   initialOptions: Partial<SimulatorOptions> = {},
-  databaseFile?: Uint8Array,
+  prepareStorage?: (storage: TestStorage) => void,
 ) {
-  const storage = await createTestStorage(databaseFile);
+  const storage = await createTestStorage();
+  prepareStorage?.(storage);
   jest.useFakeTimers();
   const simulator = createSimulator({ clock: systemClock, seed: 1, initialOptions });
   installFakeExpoSqlite(storage);
   const nativeModules = installFakeNativeModules(simulator, systemClock);
-  await renderRootComponent();
+  await launchApp();
 
   return {
     ...nativeModules,
     simulator,
     storage,
+    getServices: () => runtime.store.getState().services,
+    getCommitCount: () => onCommit.mock.calls.length,
     setAppState: (state: AppStateStatus) => act(() => nativeModules.setAppState(state)),
     /** Scans, selects the controller and waits for the Dashboard. */
     async connectController() {
@@ -137,10 +183,16 @@ export async function launchProductionApp(
       await pressTestId('device-row');
       await waitForResult(() => screen.getByTestId('value-rpm'));
     },
-    /** Unmounts the app and renders it again, with the same database and controller. */
+    /** Ends the process and starts another, with the same database and controller. */
     async relaunch() {
-      await unmountApp();
-      await renderRootComponent();
+      await killApp();
+      await launchApp();
     },
   };
+}
+
+export async function launchConnectedApp(options?: Partial<SimulatorOptions>) {
+  const app = await launchProductionApp({ engineMode: 'off', ...options });
+  await app.connectController();
+  return app;
 }

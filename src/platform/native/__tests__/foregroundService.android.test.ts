@@ -24,7 +24,7 @@ test.each([
   createTask(apiLevel);
   permissions.response = 'denied';
 
-  await time.waitFor(task.start());
+  await time.waitFor(task.start('recording'));
   await time.advance(60_000);
 
   expect(permissions.prompts).toEqual(prompts);
@@ -38,7 +38,7 @@ test.each([
 test.each([31, 34])('on API %i, a stop waits for a pending start', async (apiLevel) => {
   createTask(apiLevel);
 
-  await time.waitFor(Promise.all([task.start(), task.stop()]));
+  await time.waitFor(Promise.all([task.start('recording'), task.stop()]));
   await time.advance(1000);
 
   expect(service.status).toBe('stopped');
@@ -46,10 +46,10 @@ test.each([31, 34])('on API %i, a stop waits for a pending start', async (apiLev
 
 test('starts again after a stop, and ignores a repeated start', async () => {
   createTask(31);
-  await time.waitFor(Promise.all([task.start(), task.stop(), task.start()]));
+  await time.waitFor(Promise.all([task.start('recording'), task.stop(), task.start('recording')]));
   const { options } = service;
 
-  await time.waitFor(task.start());
+  await time.waitFor(task.start('recording'));
 
   expect(service).toMatchObject({ status: 'running', isTaskPending: true, options });
 });
@@ -57,10 +57,10 @@ test('starts again after a stop, and ignores a repeated start', async () => {
 test('rejects if Android does not start the service, and can then be retried', async () => {
   createTask(31);
   service.isStartAllowed = false;
-  await expect(time.waitFor(task.start())).rejects.toThrow('did not start');
+  await expect(time.waitFor(task.start('recording'))).rejects.toThrow('did not start');
 
   service.isStartAllowed = true;
-  await time.waitFor(task.start());
+  await time.waitFor(task.start('recording'));
 
   expect(service.status).toBe('running');
 });
@@ -69,7 +69,9 @@ test('from API 34, does not start the service without the Bluetooth permissions'
   createTask(34, { permissionState: 'denied' });
   permissions.response = 'denied';
 
-  await expect(time.waitFor(task.start())).rejects.toThrow('needs the Bluetooth permissions');
+  await expect(time.waitFor(task.start('recording'))).rejects.toThrow(
+    'needs the Bluetooth permissions',
+  );
 
   expect(service.options).toBeNull();
 });

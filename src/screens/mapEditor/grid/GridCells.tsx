@@ -1,10 +1,10 @@
 import type { Dispatch } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Touchable } from '../../../components/controls/Touchable';
 import type { SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
 import { getCell, type CellPosition, type TableAxes } from '../../../domain/fuelMap/trimTable';
 import type { Size } from '../../../hooks/useLayoutSize';
+import { useStore } from '../../../hooks/useStore';
 import type { Palette } from '../../../theme/palette';
 import { usePalette } from '../../../theme/paletteContext';
 import { TEXT_VARIANTS } from '../../../theme/typography';

@@ -1,3 +1,5 @@
+import stubFalse from 'lodash/stubFalse';
+import stubTrue from 'lodash/stubTrue';
 import { createStore } from 'zustand/vanilla';
 import type { Transaction } from '../../db/createRepositories';
 import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
@@ -6,14 +8,20 @@ import {
   findTrimTableViolation,
   type TrimTableViolation,
 } from '../../domain/fuelMap/trimTableRules';
+import { isChangingController } from '../../domain/guards/guards';
 import type { WriteLogEntry } from '../../domain/writeLog/writeLogEntry';
+import { sleep } from '../../platform/clock';
 import { TransportError } from '../../platform/transportError';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { ConnectedController } from '../ecu/connectionStore';
 import type { EcuServices } from '../ecu/createEcuServices';
+import type { SendOptions } from '../ecu/link/commandQueue';
 import { runWhileConnected } from '../ecu/runWhileConnected';
 import type { GuardScope } from '../guards/guards';
 import type { MapVersioning } from './mapVersioning';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 16_000;
 
 interface LastReadMap {
   table: TrimTable;
@@ -87,11 +95,11 @@ export async function loadControllerMap(
     }
   }
 
-  async function read() {
+  async function read(options?: SendOptions) {
     const { controller } = connection.store.getState();
     if (!controller) throw new TransportError('disconnected');
     const { connectionNumber } = controller;
-    const table = await link.send('readMap', {});
+    const table = await link.send('readMap', {}, options);
     const hash = hashTrimTable(table);
     const violation = findTrimTableViolation(table);
     // A read that was queued ahead of `writeMap` returns the table that is being replaced.
@@ -108,6 +116,17 @@ export async function loadControllerMap(
     commit.catch(backgroundErrors.emit);
     store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
     return { table, hash, violation, commit };
+  }
+
+  /** A ride can be tuned from only if the map was read on its connection. */
+  async function readUntilSuccess(signal: AbortSignal) {
+    let isRead = await read().then(stubTrue, stubFalse);
+    for (let delayMs = MIN_RETRY_DELAY_MS; !isRead; delayMs *= 2) {
+      await sleep(services.backgroundClock, Math.min(delayMs, MAX_RETRY_DELAY_MS), signal);
+      if (signal.aborted || store.getState().lastRead) return;
+      if (isChangingController(services.operationLock.store.getState())) continue;
+      isRead = await read({ isPoll: true }).then(stubTrue, stubFalse);
+    }
   }
 
   const send: ControllerMap['send'] = async (table, scope, beginWrite) => {
@@ -144,12 +163,12 @@ export async function loadControllerMap(
 
   onDispose(
     runWhileConnected(connection, ({ serial, firmwareVersion }) => {
-      // Another phone may have written since the last connection. If this read fails, no map
-      // matches until the rider's next read, which reports its own error.
+      // Another phone may have written since the last connection.
       clearLastRead();
       controllerMaps.setLastReadHash(serial, null).catch(backgroundErrors.emit);
-      if (isFirmwareSupported(firmwareVersion)) read().catch(() => null);
-      return undefined;
+      const reading = new AbortController();
+      if (isFirmwareSupported(firmwareVersion)) void readUntilSuccess(reading.signal);
+      return () => reading.abort();
     }),
   );
   onDispose(

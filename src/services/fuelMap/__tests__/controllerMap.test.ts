@@ -4,6 +4,7 @@ import {
   getControllerRecord,
   replaceFirstTrim,
 } from '../../../../test/support/mapWrites';
+import { recordSession } from '../../../../test/support/recording';
 import { startConnectedApp } from '../../../../test/support/testApp';
 import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
 
@@ -48,6 +49,25 @@ test('no map matches after a connection whose read fails', async () => {
 
   expect(getLastRead(app)).toBeNull();
   expect((await getControllerRecord(app)).lastReadTable).toBeNull();
+});
+
+test('a failed read is repeated until it succeeds, also during a ride', async () => {
+  const app = await startConnectedApp();
+  const countReads = () => app.getCommandNames().filter((name) => name === 'readMap').length;
+  app.simulator.setFaults({ getReplyDelayMs: ({ cmd }) => (cmd === 'readMap' ? Infinity : 0) });
+  app.simulator.dropLink();
+  await app.time.advance(60_000);
+
+  const { session } = await recordSession(app, async () => {
+    await app.time.advance(70_000);
+    app.simulator.setFaults({});
+    await app.time.advance(20_000);
+  });
+
+  expect(session.trimTable).toEqual(FACTORY_TABLE);
+  const readCount = countReads();
+  await app.time.advance(40_000);
+  expect(countReads()).toBe(readCount);
 });
 
 test('no map matches an invalid controller map', async () => {

@@ -16,6 +16,10 @@ export const RECORDING_MESSAGES = {
     title: 'This ride is still being recorded',
     detail: 'End the ride to see its charts, export it or delete it.',
   },
+  deletionStopped: {
+    title: 'The ride’s space is not free yet',
+    detail: 'Free a little space on your phone. Mainjet finishes the job the next time it starts.',
+  },
   sessionDeleted: {
     title: 'This ride was deleted',
     detail: 'Go back to choose another one.',

@@ -7,6 +7,11 @@ export const SESSION_CONFLICT_MESSAGES: Record<SessionConflict, UserMessage> = {
     title: 'Still being recorded',
     detail: 'End the ride first, then tune from it.',
   },
+  damaged: {
+    title: 'Its stored settings are damaged',
+    detail:
+      'Mainjet can no longer tell which map, calibration and spoof settings it was ridden on. You can still view and export it.',
+  },
   noTrimTable: {
     title: 'No map stored with this ride',
     detail:

@@ -11,11 +11,10 @@ import type { FirmwareJob } from '../domain/firmware/firmwareJob';
 import type { FuelMap } from '../domain/fuelMap/fuelMap';
 import type { Preferences } from '../domain/preferences/preferences';
 import type { AutomaticStopReason, Session } from '../domain/recording/session';
-import type { RpmCorrection, SpoofSettings } from '../domain/tps/spoofSettings';
-import type { TpsRange } from '../domain/tps/tpsCalibration';
+import { spoofSettingsSchema, tpsRangeSchema } from '../domain/tps/settingSchemas';
 import type { WriteLogEntry } from '../domain/writeLog/writeLogEntry';
+import { defineJson } from './jsonColumn';
 
-const defineJson = <Value>() => text({ mode: 'json' }).$type<Value>();
 const defineBoolean = () => integer({ mode: 'boolean' });
 
 /**
@@ -47,7 +46,7 @@ export const spoofSettings = sqliteTable('spoof_settings', {
   serial: text().primaryKey(),
   enabled: defineBoolean().notNull(),
   throttleCap: integer().notNull(),
-  rpmCorrection: defineJson<RpmCorrection[]>().notNull(),
+  rpmCorrection: defineJson(spoofSettingsSchema.shape.rpmCorrection).notNull(),
 });
 
 /** Keyed by throttle position and not by map, so that targets carry over to any other map. */
@@ -176,8 +175,8 @@ export const sessions = sqliteTable(
     sampleCount: integer().notNull(),
     state: text().$type<Session['state']>().notNull(),
     tableHash: text(),
-    tpsCalibration: defineJson<TpsRange>(),
-    spoofSettings: defineJson<SpoofSettings>(),
+    tpsCalibration: defineJson(tpsRangeSchema),
+    spoofSettings: defineJson(spoofSettingsSchema),
     /** Stored, because the system may end the app before the rider next looks at it. */
     unseenStopReason: text().$type<AutomaticStopReason>(),
     /** Hides the session while its samples are deleted in batches. */

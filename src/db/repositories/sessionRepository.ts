@@ -1,37 +1,38 @@
-import { desc, eq, isNotNull, sql } from 'drizzle-orm';
-import pick from 'lodash/pick';
-import type {
-  ControllerSnapshot,
-  NewSession,
-  Session,
-  SessionHeader,
+import { and, desc, eq, inArray, isNotNull, lte, not, sql, type SQL } from 'drizzle-orm';
+import omit from 'lodash/omit';
+import {
+  UNKNOWN_SNAPSHOT,
+  type ControllerSnapshot,
+  type NewSession,
+  type Session,
+  type SessionHeader,
 } from '../../domain/recording/session';
+import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import type { SessionCandidate } from '../../domain/trimSuggestion/sessionConflict';
 import type { Orm, QueryRunner } from '../database';
-import { sessions, trimTables } from '../schema';
+import { DAMAGED } from '../jsonColumn';
+import { samples, sessions, trimTables } from '../schema';
+import { SAMPLE_PAGE_SIZE } from './sampleRepository';
 import { decodeTrimTable, storeTrimTable } from './trimTableRepository';
 
-const { id, startedAt, state } = sessions;
-const HEADER_COLUMNS = pick(sessions, [
-  'id',
-  'name',
-  'serial',
-  'deviceId',
-  'startedAt',
-  'endedAt',
-  'sampleRateHz',
-  'sampleCount',
-  'state',
-  'tableHash',
-]);
-const CANDIDATE_COLUMNS = {
-  ...HEADER_COLUMNS,
-  tpsCalibration: sessions.tpsCalibration,
-  spoofSettings: sessions.spoofSettings,
-  hasTrimTable: isNotNull(sessions.tableHash).mapWith(Boolean),
-};
+const { id, startedAt, state, isDeleted } = sessions;
+const MAX_ROW_COUNT = 2 ** 31 - 1;
 const NEWEST_FIRST = [desc(startedAt), desc(sql`rowid`)];
-const HAS_UNSEEN_STOP = isNotNull(sessions.unseenStopReason);
+const HAS_UNSEEN_STOP = and(isNotNull(sessions.unseenStopReason), not(isDeleted));
+
+/** `trimTable` is null if the row refers to none, or to an absent or damaged one. */
+function decodeSession(row: typeof sessions.$inferSelect, trimTable: TrimTable | null): Session {
+  const { tableHash, tpsCalibration, spoofSettings } = row;
+  const fields = omit(row, 'isDeleted', 'unseenStopReason');
+  if (
+    tpsCalibration === DAMAGED ||
+    spoofSettings === DAMAGED ||
+    (tableHash !== null && !trimTable)
+  ) {
+    return { ...fields, ...UNKNOWN_SNAPSHOT, isDamaged: true };
+  }
+  return { ...fields, trimTable, tpsCalibration, spoofSettings, isDamaged: false };
+}
 
 async function encodeSnapshot(orm: Orm, snapshot: ControllerSnapshot) {
   const { trimTable, tpsCalibration, spoofSettings } = snapshot;
@@ -39,42 +40,44 @@ async function encodeSnapshot(orm: Orm, snapshot: ControllerSnapshot) {
   return { tableHash, tpsCalibration, spoofSettings };
 }
 
+/** No query but `listHidden` returns a session that is being deleted. */
 export function createSessionRepository({ read, write }: QueryRunner) {
-  return {
-    /** Newest first. */
-    list: (offset: number, limit: number): Promise<SessionHeader[]> =>
-      read((orm) =>
-        orm
-          .select(HEADER_COLUMNS)
-          .from(sessions)
-          .orderBy(...NEWEST_FIRST)
-          .limit(limit)
-          .offset(offset),
-      ),
-
-    /** Newest first. */
-    listTuningCandidates: (): Promise<SessionCandidate[]> =>
-      read((orm) =>
-        orm
-          .select(CANDIDATE_COLUMNS)
-          .from(sessions)
-          .orderBy(...NEWEST_FIRST),
-      ),
-
-    listUnfinished: (): Promise<SessionHeader[]> =>
-      read((orm) => orm.select(HEADER_COLUMNS).from(sessions).where(eq(state, 'recording'))),
-
-    find: async (sessionId: string): Promise<Session | null> => {
-      const row = await read((orm) =>
-        orm
-          .select({ session: sessions, table: trimTables })
-          .from(sessions)
-          .leftJoin(trimTables, eq(trimTables.hash, sessions.tableHash))
-          .where(eq(id, sessionId))
-          .get(),
+  /** Newest first. Many sessions share a table, so each distinct one is verified once. */
+  const selectSessions = (condition?: SQL, offset = 0, limit = MAX_ROW_COUNT) =>
+    read(async (orm) => {
+      const rows = await orm
+        .select()
+        .from(sessions)
+        .where(and(not(isDeleted), condition))
+        .orderBy(...NEWEST_FIRST)
+        .limit(limit)
+        .offset(offset);
+      const hashesJson = JSON.stringify(rows.map(({ tableHash }) => tableHash));
+      const tableRows = await orm
+        .select()
+        .from(trimTables)
+        .where(inArray(trimTables.hash, sql`(select value from json_each(${hashesJson}))`));
+      const tablesByHash = new Map<string | null, TrimTable | null>(
+        tableRows.map((row) => [row.hash, decodeTrimTable(row)]),
       );
-      return row ? { ...row.session, trimTable: decodeTrimTable(row.table) } : null;
-    },
+      return rows.map((row) => decodeSession(row, tablesByHash.get(row.tableHash) ?? null));
+    });
+
+  return {
+    list: (offset: number, limit: number): Promise<SessionHeader[]> =>
+      selectSessions(undefined, offset, limit),
+
+    listTuningCandidates: async (): Promise<SessionCandidate[]> =>
+      (await selectSessions()).map(({ trimTable, ...fields }) => ({
+        ...fields,
+        hasTrimTable: trimTable !== null,
+      })),
+
+    listUnfinished: (): Promise<SessionHeader[]> => selectSessions(eq(state, 'recording')),
+
+    listHidden: () => read((orm) => orm.select({ id }).from(sessions).where(eq(isDeleted, true))),
+
+    find: async (sessionId: string) => (await selectSessions(eq(id, sessionId)))[0] ?? null,
 
     /** The reason for the latest automatic stop that the rider has not acknowledged. */
     findUnseenStopReason: async () => {
@@ -110,8 +113,22 @@ export function createSessionRepository({ read, write }: QueryRunner) {
     update: (sessionId: string, changes: Partial<Omit<typeof sessions.$inferInsert, 'id'>>) =>
       write('sessions', (orm) => orm.update(sessions).set(changes).where(eq(id, sessionId))),
 
-    /** Also deletes the session's samples and summary. */
-    delete: (sessionId: string) =>
-      write('sessions', (orm) => orm.delete(sessions).where(eq(id, sessionId))),
+    /** Deletes one page of samples. After the last, also deletes the session and returns true. */
+    deleteBatch: (sessionId: string) =>
+      write('samples', async (orm) => {
+        const isOwnSample = eq(samples.sessionId, sessionId);
+        const lastOfPage = await orm
+          .select({ t: samples.t })
+          .from(samples)
+          .where(isOwnSample)
+          .orderBy(samples.t)
+          .limit(1)
+          .offset(SAMPLE_PAGE_SIZE - 1)
+          .get();
+        if (lastOfPage)
+          await orm.delete(samples).where(and(isOwnSample, lte(samples.t, lastOfPage.t)));
+        else await orm.delete(sessions).where(eq(id, sessionId));
+        return lastOfPage === undefined;
+      }),
   };
 }

@@ -22,9 +22,15 @@ export interface ControllerSnapshot {
   spoofSettings: SpoofSettings | null;
 }
 
+export const UNKNOWN_SNAPSHOT: ControllerSnapshot = {
+  trimTable: null,
+  tpsCalibration: null,
+  spoofSettings: null,
+};
+
 export type AutomaticStopReason = 'linkLost' | 'timeLimit' | 'appClosed';
 
-/** A session without its snapshot, which is costly to load for a list. */
+/** A session without its snapshot. */
 export interface SessionHeader {
   id: string;
   name: string;
@@ -39,11 +45,13 @@ export interface SessionHeader {
   state: 'recording' | 'complete' | 'interrupted';
   /** The hash of the snapshot's `trimTable`. */
   tableHash: string | null;
+  /** True if part of the stored snapshot is unreadable. All of it then counts as unknown. */
+  isDamaged: boolean;
 }
 
 export interface Session extends SessionHeader, ControllerSnapshot {}
 
-export type NewSession = Omit<Session, 'tableHash'>;
+export type NewSession = Omit<Session, 'tableHash' | 'isDamaged'>;
 
 /** Such as "22:34 · 20,317 samples". Null until the session has ended. */
 export function formatSessionSize({ startedAt, endedAt, sampleCount }: SessionHeader) {

@@ -14,7 +14,7 @@ export interface SessionCandidate extends SessionHeader, ControllerSetup {
 type SetupDifference = 'Controller' | 'Calibration' | 'Spoof';
 
 export type SessionConflict =
-  'recording' | 'noTrimTable' | `${'linked' | 'selected'}${SetupDifference}Differs`;
+  'recording' | 'damaged' | 'noTrimTable' | `${'linked' | 'selected'}${SetupDifference}Differs`;
 
 function getShiftPct(first: TpsRange | null, second: TpsRange | null): number {
   if (!isCalibrated(first) && !isCalibrated(second)) return 0;
@@ -48,6 +48,7 @@ export function findSessionConflict(
   selectedSession: ControllerSetup = session,
 ): SessionConflict | null {
   if (session.state === 'recording') return 'recording';
+  if (session.isDamaged) return 'damaged';
   if (!session.hasTrimTable) return 'noTrimTable';
   const linkedDifference =
     linkedSetup && findDifference(session, linkedSetup, MAX_RECALIBRATION_SHIFT_PCT);

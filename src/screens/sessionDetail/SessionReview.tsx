@@ -55,7 +55,7 @@ export function SessionReview({ session }: { session: SessionHeader }) {
       >
         <View style={styles.facts}>
           <AppText variant="strong">{formatSessionSize(session)}</AppText>
-          <SessionStatePill state={session.state} />
+          <SessionStatePill session={session} />
         </View>
         <QueryContent query={summaryQuery}>{renderCharts}</QueryContent>
       </ScrollView>

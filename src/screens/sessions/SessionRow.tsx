@@ -62,7 +62,7 @@ export const SessionRow = memo(function SessionRow({ session }: { session: Sessi
       >
         <View style={styles.details}>
           {sizeText !== null && <AppText variant="caption">{sizeText}</AppText>}
-          <SessionStatePill state={session.state} />
+          <SessionStatePill session={session} />
         </View>
       </ListRow>
     </Swipeable>

@@ -16,6 +16,7 @@ import { getSession } from './getSession';
 import { listSessionEvents } from './listSessionEvents';
 import type { Recorder } from './recorder';
 import type { SessionCache } from './sessionCache';
+import { createSessionDeleter } from './sessionDeleter';
 
 /** Operations on stored rides. None needs a controller. */
 export interface SessionLibrary {
@@ -34,15 +35,18 @@ export interface SessionLibrary {
   findSampleAt: (sessionId: string, timeMs: number) => Promise<Sample | null>;
   /** Writes the CSV file page by page and opens the share sheet. */
   exportCsv: (sessionId: string, onProgress: (percent: number) => void) => Promise<void>;
+  /** Resolves once the session is hidden. Its rows are deleted afterwards. */
   delete: (sessionId: string) => Promise<void>;
 }
 
 export function createSessionLibrary(
-  { files, repositories }: ServiceContext,
+  context: ServiceContext,
   recorder: Recorder,
   sessionCache: SessionCache,
 ): SessionLibrary {
+  const { files, repositories } = context;
   const { samples, sessions } = repositories;
+  const deleteSession = createSessionDeleter(context);
 
   function assertEnded(sessionId: string) {
     if (sessionId === recorder.store.getState().sessionId) {
@@ -82,7 +86,7 @@ export function createSessionLibrary(
 
     async delete(sessionId) {
       assertEnded(sessionId);
-      await sessions.delete(sessionId);
+      await deleteSession(sessionId);
     },
   };
 }

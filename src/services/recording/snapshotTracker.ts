@@ -1,16 +1,14 @@
 import isEqual from 'lodash/isEqual';
-import { LINK_LOSS_TIMEOUT_MS, type ControllerSnapshot } from '../../domain/recording/session';
+import {
+  LINK_LOSS_TIMEOUT_MS,
+  UNKNOWN_SNAPSHOT,
+  type ControllerSnapshot,
+} from '../../domain/recording/session';
 import type { ConnectedController } from '../ecu/connectionStore';
 import type { CoreServices } from '../createCoreServices';
 
 /** Covers the longest drop that a ride survives, and the map read that follows it. */
 const VERIFICATION_TIMEOUT_MS = 2 * LINK_LOSS_TIMEOUT_MS;
-
-const UNKNOWN_SNAPSHOT: ControllerSnapshot = {
-  trimTable: null,
-  tpsCalibration: null,
-  spoofSettings: null,
-};
 
 interface SnapshotTracker {
   /** Returns the same object until the snapshot changes. */

@@ -25,7 +25,7 @@ export async function loadSessions(
 
   return sortBy(sessions, 'startedAt').map((session) => {
     const { id, serial, trimTable, sampleCount } = session;
-    if (!trimTable) throw createConflictError(id, 'noTrimTable');
+    if (!trimTable) throw createConflictError(id, session.isDamaged ? 'damaged' : 'noTrimTable');
     const conflict = findSessionConflict(
       { ...session, hasTrimTable: true },
       controller,

@@ -93,7 +93,9 @@ export function createWriteLog(context: ServiceContext): WriteLog {
     const latestEntry = await transaction.writeLog.findLatest(target);
     if (latestEntry?.outcome === 'pending') return settleEntry(transaction, latestEntry, value);
     const valueBefore = latestEntry?.valueReadBack ?? null;
-    if (value === valueBefore) return null;
+    // A verified entry has the value twice, so one damaged copy reports no change.
+    const isVerifiedValue = latestEntry?.outcome === 'verified' && value === latestEntry.valueAfter;
+    if (value === valueBefore || isVerifiedValue) return null;
     return appendEntry(transaction, {
       serial: target.serial,
       subject: target.subject,

@@ -67,6 +67,7 @@ test('a deletion removes the samples and the summary, and fails a running export
 
   await expect(pendingExport).rejects.toThrow('does not exist');
   expect(app.phone.state.sharedFiles).toEqual([]);
+  await app.time.advance(0);
   expect(app.storage.query('select 1 from samples union select 1 from session_caches')).toEqual([]);
 });
 

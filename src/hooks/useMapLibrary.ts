@@ -1,25 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { hashTrimTable } from '../domain/fuelMap/trimTable';
 import type { ControllerMapRecord } from '../services/ecu/controllerRegistry';
+import { useFocusedStore } from './useFocusedStore';
 import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
+import { usePreferences } from './usePreferences';
 import { useServices } from './useServices';
-import { useStore } from './useStore';
 
-/** Every saved map, most recently saved first. */
-export function useFuelMaps() {
-  const { mapLibrary } = useServices();
-  // Under a covered screen, each step of a write would wait for a refetch of the whole library.
-  const isFocused = useIsFocused();
+export function useLibraryOverview() {
+  const { loadLibraryOverview } = useServices();
+  const serial = usePreferences(({ linkedSerial }) => linkedSerial);
   return useQuery({
-    queryKey: ['fuelMaps', 'list'],
-    queryFn: mapLibrary.list,
-    subscribed: isFocused,
+    queryKey: ['fuelMaps', 'controllerMaps', 'writeLog', 'sessions', 'devices', 'overview', serial],
+    queryFn: () => loadLibraryOverview(serial),
+    // Under a covered screen, each step of a write would wait for a refetch of the whole library.
+    subscribed: useIsFocused(),
   });
 }
 
-/** Whether `hash` is that of the map last read from the linked controller. */
-export function useIsControllerMapHash(hash: string | null): boolean {
-  return useStore(useServices().controllerMap.store, ({ lastRead }) => lastRead?.hash === hash);
+/** The hash of the maps that match the ECU. No map does while a write is unverified. */
+export function useMatchingHash(record: ControllerMapRecord | null): string | null {
+  const table = record && !record.hasUnverifiedWrite ? record.lastReadTable : null;
+  const hash = useMemo(() => table && hashTrimTable(table), [table]);
+  // `record` lags behind a new connection or write, and stays behind if storage is full.
+  return useFocusedStore(useServices().controllerMap.store, ({ lastRead }) =>
+    lastRead?.hash === hash ? hash : null,
+  );
 }
 
 /** Null while it loads, and if no controller is linked. */

@@ -6,7 +6,11 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { FirmwareBanner } from '../screens/firmware/FirmwareBanner';
 import { FirmwareScreen } from '../screens/firmware/FirmwareScreen';
+import { MapCompareScreen } from '../screens/mapCompare/MapCompareScreen';
 import { MapEditorScreen } from '../screens/mapEditor/MapEditorScreen';
+import { MapHistoryScreen } from '../screens/mapHistory/MapHistoryScreen';
+import { StoredTableScreen } from '../screens/mapHistory/StoredTableScreen';
+import { WriteLogScreen } from '../screens/mapHistory/WriteLogScreen';
 import { MapLibraryScreen } from '../screens/mapLibrary/MapLibraryScreen';
 import { MapWriteScreen } from '../screens/mapWrite/MapWriteScreen';
 import { SessionDetailScreen } from '../screens/sessionDetail/SessionDetailScreen';
@@ -50,6 +54,10 @@ export function RootNavigator() {
         <Stack.Screen name="MapLibrary" component={MapLibraryScreen} />
         <Stack.Screen name="MapEditor" component={MapEditorScreen} />
         <Stack.Screen name="MapWrite" component={MapWriteScreen} />
+        <Stack.Screen name="MapHistory" component={MapHistoryScreen} />
+        <Stack.Screen name="WriteLog" component={WriteLogScreen} />
+        <Stack.Screen name="StoredTable" component={StoredTableScreen} />
+        <Stack.Screen name="MapCompare" component={MapCompareScreen} />
         <Stack.Screen name="SessionPicker" component={SessionPickerScreen} />
         <Stack.Screen name="SampleUsage" component={SampleUsageScreen} />
         <Stack.Screen name="Targets" component={TargetsScreen} />

@@ -1,5 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { MapWriteSource } from '../domain/fuelMap/fuelMap';
+import type { MapWriteSource, TableReference } from '../domain/fuelMap/fuelMap';
 import type { OperatingPoint } from '../domain/fuelMap/trimTable';
 
 export type RouteParams = {
@@ -9,6 +9,11 @@ export type RouteParams = {
   /** The cells that set the trim at `operatingPoint` open selected and in view. */
   MapEditor: { mapId: string; operatingPoint?: OperatingPoint };
   MapWrite: MapWriteSource;
+  MapHistory: { mapId: string };
+  WriteLog: { serial: string };
+  StoredTable: TableReference;
+  /** Without `from`, the rider chooses it first. */
+  MapCompare: { from?: TableReference; to: TableReference };
   SessionPicker: undefined;
   SampleUsage: undefined;
   Targets: undefined;

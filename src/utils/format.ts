@@ -42,6 +42,19 @@ export function formatShortDateTime(dateTime: string | number): string {
   return dayjs(dateTime).format('D MMM, HH:mm');
 }
 
+/** "today", "yesterday", "7 Jan" or, in another year, "7 Jan 2026". */
+export function formatRecentDay(dateTime: string, nowMs: number): string {
+  const [date, now] = [dayjs(dateTime), dayjs(nowMs)];
+  if (date.isSame(now, 'day')) return 'today';
+  if (date.isSame(now.subtract(1, 'day'), 'day')) return 'yesterday';
+  return date.format(date.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** "today, 14:32" or "7 Jan, 14:32". */
+export function formatRecentDate(dateTime: string, nowMs: number): string {
+  return `${formatRecentDay(dateTime, nowMs)}, ${dayjs(dateTime).format('HH:mm')}`;
+}
+
 /** "4:07" below one hour, otherwise "1:04:07". */
 export function formatDuration(durationMs: number): string {
   const duration = dayjs.duration(durationMs);

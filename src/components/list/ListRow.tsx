@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../layout/Card';
 import { InfoRow, type InfoRowProps } from './InfoRow';
 import { Touchable } from '../controls/Touchable';
 
-interface ListRowProps extends InfoRowProps {
+export interface ListRowProps extends InfoRowProps {
   /** A control of its own, outside the tappable area. */
   accessory?: ReactNode;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function ListRow({ accessory, onPress, testID, ...rowProps }: ListRowProps) {
+export function ListRow({ accessory, onPress, style, testID, ...rowProps }: ListRowProps) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <Touchable testID={testID} onPress={onPress} style={styles.content}>
         <InfoRow {...rowProps} />
       </Touchable>

@@ -1,7 +1,9 @@
+import { acceptInput, rejectInput, type InputResult } from '../input/inputResult';
+import { normalizeName } from '../input/nameInput';
 import type { TrimTable } from './trimTable';
 
 export const MAX_MAP_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 120;
+const MAX_NOTE_LENGTH = 120;
 
 /** A map at its latest version, without the table. */
 export interface FuelMapHeader {
@@ -41,6 +43,14 @@ export interface MapVersion {
   createdAt: string;
 }
 
+/** A note may be empty. */
+export function parseNoteInput(text: string): InputResult<string> {
+  const note = normalizeName(text);
+  return Array.from(note).length > MAX_NOTE_LENGTH
+    ? rejectInput(`Use ${MAX_NOTE_LENGTH} characters or fewer.`)
+    : acceptInput(note);
+}
+
 /** Names a table for the rider. */
 export interface VersionLabel {
   mapId: string;
@@ -69,6 +79,11 @@ export interface TableReference {
 /** "Street, version 2". A backup from format version 2 has no `versionNumber`. */
 export function formatVersionName(mapName: string, versionNumber: number | null): string {
   return versionNumber === null ? mapName : `${mapName}, version ${versionNumber}`;
+}
+
+export function getTableReference(fuelMap: FuelMapHeader): TableReference {
+  const { tableHash, name, versionId, versionNumber } = fuelMap;
+  return { tableHash, name: formatVersionName(name, versionNumber), versionId };
 }
 
 /** The map to write: the editor's draft, a saved map, any stored table, or the previous map. */

@@ -1,79 +1,81 @@
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { getElement } from '../../utils/getElement';
-import { interpolateTrim } from './interpolation';
-import { getCell, HIGH_LOAD_TPS_PCT, type TrimTable } from './trimTable';
+import { resampleTrimTable } from './interpolation';
+import {
+  getCell,
+  haveSameGridSize,
+  HIGH_LOAD_TPS_PCT,
+  mapCells,
+  type OperatingPoint,
+  type TableAxes,
+  type TrimTable,
+} from './trimTable';
 
 /** Removing this many points under high load can make the engine run lean. */
 const LEAN_RISK_POINTS = 10;
 
-export interface ValueChange {
+export interface CellChange extends OperatingPoint {
   oldValue: number;
   newValue: number;
 }
 
-interface OperatingPoint {
-  rpm: number;
-  tpsPct: number;
-}
-
-export type CellChange = OperatingPoint & ValueChange;
-
 export interface TableDiff {
-  /** The new trim minus the old one, for each cell. */
-  deltas: number[][];
+  /** The new trim minus the old one, at the breakpoints of both tables. */
+  deltas: TrimTable;
+  hasSameAxes: boolean;
+  /** One for each cell of `deltas` that is not 0. */
   cellChanges: CellChange[];
-  rpmChanges: ValueChange[];
-  tpsChanges: ValueChange[];
-  /** Magnitudes in trim points, at any operating point. */
+  /** Magnitudes in trim points. */
   largestAddition: number;
   largestRemoval: number;
   /** The largest removal at half throttle or above, if it is large enough to be called out. */
   leanRisk: (OperatingPoint & { removedPoints: number }) | null;
 }
 
-const listBreakpointChanges = (oldValues: number[], newValues: number[]): ValueChange[] =>
-  newValues
-    .map((newValue, index) => ({ oldValue: getElement(oldValues, index), newValue }))
-    .filter(({ oldValue, newValue }) => oldValue !== newValue);
+const getDelta = ({ oldValue, newValue }: CellChange) => newValue - oldValue;
 
-/**
- * A moved breakpoint changes the fuel even if no cell changes, so the applied trims are compared.
- * The difference of two bilinear surfaces has its extremes on the union of their breakpoints.
- */
-function listRemovals(oldTable: TrimTable, newTable: TrimTable) {
-  const rpmValues = union(newTable.rpmBreakpoints, oldTable.rpmBreakpoints);
-  const tpsValues = union(newTable.tpsBreakpoints, oldTable.tpsBreakpoints, [HIGH_LOAD_TPS_PCT]);
-  return tpsValues.flatMap((tpsPct) =>
-    rpmValues.map((rpm) => {
-      const removal =
-        interpolateTrim(oldTable, rpm, tpsPct) - interpolateTrim(newTable, rpm, tpsPct);
-      return { rpm, tpsPct, removedPoints: Math.round(removal) };
-    }),
-  );
+/** Adding 0 turns -0 into 0. */
+const roundTrim = (trim: number) => Math.round(trim) + 0;
+
+function pairTrims(oldTable: TrimTable, newTable: TrimTable, axes: TableAxes): CellChange[][] {
+  const oldCells = resampleTrimTable(oldTable, axes).cells;
+  return mapCells(resampleTrimTable(newTable, axes).cells, (newTrim, position) => ({
+    rpm: getElement(axes.rpmBreakpoints, position.columnIndex),
+    tpsPct: getElement(axes.tpsBreakpoints, position.rowIndex),
+    oldValue: roundTrim(getCell(oldCells, position)),
+    newValue: roundTrim(newTrim),
+  }));
 }
 
-/** What replacing `oldTable` with `newTable` changes. Both are valid and have the same grid size. */
+function findLeanRisk(oldTable: TrimTable, newTable: TrimTable, axes: TableAxes) {
+  const higherRows = axes.tpsBreakpoints.filter((tpsPct) => tpsPct > HIGH_LOAD_TPS_PCT);
+  const highLoadAxes = { ...axes, tpsBreakpoints: [HIGH_LOAD_TPS_PCT, ...higherRows] };
+  const risks = pairTrims(oldTable, newTable, highLoadAxes)
+    .flat()
+    .map((change) => ({ rpm: change.rpm, tpsPct: change.tpsPct, removedPoints: -getDelta(change) }))
+    .filter(({ removedPoints }) => removedPoints >= LEAN_RISK_POINTS);
+  return maxBy(risks, 'removedPoints') ?? null;
+}
+
+/**
+ * What replacing `oldTable` with `newTable` changes, at equal RPM and throttle. The difference of
+ * two bilinear surfaces has its extremes on the union of their breakpoints.
+ */
 export function diffTables(oldTable: TrimTable, newTable: TrimTable): TableDiff {
-  const cellRows = newTable.tpsBreakpoints.map((tpsPct, rowIndex) =>
-    newTable.rpmBreakpoints.map((rpm, columnIndex) => ({
-      rpm,
-      tpsPct,
-      oldValue: getCell(oldTable.cells, { rowIndex, columnIndex }),
-      newValue: getCell(newTable.cells, { rowIndex, columnIndex }),
-    })),
-  );
-  const removals = listRemovals(oldTable, newTable);
-  const leanRisks = removals.filter(
-    ({ tpsPct, removedPoints }) => tpsPct >= HIGH_LOAD_TPS_PCT && removedPoints >= LEAN_RISK_POINTS,
-  );
+  const axes = {
+    rpmBreakpoints: sortBy(union(oldTable.rpmBreakpoints, newTable.rpmBreakpoints)),
+    tpsBreakpoints: sortBy(union(oldTable.tpsBreakpoints, newTable.tpsBreakpoints)),
+  };
+  const pairs = pairTrims(oldTable, newTable, axes);
+  const deltas = { ...axes, cells: mapCells(pairs, getDelta) };
   return {
-    deltas: cellRows.map((row) => row.map(({ oldValue, newValue }) => newValue - oldValue)),
-    cellChanges: cellRows.flat().filter(({ oldValue, newValue }) => oldValue !== newValue),
-    rpmChanges: listBreakpointChanges(oldTable.rpmBreakpoints, newTable.rpmBreakpoints),
-    tpsChanges: listBreakpointChanges(oldTable.tpsBreakpoints, newTable.tpsBreakpoints),
-    largestAddition: Math.max(0, ...removals.map(({ removedPoints }) => -removedPoints)),
-    largestRemoval: Math.max(0, ...removals.map(({ removedPoints }) => removedPoints)),
-    leanRisk: maxBy(leanRisks, 'removedPoints') ?? null,
+    deltas,
+    hasSameAxes: [oldTable, newTable].every((table) => haveSameGridSize(table, deltas)),
+    cellChanges: pairs.flat().filter((pair) => getDelta(pair) !== 0),
+    largestAddition: Math.max(0, ...deltas.cells.flat()),
+    largestRemoval: Math.abs(Math.min(0, ...deltas.cells.flat())),
+    leanRisk: findLeanRisk(oldTable, newTable, axes),
   };
 }

@@ -1,79 +1,67 @@
+import upperFirst from 'lodash/upperFirst';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../components/text/AppText';
-import { Notice } from '../../components/feedback/Notice';
-import { HeatPreview } from '../../components/fuelMap/HeatPreview';
 import { IconButton } from '../../components/controls/IconButton';
-import { ListRow } from '../../components/list/ListRow';
-import { StatusPill } from '../../components/text/StatusPill';
-import { hasTrimTable, type FuelMap, type FuelMapHeader } from '../../domain/fuelMap/fuelMap';
+import { DamagedPill } from '../../components/fuelMap/DamagedPill';
+import { MapThumbnail } from '../../components/fuelMap/MapThumbnail';
+import { ListRow, type ListRowProps } from '../../components/list/ListRow';
+import { RowTag } from '../../components/list/RowTag';
+import { hasTrimTable, type FuelMapHeader } from '../../domain/fuelMap/fuelMap';
 import { formatGridSize } from '../../domain/fuelMap/trimTable';
-import { useIsControllerMapHash } from '../../hooks/useMapLibrary';
-import { getFullScaleTrim } from '../../theme/heat';
-import { createThemedStyles } from '../../theme/paletteContext';
-import { formatDateTime, formatShortDateTime } from '../../utils/format';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { formatCount, formatRecentDate } from '../../utils/format';
 import { useMapActions } from './useMapActions';
 
-const PREVIEW_SIZE = 48;
-
-function describeHistory({ source, lastWrittenAt, ecuHash }: FuelMap, hash: string) {
-  if (ecuHash !== null && ecuHash !== hash) return 'edited since written';
-  if (lastWrittenAt !== null) return `written ${formatShortDateTime(lastWrittenAt)}`;
-  return source === 'ecu' ? 'as read' : 'not written yet';
+interface MapRowProps extends Pick<ListRowProps, 'style'> {
+  fuelMap: FuelMapHeader;
+  /** The name of the controller that the map belongs to. */
+  deviceName: string | undefined;
+  isMatching: boolean;
+  thumbnailHeight?: number;
 }
 
-function ReadableMapRow({ fuelMap }: { fuelMap: FuelMap }) {
-  const styles = useStyles();
-  const { openEditor, showActions } = useMapActions(fuelMap);
-  const hash = fuelMap.tableHash;
-  const isOnController = useIsControllerMapHash(hash);
-  const { name, cells, updatedAt } = fuelMap;
+function useMapSummary(fuelMap: FuelMapHeader, deviceName = 'the controller') {
+  const nowMs = useServices().clock.getWallMs();
+  const { updatedAt, versionNumber, isOriginal, serial } = fuelMap;
+  const isForeign = usePreferences(
+    ({ linkedSerial }) => serial !== null && linkedSerial !== null && serial !== linkedSerial,
+  );
+  const facts = [
+    upperFirst(formatRecentDate(updatedAt, nowMs)),
+    hasTrimTable(fuelMap) ? formatGridSize(fuelMap) : 'cannot be read',
+    versionNumber > 1 && formatCount(versionNumber, 'version'),
+    isOriginal ? `first read from ${deviceName}` : isForeign && `for ${deviceName}`,
+  ];
+  return facts.filter(Boolean).join(' · ');
+}
+
+export const MapRow = memo(function MapRow(props: MapRowProps) {
+  const { fuelMap, deviceName, isMatching, thumbnailHeight, style } = props;
+  const { openMap, showActions } = useMapActions(fuelMap, deviceName);
+  const cells = hasTrimTable(fuelMap) ? fuelMap.cells : undefined;
   return (
     <ListRow
       testID="map-row"
-      title={name}
-      subtitle={formatDateTime(updatedAt)}
-      leading={
-        <View style={styles.preview}>
-          <HeatPreview
-            cells={cells}
-            fullScaleTrim={getFullScaleTrim(cells)}
-            width={PREVIEW_SIZE}
-            height={PREVIEW_SIZE}
-          />
-        </View>
-      }
+      style={style}
+      title={fuelMap.name}
+      subtitle={useMapSummary(fuelMap, deviceName)}
+      leading={<MapThumbnail cells={cells} height={thumbnailHeight} />}
       accessory={
         <IconButton
           testID="map-actions"
           icon="ellipsis-v"
-          label={`Actions for ${name}`}
+          label={`Actions for ${fuelMap.name}`}
           onPress={showActions}
         />
       }
-      onPress={openEditor}
+      onPress={openMap}
     >
-      <AppText variant="caption" tone="secondary">
-        {`${formatGridSize(fuelMap)} · ${describeHistory(fuelMap, hash)}`}
-      </AppText>
-      {isOnController && (
-        <View style={styles.tag}>
-          <StatusPill label="matches ECU" tone="success" />
-        </View>
+      {cells ? (
+        <DamagedPill tableHash={fuelMap.tableHash} />
+      ) : (
+        <RowTag label="Damaged" tone="danger" />
       )}
+      {isMatching && <RowTag label="matches ECU" tone="success" />}
     </ListRow>
   );
-}
-
-export const MapRow = memo(function MapRow({ fuelMap }: { fuelMap: FuelMapHeader }) {
-  return hasTrimTable(fuelMap) ? (
-    <ReadableMapRow fuelMap={fuelMap} />
-  ) : (
-    <Notice tone="danger" title={`“${fuelMap.name}” is damaged`} />
-  );
 });
-
-const useStyles = createThemedStyles((palette) => ({
-  preview: { borderRadius: 8, borderWidth: 1, borderColor: palette.border, overflow: 'hidden' },
-  tag: { marginTop: 4 },
-}));

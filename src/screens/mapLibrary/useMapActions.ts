@@ -1,42 +1,72 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FuelMap } from '../../domain/fuelMap/fuelMap';
+import { getTableReference, hasTrimTable, type FuelMapHeader } from '../../domain/fuelMap/fuelMap';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useEntityDialogs } from '../../hooks/useEntityDialogs';
 import { useServices } from '../../hooks/useServices';
+import type { MenuItem } from '../../store/dialogStore';
 
-export function useMapActions(fuelMap: FuelMap) {
+function describeDeletion({ name, isOriginal, versionNumber }: FuelMapHeader, deviceName: string) {
+  if (isOriginal) {
+    return {
+      title: 'Delete the original map?',
+      detail: `“${name}” is the first map that Mainjet read from ${deviceName}: your way back to how the bike was. Afterwards you will find it only in the write log.`,
+    };
+  }
+  const versionsText = versionNumber > 1 ? `, with its ${versionNumber} versions` : '';
+  return {
+    title: 'Delete this map?',
+    detail: `“${name}” will be removed from this phone${versionsText}. The controller does not change, and whatever was written to it stays in the write log.`,
+  };
+}
+
+export function useMapActions(fuelMap: FuelMapHeader, deviceName = 'the controller') {
   const { mapLibrary, mapFiles } = useServices();
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const { promptForName, confirmDeletion } = useEntityDialogs('fuelMaps');
-  const { run: runTask } = useAction((task: (target: FuelMap) => Promise<unknown>) =>
-    task(fuelMap),
-  );
+  const { promptForName } = useEntityDialogs('fuelMaps');
+  const { run: runTask } = useAction((task: () => Promise<unknown>) => task());
+  const mapId = fuelMap.id;
 
-  async function deleteMap(target: FuelMap) {
-    if (await confirmDeletion(target)) await mapLibrary.delete(target.id);
+  async function deleteMap() {
+    const message = describeDeletion(fuelMap, deviceName);
+    if (await dialogs.confirm({ ...message, confirmLabel: 'Delete', isDestructive: true })) {
+      await mapLibrary.delete(mapId);
+    }
   }
 
-  const mapId = fuelMap.id;
-  const openWrite = () => navigation.navigate('MapWrite', { source: 'library', mapId });
+  function listItems(): MenuItem[] {
+    const historyItem = {
+      label: 'History',
+      icon: 'history',
+      onPress: () => navigation.navigate('MapHistory', { mapId }),
+    };
+    const deleteItem = {
+      label: 'Delete',
+      icon: 'trash',
+      isDestructive: true,
+      onPress: () => runTask(deleteMap),
+    };
+    if (!hasTrimTable(fuelMap)) return [historyItem, deleteItem];
+    const openWrite = () => navigation.navigate('MapWrite', { source: 'library', mapId });
+    const openCompare = () => navigation.navigate('MapCompare', { to: getTableReference(fuelMap) });
+    const duplicateMap = () => mapLibrary.duplicateMap(fuelMap);
+    const exportMap = () => mapFiles.exportMap(fuelMap);
+    return [
+      { label: 'Write to ECU', icon: 'upload', onPress: openWrite },
+      historyItem,
+      { label: 'Compare', icon: 'exchange-alt', onPress: openCompare },
+      { label: 'Duplicate', icon: 'clone', onPress: () => runTask(duplicateMap) },
+      { label: 'Rename', icon: 'pen', onPress: () => runTask(() => promptForName(fuelMap)) },
+      { label: 'Export', icon: 'share-square', onPress: () => runTask(exportMap) },
+      deleteItem,
+    ];
+  }
+
   return {
-    openEditor: () => navigation.navigate('MapEditor', { mapId }),
-    showActions: () =>
-      dialogs.showMenu({
-        title: fuelMap.name,
-        items: [
-          { label: 'Write to ECU', icon: 'upload', onPress: openWrite },
-          { label: 'Duplicate', icon: 'clone', onPress: () => runTask(mapLibrary.duplicateMap) },
-          { label: 'Rename', icon: 'pen', onPress: () => runTask(promptForName) },
-          { label: 'Export', icon: 'share-square', onPress: () => runTask(mapFiles.exportMap) },
-          {
-            label: 'Delete',
-            icon: 'trash',
-            isDestructive: true,
-            onPress: () => runTask(deleteMap),
-          },
-        ],
-      }),
+    /** An unreadable map opens at its history, where an earlier version may be intact. */
+    openMap: () =>
+      navigation.navigate(hasTrimTable(fuelMap) ? 'MapEditor' : 'MapHistory', { mapId }),
+    showActions: () => dialogs.showMenu({ title: fuelMap.name, items: listItems() }),
   };
 }

@@ -10,9 +10,9 @@ import type { WriteOutcome, WriteProgress } from '../../services/fuelMap/write/m
 import { CARD_GAP } from '../../theme/metrics';
 import { describeOutcome } from './writeMessages';
 
-function RecoveryButtons({ onRetry }: { onRetry: () => void }) {
+function RecoveryButtons({ isUnchanged, onRetry }: { isUnchanged: boolean; onRetry: () => void }) {
   const navigation = useNavigation<RouteProps<'MapWrite'>['navigation']>();
-  const canRestore = Boolean(useControllerMapRecord()?.previousTable);
+  const canRestore = Boolean(useControllerMapRecord()?.previousTable) && !isUnchanged;
   return (
     <View style={styles.actions}>
       {canRestore && (
@@ -35,13 +35,15 @@ interface OutcomePanelProps {
 
 export function OutcomePanel({ outcome, progress, onRetry }: OutcomePanelProps) {
   const goBack = useGoBack();
-  const tone = outcome.isVerified ? 'success' : 'danger';
+  const isUnchanged = outcome.readBack === 'previous';
+  const failureTone = isUnchanged ? 'warning' : 'danger';
+  const tone = outcome.isVerified ? 'success' : failureTone;
   return (
     <SplitLayout leading={<Notice tone={tone} {...describeOutcome(outcome, progress)} />}>
       {outcome.isVerified ? (
         <Button label="Done" variant="primary" onPress={goBack} style={styles.action} />
       ) : (
-        <RecoveryButtons onRetry={onRetry} />
+        <RecoveryButtons isUnchanged={isUnchanged} onRetry={onRetry} />
       )}
     </SplitLayout>
   );

@@ -1,5 +1,7 @@
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
+import { CellChangeList } from '../../components/fuelMap/CellChangeList';
+import { ChangeSummary } from '../../components/fuelMap/ChangeSummary';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { StepList } from '../../components/list/StepList';
 import type {
@@ -7,9 +9,8 @@ import type {
   WriteProgress,
   WriteReview,
 } from '../../services/fuelMap/write/mapWriteStore';
-import { CellChangeList } from './CellChangeList';
-import { ChangeSummary } from './ChangeSummary';
-import { listSteps, listWarnings } from './writeMessages';
+import { listWarnings } from './reviewWarnings';
+import { listSteps } from './writeMessages';
 
 interface WriteDetailsProps {
   review: WriteReview;
@@ -20,31 +21,35 @@ interface WriteDetailsProps {
 
 /** The changes, with their warnings before the confirmation and the write's steps after it. */
 export function WriteDetails({ review, progress, outcome }: WriteDetailsProps) {
-  const { table, replaced } = review;
+  const { replaced } = review;
   const stepList = progress && <StepList steps={listSteps(review, progress, outcome)} />;
-  if (!replaced.isValid) {
-    const detail = `${replaced.violation.message} The controller’s map breaks this rule, so it cannot be compared or backed up. Writing replaces it for good.`;
-    return (
-      stepList ?? (
-        <EmptyState
-          icon="exclamation-triangle"
-          tone="warning"
-          title="The controller’s map is invalid"
-          detail={detail}
-        />
-      )
-    );
-  }
-
-  const warnings = progress ? [] : listWarnings(replaced.diff);
+  const warnings = progress ? [] : listWarnings(review);
   return (
     <>
       {warnings.map((warning) => (
         <Notice key={warning.title} tone="warning" {...warning} />
       ))}
-      <SplitLayout leading={<ChangeSummary table={table} diff={replaced.diff} />}>
-        {stepList ?? <CellChangeList cellChanges={replaced.diff.cellChanges} />}
-      </SplitLayout>
+      {replaced.isValid ? (
+        <SplitLayout
+          leading={
+            <ChangeSummary
+              diff={replaced.diff}
+              equalText="The controller already holds this map."
+            />
+          }
+        >
+          {stepList ?? <CellChangeList cellChanges={replaced.diff.cellChanges} />}
+        </SplitLayout>
+      ) : (
+        (stepList ?? (
+          <EmptyState
+            icon="exclamation-triangle"
+            tone="warning"
+            title="The controller’s map is invalid"
+            detail={`${replaced.violation.message} The controller’s map breaks this rule, so it cannot be compared or backed up. Writing replaces it for good.`}
+          />
+        ))
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { Step } from '../../components/list/StepList';
-import type { TableDiff, ValueChange } from '../../domain/fuelMap/tableDiff';
+import { createUnverifiedMapMessage, UNVERIFIED_MAP_MESSAGES } from '../../constants/mapMessages';
 import { formatGridSize } from '../../domain/fuelMap/trimTable';
 import type {
   WriteOutcome,
@@ -7,65 +7,40 @@ import type {
   WriteReview,
 } from '../../services/fuelMap/write/mapWriteStore';
 import type { UserMessage } from '../../utils/appError';
-import { formatRange } from '../../utils/format';
-
-export function describeChangedRegion({ cellChanges, rpmChanges, tpsChanges }: TableDiff): string {
-  if (cellChanges.length === 0) {
-    return rpmChanges.length + tpsChanges.length === 0
-      ? 'The controller already holds this map.'
-      : 'Only breakpoints change.';
-  }
-  const rpmRange = formatRange(cellChanges.map(({ rpm }) => rpm));
-  const tpsRange = formatRange(cellChanges.map(({ tpsPct }) => tpsPct));
-  return `At ${rpmRange} rpm and ${tpsRange} % throttle.`;
-}
-
-function describeAxisChanges(axisName: string, changes: ValueChange[]): UserMessage | null {
-  if (changes.length === 0) return null;
-  const changeList = changes
-    .map(({ oldValue, newValue }) => `${oldValue} → ${newValue}`)
-    .join(', ');
-  return {
-    title: `${axisName} breakpoints change`,
-    detail: `${changeList}. Their trims move with them.`,
-  };
-}
-
-/** What the rider has to know before confirming, the most serious first. */
-export function listWarnings({ leanRisk, rpmChanges, tpsChanges }: TableDiff): UserMessage[] {
-  return [
-    leanRisk && {
-      title: 'Less fuel at high throttle',
-      detail: `This removes ${leanRisk.removedPoints} points at ${leanRisk.rpm} rpm and ${leanRisk.tpsPct} % throttle. Running lean under load can damage the engine.`,
-    },
-    describeAxisChanges('RPM', rpmChanges),
-    describeAxisChanges('TPS', tpsChanges),
-  ].filter((warning) => warning !== null);
-}
 
 const READ_BACK_DETAILS: Record<WriteOutcome['readBack'], string> = {
   written: 'Every cell matches',
-  previous: 'It is the previous map',
+  previous: 'It is the same map as before',
   other: 'It differs from the map that was sent',
   unavailable: 'The controller could not be read',
 };
 
-const UNVERIFIED_DETAILS: Record<WriteOutcome['readBack'], string> = {
-  written: 'The controller reported an error, so it may not keep this map.',
-  previous: 'The controller still holds the previous map.',
-  other:
-    'The controller holds a different map from the one sent. Do not ride until a write verifies.',
-  unavailable:
-    'Mainjet cannot tell which map the controller holds. Do not ride until a write verifies.',
-};
+function describeFailure({ entry, readBack }: WriteOutcome): UserMessage {
+  if (readBack !== 'previous') {
+    return (
+      UNVERIFIED_MAP_MESSAGES[entry.outcome] ??
+      createUnverifiedMapMessage('Nothing changed, so the earlier write is still not verified.')
+    );
+  }
+  const detail = 'The controller holds the same map as before.';
+  return entry.reply === 'ok'
+    ? { title: 'Write not verified', detail: `Nothing changed. ${detail}` }
+    : { title: 'Nothing changed', detail };
+}
 
 export function describeOutcome(
-  { isVerified, readBack }: WriteOutcome,
+  outcome: WriteOutcome,
   { sendFailure }: WriteProgress,
 ): UserMessage {
-  if (isVerified) return { title: 'Write verified', detail: 'This map now matches the ECU.' };
-  const detail = [UNVERIFIED_DETAILS[readBack], sendFailure?.detail].filter(Boolean).join(' ');
-  return { title: 'Write not verified', detail };
+  if (outcome.isVerified) {
+    const isRestore = outcome.entry.origin === 'restore';
+    return {
+      title: 'Write verified',
+      detail: isRestore ? 'The previous map is restored.' : 'This map now matches the ECU.',
+    };
+  }
+  const { title, detail } = describeFailure(outcome);
+  return { title, detail: sendFailure ? `${detail} ${sendFailure.detail}` : detail };
 }
 
 function describeBackupStep({ replaced }: WriteReview, { step }: WriteProgress): Step {

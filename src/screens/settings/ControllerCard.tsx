@@ -8,6 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useLinkedDevice } from '../../hooks/useConnection';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
+import { useConnectAnother } from './useConnectAnother';
 import { useDetailWithDelayNote } from './useDetailWithDelayNote';
 
 export function ControllerCard() {
@@ -19,6 +20,7 @@ export function ControllerCard() {
     'This disconnects it and ends any recording. Your rides and maps stay on this phone.',
   );
 
+  const connectAnother = useConnectAnother();
   const forgetDevice = useAction(async () => {
     const title = 'Forget this controller?';
     if (!(await dialogs.confirm({ title, detail, confirmLabel: 'Forget', isDestructive: true })))
@@ -32,8 +34,25 @@ export function ControllerCard() {
       <InfoRow
         leading={<IconChip icon="microchip" tone="live" />}
         title={device?.name ?? 'Linked controller'}
-        subtitle={device ? `Serial ${device.serial}` : undefined}
+        subtitle={
+          device ? `Serial ${device.serial}\nFirmware ${device.firmwareVersion}` : undefined
+        }
         trailing={<ConnectionBadge />}
+      />
+      {device && (
+        <Button
+          isCompact
+          label="Write log"
+          icon="history"
+          onPress={() => navigation.navigate('WriteLog', { serial: device.serial })}
+        />
+      )}
+      <Button
+        isCompact
+        label="Connect another controller"
+        icon="exchange-alt"
+        isBusy={connectAnother.isPending}
+        onPress={connectAnother.run}
       />
       <Button
         isCompact

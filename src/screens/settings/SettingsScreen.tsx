@@ -6,6 +6,7 @@ import { useIsLinked } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { ControllerCard } from './ControllerCard';
 import { DataCard } from './DataCard';
+import { OtherControllersCard } from './OtherControllersCard';
 import { PreferenceCards } from './PreferenceCards';
 
 export function SettingsScreen() {
@@ -15,6 +16,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <SplitLayout leading={<PreferenceCards />}>
         {isLinked && <ControllerCard />}
+        <OtherControllersCard />
         <DataCard />
         <AppText variant="caption" tone="secondary" style={styles.version}>
           Mainjet · Version {phone.appVersion}

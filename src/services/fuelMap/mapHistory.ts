@@ -3,10 +3,14 @@ import {
   type MapVersion,
   type TableReference,
 } from '../../domain/fuelMap/fuelMap';
+import { diffTables } from '../../domain/fuelMap/tableDiff';
 import type { WriteLogEntry } from '../../domain/writeLog/writeLogEntry';
 import type { ServiceContext } from '../serviceContext';
 
 export interface VersionRecord extends MapVersion {
+  mapName: string;
+  /** The controller that the map belongs to. */
+  serial: string | null;
   reference: TableReference;
   /** Of the sessions that were recorded with its table. */
   sessionCount: number;
@@ -35,11 +39,12 @@ const createReference = (tableHash: string, name: string, versionId: string | nu
 export function createMapHistory({ repositories }: ServiceContext) {
   const { mapVersions, trimTables, writeHistory } = repositories;
 
+  const isCorruptedTable = async (tableHash: string) =>
+    (await writeHistory.listCorruptedHashes(tableHash)).length > 0;
+
   /** What the rider knows a table of the controller `serial` as, also after its map is deleted. */
   async function identifyTable(serial: string, tableHash: string): Promise<TableReference> {
-    if ((await writeHistory.listCorruptedHashes(tableHash)).length > 0) {
-      return createReference(tableHash, CORRUPTED_TABLE_NAME);
-    }
+    if (await isCorruptedTable(tableHash)) return createReference(tableHash, CORRUPTED_TABLE_NAME);
     const label = await mapVersions.findLabel(serial, tableHash);
     const named = label ?? (await writeHistory.findLoggedName(serial, tableHash));
     const name = named ? formatVersionName(named.mapName, named.versionNumber) : 'Unnamed map';
@@ -65,6 +70,7 @@ export function createMapHistory({ repositories }: ServiceContext) {
 
   return {
     identifyTable,
+    isCorruptedTable,
     saveNote: mapVersions.saveNote,
     listCorruptedHashes: () => writeHistory.listCorruptedHashes(),
 
@@ -73,6 +79,12 @@ export function createMapHistory({ repositories }: ServiceContext) {
       table: await trimTables.find(tableHash),
       version: versionId === null ? null : await mapVersions.find(versionId),
     }),
+
+    /** Null if either table is unreadable. */
+    async compareTables(oldHash: string, newHash: string) {
+      const [oldTable, newTable] = await Promise.all([oldHash, newHash].map(trimTables.find));
+      return oldTable && newTable ? diffTables(oldTable, newTable) : null;
+    },
 
     /** Newest first. */
     async listVersions(mapId: string, offset: number, limit: number): Promise<VersionRecord[]> {

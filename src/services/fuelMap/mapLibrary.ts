@@ -1,3 +1,4 @@
+import { UNREADABLE_TABLE_MESSAGE } from '../../constants/mapMessages';
 import {
   hasTrimTable,
   type FuelMap,
@@ -55,10 +56,10 @@ export function createMapLibrary(
     async find(mapId) {
       const fuelMap = await fuelMaps.find(mapId);
       if (fuelMap === null || hasTrimTable(fuelMap)) return fuelMap;
-      throw new AppError(`table ${fuelMap.tableHash} of map ${mapId} is damaged`, {
-        title: 'This map is damaged',
-        detail: 'Its saved cells cannot be read. Use an earlier version or another map.',
-      });
+      throw new AppError(
+        `table ${fuelMap.tableHash} of map ${mapId} is damaged`,
+        UNREADABLE_TABLE_MESSAGE,
+      );
     },
 
     async readFromController() {

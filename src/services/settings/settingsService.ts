@@ -12,6 +12,7 @@ export function createSettingsService(
   const { recorder, operationLock, connection, preferences, files, database, databaseFiles } =
     services;
 
+  /** Ends any recording, waits for a write or update, and disconnects. */
   async function releaseController() {
     await recorder.stop();
     await waitForState(operationLock.store, (operation) => !isChangingController(operation));
@@ -45,6 +46,7 @@ export function createSettingsService(
     });
 
   return {
+    releaseController,
     forgetDevice,
     deleteAllData,
     exportLog,

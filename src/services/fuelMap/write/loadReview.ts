@@ -40,6 +40,7 @@ export async function loadReview(
   return {
     ...source,
     controller,
+    isCorrupted: await services.mapHistory.isCorruptedTable(source.tableHash),
     replaced: violation
       ? { isValid: false, violation }
       : { isValid: true, table: controllerTable, hash, diff: diffTables(controllerTable, table) },

@@ -20,6 +20,8 @@ export interface SourceTable {
 /** What the rider confirms. It is valid only on the connection of `controller`. */
 export interface WriteReview extends SourceTable {
   controller: ConnectedController;
+  /** True if `table` was read back after a corrupted write. */
+  isCorrupted: boolean;
   /** The controller's map. An invalid one can be neither compared nor backed up. */
   replaced:
     | { isValid: true; table: TrimTable; hash: string; diff: TableDiff }

@@ -1,14 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/text/AppText';
-import { Card } from '../../components/layout/Card';
-import { HeatPreview } from '../../components/fuelMap/HeatPreview';
+import { AppText } from '../text/AppText';
+import { Card } from '../layout/Card';
+import { HeatPreview } from './HeatPreview';
 import type { TableDiff } from '../../domain/fuelMap/tableDiff';
-import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Tone } from '../../theme/palette';
-import { formatSigned } from '../../utils/format';
-import { describeChangedRegion } from './writeMessages';
+import { formatRange, formatSigned } from '../../utils/format';
 
 /** Leaves room for the steps on a small phone. */
 const GRID_HEIGHT_FRACTION = 0.18;
@@ -40,25 +38,40 @@ function AxisEnds({ breakpoints, unitSymbol }: { breakpoints: number[]; unitSymb
 }
 
 interface ChangeSummaryProps {
-  table: TrimTable;
   diff: TableDiff;
+  /** Shown if the two tables are identical. */
+  equalText: string;
 }
 
-/** How many cells a write changes, by how much, and where on the map. */
-export const ChangeSummary = memo(function ChangeSummary({ table, diff }: ChangeSummaryProps) {
+function describeChangedRegion({ diff, equalText }: ChangeSummaryProps) {
+  const { cellChanges, hasSameAxes } = diff;
+  if (cellChanges.length === 0)
+    return hasSameAxes ? equalText : 'Only the breakpoints differ. The fuel stays the same.';
+  const rpmRange = formatRange(cellChanges.map(({ rpm }) => rpm));
+  const tpsRange = formatRange(cellChanges.map(({ tpsPct }) => tpsPct));
+  const region = `At ${rpmRange} rpm and ${tpsRange} % throttle.`;
+  return hasSameAxes
+    ? region
+    : `${region} The breakpoints differ, so trims are compared at equal RPM and throttle.`;
+}
+
+/** How many cells change, by how much, and where on the map. */
+export const ChangeSummary = memo(function ChangeSummary(props: ChangeSummaryProps) {
   const { size: plotSize, handleLayout } = useLayoutSize();
-  const { cellChanges, deltas, largestAddition, largestRemoval } = diff;
+  const { cellChanges, deltas, largestAddition, largestRemoval, hasSameAxes } = props.diff;
+  // Between different breakpoints, what is compared is a cell of neither table.
+  const noun = hasSameAxes ? 'cell' : 'spot';
   const availableHeight = Math.max(
     MIN_GRID_HEIGHT,
     useWindowDimensions().height * GRID_HEIGHT_FRACTION,
   );
-  const gridHeight = Math.min(availableHeight, MAX_ROW_HEIGHT * deltas.length);
+  const gridHeight = Math.min(availableHeight, MAX_ROW_HEIGHT * deltas.cells.length);
   return (
     <Card>
       <View style={styles.spreadRow}>
         <Figure
           value={String(cellChanges.length)}
-          label={cellChanges.length === 1 ? 'cell changes' : 'cells change'}
+          label={cellChanges.length === 1 ? `${noun} changes` : `${noun}s change`}
           tone="text"
         />
         <Figure value={formatSigned(largestAddition)} label="most added" tone="accent" />
@@ -66,26 +79,26 @@ export const ChangeSummary = memo(function ChangeSummary({ table, diff }: Change
       </View>
       <View style={styles.chart}>
         <View style={[styles.tpsAxis, { height: gridHeight }]}>
-          <AxisEnds breakpoints={table.tpsBreakpoints} unitSymbol="%" />
+          <AxisEnds breakpoints={deltas.tpsBreakpoints} unitSymbol="%" />
         </View>
         <View style={styles.plot} onLayout={handleLayout}>
           <View style={{ height: gridHeight }}>
             {plotSize && (
               <HeatPreview
-                cells={deltas}
-                fullScaleTrim={Math.max(1, ...deltas.flat().map(Math.abs))}
+                cells={deltas.cells}
+                fullScaleTrim={Math.max(1, ...deltas.cells.flat().map(Math.abs))}
                 width={plotSize.width}
                 height={gridHeight}
-                gap={2}
+                gap={hasSameAxes ? 2 : 1}
               />
             )}
           </View>
           <View style={styles.spreadRow}>
-            <AxisEnds breakpoints={table.rpmBreakpoints} unitSymbol="rpm" />
+            <AxisEnds breakpoints={deltas.rpmBreakpoints} unitSymbol="rpm" />
           </View>
         </View>
       </View>
-      <AppText variant="caption">{describeChangedRegion(diff)}</AppText>
+      <AppText variant="caption">{describeChangedRegion(props)}</AppText>
     </Card>
   );
 });

@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/text/AppText';
-import { Button } from '../../components/controls/Button';
-import { Card } from '../../components/layout/Card';
+import { AppText } from '../text/AppText';
+import { Button } from '../controls/Button';
+import { Card } from '../layout/Card';
 import type { CellChange } from '../../domain/fuelMap/tableDiff';
 import { formatSigned } from '../../utils/format';
 

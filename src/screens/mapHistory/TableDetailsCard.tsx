@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/controls/Button';
+import { MapThumbnail } from '../../components/fuelMap/MapThumbnail';
+import { Card } from '../../components/layout/Card';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { InfoRow } from '../../components/list/InfoRow';
+import { parseNoteInput, type MapVersion } from '../../domain/fuelMap/fuelMap';
+import { formatGridSize, type TrimTable } from '../../domain/fuelMap/trimTable';
+import { useAction } from '../../hooks/useAction';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useServices } from '../../hooks/useServices';
+import { formatDateTime } from '../../utils/format';
+
+interface TableDetailsCardProps {
+  name: string;
+  table: TrimTable;
+  version: MapVersion | null;
+}
+
+export function TableDetailsCard({ name, table, version }: TableDetailsCardProps) {
+  const { mapHistory, mapLibrary } = useServices();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+
+  const editCopy = useAction(async () => {
+    const { id } = await mapLibrary.addMap(table, `${name} copy`, `Copy of ${name}`);
+    navigation.navigate('MapEditor', { mapId: id });
+  });
+
+  const promptForNote = ({ id, versionNumber, note }: MapVersion) =>
+    void dialogs.prompt({
+      title: `Note for version ${versionNumber}`,
+      fieldLabel: 'Note',
+      initialText: note,
+      confirmLabel: 'Save',
+      parseText: parseNoteInput,
+      submit: (newNote) => mapHistory.saveNote(id, newNote),
+    });
+
+  return (
+    <Card>
+      <InfoRow
+        leading={<MapThumbnail cells={table.cells} />}
+        title={`${version ? formatDateTime(version.createdAt) : 'From the write log'} · ${formatGridSize(table)}`}
+        subtitle={version?.note === '' ? undefined : version?.note}
+      />
+      <EqualColumns>
+        {version && (
+          <Button isCompact icon="pen" label="Edit note" onPress={() => promptForNote(version)} />
+        )}
+        <Button
+          isCompact
+          icon="clone"
+          label="Edit a copy"
+          isBusy={editCopy.isPending}
+          onPress={editCopy.run}
+        />
+      </EqualColumns>
+    </Card>
+  );
+}

@@ -17,12 +17,15 @@ test('imports, duplicates, renames and deletes maps without a controller', async
   await app.tapButton('OK');
   await app.pickFile('Import', 'Dyno.csv', ';2000;4000\n0;1;6');
   await tapMapAction(app, 'Duplicate');
-  await expect(app.getElement('map-row')).toHaveText([/^Dyno copy.*2 × 1/, /^Dyno\d/]);
+  await expect(app.getElement('map-row')).toHaveText([/^Dyno copy.*2 × 1/, /^DynoToday/]);
 
   await tapMapAction(app, 'Rename');
   await app.getElement('dialog-input').fill('x'.repeat(41));
   await app.tapElement('confirm-button');
   await expect(app.getText('Use 40 characters or fewer.')).toBeVisible();
+  await app.getElement('dialog-input').fill('dyno');
+  await app.tapElement('confirm-button');
+  await expect(app.getText('A map already has this name.')).toBeVisible();
   await app.getElement('dialog-input').fill(" Rider's  map ");
   await app.tapElement('confirm-button');
   await expect(app.getElement('map-row').first()).toContainText("Rider's map");
@@ -32,7 +35,7 @@ test('imports, duplicates, renames and deletes maps without a controller', async
   await tapMapAction(app, 'Delete');
   await expect(app.getText("“Rider's map” will be removed")).toBeVisible();
   await app.tapElement('confirm-button');
-  await expect(app.getElement('map-row')).toHaveText([/^Dyno\d/]);
+  await expect(app.getElement('map-row')).toHaveText([/^DynoToday/]);
 
   await tapMapAction(app, 'Write to ECU');
   await expect(app.getText('No controller connected')).toBeVisible();
@@ -54,6 +57,7 @@ test('an exported map matches the ECU after a spreadsheet has saved it', async (
   );
 
   await expect(app.getElement('map-row')).toHaveText([
+    /^Original.*matches ECU/,
     /^ECU map.*\(2\).*matches ECU/,
     /matches ECU/,
   ]);

@@ -9,7 +9,25 @@ import { createSoakContext } from './soakContext';
 
 const SESSION_FAULT_NAMES = ['failStorage', 'sendBurst', 'freezeTimers', 'loseController'];
 
-/** Runs `stepCount` random steps. Rejects at the first violation; otherwise returns event counts. */
+/** A run that lacks one of these has left an oracle with nothing to check. */
+const REQUIRED_EVENTS = [
+  'mapVerified',
+  'mapUnverified',
+  'restoreChecked',
+  'calTpsVerified',
+  'setSpoofVerified',
+  'firmwareDone',
+  'firmwareFailed',
+  'sessionEnded',
+  'restart',
+];
+
+export const MAX_EXTRA_STEP_COUNT = 10_000;
+
+/**
+ * Runs `stepCount` random steps, and more until each of `REQUIRED_EVENTS` has occurred. Rejects at
+ * the first violation; otherwise returns event counts.
+ */
 export async function runSoak(seed: number, stepCount: number) {
   const context = await createSoakContext(seed);
   const { app, getBoolean, getInteger, pickElement, violations } = context;
@@ -25,6 +43,7 @@ export async function runSoak(seed: number, stepCount: number) {
     faults,
   });
 
+  const listMissingEvents = () => REQUIRED_EVENTS.filter((name) => !(name in context.eventCounts));
   const isRecording = () => app.services.recorder.store.getState().status === 'recording';
 
   /** A short pause makes actions race. A long one lets a ride reach its timeout. */
@@ -47,9 +66,13 @@ export async function runSoak(seed: number, stepCount: number) {
   }
 
   try {
-    for (let index = 0; index < stepCount && violations.length === 0; index++) await runStep();
+    for (let index = 0; index < stepCount + MAX_EXTRA_STEP_COUNT; index++) {
+      if (violations.length > 0 || (index >= stepCount && listMissingEvents().length === 0)) break;
+      await runStep();
+    }
     if (violations.length === 0) await checkRecovery().then(restartApp);
     expect(violations).toEqual([]);
+    expect(listMissingEvents()).toEqual([]);
   } catch (cause) {
     throw new Error(`seed ${seed} failed after:\n${context.trace.join('\n')}`, { cause });
   }

@@ -7,6 +7,7 @@ import {
   SECOND_SERIAL,
   startTwoControllerApp,
 } from '../../../test/support/twoControllerApp';
+import { hashTrimTable } from '../../domain/fuelMap/trimTable';
 
 // The fixture was written by release 1.0. It never changes, and every later release has to pass
 // these tests. Its 16 × 10 tables differ only in their first trim.
@@ -42,16 +43,18 @@ test('keeps each saved map, and recovers a table that an edit had overwritten', 
   });
 });
 
-test('keeps each backup in the write log', async () => {
-  const { storage } = await openFixture();
-  expect(
-    storage.query(`SELECT map_name, json ->> '$[2][0][0]', outcome FROM write_log
-      JOIN trim_tables ON hash = value_read_back WHERE map_name IS NOT NULL ORDER BY sequence`),
-  ).toEqual([
-    ['Backup 7 Jan, 14:32', -9, 'verified'],
-    ['Backup 7 Jan, 14:39', 11, 'verified'],
-    ['Unverified backup 7 Jan, 14:40', 14, 'corrupted'],
+test('keeps each backup in the write log, under its name', async () => {
+  const { mapHistory, controllerRegistry } = await openFixture();
+  const serials = [...(await controllerRegistry.getDeviceNames()).keys()];
+  const logs = await Promise.all(serials.map((serial) => mapHistory.listLog(serial, 0, 30)));
+  const expectTable = (firstTrim) => ({ tableHash: hashTrimTable(createTable(firstTrim)) });
+
+  expect(logs.flat().filter(({ mapName }) => mapName !== null)).toMatchObject([
+    { mapName: 'Unverified backup 7 Jan, 14:40', corruptedReference: expectTable(14) },
+    { mapName: 'Backup 7 Jan, 14:39', reference: expectTable(11) },
+    { mapName: 'Backup 7 Jan, 14:32', reference: expectTable(-9) },
   ]);
+  expect(await mapHistory.isCorruptedTable(expectTable(14).tableHash)).toBe(true);
 });
 
 test('keeps the previous map, the unverified write, the targets and the settings', async () => {

@@ -57,6 +57,20 @@ export function createWriteHistoryRepository({ read }: QueryRunner) {
       return rows.map(({ serial }) => serial);
     },
 
+    /** That of the first table that was read from the controller `serial`. */
+    async findFirstHash(serial: string) {
+      const row = await read((orm) =>
+        orm
+          .select({ hash: writeLog.valueReadBack })
+          .from(writeLog)
+          .where(and(eq(writeLog.serial, serial), eq(writeLog.subject, 'map')))
+          .orderBy(writeLog.sequence)
+          .limit(1)
+          .get(),
+      );
+      return row?.hash;
+    },
+
     /** The name under which the controller `serial` last held the table. */
     findLoggedName: (serial: string, tableHash: string) =>
       read((orm) =>

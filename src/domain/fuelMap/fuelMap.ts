@@ -3,6 +3,7 @@ import { normalizeName } from '../input/nameInput';
 import type { TrimTable } from './trimTable';
 
 export const MAX_MAP_NAME_LENGTH = 40;
+export const ORIGINAL_MAP_NAME = 'Original';
 const MAX_NOTE_LENGTH = 120;
 
 /** A map at its latest version, without the table. */

@@ -51,7 +51,7 @@ function pairTrims(oldTable: TrimTable, newTable: TrimTable, axes: TableAxes): C
 
 function findLeanRisk(oldTable: TrimTable, newTable: TrimTable, axes: TableAxes) {
   const higherRows = axes.tpsBreakpoints.filter((tpsPct) => tpsPct > HIGH_LOAD_TPS_PCT);
-  const highLoadAxes = { ...axes, tpsBreakpoints: [HIGH_LOAD_TPS_PCT, ...higherRows] };
+  const highLoadAxes = { ...axes, tpsBreakpoints: [...higherRows, HIGH_LOAD_TPS_PCT] };
   const risks = pairTrims(oldTable, newTable, highLoadAxes)
     .flat()
     .map((change) => ({ rpm: change.rpm, tpsPct: change.tpsPct, removedPoints: -getDelta(change) }))

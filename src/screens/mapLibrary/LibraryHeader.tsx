@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
+import { ContinueEditing } from '../../components/fuelMap/ContinueEditing';
 import { AppText } from '../../components/text/AppText';
 import { UNVERIFIED_MAP_MESSAGES } from '../../constants/mapMessages';
 import type { LibraryOverview } from '../../services/fuelMap/libraryOverview';
@@ -19,6 +20,7 @@ export function LibraryHeader(props: LibraryOverview & { matchingHash: string | 
   return (
     <View style={styles.header}>
       {warning && <Notice tone="danger" {...warning} />}
+      <ContinueEditing />
       {installedMap && (
         <>
           {renderHeading('On the bike')}

@@ -3,6 +3,7 @@ import stubTrue from 'lodash/stubTrue';
 import { createStore } from 'zustand/vanilla';
 import type { Transaction } from '../../db/createRepositories';
 import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
+import { ORIGINAL_MAP_NAME } from '../../domain/fuelMap/fuelMap';
 import { hashTrimTable, pickTrimTable, type TrimTable } from '../../domain/fuelMap/trimTable';
 import {
   findTrimTableViolation,
@@ -84,7 +85,7 @@ export async function loadControllerMap(
     const target = { serial, subject: 'map' } as const;
     if (table && !(await transaction.writeLog.findLatest(target))) {
       const note = `First read from ${name}`;
-      const original = { table, serial, baseName: 'Original', note, isOriginal: true };
+      const original = { table, serial, baseName: ORIGINAL_MAP_NAME, note, isOriginal: true };
       await versioning.insertMap(transaction, { ...original, source: 'ecu' });
     }
     const hash = table && (await transaction.trimTables.save(table));

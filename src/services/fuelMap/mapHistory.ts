@@ -1,5 +1,6 @@
 import {
   formatVersionName,
+  ORIGINAL_MAP_NAME,
   type MapVersion,
   type TableReference,
 } from '../../domain/fuelMap/fuelMap';
@@ -47,8 +48,12 @@ export function createMapHistory({ repositories }: ServiceContext) {
     if (await isCorruptedTable(tableHash)) return createReference(tableHash, CORRUPTED_TABLE_NAME);
     const label = await mapVersions.findLabel(serial, tableHash);
     const named = label ?? (await writeHistory.findLoggedName(serial, tableHash));
-    const name = named ? formatVersionName(named.mapName, named.versionNumber) : 'Unnamed map';
-    return createReference(tableHash, name, label?.versionId);
+    if (named) {
+      const name = formatVersionName(named.mapName, named.versionNumber);
+      return createReference(tableHash, name, label?.versionId);
+    }
+    const isOriginal = (await writeHistory.findFirstHash(serial)) === tableHash;
+    return createReference(tableHash, isOriginal ? ORIGINAL_MAP_NAME : 'Unnamed map');
   }
 
   async function createLogRecord(entry: WriteLogEntry): Promise<LogRecord> {

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { isChangingController } from '../../../src/domain/guards/guards';
 import { hashTrimTable } from '../../../src/domain/fuelMap/trimTable';
 import { createPickedFile } from '../../support/fakePhone';
@@ -5,9 +6,24 @@ import type { Oracles } from '../oracles/createOracles';
 import type { SoakContext } from '../soakContext';
 import { deleteRandomEntry, type WeightedActions } from './actionRunner';
 
+/** Confirms the current review of `workflow`, and reports it and its outcome to the oracles. */
+export async function confirmReview({ app }: SoakContext, oracles: Oracles, workflow, isRestore) {
+  const { review } = workflow.store.getState();
+  // While another operation holds the lock, the confirmation must be refused.
+  if (app.services.operationLock.store.getState()) return workflow.confirm(review);
+
+  oracles.writeOracle.expectWrite('trimTable', review.controller.deviceId, review.table);
+  const reportOutcome = oracles.historyOracle.reportConfirmation(review, isRestore);
+  await workflow.confirm(review);
+  const { outcome } = workflow.store.getState();
+  oracles.writeOracle.checkMapOutcome(outcome);
+  reportOutcome(outcome);
+  return outcome;
+}
+
 export function createMapActions(context: SoakContext, oracles: Oracles): WeightedActions {
   const { app, pickElement, getBoolean, createTable, sleepBetween, checkInvariant } = context;
-  const { writeOracle } = oracles;
+  const { listRestorableHashes } = oracles.historyOracle;
   const { expectedHashes, expectMap } = oracles.mapOracle;
 
   const pickMapId = () => pickElement([...expectedHashes.keys()]) ?? 'absent';
@@ -15,20 +31,32 @@ export function createMapActions(context: SoakContext, oracles: Oracles): Weight
   /** The oracles assume that the rider neither edits nor deletes the backup of a pending write. */
   const isWritePending = () => isChangingController(app.services.operationLock.store.getState());
 
+  /** Checks the first review for each controller. A write may end while it loads. */
+  function observeRestore({ store }) {
+    const initialHashes = mapValues(app.simulators, (_, id) => listRestorableHashes(id));
+    const checkedDeviceIds = new Set();
+    store.subscribe(({ status, review }) => {
+      const deviceId = review?.controller.deviceId;
+      if (status !== 'reviewing' || checkedDeviceIds.has(deviceId)) return;
+      checkedDeviceIds.add(deviceId);
+      const hashes = [...initialHashes[deviceId], ...listRestorableHashes(deviceId)];
+      checkInvariant(
+        hashes.includes(review.tableHash),
+        'Restore offers another table than the previous',
+      );
+      context.logEvent('restoreChecked');
+    });
+  }
+
   async function writeMap(request, signal: AbortSignal) {
     const workflow = app.services.createWriteWorkflow(request);
+    const isRestore = request.source === 'previous';
+    if (isRestore) observeRestore(workflow);
     const stopWorkflow = workflow.start();
     try {
       await sleepBetween(500, 2000, signal);
-      const state = workflow.store.getState();
-      if (state.status !== 'reviewing' || signal.aborted) return;
-      const { review } = state;
-      if (!app.services.operationLock.store.getState()) {
-        const isRestore = request.source === 'previous';
-        writeOracle.expectWrite('trimTable', review.controller.deviceId, review.table, isRestore);
-      }
-      await workflow.confirm(review);
-      writeOracle.checkMapOutcome(workflow.store.getState()['outcome']);
+      if (workflow.store.getState().status !== 'reviewing' || signal.aborted) return;
+      await confirmReview(context, oracles, workflow, isRestore);
     } finally {
       stopWorkflow();
     }

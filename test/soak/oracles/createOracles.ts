@@ -1,4 +1,5 @@
 import type { SoakContext } from '../soakContext';
+import { createHistoryOracle } from './historyOracle';
 import { createMapOracle } from './mapOracle';
 import { createResourceOracle } from './resourceOracle';
 import { createSessionOracle } from './sessionOracle';
@@ -10,6 +11,7 @@ export function createOracles(context: SoakContext) {
   const mapOracle = createMapOracle(context);
   return {
     mapOracle,
+    historyOracle: createHistoryOracle(context),
     sessionOracle: createSessionOracle(context),
     writeOracle: createWriteOracle(context, mapOracle),
     resourceOracle: createResourceOracle(context),

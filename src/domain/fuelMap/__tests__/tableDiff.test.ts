@@ -18,7 +18,7 @@ test('with equal breakpoints, the figures are those of the changed cells', () =>
 
       const diff = diffTables(oldTable, { ...oldTable, cells });
 
-      expect(diff.deltas.flat()).toEqual(deltas);
+      expect(diff.deltas.cells.flat()).toEqual(deltas);
       expect(diff.cellChanges).toHaveLength(deltas.filter(Boolean).length);
       expect(diff.largestAddition).toBe(Math.max(0, ...deltas));
       expect(diff.largestRemoval).toBe(Math.abs(Math.min(0, ...deltas)));
@@ -47,10 +47,33 @@ test('a moved breakpoint removes fuel although no cell changes', () => {
   const oldTable = { rpmBreakpoints: [2000, 4000], tpsBreakpoints: [100], cells: [[0, 30]] };
 
   expect(diffTables(oldTable, { ...oldTable, rpmBreakpoints: [2000, 8000] })).toMatchObject({
-    cellChanges: [],
-    rpmChanges: [{ oldValue: 4000, newValue: 8000 }],
-    tpsChanges: [],
+    hasSameAxes: false,
+    cellChanges: [{ rpm: 4000, tpsPct: 100, oldValue: 30, newValue: 10 }],
     largestRemoval: 20,
     leanRisk: { rpm: 4000, tpsPct: 100, removedPoints: 20 },
   });
+});
+
+test('on any two grids, the figures are those of the list, and swapping the tables swaps them', () => {
+  checkProperty(
+    fc.property(trimTableArbitrary, trimTableArbitrary, (oldTable, newTable) => {
+      const { cellChanges, largestAddition, largestRemoval } = diffTables(oldTable, newTable);
+
+      const deltas = cellChanges.map(({ oldValue, newValue }) => newValue - oldValue);
+      expect(largestAddition).toBe(Math.max(0, ...deltas));
+      expect(diffTables(newTable, oldTable)).toMatchObject({
+        largestAddition: largestRemoval,
+        largestRemoval: largestAddition,
+      });
+    }),
+    50,
+  );
+});
+
+test('the same slope on a finer grid is no change', () => {
+  const diff = diffTables(
+    createColumnTable([0, 100], [0, 20]),
+    createColumnTable([0, 25, 100], [0, 5, 20]),
+  );
+  expect(diff).toMatchObject({ hasSameAxes: false, cellChanges: [] });
 });

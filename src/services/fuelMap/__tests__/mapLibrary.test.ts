@@ -78,6 +78,21 @@ test('a save keeps a later name, and re-creates a deleted map', async () => {
   expect(await listMaps(app)).toMatchObject([EDITED_TABLE]);
 });
 
+test('a name in use is refused whatever its case, and a migrated duplicate keeps its own', async () => {
+  const app = await startApp();
+  const { mapLibrary } = app.services;
+  await mapLibrary.addMap(FACTORY_TABLE, 'Straße Č');
+  const { id, name } = await mapLibrary.addMap(FACTORY_TABLE, 'straße č');
+  expect(name).toBe('straße č (2)');
+
+  await expect(mapLibrary.rename(id, 'straße č')).rejects.toThrow('equals that of another map');
+  await mapLibrary.rename(id, 'Straße Č (2)');
+  expect((await mapLibrary.find(id)).name).toBe('Straße Č (2)');
+
+  app.storage.query(`update fuel_maps set name = 'Street'`);
+  await expect(mapLibrary.rename(id, 'Street')).resolves.toBeUndefined();
+});
+
 test.each([51, 0.5, NaN])('a trim of %d is never saved', async (trim) => {
   const app = await startApp();
   const pendingSave = app.services.mapLibrary.addMap(

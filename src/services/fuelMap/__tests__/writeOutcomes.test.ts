@@ -1,0 +1,133 @@
+import { DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
+import {
+  EDITED_TABLE,
+  getControllerRecord,
+  openReview,
+  replaceFirstTrim,
+  reviewEditedMap,
+} from '../../../../test/support/mapWrites';
+import { describeOutcome } from '../../../screens/mapWrite/writeMessages';
+
+const FACTORY_TABLE = DEFAULT_OPTIONS.trimTable;
+
+/** The controller holds `EDITED_TABLE`, and the review is of `FACTORY_TABLE`. */
+async function reviewRestore() {
+  const { app, workflow } = await reviewEditedMap();
+  await workflow.confirmReview();
+  return { app, workflow: await openReview(app, { source: 'previous' }) };
+}
+
+function getMessage(workflow) {
+  const { outcome, progress } = workflow.getState();
+  return Object.values(describeOutcome(outcome, progress)).join('. ');
+}
+
+function failControllerStorage({ simulator }) {
+  simulator.setFaults({
+    onCommand({ cmd, id }) {
+      if (cmd !== 'writeMap') return;
+      simulator.sendLine(JSON.stringify({ type: 'reply', id, err: 'storageFailure' }));
+    },
+  });
+}
+
+function dropLinkAfterWrite({ simulator }) {
+  simulator.setFaults({
+    getReplyDelayMs({ cmd }) {
+      if (cmd === 'writeMap') simulator.setOptions({ isReachable: false });
+      return 0;
+    },
+  });
+}
+
+async function reconnectController(app, options = {}) {
+  app.simulator.dropLink();
+  app.simulator.setFaults({});
+  app.simulator.setOptions({ isReachable: true, ...options });
+  await app.waitUntilLive();
+}
+
+test('a restore whose reply is lost is restored', async () => {
+  const { app, workflow } = await reviewRestore();
+  app.simulator.setFaults({ getReplyDelayMs: ({ cmd }) => (cmd === 'writeMap' ? Infinity : 0) });
+
+  await workflow.confirmReview();
+
+  expect(getMessage(workflow)).toBe('Write verified. The previous map is restored.');
+  expect((await getControllerRecord(app)).hasUnverifiedWrite).toBe(false);
+});
+
+test('a restore that gets storageFailure stays unverified, also after a reconnection', async () => {
+  const { app, workflow } = await reviewRestore();
+  failControllerStorage(app);
+
+  await workflow.confirmReview();
+  await reconnectController(app);
+
+  expect(getMessage(workflow)).toMatch(/^Write not verified.*Check the map before you ride/);
+  expect(await getControllerRecord(app)).toMatchObject({
+    hasUnverifiedWrite: true,
+    previousTable: FACTORY_TABLE,
+  });
+});
+
+test('a restore that is refused because the engine started changes nothing', async () => {
+  const { app, workflow } = await reviewRestore();
+  app.simulator.setFaults({
+    onCommand: () => app.simulator.setOptions({ sensorOverrides: { rpm: 900 } }),
+  });
+
+  await workflow.confirmReview();
+
+  expect(getMessage(workflow)).toMatch(/^Nothing changed(?!.*ride).*kill switch/);
+  expect(await getControllerRecord(app)).toMatchObject({
+    hasUnverifiedWrite: false,
+    previousTable: FACTORY_TABLE,
+  });
+});
+
+test.each([
+  [false, /^Write verified/],
+  [true, /^Write not verified.*damaged/],
+])(
+  'a reconnection settles a finished write, with shouldCorruptWrites %s',
+  async (shouldCorruptWrites, expectedMessage) => {
+    const { app, workflow } = await reviewEditedMap({ shouldCorruptWrites });
+    dropLinkAfterWrite(app);
+    await workflow.confirmReview();
+    expect(getMessage(workflow)).toMatch(/^Write not verified.*cannot tell/);
+
+    await reconnectController(app);
+
+    expect(getMessage(workflow)).toMatch(expectedMessage);
+    expect((await getControllerRecord(app)).hasUnverifiedWrite).toBe(shouldCorruptWrites);
+  },
+);
+
+test('Retry of a restore that has since been settled does not write the removed map', async () => {
+  const { app, workflow } = await reviewRestore();
+  dropLinkAfterWrite(app);
+  await workflow.confirmReview();
+
+  workflow.retry();
+  await reconnectController(app);
+  await reconnectController(app);
+
+  expect(workflow.getReview().table).toEqual(FACTORY_TABLE);
+});
+
+test.each([
+  ['the old map', FACTORY_TABLE, false],
+  ['an unknown map', replaceFirstTrim(EDITED_TABLE, -30), true],
+])(
+  'a controller that restarts with %s after storageFailure',
+  async (_name, trimTable, hasUnverifiedWrite) => {
+    const { app, workflow } = await reviewEditedMap();
+    failControllerStorage(app);
+    await workflow.confirmReview();
+
+    await reconnectController(app, { trimTable });
+
+    expect(await getControllerRecord(app)).toMatchObject({ hasUnverifiedWrite });
+  },
+);

@@ -11,7 +11,8 @@ const NAMED_ENTITIES = {
     noun: 'map',
     fieldLabel: 'Map name',
     maxNameLength: MAX_MAP_NAME_LENGTH,
-    deletionNote: 'The map on the controller does not change.',
+    deletionNote:
+      'The versions that you wrote stay in the write log, and the controller does not change.',
   },
   sessions: {
     libraryName: 'sessionLibrary',
@@ -44,10 +45,11 @@ export function useEntityDialogs(entityName: keyof typeof NAMED_ENTITIES) {
         parseText: (text) => parseNameInput(text, maxNameLength),
         submit: (newName) => library.rename(id, newName),
       }),
-    confirmDeletion: ({ name }: NamedRow) =>
+    confirmDeletion: ({ name }: NamedRow, message?: UserMessage) =>
       dialogs.confirm({
         title: `Delete this ${noun}?`,
         detail: `“${name}” will be removed from this phone for good. ${deletionNote}`,
+        ...message,
         confirmLabel: 'Delete',
         isDestructive: true,
       }),

@@ -58,7 +58,7 @@ test('an exported map matches the ECU after a spreadsheet has saved it', async (
 
   await expect(app.getElement('map-row')).toHaveText([
     /^Original.*matches ECU/,
-    /^ECU map.*\(2\).*matches ECU/,
+    /^Original \(2\).*matches ECU/,
     /matches ECU/,
   ]);
 });

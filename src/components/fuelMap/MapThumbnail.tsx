@@ -3,11 +3,9 @@ import { getFullScaleTrim } from '../../theme/heat';
 import { IconChip } from '../text/IconChip';
 import { HeatPreview } from './HeatPreview';
 
-const ASPECT_RATIO = 1.2;
-
 /** Without `cells`, it shows that the table is not known. */
-export function MapThumbnail({ cells, height = 48 }: { cells?: number[][]; height?: number }) {
-  const size = { width: Math.round(height * ASPECT_RATIO), height };
+export function MapThumbnail({ cells, isLarge }: { cells?: number[][]; isLarge?: boolean }) {
+  const size = isLarge ? { width: 80, height: 70 } : { width: 64, height: 50 };
   return (
     <View style={[styles.frame, size]}>
       {cells ? (

@@ -4,7 +4,7 @@ import { Card } from '../layout/Card';
 import { InfoRow, type InfoRowProps } from './InfoRow';
 import { Touchable } from '../controls/Touchable';
 
-export interface ListRowProps extends InfoRowProps {
+interface ListRowProps extends InfoRowProps {
   /** A control of its own, outside the tappable area. */
   accessory?: ReactNode;
   onPress: () => void;

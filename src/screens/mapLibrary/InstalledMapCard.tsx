@@ -10,8 +10,6 @@ import { CARD_GAP } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { MapRow } from './MapRow';
 
-const THUMBNAIL_HEIGHT = 64;
-
 interface InstalledMapCardProps {
   installedMap: InstalledMap;
   deviceNames: Map<string, string>;
@@ -33,8 +31,7 @@ export function InstalledMapCard({
           fuelMap={fuelMap}
           deviceName={deviceNames.get(fuelMap.serial ?? serial)}
           isMatching={fuelMap.tableHash === matchingHash}
-          thumbnailHeight={THUMBNAIL_HEIGHT}
-          style={styles.mapRow}
+          isInstalled
         />
       )}
       <View style={[styles.details, fuelMap && styles.divided]}>
@@ -44,7 +41,7 @@ export function InstalledMapCard({
             reference={reference}
             title={reference?.name ?? 'Map not known'}
             subtitle={reference ? 'Not one of your saved maps' : 'No valid map has been read yet'}
-            leading={<MapThumbnail cells={lastReadTable?.cells} height={THUMBNAIL_HEIGHT} />}
+            leading={<MapThumbnail cells={lastReadTable?.cells} isLarge />}
           />
         )}
         {versions.map((version) => (
@@ -84,7 +81,6 @@ export function InstalledMapCard({
 const useStyles = createThemedStyles((palette) => ({
   card: { padding: 0, gap: 0 },
   verified: { borderColor: palette.success },
-  mapRow: { borderWidth: 0 },
   details: { marginHorizontal: 12, paddingVertical: 12, gap: 4 },
   divided: { paddingTop: 8, borderTopWidth: 1, borderColor: palette.border },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP, marginTop: 6 },

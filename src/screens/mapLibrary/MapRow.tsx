@@ -1,9 +1,10 @@
 import upperFirst from 'lodash/upperFirst';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { DamagedPill } from '../../components/fuelMap/DamagedPill';
 import { MapThumbnail } from '../../components/fuelMap/MapThumbnail';
-import { ListRow, type ListRowProps } from '../../components/list/ListRow';
+import { ListRow } from '../../components/list/ListRow';
 import { RowTag } from '../../components/list/RowTag';
 import { hasTrimTable, type FuelMapHeader } from '../../domain/fuelMap/fuelMap';
 import { formatGridSize } from '../../domain/fuelMap/trimTable';
@@ -12,15 +13,16 @@ import { useServices } from '../../hooks/useServices';
 import { formatCount, formatRecentDate } from '../../utils/format';
 import { useMapActions } from './useMapActions';
 
-interface MapRowProps extends Pick<ListRowProps, 'style'> {
+interface MapRowProps {
   fuelMap: FuelMapHeader;
   /** The name of the controller that the map belongs to. */
   deviceName: string | undefined;
   isMatching: boolean;
-  thumbnailHeight?: number;
+  /** True inside the card of the installed map, whose version rows give the details. */
+  isInstalled?: boolean;
 }
 
-function useMapSummary(fuelMap: FuelMapHeader, deviceName = 'the controller') {
+function useMapSummary(fuelMap: FuelMapHeader, deviceName: string, isInstalled = false) {
   const nowMs = useServices().clock.getWallMs();
   const { updatedAt, versionNumber, isOriginal, serial } = fuelMap;
   const isForeign = usePreferences(
@@ -29,23 +31,25 @@ function useMapSummary(fuelMap: FuelMapHeader, deviceName = 'the controller') {
   const facts = [
     upperFirst(formatRecentDate(updatedAt, nowMs)),
     hasTrimTable(fuelMap) ? formatGridSize(fuelMap) : 'cannot be read',
+  ];
+  const details = [
     versionNumber > 1 && formatCount(versionNumber, 'version'),
     isOriginal ? `first read from ${deviceName}` : isForeign && `for ${deviceName}`,
   ];
-  return facts.filter(Boolean).join(' · ');
+  return [...facts, ...(isInstalled ? [] : details.filter(Boolean))].join(' · ');
 }
 
 export const MapRow = memo(function MapRow(props: MapRowProps) {
-  const { fuelMap, deviceName, isMatching, thumbnailHeight, style } = props;
+  const { fuelMap, deviceName = 'the controller', isMatching, isInstalled } = props;
   const { openMap, showActions } = useMapActions(fuelMap, deviceName);
   const cells = hasTrimTable(fuelMap) ? fuelMap.cells : undefined;
   return (
     <ListRow
       testID="map-row"
-      style={style}
+      style={isInstalled && styles.installed}
       title={fuelMap.name}
-      subtitle={useMapSummary(fuelMap, deviceName)}
-      leading={<MapThumbnail cells={cells} height={thumbnailHeight} />}
+      subtitle={useMapSummary(fuelMap, deviceName, isInstalled)}
+      leading={<MapThumbnail cells={cells} isLarge={isInstalled} />}
       accessory={
         <IconButton
           testID="map-actions"
@@ -64,4 +68,8 @@ export const MapRow = memo(function MapRow(props: MapRowProps) {
       {isMatching && <RowTag label="matches ECU" tone="success" />}
     </ListRow>
   );
+});
+
+const styles = StyleSheet.create({
+  installed: { borderWidth: 0 },
 });

@@ -6,33 +6,22 @@ import { useEntityDialogs } from '../../hooks/useEntityDialogs';
 import { useServices } from '../../hooks/useServices';
 import type { MenuItem } from '../../store/dialogStore';
 
-function describeDeletion({ name, isOriginal, versionNumber }: FuelMapHeader, deviceName: string) {
-  if (isOriginal) {
-    return {
-      title: 'Delete the original map?',
-      detail: `“${name}” is the first map that Mainjet read from ${deviceName}: your way back to how the bike was. Afterwards you will find it only in the write log.`,
-    };
-  }
-  const versionsText = versionNumber > 1 ? `, with its ${versionNumber} versions` : '';
-  return {
-    title: 'Delete this map?',
-    detail: `“${name}” will be removed from this phone${versionsText}. The controller does not change, and whatever was written to it stays in the write log.`,
-  };
-}
+const describeOriginal = (name: string, deviceName: string) => ({
+  title: 'Delete the original map?',
+  detail: `“${name}” is the first map that Mainjet read from ${deviceName}: your way back to how the bike was. Afterwards you will find it only in the write log.`,
+});
 
-export function useMapActions(fuelMap: FuelMapHeader, deviceName = 'the controller') {
+export function useMapActions(fuelMap: FuelMapHeader, deviceName: string) {
   const { mapLibrary, mapFiles } = useServices();
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const { promptForName } = useEntityDialogs('fuelMaps');
+  const { promptForName, confirmDeletion } = useEntityDialogs('fuelMaps');
   const { run: runTask } = useAction((task: () => Promise<unknown>) => task());
   const mapId = fuelMap.id;
 
   async function deleteMap() {
-    const message = describeDeletion(fuelMap, deviceName);
-    if (await dialogs.confirm({ ...message, confirmLabel: 'Delete', isDestructive: true })) {
-      await mapLibrary.delete(mapId);
-    }
+    const message = fuelMap.isOriginal ? describeOriginal(fuelMap.name, deviceName) : undefined;
+    if (await confirmDeletion(fuelMap, message)) await mapLibrary.delete(mapId);
   }
 
   function listItems(): MenuItem[] {

@@ -5,6 +5,7 @@ import { readControllerMap } from './mapSteps';
 export async function openSessionPicker(app: AppDriver): Promise<void> {
   await readControllerMap(app);
   await app.tapElement('map-row');
+  await app.tapButton('More actions');
   await app.tapButton('Tune from rides');
 }
 

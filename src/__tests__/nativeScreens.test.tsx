@@ -64,6 +64,7 @@ test('tunes a map from a ride', async () => {
   await pressButton('Read from ECU');
   await pressTestId('map-row');
 
+  await pressButton('More actions');
   await pressButton('Tune from rides');
   await pressTestId('session-row');
   await pressButton('Analyse 1 ride');

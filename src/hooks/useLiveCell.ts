@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { isOnLine, type TableLine } from '../domain/fuelMap/editing/cellSelection';
 import { findNearestIndex } from '../domain/fuelMap/interpolation';
 import type { CellPosition, TableAxes } from '../domain/fuelMap/trimTable';
 import { useTelemetry } from './useTelemetry';
@@ -18,4 +19,15 @@ function findLiveCell(axes: TableAxes, { telemetry, isStale }: TelemetryState) {
  */
 export function useLiveCell(axes: TableAxes): CellPosition | null {
   return useTelemetry(useShallow((state) => findLiveCell(axes, state)));
+}
+
+export function useHasLiveCell(axes: TableAxes): boolean {
+  return useTelemetry((state) => findLiveCell(axes, state) !== null);
+}
+
+export function useIsLineLive(axes: TableAxes, line: TableLine): boolean {
+  return useTelemetry((state) => {
+    const liveCell = findLiveCell(axes, state);
+    return liveCell !== null && isOnLine(liveCell, line);
+  });
 }

@@ -156,6 +156,7 @@ test('targets are checked, stored and reset', async ({ app, page }) => {
   await app.open();
   await app.tapElement('nav-maps');
   await app.tapElement('map-row');
+  await app.tapButton('More actions');
   await app.tapButton('Tune from rides');
   await analyzeLatestSession(app);
   await expect(appliedCells).toHaveText(['off', '+2']);
@@ -182,6 +183,7 @@ test('a cold ride says why it suggests nothing, and a recalibration rules it out
   await app.open({ tpsCalibration: { closedRaw: 250, openRaw: 900 } });
   await app.tapElement('nav-maps');
   await app.tapElement('map-row');
+  await app.tapButton('More actions');
   await app.tapButton('Tune from rides');
   await expect(app.getElement('session-row')).toContainText('Throttle calibration has changed');
   await app.tapElement('session-row');

@@ -44,7 +44,7 @@ export function useIsDoubleTapPossible(): boolean {
 }
 
 /** Takes the second tap in place of what appears there, text fields and gesture surfaces too. */
-function TapOverlay() {
+export function TapOverlay() {
   const store = use(TapStoreContext);
   const tap = useStore(store);
   useEffect(() => {

@@ -87,6 +87,10 @@ export function listTrimChanges(oldCells: number[][], newCells: number[][]): Tri
     .filter(({ oldTrim, newTrim }) => oldTrim !== newTrim);
 }
 
+export function listChangedCells(oldCells: number[][], newCells: number[][]): CellPosition[] {
+  return listCellPositions(oldCells, (trim, position) => trim !== getCell(newCells, position));
+}
+
 /** The compact JSON text `[rpmBreakpoints,tpsBreakpoints,cells]`. */
 export function serializeTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): string {
   return JSON.stringify([rpmBreakpoints, tpsBreakpoints, cells]);

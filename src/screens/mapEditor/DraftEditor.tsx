@@ -1,58 +1,64 @@
-import { useCallback, useReducer, useRef, useState } from 'react';
-import { IconButton } from '../../components/controls/IconButton';
-import {
-  createSelectionState,
-  reduceSelection,
-  type SelectionAction,
-  type SelectionState,
-} from '../../domain/fuelMap/editing/cellSelection';
+import { useCallback, useState } from 'react';
+import { Screen } from '../../components/layout/Screen';
+import { countSelectedCells, findSelectedLine } from '../../domain/fuelMap/editing/cellSelection';
 import type { FuelMap } from '../../domain/fuelMap/fuelMap';
-import { getCell, listTrimChanges } from '../../domain/fuelMap/trimTable';
-import { useChannelUnit } from '../../hooks/usePreferences';
+import { getCell, type OperatingPoint } from '../../domain/fuelMap/trimTable';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
-import { usePalette } from '../../theme/paletteContext';
-import { formatCount, formatShortDateTime } from '../../utils/format';
+import { formatCount } from '../../utils/format';
+import { EditorActions } from './EditorActions';
 import { EditorLayout } from './EditorLayout';
-import { MapGrid, type MapGridHandle } from './grid/MapGrid';
-import { createTrimLayer, LAYER_FACTORIES, type LayerName } from './layers';
-import { LiveStrip } from './LiveStrip';
-import { SaveAndWriteButtons } from './SaveAndWriteButtons';
-import { SelectionBar } from './SelectionBar';
+import { GridContentContext } from './grid/gridContent';
+import { MapGrid } from './grid/MapGrid';
+import { HistoryButtons } from './HistoryButtons';
+import type { LayerName } from './layers';
+import { LineCurve } from './overview/LineCurve';
+import { LiveStrip } from './overview/LiveStrip';
+import { MapOverview } from './overview/MapOverview';
+import { OutlierButton } from './overview/OutlierButton';
+import { SelectionBar } from './overview/SelectionBar';
 import { AdjustSheet } from './sheets/AdjustSheet';
 import { CellSheet } from './sheets/CellSheet';
+import { HeatLegend } from './tuning/HeatLegend';
 import { LayerSwitch } from './tuning/LayerSwitch';
 import { TuningControls } from './tuning/TuningControls';
+import { useRevealSuggestion } from './tuning/useRevealSuggestion';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useGridContent } from './useGridContent';
+import { useGridState } from './useGridState';
 
-function describeSaveState({ isOriginal, updatedAt }: FuelMap, unsavedCount: number): string {
+function describeSaveState({ isOriginal, versionNumber }: FuelMap, unsavedCount: number): string {
   if (unsavedCount > 0) return formatCount(unsavedCount, 'unsaved change');
-  return isOriginal ? 'Edits go into a copy' : `Saved ${formatShortDateTime(updatedAt)}`;
+  return isOriginal ? 'Edits go into a copy' : `Saved as version ${versionNumber}`;
 }
 
-export function DraftEditor({ draft }: { draft: MapDraft }) {
+export function DraftEditor({
+  draft,
+  operatingPoint,
+}: {
+  draft: MapDraft;
+  operatingPoint?: OperatingPoint;
+}) {
   const { savedMap, history } = draft;
+  const { cells } = history.present;
   const { mapEditor } = useServices();
-  const palette = usePalette();
-  const mixtureUnit = useChannelUnit('afr');
   const tuning = useTuning((state) => (state.tuning?.draftId === draft.id ? state.tuning : null));
   const [layerName, setLayerName] = useState<LayerName>('change');
-  const gridRef = useRef<MapGridHandle>(null);
-  const [selectionState, dispatch] = useReducer(
-    // While tuning, a tap always selects a cell instead of opening it.
-    (state: SelectionState, action: SelectionAction) =>
-      reduceSelection(tuning && !state.anchor ? { ...state, tool: 'cell' } : state, action),
-    savedMap.cells,
-    createSelectionState,
-  );
   const [isAdjusting, setIsAdjusting] = useState(false);
   const openAdjustSheet = useCallback(() => setIsAdjusting(true), []);
+  const { viewport, selectionState, dispatch } = useGridState(
+    draft,
+    tuning !== null,
+    operatingPoint,
+  );
   const { selection, tool, openCell } = selectionState;
-  const table = { ...savedMap, cells: history.present.cells };
-  const unsavedCount = listTrimChanges(savedMap.cells, history.present.cells).length;
+  const content = useGridContent(draft, selection, tuning, layerName);
+  const { editedFlags, outlierCells } = content;
+  const unsavedCount = editedFlags.flat().filter(Boolean).length;
 
   useDiscardGuard(unsavedCount);
+  useRevealSuggestion(tuning, cells, viewport);
 
   function closeSheet() {
     // A multi-selection is kept for the next operation.
@@ -60,76 +66,72 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
     setIsAdjusting(false);
   }
 
-  function applyCells(cells: number[][]) {
-    mapEditor.applyCells(cells);
+  function applyCells(newCells: number[][]) {
+    mapEditor.applyCells(newCells);
     closeSheet();
   }
 
-  /** The cells that an undo or redo changes may have been scrolled out of view. */
-  function stepHistory(direction: 'undo' | 'redo') {
-    mapEditor[direction]();
-    const changes = listTrimChanges(history.present.cells, mapEditor.getEditedMap().cells);
-    gridRef.current?.revealCells(changes.map(({ position }) => position));
+  function renderDetail() {
+    const line = tool && findSelectedLine(selectionState);
+    if (line)
+      return (
+        <LineCurve line={line} savedTable={savedMap} cells={cells} outlierCells={outlierCells} />
+      );
+    return (
+      outlierCells.length > 0 && <OutlierButton outlierCells={outlierCells} viewport={viewport} />
+    );
   }
 
-  const layer = tuning
-    ? LAYER_FACTORIES[layerName]({ draft, palette, tuning, mixtureUnit })
-    : createTrimLayer({ draft, palette });
-  const sheetProps = { table, onApply: applyCells, onClose: closeSheet };
+  function renderStatus() {
+    if (tuning) return <HeatLegend layerName={layerName} />;
+    return tool ? (
+      <SelectionBar state={selectionState} dispatch={dispatch} />
+    ) : (
+      <LiveStrip viewport={viewport} />
+    );
+  }
+
+  const actions = tuning ? (
+    <TuningControls
+      tuning={tuning}
+      cells={cells}
+      selection={selection}
+      onClearSelection={() => dispatch({ type: 'clear' })}
+    />
+  ) : (
+    <EditorActions
+      hasUnsavedEdits={unsavedCount > 0}
+      isSelecting={tool !== null}
+      hasSelection={tool !== null && countSelectedCells(selection) > 0}
+      dispatch={dispatch}
+      onAdjust={openAdjustSheet}
+    />
+  );
+  const sheetProps = { table: { ...savedMap, cells }, onApply: applyCells, onClose: closeSheet };
   return (
-    <>
-      <EditorLayout
+    <GridContentContext value={content}>
+      <Screen
         title={savedMap.name}
         subtitle={describeSaveState(savedMap, unsavedCount)}
+        isScrollable={false}
         headerRight={
-          <>
-            <IconButton
-              icon="undo"
-              label="Undo"
-              isDisabled={history.past.length === 0}
-              onPress={() => stepHistory('undo')}
-            />
-            <IconButton
-              icon="redo"
-              label="Redo"
-              isDisabled={history.future.length === 0}
-              onPress={() => stepHistory('redo')}
-            />
-          </>
-        }
-        strip={
-          tuning ? (
-            <LayerSwitch value={layerName} onChange={setLayerName} />
-          ) : (
-            <LiveStrip axes={savedMap} gridRef={gridRef} />
-          )
-        }
-        grid={
-          <MapGrid
-            ref={gridRef}
-            axes={savedMap}
-            layer={layer}
-            selection={selection}
-            dispatch={dispatch}
+          <HistoryButtons
+            canUndo={history.past.length > 0}
+            canRedo={history.future.length > 0}
+            viewport={viewport}
           />
         }
-        controls={
-          tuning ? (
-            <TuningControls
-              tuning={tuning}
-              layerName={layerName}
-              cells={history.present.cells}
-              selection={selection}
-              onClearSelection={() => dispatch({ type: 'clear' })}
-            />
-          ) : (
-            <>
-              <SelectionBar state={selectionState} dispatch={dispatch} onAdjust={openAdjustSheet} />
-              <SaveAndWriteButtons hasUnsavedEdits={unsavedCount > 0} isSelecting={tool !== null} />
-            </>
-          )
-        }
-      />
+      >
+        <EditorLayout
+          axes={savedMap}
+          toolbar={tuning && <LayerSwitch value={layerName} onChange={setLayerName} />}
+          overview={<MapOverview viewport={viewport} />}
+          detail={renderDetail()}
+          status={renderStatus()}
+          renderGrid={(size) => <MapGrid {...size} viewport={viewport} dispatch={dispatch} />}
+          actions={actions}
+        />
+      </Screen>
       {openCell && (
         <CellSheet
           {...sheetProps}
@@ -138,6 +140,6 @@ export function DraftEditor({ draft }: { draft: MapDraft }) {
         />
       )}
       {isAdjusting && <AdjustSheet {...sheetProps} selection={selection} />}
-    </>
+    </GridContentContext>
   );
 }

@@ -1,58 +1,118 @@
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Screen } from '../../components/layout/Screen';
-import type { ScreenHeaderProps } from '../../components/layout/ScreenHeader';
+import { Card } from '../../components/layout/Card';
+import type { TableAxes } from '../../domain/fuelMap/trimTable';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { CARD_GAP } from '../../theme/metrics';
+import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
+import { CARD_GAP, MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { computeGridMetrics } from './grid/gridMetrics';
 
-interface EditorLayoutProps extends ScreenHeaderProps {
-  /** The live readings, or the layer switch. */
-  strip: ReactNode;
-  grid: ReactNode;
-  controls: ReactNode;
+const CARD_PADDING = 10;
+/** The height of the card with its status row alone, borders included. */
+const STATUS_CARD_HEIGHT = MIN_TOUCH_SIZE + 2;
+
+interface EditorLayoutProps {
+  axes: TableAxes;
+  /** Above everything else, such as the layer switch. */
+  toolbar: ReactNode;
+  /** Left out where the whole grid fits. */
+  overview: ReactNode;
+  /** Shares the overview's space, so that it moves no cell when it appears. */
+  detail: ReactNode;
+  /** One row under the overview. */
+  status: ReactNode;
+  renderGrid: (size: Size) => ReactNode;
+  actions: ReactNode;
 }
 
-/** In landscape the strip joins the header and the controls move aside, to leave room for rows. */
+/** Divides `areaSize` between the grid and the card. In landscape the card is outside that area. */
+function divideArea(areaSize: Size, axes: TableAxes, isLandscape: boolean, hasDetail: boolean) {
+  const fullCardHeight = STATUS_CARD_HEIGHT + clamp(Math.round(areaSize.height / 6), 80, 140);
+  const getGridSize = (cardHeight: number) => ({
+    width: areaSize.width,
+    height: areaSize.height - (isLandscape ? 0 : cardHeight),
+  });
+  const fitsWholeTable = (cardHeight: number) =>
+    computeGridMetrics(getGridSize(cardHeight), axes).fitsWholeTable;
+
+  const isSmallTable = fitsWholeTable(STATUS_CARD_HEIGHT);
+  const cardHeight = isSmallTable && !hasDetail ? STATUS_CARD_HEIGHT : fullCardHeight;
+  return {
+    isSmallTable,
+    cardHeight,
+    gridSize: getGridSize(cardHeight),
+    hasOverview: !fitsWholeTable(cardHeight),
+  };
+}
+
+/** In landscape the card and the actions are beside the grid, to leave room for rows. */
 export function EditorLayout({
-  strip,
-  grid,
-  controls,
-  headerRight,
-  ...headerProps
+  axes,
+  toolbar,
+  overview,
+  detail,
+  status,
+  renderGrid,
+  actions,
 }: EditorLayoutProps) {
   const isLandscape = useIsLandscape();
-  return (
-    <Screen
-      {...headerProps}
-      isScrollable={false}
-      headerRight={
-        <>
-          {isLandscape && <View style={styles.headerStrip}>{strip}</View>}
-          {headerRight}
-        </>
-      }
+  const { size, handleLayout } = useLayoutSize();
+  const hasDetail = Boolean(detail);
+  const area = size && divideArea(size, axes, isLandscape, hasDetail);
+
+  const hasPanel = area?.hasOverview === true || hasDetail;
+  const card = area && (
+    <Card
+      style={[styles.card, isLandscape ? hasPanel && styles.sideCard : { height: area.cardHeight }]}
     >
-      {!isLandscape && strip}
-      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        {grid}
+      {hasPanel && (
+        <View style={[styles.panel, isLandscape ? hasDetail && styles.stackedPanel : styles.row]}>
+          {area.hasOverview && overview}
+          {detail}
+        </View>
+      )}
+      <View style={styles.status}>{status}</View>
+    </Card>
+  );
+
+  return (
+    <View style={[styles.column, styles.body, isLandscape && styles.row]}>
+      <View style={styles.column}>
+        {toolbar}
+        {/* Below a small table, the card grows into free space and moves no cell. */}
+        <View style={[styles.fill, area?.isSmallTable && styles.reversed]} onLayout={handleLayout}>
+          {!isLandscape && card}
+          <View style={styles.fill}>{area && renderGrid(area.gridSize)}</View>
+        </View>
+      </View>
+      {isLandscape ? (
         <ScrollView
           alwaysBounceVertical={false}
-          style={[styles.controls, isLandscape && styles.sideControls]}
-          contentContainerStyle={styles.controlsContent}
+          style={styles.side}
+          contentContainerStyle={styles.sideContent}
         >
-          {controls}
+          {card}
+          {actions}
         </ScrollView>
-      </View>
-    </Screen>
+      ) : (
+        actions
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headerStrip: { width: 320 },
-  // The RPM labels are centred in their touch targets, which already leaves a gap above them.
-  body: { flex: 1, marginTop: -8, paddingBottom: CARD_GAP, gap: CARD_GAP },
-  landscapeBody: { flexDirection: 'row' },
-  controls: { flexGrow: 0 },
-  sideControls: { width: 210 },
-  controlsContent: { flexGrow: 1, justifyContent: 'flex-end', gap: CARD_GAP },
+  fill: { flex: 1 },
+  column: { flex: 1, gap: CARD_GAP },
+  row: { flexDirection: 'row' },
+  reversed: { flexDirection: 'column-reverse' },
+  body: { paddingBottom: CARD_GAP },
+  side: { flexGrow: 0, width: 240 },
+  sideContent: { flexGrow: 1, justifyContent: 'space-between', gap: 8 },
+  card: { paddingHorizontal: CARD_PADDING, paddingVertical: 0, gap: 0 },
+  sideCard: { flexGrow: 1, maxHeight: 280 },
+  panel: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, marginTop: CARD_PADDING, gap: 8 },
+  stackedPanel: { minHeight: 120 },
+  status: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

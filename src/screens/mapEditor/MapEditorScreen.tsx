@@ -8,7 +8,7 @@ import { DraftEditor } from './DraftEditor';
 
 export function MapEditorScreen({ route }: RouteProps<'MapEditor'>) {
   const { draft, query } = useMapDraft(route.params.mapId);
-  if (draft) return <DraftEditor draft={draft} />;
+  if (draft) return <DraftEditor draft={draft} operatingPoint={route.params.operatingPoint} />;
   return (
     <Screen title="Map">
       <QueryContent query={query}>

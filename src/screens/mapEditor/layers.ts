@@ -2,32 +2,31 @@ import { applyProposals, type CellAnalysis } from '../../domain/trimSuggestion/c
 import { COVERAGE } from '../../domain/trimSuggestion/thresholds';
 import { getCell, mapCells } from '../../domain/fuelMap/trimTable';
 import { formatInUnit, type DisplayUnit } from '../../domain/display/units';
-import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
 import type { Tuning } from '../../services/tuning/tuningStore';
 import { getCoverageShade, getTrimColorScale } from '../../theme/heat';
 import type { Palette } from '../../theme/palette';
 import { formatSigned, MISSING_VALUE } from '../../utils/format';
 import { getElement } from '../../utils/getElement';
-import type { CellAppearance } from './grid/useCellStore';
+import type { CellAppearance, MapLayer } from './grid/gridContent';
 
 export type LayerName = keyof typeof LAYER_FACTORIES;
 
 interface LayerInputs {
-  draft: MapDraft;
+  /** The draft's trims. */
+  cells: number[][];
   palette: Palette;
   tuning: Tuning;
   mixtureUnit: DisplayUnit;
 }
 
 export function createTrimLayer({
-  draft,
+  cells,
   palette,
-}: Pick<LayerInputs, 'draft' | 'palette'>): CellAppearance[][] {
+}: Pick<LayerInputs, 'cells' | 'palette'>): MapLayer {
   const getShade = getTrimColorScale(palette);
-  return mapCells(draft.history.present.cells, (trim, position) => ({
+  return mapCells(cells, (trim) => ({
     text: formatSigned(trim),
     shade: getShade(trim),
-    isEdited: trim !== getCell(draft.savedMap.cells, position),
   }));
 }
 
@@ -35,11 +34,11 @@ type SessionCell = CellAnalysis & { targetAfr: number; suggestedChange: number }
 
 /** `describeCell` is called for the enabled rows, and returns null if it has nothing to show. */
 function createSessionLayer(
-  { draft, palette, tuning }: LayerInputs,
-  describeCell: (cell: SessionCell) => Omit<CellAppearance, 'isEdited'> | null,
-): CellAppearance[][] {
-  const suggestedCells = applyProposals(draft.history.present.cells, tuning.cellAnalyses);
-  return mapCells(draft.history.present.cells, (trim, position) => {
+  { cells, palette, tuning }: LayerInputs,
+  describeCell: (cell: SessionCell) => CellAppearance | null,
+): MapLayer {
+  const suggestedCells = applyProposals(cells, tuning.cellAnalyses);
+  return mapCells(cells, (trim, position) => {
     const { afr: targetAfr, isEnabled } = getElement(tuning.targets, position.rowIndex);
     const suggestedChange = getCell(suggestedCells, position) - trim;
     const cell = { ...getCell(tuning.cellAnalyses, position), targetAfr, suggestedChange };
@@ -47,7 +46,6 @@ function createSessionLayer(
       text: isEnabled ? MISSING_VALUE : 'off',
       shade: palette.card,
       ...(isEnabled && describeCell(cell)),
-      isEdited: trim !== getCell(draft.savedMap.cells, position),
     };
   });
 }

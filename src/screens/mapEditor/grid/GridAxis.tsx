@@ -1,60 +1,47 @@
-import { memo, type Dispatch } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/text/AppText';
 import { Touchable } from '../../../components/controls/Touchable';
-import type { SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
+import { AppText } from '../../../components/text/AppText';
+import type { TableLine } from '../../../domain/fuelMap/editing/cellSelection';
 import type { TableAxes } from '../../../domain/fuelMap/trimTable';
-import { useLiveCell } from '../../../hooks/useLiveCell';
+import type { Size } from '../../../hooks/useLayoutSize';
+import { useIsLineLive } from '../../../hooks/useLiveCell';
+import { AXIS_SIZE } from './gridMetrics';
 
-interface AxisLabelProps {
-  isRow: boolean;
-  index: number;
+interface AxisTextProps {
+  axes: TableAxes;
+  line: TableLine;
   breakpoint: number;
-  isLive: boolean;
-  dispatch: Dispatch<SelectionAction>;
 }
 
-const AxisLabel = memo(function AxisLabel(props: AxisLabelProps) {
-  const { isRow, index, breakpoint, isLive, dispatch } = props;
+function AxisText({ axes, line, breakpoint }: AxisTextProps) {
+  return (
+    <AppText
+      variant="number"
+      tone={useIsLineLive(axes, line) ? 'live' : 'secondary'}
+      maxFontSizeMultiplier={1.2}
+      style={styles.text}
+    >
+      {breakpoint}
+    </AppText>
+  );
+}
+
+/** Selects its row or column. */
+export function AxisLabel({
+  cellPitch,
+  onPress,
+  ...textProps
+}: AxisTextProps & { cellPitch: Size; onPress: () => void }) {
+  const isRow = textProps.line.indexKey === 'rowIndex';
   return (
     <Touchable
-      aria-label={`Select ${breakpoint} ${isRow ? '% row' : 'rpm column'}`}
-      onPress={() => dispatch({ type: isRow ? 'toggleRow' : 'toggleColumn', index })}
-      style={styles.label}
+      aria-label={`Select ${textProps.breakpoint} ${isRow ? '% row' : 'rpm column'}`}
+      onPress={onPress}
+      style={[styles.label, isRow ? { height: cellPitch.height } : { width: cellPitch.width }]}
     >
-      <AppText
-        variant="number"
-        tone={isLive ? 'live' : 'secondary'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.text}
-      >
-        {breakpoint}
-      </AppText>
+      <AxisText {...textProps} />
     </Touchable>
   );
-});
-
-interface GridAxisProps {
-  axis: 'rpm' | 'tps';
-  axes: TableAxes;
-  dispatch: Dispatch<SelectionAction>;
-}
-
-/** The labels of one axis, which share their parent's length. Each selects its row or column. */
-export function GridAxis({ axis, axes, dispatch }: GridAxisProps) {
-  const liveCell = useLiveCell(axes);
-  const isRow = axis === 'tps';
-  return (isRow ? axes.tpsBreakpoints : axes.rpmBreakpoints).map((breakpoint, index) => (
-    <AxisLabel
-      key={breakpoint}
-      isRow={isRow}
-      index={index}
-      breakpoint={breakpoint}
-      isLive={index === (isRow ? liveCell?.rowIndex : liveCell?.columnIndex)}
-      dispatch={dispatch}
-    />
-  ));
 }
 
 export function AxisTitles() {
@@ -72,7 +59,14 @@ export function AxisTitles() {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  label: { height: AXIS_SIZE, alignItems: 'center', justifyContent: 'center' },
   text: { fontSize: 12 },
-  titles: { alignSelf: 'center', fontSize: 11, lineHeight: 15 },
+  titles: {
+    flexShrink: 0,
+    height: AXIS_SIZE,
+    paddingTop: 9,
+    paddingLeft: 7,
+    fontSize: 10,
+    lineHeight: 14,
+  },
 });

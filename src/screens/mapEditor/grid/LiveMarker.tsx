@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
-import type { CellPosition, TableAxes } from '../../../domain/fuelMap/trimTable';
+import type { CellPosition } from '../../../domain/fuelMap/trimTable';
 import type { Size } from '../../../hooks/useLayoutSize';
-import { createThemedStyles } from '../../../theme/paletteContext';
-import { CELL_MARGIN, CELL_RADIUS } from './gridMetrics';
 import { useLiveCell } from '../../../hooks/useLiveCell';
+import { useStore } from '../../../hooks/useStore';
+import { createThemedStyles } from '../../../theme/paletteContext';
+import { getCellFrame } from './gridMetrics';
+import type { GridViewport } from './gridViewport';
 
 const TRAIL_LENGTH = 4;
 const TRAIL_FADE_MS = 1500;
@@ -28,27 +30,27 @@ function useTrail(liveCell: CellPosition | null): TrailEntry[] {
 }
 
 /** Drawn over the cells, so that a telemetry frame re-renders none of them. */
-export function LiveMarker({ axes, cellPitch }: { axes: TableAxes; cellPitch: Size }) {
+export function LiveMarker({ viewport, cellPitch }: { viewport: GridViewport; cellPitch: Size }) {
   const styles = useStyles();
-  const liveCell = useLiveCell(axes);
+  const liveCell = useLiveCell(viewport.axes);
   const trail = useTrail(liveCell);
-  if (!liveCell) return null;
+  const isFollowing = useStore(viewport.store, (state) => state.isFollowingLiveCell);
 
-  const getFrame = ({ rowIndex, columnIndex }: CellPosition) => ({
-    ...cellPitch,
-    left: columnIndex * cellPitch.width,
-    top: rowIndex * cellPitch.height,
-  });
+  useLayoutEffect(() => {
+    if (liveCell && isFollowing) viewport.followCell(liveCell);
+  }, [viewport, liveCell, isFollowing]);
+
+  if (!liveCell) return null;
   return (
     <>
       {trail.map(({ id, cell }) => (
         <Animated.View
           key={id}
           testID="live-trail"
-          style={[styles.outline, getFrame(cell), animations.fadeOut]}
+          style={[styles.outline, getCellFrame(cell, cellPitch), animations.fadeOut]}
         />
       ))}
-      <View testID="live-marker" style={[styles.outline, getFrame(liveCell)]} />
+      <View testID="live-marker" style={[styles.outline, getCellFrame(liveCell, cellPitch)]} />
     </>
   );
 }
@@ -63,11 +65,5 @@ const animations = css.create({
 });
 
 const useStyles = createThemedStyles((palette) => ({
-  outline: {
-    position: 'absolute',
-    pointerEvents: 'none',
-    borderRadius: CELL_RADIUS + CELL_MARGIN,
-    borderWidth: 3,
-    borderColor: palette.live,
-  },
+  outline: { borderWidth: 3, borderColor: palette.live },
 }));

@@ -1,74 +1,84 @@
-import { memo, useImperativeHandle, type Dispatch, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { CellSelection, SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
-import type { TableAxes } from '../../../domain/fuelMap/trimTable';
-import { useLayoutSize, type Size } from '../../../hooks/useLayoutSize';
-import { AxisTitles, GridAxis } from './GridAxis';
-import { GridCells } from './GridCells';
+import { memo, useLayoutEffect, useMemo, type Dispatch } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useTapFilter } from '../../../components/controls/DoubleTapGuard';
+import type { SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
+import type { CellPosition } from '../../../domain/fuelMap/trimTable';
+import type { Size } from '../../../hooks/useLayoutSize';
+import { CellBadges } from './CellBadges';
+import { useCellStyles } from './cellStyles';
+import { AxisLabel, AxisTitles } from './GridAxis';
+import { computeGridMetrics } from './gridMetrics';
+import type { GridViewport } from './gridViewport';
 import { LiveMarker } from './LiveMarker';
 import { PinnedAxesLayout } from './PinnedAxesLayout';
-import { useCellStore, type CellAppearance, type CellStore } from './useCellStore';
-import { useGridViewport, type GridViewport } from './useGridViewport';
+import { RowCells } from './RowCells';
+import { useCellHold } from './useCellHold';
 
-export type MapGridHandle = Pick<GridViewport, 'revealCells'>;
-
-/** None of these changes with an edit, a selection or a save. */
-interface GridStructureProps {
+interface MapGridProps extends Size {
   viewport: GridViewport;
-  store: CellStore;
-  dispatch: Dispatch<SelectionAction>;
-}
-
-const GridStructure = memo(function GridStructure(props: GridStructureProps) {
-  const { viewport, store, dispatch } = props;
-  const { axes, cellPitch } = viewport;
-  return (
-    <PinnedAxesLayout
-      viewport={viewport}
-      corner={<AxisTitles />}
-      topAxis={<GridAxis axis="rpm" axes={axes} dispatch={dispatch} />}
-      leftAxis={<GridAxis axis="tps" axes={axes} dispatch={dispatch} />}
-    >
-      <GridCells axes={axes} cellPitch={cellPitch} store={store} dispatch={dispatch} />
-      <LiveMarker axes={axes} cellPitch={cellPitch} />
-    </PinnedAxesLayout>
-  );
-});
-
-interface MapGridProps {
-  ref: Ref<MapGridHandle>;
-  axes: TableAxes;
-  /** What each cell shows. The grid does not know which quantity that is. */
-  layer: CellAppearance[][];
-  selection: CellSelection;
   /** Must be stable, or every cell re-renders. */
   dispatch: Dispatch<SelectionAction>;
 }
 
-function MeasuredGrid({
-  ref,
-  size,
-  axes,
-  layer,
-  selection,
-  dispatch,
-}: MapGridProps & { size: Size }) {
-  const viewport = useGridViewport(size, axes);
-  const store = useCellStore(layer, selection, viewport);
-  useImperativeHandle(ref, () => viewport, [viewport]);
-  return <GridStructure viewport={viewport} store={store} dispatch={dispatch} />;
-}
+/** Draws the `GridContentContext`. An edit, a selection or a new layer renders only cells. */
+export const MapGrid = memo(function MapGrid({ width, height, viewport, dispatch }: MapGridProps) {
+  const { axes } = viewport;
+  const metrics = useMemo(() => computeGridMetrics({ width, height }, axes), [width, height, axes]);
+  const { cellPitch, rowCount, columnCount } = metrics;
+  const cellStyles = useCellStyles(cellPitch);
+  const { gesture, pressedShade } = useCellHold(viewport, cellPitch, dispatch);
+  const acceptTap = useTapFilter();
 
-/** Fills its parent. The number of rows and columns must not change while it is mounted. */
-export function MapGrid(props: MapGridProps) {
-  const { size, handleLayout } = useLayoutSize();
-  return (
-    <View testID="map-grid" style={styles.grid} onLayout={handleLayout}>
-      {size && <MeasuredGrid {...props} size={size} />}
-    </View>
+  useLayoutEffect(
+    () => viewport.resizeWindow(rowCount, columnCount),
+    [viewport, rowCount, columnCount],
   );
-}
+
+  function pressCell(event: GestureResponderEvent, position: CellPosition) {
+    if (acceptTap(event)) dispatch({ type: 'pressCell', position });
+  }
+
+  const renderLabels = (indexKey: keyof CellPosition, breakpoints: number[]) =>
+    breakpoints.map((breakpoint, index) => (
+      <AxisLabel
+        key={breakpoint}
+        axes={axes}
+        line={{ indexKey, index }}
+        breakpoint={breakpoint}
+        cellPitch={cellPitch}
+        onPress={() => dispatch({ type: 'toggleLine', line: { indexKey, index } })}
+      />
+    ));
+
+  return (
+    <PinnedAxesLayout
+      viewport={viewport}
+      metrics={metrics}
+      cellGesture={gesture}
+      corner={<AxisTitles />}
+      columnLabels={renderLabels('columnIndex', axes.rpmBreakpoints)}
+      rowLabels={renderLabels('rowIndex', axes.tpsBreakpoints)}
+      rows={axes.tpsBreakpoints.map((tpsPct, rowIndex) => (
+        <View key={tpsPct} style={[styles.row, { height: cellPitch.height }]}>
+          <RowCells
+            viewport={viewport}
+            rowIndex={rowIndex}
+            styles={cellStyles}
+            onPressCell={pressCell}
+          />
+        </View>
+      ))}
+      overlay={
+        <>
+          <CellBadges cellPitch={cellPitch} />
+          {pressedShade}
+          <LiveMarker viewport={viewport} cellPitch={cellPitch} />
+        </>
+      }
+    />
+  );
+});
 
 const styles = StyleSheet.create({
-  grid: { flex: 1 },
+  row: { flexDirection: 'row' },
 });

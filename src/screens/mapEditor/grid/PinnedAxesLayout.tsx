@@ -1,68 +1,73 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { scrollTo, useAnimatedReaction, useAnimatedRef } from 'react-native-reanimated';
-import { AXIS_SIZE } from './gridMetrics';
-import type { GridViewport } from './useGridViewport';
+import { GestureDetector, type GestureType } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { FollowerScrollView } from './FollowerScrollView';
+import { AXIS_OVERHANG, AXIS_SIZE, type GridMetrics } from './gridMetrics';
+import type { GridViewport } from './gridViewport';
+import { SnapScrollView } from './SnapScrollView';
 
 interface PinnedAxesLayoutProps {
   viewport: GridViewport;
+  metrics: GridMetrics;
   corner: ReactNode;
-  topAxis: ReactNode;
-  leftAxis: ReactNode;
-  children: ReactNode;
+  columnLabels: ReactNode[];
+  rowLabels: ReactNode[];
+  rows: ReactNode[];
+  /** Drawn over all rows, and takes no touch. */
+  overlay: ReactNode;
+  /** Its `x` counts from the first column, and its `y` from the first row in view. */
+  cellGesture: GestureType;
 }
 
-/** Overscroll would move the content away from an axis. */
-const SCROLL_PROPS = {
-  bounces: false,
-  overScrollMode: 'never',
-  showsVerticalScrollIndicator: false,
-  style: { flex: 1 },
-} as const;
-
 /**
- * Scrolls `children` both ways between two axes that stay in view. The top axis shares their
- * horizontal scroll view; the left axis follows their vertical offset on the UI thread.
+ * Scrolls `rows` both ways between two axes that stay in view. The column labels share their
+ * horizontal scroll view; the row labels follow their vertical offset on the UI thread.
  */
 export function PinnedAxesLayout(props: PinnedAxesLayoutProps) {
-  const { viewport, corner, topAxis, leftAxis, children } = props;
-  const { axes, cellPitch, horizontalRef, verticalRef, offsetY } = viewport;
-  const { width, height } = viewport.contentSize;
-  const topAxisWidth = cellPitch.width * axes.rpmBreakpoints.length;
-  const leftAxisRef = useAnimatedRef<Animated.ScrollView>();
+  const { viewport, metrics, corner, columnLabels, rowLabels, rows, overlay, cellGesture } = props;
+  const { cellPitch, rowCount, columnCount, axisWidth } = metrics;
+  const offsetY = useSharedValue(0);
 
-  useAnimatedReaction(
-    () => offsetY.get(),
-    (y) => scrollTo(leftAxisRef, 0, y, false),
-  );
-
+  const tableWidth = columnLabels.length * cellPitch.width;
+  const tableHeight = rowLabels.length * cellPitch.height;
+  const windowHeight = rowCount * cellPitch.height;
+  const size = {
+    width: axisWidth + columnCount * cellPitch.width,
+    height: AXIS_SIZE + windowHeight,
+  };
   return (
-    <View style={styles.container}>
-      <View style={styles.leftColumn}>
-        <View style={styles.topRow}>{corner}</View>
-        <Animated.ScrollView ref={leftAxisRef} {...SCROLL_PROPS} scrollEnabled={false}>
-          <View style={{ height }}>{leftAxis}</View>
-        </Animated.ScrollView>
+    <View testID="map-grid" style={[styles.container, size]}>
+      <View style={{ width: axisWidth }}>
+        {corner}
+        <FollowerScrollView offset={offsetY}>{rowLabels}</FollowerScrollView>
       </View>
-      <Animated.ScrollView
-        ref={horizontalRef}
-        {...SCROLL_PROPS}
-        horizontal
-        snapToInterval={cellPitch.width}
-      >
-        <View style={{ width }}>
-          <View style={[styles.topRow, { width: topAxisWidth }]}>{topAxis}</View>
-          <Animated.ScrollView ref={verticalRef} {...SCROLL_PROPS} nestedScrollEnabled>
-            <View style={{ height }}>{children}</View>
-          </Animated.ScrollView>
-        </View>
-      </Animated.ScrollView>
+      <SnapScrollView viewport={viewport} indexKey="columnIndex" pitch={cellPitch.width}>
+        {columnLabels}
+        <GestureDetector gesture={cellGesture} touchAction="manipulation">
+          <View
+            collapsable={false}
+            style={[styles.rows, { width: tableWidth, height: windowHeight }]}
+          >
+            <SnapScrollView
+              sharedOffset={offsetY}
+              viewport={viewport}
+              indexKey="rowIndex"
+              pitch={cellPitch.height}
+            >
+              {rows}
+              <View style={[styles.overlay, { height: tableHeight }]}>{overlay}</View>
+            </SnapScrollView>
+          </View>
+        </GestureDetector>
+      </SnapScrollView>
     </View>
   );
 }
 
+// A browser wraps each child of a paging scroll view, so a last child is placed from the end.
 const styles = StyleSheet.create({
-  container: { flex: 1, flexDirection: 'row' },
-  leftColumn: { width: AXIS_SIZE },
-  topRow: { height: AXIS_SIZE, flexDirection: 'row' },
+  container: { flexDirection: 'row', marginLeft: -AXIS_OVERHANG },
+  rows: { position: 'absolute', top: AXIS_SIZE, right: 0 },
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

@@ -38,6 +38,7 @@ export function AmountField({ label, input, operationError, onSubmit, preview }:
           <Button
             key={step}
             isCompact
+            isRepeatable
             label={formatSigned(step)}
             onPress={() => input.addStep(step)}
           />

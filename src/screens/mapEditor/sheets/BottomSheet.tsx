@@ -8,6 +8,7 @@ import { CARD_GAP, SCREEN_PADDING } from '../../../theme/metrics';
 import { applyOpacity } from '../../../theme/palette';
 import { createThemedStyles } from '../../../theme/paletteContext';
 import { AppText } from '../../../components/text/AppText';
+import { TapOverlay, useIsDoubleTapPossible } from '../../../components/controls/DoubleTapGuard';
 import { IconButton } from '../../../components/controls/IconButton';
 
 /** From this window width the content sits beside the action, to fit above a landscape keyboard. */
@@ -23,6 +24,8 @@ const MODAL_PROPS: ModalProps = {
 interface BottomSheetProps {
   title: string;
   subtitle?: string;
+  /** Shown in the header, where it moves no control when it appears. */
+  warning?: string;
   /** The main button. It stays in view while `children` scroll. */
   action: ReactNode;
   /** While true, a tap outside the sheet is ignored, so that it cannot discard input. */
@@ -35,6 +38,7 @@ interface BottomSheetProps {
 export function BottomSheet({
   title,
   subtitle,
+  warning,
   action,
   hasPendingInput,
   onClose,
@@ -42,8 +46,10 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
+  const windowSize = useWindowDimensions();
+  const hasTwoColumns = windowSize.width >= MIN_TWO_COLUMN_WIDTH;
   const isMotionReduced = useReducedMotion();
+  const isDoubleTapPossible = useIsDoubleTapPossible();
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
   // Negative while the keyboard is open.
   const keyboardOffset = useReanimatedKeyboardAnimation().height;
@@ -62,6 +68,11 @@ export function BottomSheet({
             {subtitle}
           </AppText>
         )}
+        {warning !== undefined && (
+          <AppText role="alert" variant="caption" tone="warning" maxFontSizeMultiplier={1.3}>
+            {warning}
+          </AppText>
+        )}
       </View>
       <IconButton icon="times" label="Cancel" onPress={onClose} />
     </View>
@@ -74,7 +85,7 @@ export function BottomSheet({
       openDuration={0}
       closeDuration={0}
       closeOnPressBack
-      closeOnPressMask={!hasPendingInput}
+      closeOnPressMask={!hasPendingInput && !isDoubleTapPossible}
       onClose={onClose}
       customModalProps={{ ...MODAL_PROPS, 'aria-label': title }}
       // On Android, keyboard-controller takes over a modal's keyboard insets, so the spacer uses its height.
@@ -107,6 +118,10 @@ export function BottomSheet({
         </View>
         <Animated.View style={spacerStyle} />
       </Animated.View>
+      {/* The app's own overlay is below the modal. */}
+      <View style={[styles.windowFrame, { height: windowSize.height }]}>
+        <TapOverlay />
+      </View>
     </RBSheet>
   );
 }
@@ -123,6 +138,14 @@ const useStyles = createThemedStyles((palette) => ({
   // Lighter than a dialog's scrim, since the screen behind is the context for the input.
   scrim: { backgroundColor: applyOpacity('#03060D', 0.3) },
   container: { height: 'auto', flexShrink: 1, backgroundColor: 'transparent' },
+  windowFrame: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: 20,

@@ -1,7 +1,9 @@
 import { BottomSheet } from './BottomSheet';
 import { Button } from '../../../components/controls/Button';
+import { findOutlierCells } from '../../../domain/fuelMap/outlierCells';
 import {
   getCell,
+  isSameCell,
   setCell,
   TRIM_RULE,
   type CellPosition,
@@ -24,16 +26,20 @@ export function CellSheet({ table, position, savedTrim, onApply, onClose }: Cell
   const input = useAmountInput(String(getCell(table.cells, position)), TRIM_RULE);
   const rpm = getElement(table.rpmBreakpoints, position.columnIndex);
   const tpsPct = getElement(table.tpsBreakpoints, position.rowIndex);
+  const newCells = input.value === undefined ? null : setCell(table.cells, position, input.value);
+  const isOutlier =
+    newCells && findOutlierCells({ cells: newCells }).some((cell) => isSameCell(cell, position));
 
   function submitTrim() {
-    if (input.value === undefined) input.rejectText();
-    else onApply(setCell(table.cells, position, input.value));
+    if (newCells) onApply(newCells);
+    else input.rejectText();
   }
 
   return (
     <BottomSheet
       title={`${rpm} rpm · ${tpsPct} % TPS`}
       subtitle={`Saved value: ${formatSigned(savedTrim)} %`}
+      warning={isOutlier ? 'Far from its neighbours. Check the sign.' : undefined}
       action={<Button label="Apply" variant="primary" onPress={submitTrim} />}
       hasPendingInput={input.isChanged}
       onClose={onClose}

@@ -10,13 +10,10 @@ import { listTrimChanges } from '../../../domain/fuelMap/trimTable';
 import { useServices } from '../../../hooks/useServices';
 import type { Tuning } from '../../../services/tuning/tuningStore';
 import { CARD_GAP } from '../../../theme/metrics';
-import { HeatLegend } from '../HeatLegend';
-import type { LayerName } from '../layers';
 import { TuningSummary } from './TuningSummary';
 
 interface TuningControlsProps {
   tuning: Tuning;
-  layerName: LayerName;
   cells: number[][];
   selection: CellSelection;
   onClearSelection: () => void;
@@ -24,7 +21,6 @@ interface TuningControlsProps {
 
 export function TuningControls({
   tuning,
-  layerName,
   cells,
   selection,
   onClearSelection,
@@ -44,50 +40,43 @@ export function TuningControls({
   }
 
   return (
-    <View style={styles.bar}>
-      <HeatLegend layerName={layerName} />
-      <View style={styles.controls}>
-        <View style={[styles.controls, styles.fullRow]}>
-          <TuningSummary
-            usedSampleCount={usedSampleCount}
-            hasProposals={hasProposals}
-            selectedCount={selectedCount}
-            changeCount={changeCount}
-          />
-          {selectedCount > 0 ? (
-            <Button isCompact label="Clear" style={styles.button} onPress={onClearSelection} />
-          ) : (
-            <Button
-              isCompact
-              label="Targets"
-              style={styles.button}
-              onPress={() => navigation.navigate('Targets')}
-            />
-          )}
-        </View>
-        <Button label="Done" style={styles.button} onPress={closeTuning} />
+    <View style={styles.controls}>
+      <TuningSummary
+        usedSampleCount={usedSampleCount}
+        hasProposals={hasProposals}
+        selectedCount={selectedCount}
+        changeCount={changeCount}
+      />
+      {selectedCount > 0 ? (
+        <Button isCompact label="Clear" style={styles.button} onPress={onClearSelection} />
+      ) : (
         <Button
-          label="Apply"
-          variant={changeCount > 0 ? 'primary' : 'secondary'}
-          isDisabled={changeCount === 0}
+          isCompact
+          label="Targets"
           style={styles.button}
-          // The selection is kept, or a double tap would go on to apply every other cell.
-          onPress={() => sessionTuner.applySuggestion(selection)}
+          onPress={() => navigation.navigate('Targets')}
         />
-        <Button
-          label="Write"
-          variant={isFullyApplied ? 'primary' : 'secondary'}
-          style={styles.button}
-          onPress={() => navigation.navigate('MapWrite', { source: 'editor' })}
-        />
-      </View>
+      )}
+      <Button label="Done" style={styles.button} onPress={closeTuning} />
+      <Button
+        label="Apply"
+        variant={changeCount > 0 ? 'primary' : 'secondary'}
+        isDisabled={changeCount === 0}
+        style={styles.button}
+        // The selection is kept, or a double tap would go on to apply every other cell.
+        onPress={() => sessionTuner.applySuggestion(selection)}
+      />
+      <Button
+        label="Write"
+        variant={isFullyApplied ? 'primary' : 'secondary'}
+        style={styles.button}
+        onPress={() => navigation.navigate('MapWrite', { source: 'editor' })}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 8 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  fullRow: { width: '100%' },
   button: { flexGrow: 1, minWidth: 90 },
 });

@@ -1,4 +1,9 @@
-import { createSelectionState, reduceSelection } from '../cellSelection';
+import {
+  createSelectionState,
+  findSelectedLine,
+  reduceSelection,
+  selectOperatingPoint,
+} from '../cellSelection';
 
 const INITIAL_STATE = createSelectionState(Array(3).fill(Array(4).fill(0)));
 
@@ -11,8 +16,8 @@ const startRectangle = (rowIndex, columnIndex) => ({
   type: 'startRectangle',
 });
 const setTool = (tool) => ({ type: 'setTool', tool });
-const toggleRow = (index) => ({ type: 'toggleRow', index });
-const toggleColumn = (index) => ({ type: 'toggleColumn', index });
+const toggleRow = (index) => ({ type: 'toggleLine', line: { indexKey: 'rowIndex', index } });
+const toggleColumn = (index) => ({ type: 'toggleLine', line: { indexKey: 'columnIndex', index } });
 
 const reduceActions = (actions) => actions.reduce(reduceSelection, INITIAL_STATE);
 const formatSelection = ({ selection }) =>
@@ -31,8 +36,13 @@ test.each([
   ],
   [
     'adds a second rectangle',
-    [startRectangle(0, 0), pressCell(0, 1), pressCell(2, 2), pressCell(2, 3)],
-    'xx.. .... ..xx',
+    [startRectangle(0, 0), pressCell(0, 1), startRectangle(2, 1), pressCell(2, 3)],
+    'xx.. .... .xxx',
+  ],
+  [
+    'ignores the release of a long press',
+    [startRectangle(0, 0), pressCell(0, 0), pressCell(1, 1)],
+    'xx.. xx.. ....',
   ],
   [
     'drops an unfinished rectangle’s anchor when a row is selected',
@@ -51,6 +61,29 @@ test('outside multi-select, opens and outlines the first cell pressed', () => {
   const state = reduceActions([pressCell(1, 2), pressCell(0, 0)]);
   expect(state.openCell).toEqual({ rowIndex: 1, columnIndex: 2 });
   expect(formatSelection(state)).toBe('.... ..x. ....');
+});
+
+test.each([
+  ['the line selected last', [toggleRow(0), toggleColumn(2)], toggleColumn(2).line],
+  ['the row of a partial selection', [startRectangle(1, 0), pressCell(1, 2)], toggleRow(1).line],
+  ['the row that remains', [toggleRow(0), toggleRow(1), toggleRow(1)], toggleRow(0).line],
+  ['no line for one cell', [setTool('cell'), pressCell(1, 1)], null],
+  ['no line for a block', [startRectangle(0, 0), pressCell(1, 1)], null],
+])('findSelectedLine returns %s', (_title, actions, expectedLine) => {
+  expect(findSelectedLine(reduceActions(actions))).toEqual(expectedLine);
+});
+
+test.each([
+  [2500, 30, '.xx. .xx. ....'],
+  [2000, 70, '.... .x.. .x..'],
+  [9000, 100, '.... .... ...x'],
+])('selects the cells behind %d rpm at %d % throttle', (rpm, tpsPct, expectedSelection) => {
+  const table = {
+    rpmBreakpoints: [1000, 2000, 3000, 4000],
+    tpsBreakpoints: [0, 50, 100],
+    cells: Array(3).fill(Array(4).fill(0)),
+  };
+  expect(formatSelection(selectOperatingPoint(table, { rpm, tpsPct }))).toBe(expectedSelection);
 });
 
 test('clear ends multi-select', () => {

@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/text/AppText';
-import { TRIM_RULE } from '../../domain/fuelMap/trimTable';
-import { getCoverageShade, getTrimColorScale } from '../../theme/heat';
-import { usePalette } from '../../theme/paletteContext';
-import type { LayerName } from './layers';
+import { AppText } from '../../../components/text/AppText';
+import { TRIM_RULE } from '../../../domain/fuelMap/trimTable';
+import { getCoverageShade, getTrimColorScale } from '../../../theme/heat';
+import { usePalette } from '../../../theme/paletteContext';
+import type { LayerName } from '../layers';
 
 const END_LABELS: Record<LayerName, [start: string, end: string]> = {
   trim: ['Less fuel', 'More fuel'],

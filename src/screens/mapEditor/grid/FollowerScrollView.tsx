@@ -1,0 +1,49 @@
+import debounce from 'lodash/debounce';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import Animated, {
+  scrollTo,
+  useAnimatedReaction,
+  useAnimatedRef,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+const REALIGN_DELAY_MS = 200;
+
+/** Keeps its vertical offset equal to `offset`, on the UI thread. */
+export function FollowerScrollView({
+  offset,
+  children,
+}: {
+  offset: SharedValue<number>;
+  children: ReactNode;
+}) {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+
+  useAnimatedReaction(
+    () => offset.get(),
+    (y) => scrollTo(scrollRef, 0, y, false),
+  );
+
+  // A resize or a change of focus also scrolls this view, which would mislabel the rows.
+  const realign = useMemo(
+    () =>
+      debounce(
+        () => scrollRef.current?.scrollTo({ y: offset.get(), animated: false }),
+        REALIGN_DELAY_MS,
+      ),
+    [scrollRef, offset],
+  );
+  useEffect(() => () => realign.cancel(), [realign]);
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      scrollEnabled={false}
+      showsVerticalScrollIndicator={false}
+      onScroll={() => realign()}
+      onContentSizeChange={() => realign()}
+    >
+      {children}
+    </Animated.ScrollView>
+  );
+}

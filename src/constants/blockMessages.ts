@@ -15,10 +15,18 @@ export const BLOCK_MESSAGES: Record<BlockReason, UserMessage> = {
     title: 'Stop the engine',
     detail: 'Use the kill switch and leave the ignition on. The key cuts the controller’s power.',
   },
+  engineChecking: {
+    title: 'Checking that the engine is off',
+    detail: 'This takes a second.',
+  },
   engineStateUnknown: {
     title: 'No live engine data',
     detail:
       'Mainjet has to see 0 rpm first. Stop the engine with the kill switch and leave the ignition on.',
+  },
+  noData: {
+    title: 'No data from the controller',
+    detail: 'There are no readings to record. Turn the ignition off and on, then try again.',
   },
   recordingActive: {
     title: 'Stop recording first',

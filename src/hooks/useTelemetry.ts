@@ -1,6 +1,6 @@
 import type { EngineWarning } from '../domain/warnings/engineWarnings';
 import { getGaugePositionPct, type GaugeRange } from '../domain/display/gaugeScales';
-import { deriveEngineState, type EngineState, type ChannelKey } from '../domain/ecu/telemetry';
+import type { ChannelKey, EngineState } from '../domain/ecu/telemetry';
 import { formatInUnit } from '../domain/display/units';
 import type { TelemetryState } from '../services/ecu/liveData';
 import { useFocusedStore } from './useFocusedStore';
@@ -16,7 +16,7 @@ export function useIsTelemetryStale(): boolean {
 }
 
 export function useEngineState(): EngineState {
-  return useTelemetry(({ telemetry, isStale }) => deriveEngineState(telemetry, isStale));
+  return useTelemetry((state) => state.engineState);
 }
 
 /** The live value of a channel in the rider's unit. Re-renders only when the text changes. */

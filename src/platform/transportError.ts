@@ -30,6 +30,15 @@ export const TRANSPORT_ERROR_MESSAGES = {
     title: 'The pairing is out of date',
     detail: 'Remove the controller in your phone’s Bluetooth settings, then connect again.',
   },
+  pairingFailed: {
+    title: 'Pairing failed',
+    detail:
+      'Connect again and accept the pairing request. If none appears, first remove the controller in your phone’s Bluetooth settings.',
+  },
+  noData: {
+    title: 'No data from the controller',
+    detail: 'It answers but sends no readings. Turn the ignition off and on, then reconnect.',
+  },
   connectionFailed: {
     title: 'Could not connect',
     detail: 'Check that the ignition is on, stay close to the bike, and try again.',
@@ -45,6 +54,9 @@ export const TRANSPORT_ERROR_MESSAGES = {
 } satisfies Record<string, UserMessage>;
 
 export type TransportErrorCode = keyof typeof TRANSPORT_ERROR_MESSAGES;
+
+export const isPairingFailure = (code: TransportErrorCode) =>
+  code === 'pairingRefused' || code === 'staleBond' || code === 'pairingFailed';
 
 export class TransportError extends AppError {
   readonly code: TransportErrorCode;

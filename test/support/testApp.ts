@@ -58,10 +58,11 @@ export async function startApp(
       await app.services.dispose();
       app.services = await createServices(dependencies);
     },
-    /** Waits for the connection, the first fresh frame and the automatic map read. */
+    /** Waits for the connection, a settled engine state and the automatic map read. */
     async waitUntilLive() {
       await time.advanceUntil(() => app.services.liveData.getEngineState() !== 'unknown');
       await time.advance(1000);
+      await time.waitFor(app.services.liveData.waitForEngineState());
     },
     /** The `cmd` of each command that the controller has received. */
     getCommandNames: () => simulator.getCommandLog().map(({ frame }) => frame.cmd),

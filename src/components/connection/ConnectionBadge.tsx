@@ -9,6 +9,14 @@ const STATUS_PILLS: Record<ConnectionState['status'], StatusPillProps> = {
   disconnected: { label: 'Offline', tone: 'secondary' },
 };
 
+const NO_DATA_PILL: StatusPillProps = { label: 'No data', tone: 'warning' };
+
+function selectPill({ status, telemetryStatus }: ConnectionState) {
+  if (telemetryStatus === 'missing') return NO_DATA_PILL;
+  const isFirstFramePending = status === 'connected' && telemetryStatus === 'pending';
+  return STATUS_PILLS[isFirstFramePending ? 'connecting' : status];
+}
+
 export function ConnectionBadge() {
-  return <StatusPill {...STATUS_PILLS[useConnection((state) => state.status)]} />;
+  return <StatusPill {...useConnection(selectPill)} />;
 }

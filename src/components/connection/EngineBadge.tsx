@@ -5,6 +5,7 @@ import { StatusPill, type StatusPillProps } from '../text/StatusPill';
 const ENGINE_PILLS: Record<EngineState, StatusPillProps> = {
   stopped: { label: 'Engine off', tone: 'success' },
   running: { label: 'Engine on', tone: 'warning' },
+  checking: { label: 'Checking', tone: 'secondary' },
   unknown: { label: 'No data', tone: 'secondary' },
 };
 

@@ -10,6 +10,7 @@ import { Notice } from '../feedback/Notice';
 const SETTINGS_PAGES: Partial<Record<TransportErrorCode, SettingsPage>> = {
   bluetoothOff: 'bluetooth',
   staleBond: 'bluetooth',
+  pairingFailed: 'bluetooth',
   permissionDenied: 'app',
   locationOff: 'location',
 };

@@ -26,13 +26,11 @@ export type ChannelKey = (typeof CHANNEL_KEYS)[number];
 
 export type WidebandState = 'polling' | 'idle' | 'unknown';
 
-/** `unknown` means that there is no fresh RPM. It never counts as stopped. */
-export type EngineState = 'stopped' | 'running' | 'unknown';
+/** `stopped` means RPM 0 in every frame of the last second; `unknown`, that there is no fresh RPM. */
+export type SettledEngineState = 'stopped' | 'running' | 'unknown';
+
+/** `checking` is the first second of RPM 0 after `unknown`. */
+export type EngineState = SettledEngineState | 'checking';
 
 /** Data is stale from this age, which leaves the display 100 ms to be grey by 1 s. */
 export const STALE_AGE_MS = 900;
-
-export function deriveEngineState(telemetry: Telemetry | null, isStale: boolean): EngineState {
-  if (telemetry === null || telemetry.rpm === null || isStale) return 'unknown';
-  return telemetry.rpm === 0 ? 'stopped' : 'running';
-}

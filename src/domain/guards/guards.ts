@@ -16,7 +16,9 @@ export type BlockReason =
   | 'notConnected'
   | 'firmwareUnsupported'
   | 'engineRunning'
+  | 'engineChecking'
   | 'engineStateUnknown'
+  | 'noData'
   | 'recordingActive'
   | 'operationActive';
 
@@ -24,6 +26,7 @@ export interface GuardInputs {
   /** Null while no controller is connected. */
   firmwareVersion: string | null;
   engineState: EngineState;
+  isReceivingTelemetry: boolean;
   /** The holder of the operation lock, unless that is the caller. */
   otherOperation: ExclusiveOperation | null;
 }
@@ -42,16 +45,22 @@ const REQUIREMENTS: Record<GuardedOperation, Requirements> = {
   read: { needsSupportedFirmware: true, needsStoppedEngine: false },
 };
 
+const ENGINE_BLOCK_REASONS: Record<Exclude<EngineState, 'stopped'>, BlockReason> = {
+  running: 'engineRunning',
+  checking: 'engineChecking',
+  unknown: 'engineStateUnknown',
+};
+
 /** Returns the first reason that `operation` must not run, or null if it is allowed. */
 export function evaluateGuards(
   operation: GuardedOperation,
-  { firmwareVersion, engineState, otherOperation }: GuardInputs,
+  { firmwareVersion, engineState, isReceivingTelemetry, otherOperation }: GuardInputs,
 ): BlockReason | null {
   const { needsSupportedFirmware, needsStoppedEngine } = REQUIREMENTS[operation];
   if (firmwareVersion === null) return 'notConnected';
   if (needsSupportedFirmware && !isFirmwareSupported(firmwareVersion)) return 'firmwareUnsupported';
-  if (needsStoppedEngine && engineState === 'running') return 'engineRunning';
-  if (needsStoppedEngine && engineState === 'unknown') return 'engineStateUnknown';
+  if (needsStoppedEngine && engineState !== 'stopped') return ENGINE_BLOCK_REASONS[engineState];
   if (otherOperation === 'recording') return operation === 'read' ? null : 'recordingActive';
-  return otherOperation === null ? null : 'operationActive';
+  if (otherOperation !== null) return 'operationActive';
+  return operation === 'recording' && !isReceivingTelemetry ? 'noData' : null;
 }

@@ -11,6 +11,8 @@ import { versionSchema, widebandFlagSchema } from './frames';
 /** Counted from the acknowledgement of a command's last fragment. */
 export const COMMAND_TIMEOUT_MS = 2000;
 export const COMMAND_RETRY_COUNT = 2;
+/** Each launch starts at a random `id` from here on, so that every `id` has nine digits. */
+export const MIN_COMMAND_ID = 100_000_000;
 /** The limit for the payload of one `fwChunk`, before base64 encoding. */
 export const MAX_CHUNK_BYTE_COUNT = 2880;
 
@@ -111,3 +113,11 @@ export type ControllerErrorCode =
   | 'hashMismatch'
   | 'badOffset'
   | 'storageFailure';
+
+/**
+ * True if `errorCode` means that the command arrived damaged and changed nothing, so that it can be
+ * sent again. For `fwEnd`, these codes refer to the transfer, which the controller has discarded.
+ */
+export function isDamagedInTransit(commandName: CommandName, errorCode: string): boolean {
+  return commandName !== 'fwEnd' && (errorCode === 'badRequest' || errorCode === 'hashMismatch');
+}

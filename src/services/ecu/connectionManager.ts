@@ -1,5 +1,11 @@
 import { sleep } from '../../platform/clock';
-import { TransportError, type TransportErrorCode } from '../../platform/transportError';
+import {
+  isPairingFailure,
+  TransportError,
+  type TransportErrorCode,
+} from '../../platform/transportError';
+import { assertAttemptActive, attemptConnection } from './attemptConnection';
+import { ATTEMPT_INTERVAL_MS, ATTEMPT_PLANS, type AttemptPlan } from './attemptPlans';
 import {
   createConnectionStore,
   DISCONNECTED_STATE,
@@ -13,13 +19,7 @@ import type { ServiceContext } from '../serviceContext';
 import type { WriteLog } from '../writeLog/writeLog';
 import type { EcuLink } from './link/ecuLink';
 import { saveController } from './saveController';
-
-export const MAX_ATTEMPT_COUNT = 10;
-const ATTEMPT_INTERVAL_MS = 3000;
-const SINGLE_ATTEMPT_TIMEOUT_MS = 10_000;
-
-/** Another attempt would show the pairing prompt again, so only the rider starts one. */
-const PAIRING_FAILURE_CODES: (TransportErrorCode | null)[] = ['pairingRefused', 'staleBond'];
+import { startTelemetryWatchdog } from './telemetryWatchdog';
 
 /** The one state machine that owns the connection. */
 export interface ConnectionManager {
@@ -42,21 +42,7 @@ interface ConnectionDependencies extends ServiceContext {
   writeLog: WriteLog;
 }
 
-interface AttemptPlan {
-  initialStatus: 'connecting' | 'reconnecting';
-  attemptCount: number;
-  timeoutMs: number;
-}
-
-const RETRY_LIMITS = { attemptCount: MAX_ATTEMPT_COUNT, timeoutMs: ATTEMPT_INTERVAL_MS };
-
-const ATTEMPT_PLANS = {
-  newDevice: { initialStatus: 'connecting', attemptCount: 1, timeoutMs: SINGLE_ATTEMPT_TIMEOUT_MS },
-  linkedDevice: { initialStatus: 'connecting', ...RETRY_LIMITS },
-  afterDrop: { initialStatus: 'reconnecting', ...RETRY_LIMITS },
-} satisfies Record<string, AttemptPlan>;
-
-/** `connectionFailed` stands for every failure that another attempt may overcome. */
+/** `connectionFailed` stands for every failure of the radio link. */
 function getFailureCode(error: unknown): TransportErrorCode {
   const code = error instanceof TransportError ? error.code : 'connectionFailed';
   return code === 'disconnected' || code === 'writeFailed' ? 'connectionFailed' : code;
@@ -91,24 +77,27 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
     setState({});
   }
 
-  /** After each `await`, an abandoned attempt must not touch the link, which is its successor's. */
-  async function attemptConnection(
-    deviceId: string,
-    timeoutMs: number | null,
-    signal: AbortSignal,
-  ) {
-    const assertActive = () => {
-      if (signal.aborted) throw new TransportError('disconnected');
-    };
-    const availability = (await bluetooth.getAvailability()) ?? (await bluetooth.requestAccess());
-    assertActive();
-    if (availability !== 'ready') throw new TransportError(availability);
-    await link.connect(deviceId, { timeoutMs, shouldRefreshGatt });
-    assertActive();
-    const info = await link.send('getInfo', {});
-    assertActive();
+  function monitorTelemetry(deviceId: string, signal: AbortSignal) {
+    startTelemetryWatchdog(dependencies, signal, {
+      onStatus(telemetryStatus) {
+        if (telemetryStatus !== store.getState().telemetryStatus)
+          store.setState({ telemetryStatus });
+      },
+      onTimeout: () => void runAttempts(deviceId, ATTEMPT_PLANS.afterTelemetryTimeout),
+    });
+  }
+
+  async function runAttempt(deviceId: string, plan: AttemptPlan, signal: AbortSignal) {
+    const info = await attemptConnection(dependencies, deviceId, {
+      timeoutMs: isWaitingWithoutTimeout ? null : plan.timeoutMs,
+      isTelemetryRequired: plan.telemetryStatus === 'missing',
+      shouldRefreshGatt,
+      signal,
+    });
+    assertAttemptActive(signal);
     link.assertConnected();
 
+    monitorTelemetry(deviceId, signal);
     shouldRefreshGatt = false;
     const controller = { ...info, deviceId, connectionNumber: ++connectionCount };
     setState({ status: 'connected', deviceId, controller });
@@ -129,15 +118,17 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
       const status = attemptNumber === 1 ? plan.initialStatus : 'reconnecting';
       const nextAttemptMs = clock.getMonotonicMs() + ATTEMPT_INTERVAL_MS;
       isWaitingWithoutTimeout = shouldWaitWithoutTimeout();
-      setState({ status, deviceId, attemptNumber });
+      setState({ status, deviceId, attemptNumber, telemetryStatus: plan.telemetryStatus });
       try {
-        await attemptConnection(deviceId, isWaitingWithoutTimeout ? null : plan.timeoutMs, signal);
+        await runAttempt(deviceId, plan, signal);
         return true;
       } catch (error) {
         if (isAbandoned()) break;
+        dependencies.logger.logError('connection attempt', error);
         link.disconnect();
         const failureCode = getFailureCode(error);
-        if (failureCode !== 'connectionFailed' || getAttemptNumber() === plan.attemptCount) {
+        const isRetryable = failureCode === 'connectionFailed' || failureCode === 'noData';
+        if (!isRetryable || getAttemptNumber() === plan.attemptCount) {
           setState({ deviceId, failureCode });
           break;
         }
@@ -161,7 +152,8 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
     if (failureCode === null) return;
     setState({ deviceId });
     const isLinkedDevice = deviceId === preferences.store.getState().linkedDeviceId;
-    if (isLinkedDevice && !PAIRING_FAILURE_CODES.includes(failureCode)) reconnect();
+    // Another attempt would show the pairing prompt again, so only the rider starts one.
+    if (isLinkedDevice && !isPairingFailure(failureCode)) reconnect();
   }
 
   function restartAttemptsIfModeChanged() {

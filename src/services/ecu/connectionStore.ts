@@ -8,6 +8,9 @@ export interface ConnectedController extends ControllerInfo {
   connectionNumber: number;
 }
 
+/** `pending` lasts until a connection's first frame; `missing` follows a few seconds without one. */
+export type TelemetryStatus = 'pending' | 'received' | 'missing';
+
 export interface ConnectionState {
   /** `reconnecting` follows a drop or a failed attempt. No attempt is pending when `disconnected`. */
   status: 'disconnected' | 'connecting' | 'reconnecting' | 'connected';
@@ -19,6 +22,8 @@ export interface ConnectionState {
   failureCode: TransportErrorCode | null;
   /** Non-null exactly while the status is `connected`. */
   controller: ConnectedController | null;
+  /** Stays `missing` during the attempts that it has caused. */
+  telemetryStatus: TelemetryStatus;
 }
 
 export const DISCONNECTED_STATE: ConnectionState = {
@@ -27,6 +32,7 @@ export const DISCONNECTED_STATE: ConnectionState = {
   attemptNumber: 0,
   failureCode: null,
   controller: null,
+  telemetryStatus: 'pending',
 };
 
 export const createConnectionStore = () => createStore<ConnectionState>(() => DISCONNECTED_STATE);

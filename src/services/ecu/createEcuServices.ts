@@ -7,7 +7,7 @@ import { createBackgroundClock } from './backgroundClock';
 import { createConnectionManager } from './connectionManager';
 import { createControllerRegistry } from './controllerRegistry';
 import { createEcuLink } from './link/ecuLink';
-import { startLinkWatchdog } from './linkWatchdog';
+import { startLinkLogging } from './linkLogging';
 import { createLiveData } from './liveData';
 import { createPoller } from './poller';
 import { createScanner } from './scanner';
@@ -18,7 +18,7 @@ import { createWidebandMonitor } from './widebandMonitor';
 export type EcuServices = ReturnType<typeof createEcuServices>;
 
 export function createEcuServices(context: ServiceContext, preferences: PreferencesService) {
-  const link = createEcuLink(context.transport, context.clock);
+  const link = createEcuLink(context);
   const backgroundClock = createBackgroundClock(context.clock, link);
   const operationLock = createOperationLock();
   const writeLog = createWriteLog(context);
@@ -46,7 +46,7 @@ export function createEcuServices(context: ServiceContext, preferences: Preferen
   const liveData = createLiveData({ ...linkServices, wideband });
   const warningMonitor = createWarningMonitor({ ...context, liveData });
   const guards = createGuards({ connection, liveData, operationLock });
-  startLinkWatchdog(linkServices);
+  startLinkLogging(linkServices);
 
   return { ...linkServices, scanner, startPolling, wideband, liveData, warningMonitor, guards };
 }

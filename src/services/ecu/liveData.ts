@@ -1,15 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import type { TelemetryFrame } from '../../domain/protocol/frames';
+import { observeEngine, type EngineObservation } from '../../domain/ecu/engineObservation';
 import { discardImpossibleValues } from '../../domain/ecu/sensorRanges';
 import {
-  deriveEngineState,
   STALE_AGE_MS,
   type EngineState,
+  type SettledEngineState,
   type Telemetry,
 } from '../../domain/ecu/telemetry';
 import { isCalibrated } from '../../domain/tps/tpsCalibration';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
 import type { ReadonlyStore } from '../../store/readonlyStore';
+import { waitForState } from '../../store/waitForState';
 import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { ServiceContext } from '../serviceContext';
 import type { ConnectionManager } from './connectionManager';
@@ -23,6 +25,7 @@ export interface TelemetryState {
   /** The latest reading. It stays after a drop, as stale. */
   telemetry: Telemetry | null;
   isStale: boolean;
+  engineState: EngineState;
 }
 
 export interface LiveData {
@@ -32,6 +35,10 @@ export interface LiveData {
   onTelemetry: Subscribe<Telemetry>;
   /** Evaluated from the latest frame's timestamp, so it is right even if timers are suspended. */
   getEngineState: () => EngineState;
+  /** True while the RPM is 0, but has not been for long enough to count as stopped. */
+  isStopPending: () => boolean;
+  /** Resolves once a pending stop is confirmed or interrupted, and at once if there is none. */
+  waitForEngineState: () => Promise<SettledEngineState>;
 }
 
 interface LiveDataDependencies extends ServiceContext {
@@ -42,15 +49,34 @@ interface LiveDataDependencies extends ServiceContext {
 
 export function createLiveData(dependencies: LiveDataDependencies): LiveData {
   const { link, connection, wideband, clock, lifecycle, onDispose } = dependencies;
-  const store = createStore<TelemetryState>(() => ({ telemetry: null, isStale: true }));
+  const store = createStore<TelemetryState>(() => ({
+    telemetry: null,
+    isStale: true,
+    engineState: 'unknown',
+  }));
   const readings = createEmitter<Telemetry>();
   /** The latest reading of the current connection. */
   let latestTelemetry: Telemetry | null = null;
+  let observation: EngineObservation | null = null;
   let lastStoreUpdateMs = -Infinity;
   let cancelTimer: CancelTimer | undefined;
 
   const getRemainingFreshMs = () =>
     latestTelemetry ? STALE_AGE_MS - getAgeMs(clock, latestTelemetry.receivedAt) : 0;
+
+  const getEngineState = () =>
+    observation && getRemainingFreshMs() > 0 ? observation.state : 'unknown';
+
+  const isStopPending = () =>
+    latestTelemetry?.rpm === 0 && ['running', 'checking'].includes(getEngineState());
+
+  async function waitForEngineState() {
+    const zeroSinceMs = observation?.zeroSinceMs;
+    // The store coalesces frames, so an interruption may show only as a later `zeroSinceMs`.
+    await waitForState(store, () => !isStopPending() || observation?.zeroSinceMs !== zeroSinceMs);
+    const engineState = getEngineState();
+    return engineState === 'checking' ? 'unknown' : engineState;
+  }
 
   function scheduleStoreUpdate(delayMs: number) {
     cancelTimer?.();
@@ -64,6 +90,7 @@ export function createLiveData(dependencies: LiveDataDependencies): LiveData {
     store.setState((state) => ({
       telemetry: latestTelemetry ?? state.telemetry,
       isStale: remainingFreshMs <= 0,
+      engineState: getEngineState(),
     }));
   }
 
@@ -85,6 +112,7 @@ export function createLiveData(dependencies: LiveDataDependencies): LiveData {
       uptimeMs: frame.uptimeMs,
       receivedAt: getTimestamp(clock),
     });
+    observation = observeEngine(observation, latestTelemetry);
     const updateDelayMs =
       lastStoreUpdateMs + MIN_STORE_UPDATE_INTERVAL_MS - latestTelemetry.receivedAt.monotonicMs;
     readings.emit(latestTelemetry);
@@ -98,7 +126,7 @@ export function createLiveData(dependencies: LiveDataDependencies): LiveData {
   onDispose(
     connection.store.subscribe(({ controller, deviceId }, previousState) => {
       if (controller) return;
-      latestTelemetry = null;
+      latestTelemetry = observation = null;
       if (deviceId !== previousState.deviceId) store.setState({ telemetry: null });
       updateStore();
     }),
@@ -107,6 +135,8 @@ export function createLiveData(dependencies: LiveDataDependencies): LiveData {
   return {
     store,
     onTelemetry: readings.subscribe,
-    getEngineState: () => deriveEngineState(latestTelemetry, getRemainingFreshMs() <= 0),
+    getEngineState,
+    isStopPending,
+    waitForEngineState,
   };
 }

@@ -60,7 +60,7 @@ export async function loadFirmwareUpdater(services: CoreServices): Promise<Firmw
     const { selection } = store.getState();
     if (!selection?.image) return null;
     const { fileName, image } = selection;
-    const controller = guards.assertAllowed('firmwareUpdate');
+    const controller = await guards.waitUntilAllowed('firmwareUpdate');
     const refusal = findImageMismatch(image, controller);
     if (refusal) {
       setSelection({ fileName, refusal });

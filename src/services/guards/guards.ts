@@ -5,6 +5,7 @@ import {
   type GuardedOperation,
 } from '../../domain/guards/guards';
 import type { ConnectedController } from '../ecu/connectionStore';
+import { waitForState } from '../../store/waitForState';
 import type { Subscribe } from '../../utils/emitter';
 import type { ConnectionManager } from '../ecu/connectionManager';
 import type { LiveData } from '../ecu/liveData';
@@ -25,7 +26,9 @@ export interface Guards {
   onInputChange: Subscribe<void>;
   /** Throws a `GuardError` if `operation` is blocked; otherwise returns the connected controller. */
   assertAllowed: (operation: GuardedOperation) => ConnectedController;
-  /** Checks the guards, then runs `task` while holding the operation lock. */
+  /** `assertAllowed`, after the wait for a recording's first frame or for a pending engine stop. */
+  waitUntilAllowed: (operation: ExclusiveOperation) => Promise<ConnectedController>;
+  /** Waits for a pending engine stop, checks the guards, then runs `task` under the operation lock. */
   runExclusive: <Result>(
     operation: ExclusiveOperation,
     task: (scope: GuardScope) => Promise<Result>,
@@ -48,6 +51,7 @@ export function createGuards({ connection, liveData, operationLock }: GuardDepen
     return evaluateGuards(operation, {
       firmwareVersion: getController()?.firmwareVersion ?? null,
       engineState: liveData.getEngineState(),
+      isReceivingTelemetry: connection.store.getState().telemetryStatus === 'received',
       otherOperation,
     });
   }
@@ -59,6 +63,12 @@ export function createGuards({ connection, liveData, operationLock }: GuardDepen
     return controller;
   }
 
+  const waitForTelemetryStatus = () =>
+    waitForState(
+      connection.store,
+      (state) => !state.controller || state.telemetryStatus !== 'pending',
+    );
+
   return {
     getBlockReason,
     assertAllowed,
@@ -68,7 +78,12 @@ export function createGuards({ connection, liveData, operationLock }: GuardDepen
       );
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
+    async waitUntilAllowed(operation) {
+      await (operation === 'recording' ? waitForTelemetryStatus() : liveData.waitForEngineState());
+      return assertAllowed(operation);
+    },
     async runExclusive(operation, task) {
+      if (liveData.isStopPending()) await liveData.waitForEngineState();
       const controller = assertAllowed(operation);
       const assertStillAllowed = () => {
         assertSameConnection(getController(), controller);

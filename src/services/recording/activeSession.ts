@@ -33,7 +33,7 @@ export async function openActiveSession(
   { onTick, onDeadline }: ActiveSessionListener,
 ): Promise<ActiveSession> {
   const { clock, guards, operationLock, preferences, repositories } = services;
-  const controller = guards.assertAllowed('recording');
+  const controller = await guards.waitUntilAllowed('recording');
   const { getSnapshot, verifySnapshot } = createSnapshotTracker(services, controller);
   const startedAt = getIsoDateTime(clock);
   const session: NewSession = {

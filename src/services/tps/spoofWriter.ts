@@ -1,5 +1,5 @@
 import type { SpoofSettings } from '../../domain/tps/spoofSettings';
-import type { EngineState } from '../../domain/ecu/telemetry';
+import type { SettledEngineState } from '../../domain/ecu/telemetry';
 import type { EcuServices } from '../ecu/createEcuServices';
 import { assertSameConnection } from '../guards/assertSameConnection';
 import { createSettingWriter, type SettingWriter } from './settingWriter';
@@ -8,7 +8,7 @@ export interface SpoofWriter extends Omit<SettingWriter<SpoofSettings>, 'write'>
   /** Unless the engine is known to be stopped, writes only if `confirmWrite` resolves to true. */
   write: (
     settings: SpoofSettings,
-    confirmWrite: (engineState: Exclude<EngineState, 'stopped'>) => Promise<boolean>,
+    confirmWrite: (engineState: Exclude<SettledEngineState, 'stopped'>) => Promise<boolean>,
   ) => Promise<void>;
 }
 
@@ -20,7 +20,7 @@ export function createSpoofWriter(services: EcuServices): SpoofWriter {
     ...writer,
     async write(settings, confirmWrite) {
       const controller = guards.assertAllowed('spoofWrite');
-      const engineState = liveData.getEngineState();
+      const engineState = await liveData.waitForEngineState();
       if (engineState === 'stopped') {
         await writer.write(settings);
       } else if (await confirmWrite(engineState)) {

@@ -120,15 +120,100 @@ test.each(['pairingRefused', 'staleBond'])(
   },
 );
 
-test('a link with no frames and no replies counts as dropped', async () => {
-  const app = await startConnectedApp();
+describe('when telemetry stops', () => {
+  const waitUntilMissing = (app, timeoutMs) =>
+    app.time.advanceUntil(() => getState(app).telemetryStatus === 'missing', timeoutMs);
 
-  app.simulator.setOptions({ isStreaming: false });
-  await app.time.advance(60_000);
-  expect(getState(app).controller.connectionNumber).toBe(1);
+  test('it is missing within 3 s, and received again with the next frame', async () => {
+    const app = await startConnectedApp();
+    app.simulator.setOptions({ isStreaming: false });
+    await waitUntilMissing(app, 3100);
+    await expect(app.services.recorder.start()).rejects.toMatchObject({ reason: 'noData' });
 
-  app.simulator.setOptions({ isResponding: false });
-  await waitForStatus(app, 'reconnecting', 17_000);
+    app.simulator.setOptions({ isStreaming: true });
+    await app.time.advance(100);
+
+    expect(getState(app)).toMatchObject({
+      telemetryStatus: 'received',
+      controller: { connectionNumber: 1 },
+    });
+  });
+
+  test.each([
+    [{ firmwareVersion: '0.42.0' }, true, 'noData'],
+    [{ firmwareVersion: '0.41.0' }, true, 'noData'],
+    [{}, false, 'connectionFailed'],
+  ])(
+    'with %j and isResponding %p, 10 attempts end in %s and none counts as connected',
+    async (options, isResponding, failureCode) => {
+      const app = await startConnectedApp(options);
+      const attempts = recordAttempts(app);
+      app.simulator.setOptions({ isStreaming: false, isResponding });
+      await waitForStatus(app, 'reconnecting', 10_100);
+      const statuses = new Set();
+      app.services.connection.store.subscribe(({ status }) => statuses.add(status));
+
+      await app.time.advance(300_000);
+
+      expect(attempts).toHaveLength(10);
+      expect([...statuses]).toEqual(['reconnecting', 'disconnected']);
+      expect(getState(app).failureCode).toBe(failureCode);
+      expect(app.simulator.isConnected()).toBe(false);
+    },
+  );
+
+  test('the attempts are 3 s apart, until one receives telemetry', async () => {
+    const app = await startConnectedApp();
+    app.simulator.setOptions({ isStreaming: false });
+    await waitForStatus(app, 'reconnecting');
+    const attempts = recordAttempts(app);
+
+    await app.time.advance(10_000);
+    app.simulator.setOptions({ isStreaming: true });
+    await app.time.advance(30_000);
+
+    expect(attempts.map(({ startMs }) => startMs / 1000)).toEqual([3, 6, 9]);
+    expect(getState(app)).toMatchObject({ status: 'connected', telemetryStatus: 'received' });
+  });
+
+  test('a command that is retried without a reply does not hide it', async () => {
+    const app = await startConnectedApp();
+    app.simulator.setOptions({ isStreaming: false, isResponding: false });
+    const command = app.services.link.send('readMap', {});
+
+    await waitUntilMissing(app, 5000);
+
+    await expect(app.time.waitFor(command)).rejects.toThrow('no valid reply');
+  });
+});
+
+test('a transfer that fills a slow link does not count as missing telemetry', async () => {
+  const app = await startConnectedApp({ mtu: 23, telemetryRateHz: 1, hasOptionalFields: false });
+  const handleChange = jest.fn();
+  const arrivalTimesMs = [];
+  app.services.connection.store.subscribe(handleChange);
+  app.services.liveData.onTelemetry(({ receivedAt }) => arrivalTimesMs.push(receivedAt.wallMs));
+  app.simulator.setOptions({ connectionIntervalMs: 450 });
+
+  await app.time.waitFor(app.services.link.send('readMap', {}).catch(() => null));
+  await app.time.advance(2000);
+
+  const gapsMs = arrivalTimesMs.slice(1).map((timeMs, index) => timeMs - arrivalTimesMs[index]);
+  expect(Math.max(...gapsMs)).toBeGreaterThan(3500);
+  expect(handleChange).not.toHaveBeenCalled();
+});
+
+test('a recording that is started before the first frame waits for it', async () => {
+  const app = await startApp({ isStreaming: false });
+  await app.time.waitFor(app.services.connection.connect(CONTROLLER_DEVICE_ID));
+  const start = app.services.recorder.start();
+  await app.time.advance(1000);
+  expect(app.services.recorder.store.getState().status).toBe('idle');
+
+  app.simulator.setOptions({ isStreaming: true });
+  await app.time.waitFor(start, 100);
+
+  expect(app.services.recorder.store.getState().status).toBe('recording');
 });
 
 test('on iOS, a recording in the background reconnects with no timeout and no timers', async () => {

@@ -2,10 +2,12 @@ import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { CONTROLLER_DEVICE_ID, DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
 import { createVirtualTime } from '../../../../test/support/virtualTime';
 import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
+import { MIN_COMMAND_ID } from '../../../domain/protocol/commands';
 import { CommandTimeoutError } from '../link/commandErrors';
 import { createEcuLink } from '../link/ecuLink';
 
 const { trimTable } = DEFAULT_OPTIONS;
+const FIRST_ID = MIN_COMMAND_ID + 1;
 const WRITE_PARAMETERS = { ...trimTable, sha256: hashTrimTable(trimTable) };
 
 async function connectLink(initialOptions = {}, wrapWrite = (write) => write) {
@@ -18,11 +20,13 @@ async function connectLink(initialOptions = {}, wrapWrite = (write) => write) {
       return { ...connection, write: wrapWrite(connection.write, time) };
     },
   };
-  const link = createEcuLink(transport, time.appClock);
+  const logger = { logCommand: jest.fn() };
+  const createUuid = () => '00000000-0000-4000-8000-000000000000';
+  const link = createEcuLink({ transport, clock: time.appClock, createUuid, logger });
   const connect = () => time.waitFor(link.connect(CONTROLLER_DEVICE_ID, { timeoutMs: 3000 }));
   await connect();
   const getCommands = () =>
-    simulator.getCommandLog().map(({ frame }) => `${frame.cmd}:${frame.id}`);
+    simulator.getCommandLog().map(({ frame }) => `${frame.cmd}:${frame.id - MIN_COMMAND_ID}`);
   return { time, simulator, link, connect, getCommands };
 }
 
@@ -62,7 +66,7 @@ test('discards a map whose transmitted hash differs from its values', async () =
   const result = link.send('readMap', {});
   const cells = trimTable.cells.slice(1);
   simulator.sendLine(
-    JSON.stringify({ type: 'reply', id: 1, ok: true, ...WRITE_PARAMETERS, cells }),
+    JSON.stringify({ type: 'reply', id: FIRST_ID, ok: true, ...WRITE_PARAMETERS, cells }),
   );
   expect(await time.waitFor(result)).toEqual(trimTable);
 });
@@ -73,7 +77,7 @@ test.each([
 ])('err %s rejects without a retry', async (err, expectedTitle) => {
   const { time, link, simulator, getCommands } = await connectLink({ isResponding: false });
   const result = link.send('getDiag', {});
-  simulator.sendLine(JSON.stringify({ type: 'reply', id: 1, err }));
+  simulator.sendLine(JSON.stringify({ type: 'reply', id: FIRST_ID, err }));
 
   await expect(time.waitFor(result)).rejects.toMatchObject({
     code: err,
@@ -81,6 +85,56 @@ test.each([
   });
   await time.advance(7000);
   expect(getCommands()).toEqual(['getDiag:1']);
+});
+
+describe('a command that arrives damaged', () => {
+  /** Changes a breakpoint, which leaves valid JSON, in the first `damageCount` attempts. */
+  const createDamagingWriter = (damageCount) => (write) => (fragment) => {
+    const text = Buffer.from(fragment).toString();
+    const shouldDamage = text.includes('[1000,') && damageCount-- > 0;
+    return write(shouldDamage ? Buffer.from(text.replace('[1000,', '[1001,')) : fragment);
+  };
+  const connectWithDamage = (damageCount) =>
+    connectLink({ engineMode: 'off' }, createDamagingWriter(damageCount));
+
+  test('is sent again at once, with a new id', async () => {
+    const { time, link, getCommands } = await connectWithDamage(2);
+
+    await time.waitFor(link.send('writeMap', WRITE_PARAMETERS), 1000);
+
+    expect(getCommands()).toEqual(['writeMap:1', 'writeMap:2', 'writeMap:3']);
+  });
+
+  test('shares its three attempts with those after a timeout', async () => {
+    const { time, link, simulator, getCommands } = await connectWithDamage(3);
+    let replyCount = 0;
+    simulator.setFaults({ getReplyDelayMs: () => (replyCount++ === 0 ? Infinity : 0) });
+
+    const result = time.waitFor(link.send('writeMap', WRITE_PARAMETERS));
+
+    await expect(result).rejects.toMatchObject({ code: 'hashMismatch' });
+    expect(getCommands()).toEqual(['writeMap:1', 'writeMap:1', 'writeMap:2']);
+  });
+
+  test('is not sent again once its precondition fails', async () => {
+    const { time, link, getCommands } = await connectWithDamage(1);
+    const assertPrecondition = () => {
+      if (getCommands().length > 0) throw new Error('precondition failed');
+    };
+
+    const result = time.waitFor(link.send('writeMap', WRITE_PARAMETERS, { assertPrecondition }));
+
+    await expect(result).rejects.toThrow('precondition failed');
+    expect(getCommands()).toEqual(['writeMap:1']);
+  });
+});
+
+test('a refused fwEnd is not sent again', async () => {
+  const { time, link, getCommands } = await connectLink();
+
+  await expect(time.waitFor(link.send('fwEnd', {}))).rejects.toMatchObject({ code: 'badRequest' });
+
+  expect(getCommands()).toEqual(['fwEnd:1']);
 });
 
 test('a precondition that fails between fragments keeps the command from executing', async () => {

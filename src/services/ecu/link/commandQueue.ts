@@ -1,6 +1,7 @@
 import {
   COMMAND_RETRY_COUNT,
   COMMAND_TIMEOUT_MS,
+  isDamagedInTransit,
   RESULT_SCHEMAS,
   type CommandName,
   type CommandParameters,
@@ -29,6 +30,8 @@ export type SendCommand = <Name extends CommandName>(
 export interface CommandQueue {
   send: SendCommand;
   handleReply: (reply: ReplyFrame) => void;
+  /** True while a command other than a poll is in flight. */
+  isTransferring: () => boolean;
   /** Rejects the command in flight and all queued ones. */
   rejectAll: (error: Error) => void;
 }
@@ -36,10 +39,17 @@ export interface CommandQueue {
 interface QueuedCommand extends SendOptions {
   name: CommandName;
   parameters: object;
-  /** Aborted when the caller's promise has settled. */
-  settledSignal: AbortSignal;
-  handleReply: (reply: ReplyFrame) => void;
+  attemptCount: number;
+  isSettled: boolean;
+  resolveIfValid: (reply: ReplyFrame) => boolean;
   reject: (error: Error) => void;
+}
+
+/** The attempts of a command that share one `id`. */
+interface Exchange {
+  id: number;
+  command: QueuedCommand;
+  completion: AbortController;
 }
 
 const isRetryable = (error: unknown) =>
@@ -53,67 +63,80 @@ export function createCommandQueue(
 ): CommandQueue {
   const waitingCommands: QueuedCommand[] = [];
   const waitingPolls: QueuedCommand[] = [];
-  let inFlight: { id: number; command: QueuedCommand } | null = null;
+  let inFlight: Exchange | null = null;
 
-  async function runAttempts(command: QueuedCommand, id: number) {
+  async function runAttempts({ id, command, completion: { signal } }: Exchange) {
     const frame = encodeFrame({ cmd: command.name, id, ...command.parameters });
     const shouldContinue = () => {
-      if (command.settledSignal.aborted) return false;
+      if (signal.aborted) return false;
       command.assertPrecondition?.();
       return true;
     };
 
-    for (let attemptCount = 1; ; attemptCount++) {
+    do {
+      command.attemptCount++;
       try {
         await writeFrame(frame, shouldContinue);
       } catch (error) {
         if (!isRetryable(error)) throw error;
       }
-      await sleep(clock, COMMAND_TIMEOUT_MS, command.settledSignal);
-      if (command.settledSignal.aborted) return;
+      await sleep(clock, COMMAND_TIMEOUT_MS, signal);
+      if (signal.aborted) return;
+    } while (canRetry(command));
+    throw new CommandTimeoutError(command.name, command.attemptCount);
+  }
 
-      const isPreempted = command.isPoll && waitingCommands.length > 0;
-      if (attemptCount > COMMAND_RETRY_COUNT || isPreempted) {
-        throw new CommandTimeoutError(command.name, attemptCount);
-      }
+  function canRetry({ attemptCount, isPoll }: QueuedCommand) {
+    const isPreempted = isPoll && waitingCommands.length > 0;
+    return attemptCount <= COMMAND_RETRY_COUNT && !isPreempted;
+  }
+
+  async function runCommand(command: QueuedCommand) {
+    // The controller would answer the `id` of a damaged command with its cached refusal.
+    while (!command.isSettled) {
+      inFlight = { id: getNextId(), command, completion: new AbortController() };
+      await runAttempts(inFlight).catch(command.reject);
     }
+    inFlight = null;
+    runNextCommand();
   }
 
   function runNextCommand() {
     if (inFlight) return;
     const command = waitingCommands.shift() ?? waitingPolls.shift();
-    if (!command) return;
-    inFlight = { id: getNextId(), command };
-    void runAttempts(command, inFlight.id)
-      .catch(command.reject)
-      .then(() => {
-        inFlight = null;
-        runNextCommand();
-      });
+    if (command) void runCommand(command);
+  }
+
+  function handleReply(reply: ReplyFrame) {
+    if (reply.id !== inFlight?.id) return;
+    const { command, completion } = inFlight;
+    if (reply.err === undefined) {
+      // A damaged result counts as a lost reply: the retry fetches the controller's cached one.
+      if (!command.resolveIfValid(reply)) return;
+    } else if (!isDamagedInTransit(command.name, reply.err) || !canRetry(command)) {
+      command.reject(new CommandRejectedError(command.name, reply.err));
+    }
+    completion.abort();
   }
 
   const send: SendCommand = (name, parameters, options) =>
     new Promise((resolve, reject) => {
-      const settlement = new AbortController();
       const command: QueuedCommand = {
         ...options,
         name,
         parameters,
-        settledSignal: settlement.signal,
+        attemptCount: 0,
+        isSettled: false,
         reject(error) {
-          settlement.abort();
+          command.isSettled = true;
           reject(error);
         },
-        handleReply(reply) {
-          if (reply.err !== undefined) {
-            command.reject(new CommandRejectedError(name, reply.err));
-            return;
-          }
-          // A damaged result counts as a lost reply: the retry fetches the controller's cached one.
+        resolveIfValid(reply) {
           const result = RESULT_SCHEMAS[name].safeParse(reply);
-          if (!result.success) return;
-          settlement.abort();
+          if (!result.success) return false;
+          command.isSettled = true;
           resolve(result.data);
+          return true;
         },
       };
       (command.isPoll ? waitingPolls : waitingCommands).push(command);
@@ -122,11 +145,11 @@ export function createCommandQueue(
 
   return {
     send,
-    handleReply(reply) {
-      if (reply.id === inFlight?.id) inFlight.command.handleReply(reply);
-    },
+    handleReply,
+    isTransferring: () => inFlight !== null && !inFlight.command.isPoll,
     rejectAll(error) {
       inFlight?.command.reject(error);
+      inFlight?.completion.abort();
       for (const command of [...waitingCommands.splice(0), ...waitingPolls.splice(0)]) {
         command.reject(error);
       }

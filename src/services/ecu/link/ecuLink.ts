@@ -1,10 +1,10 @@
+import { MIN_COMMAND_ID } from '../../../domain/protocol/commands';
 import {
   controllerFrameSchema,
   type StatusFrame,
   type TelemetryFrame,
 } from '../../../domain/protocol/frames';
 import { createLineDecoder } from '../../../domain/protocol/framing';
-import type { Clock } from '../../../platform/clock';
 import type {
   ConnectOptions,
   EcuTransport,
@@ -12,6 +12,8 @@ import type {
 } from '../../../platform/ecuTransport';
 import { TransportError } from '../../../platform/transportError';
 import { createEmitter, type Subscribe } from '../../../utils/emitter';
+import type { ServiceContext } from '../../serviceContext';
+import { addCommandLogging } from './commandLogging';
 import { createCommandQueue, type CommandQueue, type SendCommand } from './commandQueue';
 import { createFrameWriter } from './frameWriter';
 
@@ -29,6 +31,8 @@ export interface EcuLink {
   send: SendCommand;
   onTelemetry: Subscribe<TelemetryFrame>;
   onStatus: Subscribe<StatusFrame>;
+  /** Emits for each fragment, in either direction, while a command other than a poll is in flight. */
+  onTransferProgress: Subscribe<void>;
   /** Emits once when an established connection is lost. */
   onDrop: Subscribe<void>;
   /** Totals since the link was created. A dropped frame was too long, malformed or unknown. */
@@ -41,12 +45,17 @@ interface LinkConnection {
   established: { transportConnection: TransportConnection; queue: CommandQueue } | null;
 }
 
-export function createEcuLink(transport: EcuTransport, clock: Clock): EcuLink {
+type LinkDependencies = Pick<ServiceContext, 'transport' | 'clock' | 'createUuid' | 'logger'>;
+
+export function createEcuLink(dependencies: LinkDependencies): EcuLink {
+  const { transport, clock, createUuid } = dependencies;
   const telemetryFrames = createEmitter<TelemetryFrame>();
   const statusFrames = createEmitter<StatusFrame>();
+  const transferProgress = createEmitter();
   const drops = createEmitter();
   const frameCounts = { acceptedCount: 0, droppedCount: 0 };
-  let lastCommandId = 0;
+  // 28 random bits, so that no reply that a controller cached for an earlier launch matches.
+  let lastCommandId = MIN_COMMAND_ID + Number.parseInt(createUuid().slice(0, 7), 16);
   let currentConnection: LinkConnection | null = null;
 
   function dispatchLine(json: unknown) {
@@ -89,6 +98,13 @@ export function createEcuLink(transport: EcuTransport, clock: Clock): EcuLink {
     function handleDrop() {
       if (!signal.aborted) reportDrop();
     }
+    function reportProgress() {
+      if (connection.established?.queue.isTransferring()) transferProgress.emit();
+    }
+    function handleFragment(fragment: Uint8Array) {
+      reportProgress();
+      decodeFragment(fragment);
+    }
     const decodeFragment = createLineDecoder((json) => {
       if (!signal.aborted) dispatchLine(json);
     });
@@ -96,13 +112,16 @@ export function createEcuLink(transport: EcuTransport, clock: Clock): EcuLink {
     const transportConnection = await transport.connect(
       deviceId,
       { ...options, signal },
-      { onFragment: decodeFragment, onDisconnect: handleDrop },
+      { onFragment: handleFragment, onDisconnect: handleDrop },
     );
     if (signal.aborted) {
       transportConnection.close();
       throw new TransportError('disconnected');
     }
-    const writeFrame = createFrameWriter(transportConnection, clock, handleDrop);
+    const writeFrame = createFrameWriter(transportConnection, clock, {
+      onFragmentWritten: reportProgress,
+      onWriteTimeout: handleDrop,
+    });
     const queue = createCommandQueue(writeFrame, clock, () => ++lastCommandId);
     connection.established = { transportConnection, queue };
   };
@@ -113,9 +132,12 @@ export function createEcuLink(transport: EcuTransport, clock: Clock): EcuLink {
     disconnect,
     reportDrop,
     assertConnected: getQueue,
-    send: async (name, parameters, options) => getQueue().send(name, parameters, options),
+    send: addCommandLogging(dependencies, (name, parameters, options) =>
+      getQueue().send(name, parameters, options),
+    ),
     onTelemetry: telemetryFrames.subscribe,
     onStatus: statusFrames.subscribe,
+    onTransferProgress: transferProgress.subscribe,
     onDrop: drops.subscribe,
     getFrameCounts: () => ({ ...frameCounts }),
   };

@@ -11,11 +11,16 @@ const WRITE_TIMEOUT_MS = 5000;
 /** Writes `frame` in fragments. `shouldContinue` runs before each one; false or a throw aborts. */
 export type WriteFrame = (frame: Uint8Array, shouldContinue: () => boolean) => Promise<void>;
 
-/** `onWriteTimeout` must close `connection`: an unacknowledged write blocks all later ones. */
+interface WriterListener {
+  onFragmentWritten: () => void;
+  /** Must close the connection: an unacknowledged write blocks all later ones. */
+  onWriteTimeout: () => void;
+}
+
 export function createFrameWriter(
   connection: TransportConnection,
   clock: Clock,
-  onWriteTimeout: () => void,
+  { onFragmentWritten, onWriteTimeout }: WriterListener,
 ): WriteFrame {
   let timeoutMs = FIRST_WRITE_TIMEOUT_MS;
   let hasPartialFrame = false;
@@ -26,6 +31,7 @@ export function createFrameWriter(
       throw new TransportError('disconnected');
     }
     timeoutMs = WRITE_TIMEOUT_MS;
+    onFragmentWritten();
   }
 
   async function abortPartialFrame() {

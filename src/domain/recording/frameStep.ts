@@ -15,26 +15,16 @@ export interface FrameStep {
   source: 'uptime' | 'arrival';
 }
 
-/** The time between two consecutive frames, from the most reliable clock. Never negative. */
-export function measureFrameStep(previous: FrameTiming, current: FrameTiming): FrameStep {
+/** The time between the arrival of two consecutive frames, by the phone's clocks. Never negative. */
+export function measureArrivalStepMs(previous: FrameTiming, current: FrameTiming): number {
   const elapsedMs = getElapsedMs(previous.receivedAt, current.receivedAt);
-  // Between connections the controller may have rebooted, and the phone may have slept for any time.
-  if (current.connectionNumber !== previous.connectionNumber) {
-    return { durationMs: elapsedMs, source: 'arrival' };
-  }
-
-  if (previous.uptimeMs !== null && current.uptimeMs !== null) {
-    const uptimeStepMs = current.uptimeMs - previous.uptimeMs;
-    const isUnconfirmedLoss =
-      uptimeStepMs >= LINK_LOSS_TIMEOUT_MS && elapsedMs < LINK_LOSS_TIMEOUT_MS;
-    if (uptimeStepMs > 0 && !isUnconfirmedLoss) {
-      return { durationMs: uptimeStepMs, source: 'uptime' };
-    }
-  }
+  // Between connections the phone may have slept for any time.
+  if (current.connectionNumber !== previous.connectionNumber) return elapsedMs;
 
   // Each frame of a connection wakes the phone, so a long step in wall time alone is a clock change.
+  const uptimeStepMs = (current.uptimeMs ?? -Infinity) - (previous.uptimeMs ?? Infinity);
+  const isClockChange = elapsedMs >= LINK_LOSS_TIMEOUT_MS && uptimeStepMs < LINK_LOSS_TIMEOUT_MS;
   const monotonicStepMs = current.receivedAt.monotonicMs - previous.receivedAt.monotonicMs;
-  const wasSuspended =
-    elapsedMs - monotonicStepMs >= MIN_SUSPENSION_MS && elapsedMs < LINK_LOSS_TIMEOUT_MS;
-  return { durationMs: wasSuspended ? elapsedMs : monotonicStepMs, source: 'arrival' };
+  const wasSuspended = elapsedMs - monotonicStepMs >= MIN_SUSPENSION_MS && !isClockChange;
+  return wasSuspended ? elapsedMs : monotonicStepMs;
 }

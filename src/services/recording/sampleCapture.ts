@@ -1,5 +1,6 @@
 import { createDecimator } from '../../domain/recording/decimator';
-import { measureFrameStep, type FrameTiming } from '../../domain/recording/frameStep';
+import { createFrameClock } from '../../domain/recording/frameClock';
+import type { FrameStep, FrameTiming } from '../../domain/recording/frameStep';
 import {
   LINK_LOSS_TIMEOUT_MS,
   MAX_SESSION_DURATION_MS,
@@ -7,13 +8,17 @@ import {
   type Sample,
   type NewSession,
 } from '../../domain/recording/session';
-import type { Telemetry } from '../../domain/ecu/telemetry';
+import type { SensorValues, Telemetry } from '../../domain/ecu/telemetry';
 import { getAgeMs, getTimestamp, type CancelTimer } from '../../platform/clock';
 import type { ConnectionState } from '../ecu/connectionStore';
 import type { RecordingProgress } from './recordingStore';
 import type { CoreServices } from '../createCoreServices';
 
 const TICK_INTERVAL_MS = 1000;
+
+interface Frame extends FrameTiming {
+  sensorValues: SensorValues;
+}
 
 interface CaptureListener {
   onSample: (sample: Sample) => void;
@@ -39,7 +44,9 @@ export function startSampleCapture(
     receivedAt: getTimestamp(clock),
     connectionNumber: getConnectionNumber(),
   };
+  const frameClock = createFrameClock(lastFrame, handleFrame);
   let lastFrameTimeMs = 0;
+  let isPastDeadline = false;
   let sampleCount = 0;
   let nextTickMs = TICK_INTERVAL_MS;
   let cancelTimer: CancelTimer = clock.startTimer(TICK_INTERVAL_MS, handleTimer);
@@ -56,10 +63,18 @@ export function startSampleCapture(
     onTick({ elapsedMs, sampleCount });
   }
 
+  /** Reports the first deadline that has passed, and returns true from then on. */
+  function checkDeadline(frameAgeMs: number) {
+    const stopReason = isPastDeadline ? null : findStopReason(frameAgeMs);
+    if (stopReason) {
+      isPastDeadline = true;
+      onDeadline(stopReason);
+    }
+    return isPastDeadline;
+  }
+
   function handleFrameAge(frameAgeMs: number) {
-    const stopReason = findStopReason(frameAgeMs);
-    if (stopReason) onDeadline(stopReason);
-    else emitTick(lastFrameTimeMs + frameAgeMs);
+    if (!checkDeadline(frameAgeMs)) emitTick(lastFrameTimeMs + frameAgeMs);
   }
 
   /** Ignores wall time, so that a clock change just before the timer does not end the ride. */
@@ -71,26 +86,25 @@ export function startSampleCapture(
     handleFrameAge(getAgeMs(clock, lastFrame.receivedAt));
   }
 
-  function handleConnectionChange({ controller }: ConnectionState) {
+  function handleConnectionChange({ controller }: ConnectionState, previous: ConnectionState) {
+    if (controller && controller === previous.controller) return;
     if (controller && controller.serial !== serial) onDeadline('linkLost');
     else handleWakeEvent();
   }
 
   function handleTelemetry({ uptimeMs, receivedAt, ...sensorValues }: Telemetry) {
-    const frame = { uptimeMs, receivedAt, connectionNumber: getConnectionNumber() };
-    const step = measureFrameStep(lastFrame, frame);
-    const stopReason = findStopReason(step.durationMs);
-    if (stopReason) {
-      onDeadline(stopReason);
-      return;
-    }
+    frameClock.add({ uptimeMs, receivedAt, connectionNumber: getConnectionNumber(), sensorValues });
+  }
+
+  function handleFrame(frame: Frame, step: FrameStep) {
+    if (checkDeadline(step.durationMs)) return;
 
     lastFrame = frame;
     lastFrameTimeMs += step.durationMs;
     const t = decimateFrame(lastFrameTimeMs, step);
     if (t !== null) {
       sampleCount++;
-      onSample({ t, ...sensorValues });
+      onSample({ t, ...frame.sensorValues });
     }
     if (lastFrameTimeMs >= nextTickMs) emitTick(lastFrameTimeMs);
   }
@@ -101,6 +115,7 @@ export function startSampleCapture(
     lifecycle.onForegroundChange(handleWakeEvent),
   ];
   return () => {
+    frameClock.flush();
     cancelTimer();
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   };

@@ -10,6 +10,7 @@ import { sleep, type Clock } from '../../../src/platform/clock';
 import { createBleRejection, NATIVE_BLE_ERRORS, serializeBleError } from './nativeBleErrors';
 
 const { cancelled, notConnected, disconnected } = NATIVE_BLE_ERRORS;
+const GATT_REFRESH_DURATION_MS = 1000;
 
 /** The connection and GATT methods of the native module. */
 export function createFakeBlePeripheral(simulator: Simulator, clock: Clock, emitEvent) {
@@ -19,6 +20,8 @@ export function createFakeBlePeripheral(simulator: Simulator, clock: Clock, emit
     disconnectEventDelaysMs: [0],
     /** How long iOS keeps a link after its cancellation. Android ends it at once. */
     iosCancelDurationMs: 40,
+    /** Each entry leaves one write unanswered, and ends its link with this error 3 s later. */
+    writeDisconnectErrors: [],
   };
   /** The current attempt or connection. */
   let link = null;
@@ -72,14 +75,14 @@ export function createFakeBlePeripheral(simulator: Simulator, clock: Clock, emit
     }
   }
 
-  function connectToDevice(id, { timeout }) {
+  function connectToDevice(id, { timeout, refreshGatt }) {
     // iOS hands out a link that is still being cancelled.
     if (!isAndroid && link?.connection) return getConnectedDevice(id);
     endLink(cancelled);
     return new Promise((resolve, rejectConnect) => {
       const abortController = new AbortController();
       const attempt = (link = { id, abortController, rejectConnect, notifications: [] });
-      const failAttempt = (error) => link === attempt && !link.connection && endLink(error);
+      const failAttempt = (error) => link === attempt && !link.isReported && endLink(error);
       if (timeout) clock.startTimer(timeout, () => failAttempt(NATIVE_BLE_ERRORS.connectTimeout));
 
       const options = { timeoutMs: null, shouldRefreshGatt: false, signal: abortController.signal };
@@ -91,8 +94,11 @@ export function createFakeBlePeripheral(simulator: Simulator, clock: Clock, emit
         },
       };
       simulator.transport.connect(id, options, listener).then(
-        (connection) => {
+        async (connection) => {
           attempt.connection = connection;
+          if (isAndroid && refreshGatt) await sleep(clock, GATT_REFRESH_DURATION_MS);
+          if (link !== attempt) return;
+          attempt.isReported = true;
           resolve(getConnectedDevice(id));
         },
         ({ code }) => failAttempt(isAndroid ? disconnected : NATIVE_BLE_ERRORS[code]),
@@ -132,6 +138,12 @@ export function createFakeBlePeripheral(simulator: Simulator, clock: Clock, emit
     },
     async writeCharacteristicForDevice(id, serviceUuid, characteristicUuid, value) {
       assertCharacteristic(id, serviceUuid, characteristicUuid, COMMAND_CHARACTERISTIC_UUID);
+      const disconnectError = behavior.writeDisconnectErrors.shift();
+      if (disconnectError) {
+        await sleep(clock, 3000);
+        endLink(disconnectError);
+        throw createBleRejection(disconnectError);
+      }
       await link.connection
         .write(Uint8Array.from(Buffer.from(value, 'base64')))
         .catch(({ code }) => {

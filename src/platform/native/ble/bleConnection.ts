@@ -7,10 +7,11 @@ import {
   TELEMETRY_CHARACTERISTIC_UUID,
 } from '../../../domain/protocol/gatt';
 import type { ConnectionListener, TransportConnection } from '../../ecuTransport';
-import { TransportError } from '../../transportError';
+import { isPairingFailure, TransportError } from '../../transportError';
 import { convertBleError, isAmbiguousSubscriptionFailure, isLinkLoss } from './bleErrors';
 import { catchListenerErrors } from './catchListenerErrors';
 import type { OperationScope } from './operationScope';
+import type { CheckEarlyFailure } from './pairingCheck';
 
 /** Subscribes to the notifications of a configured `device`, until `scope` ends. */
 export function openConnection(
@@ -18,6 +19,7 @@ export function openConnection(
   mtu: number,
   scope: OperationScope,
   listener: ConnectionListener,
+  checkEarlyFailure: CheckEarlyFailure,
 ): TransportConnection {
   let hasReceived = false;
   let hasWritten = false;
@@ -25,9 +27,8 @@ export function openConnection(
 
   const handleFailure = catchListenerErrors((cause?: unknown) => {
     if (!scope.isActive()) return;
-    const error = convertBleError(cause, 'disconnected');
-    const isPairingFailure = error.code === 'pairingRefused' || error.code === 'staleBond';
-    if (isPairingFailure && !(hasReceived && hasWritten)) {
+    const error = convertBleError(hasWritten ? cause : checkEarlyFailure(cause), 'disconnected');
+    if (isPairingFailure(error.code) && !(hasReceived && hasWritten)) {
       // `onDisconnect` carries no code, so the writes of the first command report this one.
       scope.end(error);
     } else {
@@ -60,7 +61,11 @@ export function openConnection(
       hasWritten = true;
     } catch (cause) {
       if (isLinkLoss(cause)) handleFailure(cause);
-      throw convertBleError(cause, 'writeFailed');
+      const error = convertBleError(cause, 'writeFailed');
+      // An acknowledged write has proven the bond, so the code has its ordinary ATT meaning.
+      throw hasWritten && error.code === 'staleBond'
+        ? new TransportError('writeFailed', { cause })
+        : error;
     }
     // The acknowledgement shows that the link is up, so the controller refused the subscription.
     if (subscriptionFailure)

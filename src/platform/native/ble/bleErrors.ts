@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { BleAndroidErrorCode, BleATTErrorCode, BleError, BleErrorCode } from 'react-native-ble-plx';
 import { TransportError, type TransportErrorCode } from '../../transportError';
 
@@ -30,10 +31,24 @@ const IOS_CODES: CodeMap = new Map([
   [15, 'pairingRefused'], // encryptionTimedOut
 ]);
 
+/** iOS can report `peerRemovedPairingInformation` as an ATT error of the same number. */
+const IOS_ATT_CODES: CodeMap = new Map([[14, 'staleBond']]);
+
+/** The HCI reasons Remote User Terminated Connection and Connection Terminated by Local Host. */
+const DELIBERATE_DISCONNECT_REASONS: (number | null)[] = [19, 22];
+
 const LINK_LOSS_CODES = [BleErrorCode.DeviceDisconnected, BleErrorCode.DeviceNotConnected];
 
 export function isLinkLoss(error: unknown): boolean {
   return error instanceof BleError && LINK_LOSS_CODES.includes(error.errorCode);
+}
+
+export function isDeliberateDisconnect(error: unknown): boolean {
+  return (
+    error instanceof BleError &&
+    isLinkLoss(error) &&
+    DELIBERATE_DISCONNECT_REASONS.includes(error.attErrorCode)
+  );
 }
 
 /** Android drops the cause of a failed subscription, which is a refused pairing or a lost link. */
@@ -48,7 +63,8 @@ function getSpecificCode(error: BleError): TransportErrorCode | undefined {
     LIBRARY_CODES.get(error.errorCode) ??
     statusCodes.get(error.attErrorCode) ??
     ANDROID_CODES.get(error.androidErrorCode) ??
-    IOS_CODES.get(error.iosErrorCode)
+    IOS_CODES.get(error.iosErrorCode) ??
+    (Platform.OS === 'ios' ? IOS_ATT_CODES.get(error.attErrorCode) : undefined)
   );
 }
 

@@ -9,6 +9,7 @@ import { startScan } from './bleScan';
 import { configureDevice } from './configureDevice';
 import { createDeviceConnector } from './deviceConnector';
 import { createOperationScope, type OperationScope } from './operationScope';
+import { createPairingCheck } from './pairingCheck';
 
 /** iOS has no timeout for discovery, which can wait up to 30 s for the pairing prompt. */
 const CONFIGURATION_TIMEOUT_MS = 35_000;
@@ -19,6 +20,7 @@ export function createBleTransport(
   clock: Clock,
 ): EcuTransport {
   const connectDevice = createDeviceConnector(clock);
+  const startPairingCheck = createPairingCheck();
   let scanScope: OperationScope | null = null;
   let connectionScope: OperationScope | null = null;
 
@@ -41,6 +43,7 @@ export function createBleTransport(
       scanScope?.end();
       connectionScope?.end();
       const scope = (connectionScope = createOperationScope());
+      const checkEarlyFailure = startPairingCheck(deviceId);
       const abortAttempt = () => scope.end();
       options.signal.addEventListener('abort', abortAttempt);
 
@@ -50,10 +53,12 @@ export function createBleTransport(
         const configuration = configureDevice(device, scope);
         const mtu = await raceTimeout(clock, CONFIGURATION_TIMEOUT_MS, configuration);
         if (mtu === TIMED_OUT) throw new TransportError('connectionFailed');
-        return await scope.runCall(() => openConnection(device, mtu, scope, listener));
+        return await scope.runCall(() =>
+          openConnection(device, mtu, scope, listener, checkEarlyFailure),
+        );
       } catch (cause) {
         scope.end();
-        throw convertBleError(cause, 'connectionFailed');
+        throw convertBleError(checkEarlyFailure(cause), 'connectionFailed');
       } finally {
         options.signal.removeEventListener('abort', abortAttempt);
       }

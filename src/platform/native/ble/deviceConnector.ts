@@ -6,6 +6,8 @@ import type { OperationScope } from './operationScope';
 
 /** On iOS a cancellation settles with the disconnect event, which may never come. */
 const CANCEL_TIMEOUT_MS = 2000;
+/** On Android the library waits this long after `refreshGatt`, within the connect timeout. */
+const GATT_REFRESH_DURATION_MS = 1000;
 
 /** Establishes the radio link, and releases it when `scope` ends. */
 type ConnectDevice = (
@@ -17,9 +19,10 @@ type ConnectDevice = (
 
 /** The MTU and priority are requested later, because as options their failure would be fatal. */
 function getNativeOptions({ timeoutMs, shouldRefreshGatt }: ConnectOptions): ConnectionOptions {
+  const refreshDurationMs = shouldRefreshGatt ? GATT_REFRESH_DURATION_MS : 0;
   return {
     // Without `autoConnect`, Android ends an attempt after 30 s.
-    ...(timeoutMs === null ? { autoConnect: true } : { timeout: timeoutMs }),
+    ...(timeoutMs === null ? { autoConnect: true } : { timeout: timeoutMs + refreshDurationMs }),
     ...(shouldRefreshGatt && { refreshGatt: 'OnConnected' }),
   };
 }

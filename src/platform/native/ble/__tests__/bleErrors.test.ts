@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { BleError } from 'react-native-ble-plx';
 import { convertBleError } from '../bleErrors';
 
@@ -6,7 +7,11 @@ test.each([
   ['iOS connect timeout', { errorCode: 3 }, 'connectionFailed'],
   ['Android GATT error 133', { errorCode: 201, androidErrorCode: 133 }, 'connectionFailed'],
   ['Android supervision timeout', { errorCode: 201, attErrorCode: 8 }, 'connectionFailed'],
-  ['ATT unlikely error', { errorCode: 401, attErrorCode: 14 }, 'connectionFailed'],
+  [
+    'ATT error 14',
+    { errorCode: 401, attErrorCode: 14 },
+    Platform.OS === 'ios' ? 'staleBond' : 'connectionFailed',
+  ],
   ['unsupported adapter', { errorCode: 100 }, 'bluetoothUnsupported'],
   ['missing permission', { errorCode: 101 }, 'permissionDenied'],
   ['disabled adapter', { errorCode: 102 }, 'bluetoothOff'],

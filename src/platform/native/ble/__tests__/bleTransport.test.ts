@@ -46,7 +46,7 @@ describe.each(SYSTEM_VERSIONS)('$name', ({ apiLevel }) => {
   test.each([
     [{ timeoutMs: 3000 }, { timeout: 3000 }],
     [{ timeoutMs: null }, { autoConnect: true }],
-    [{ shouldRefreshGatt: true }, { timeout: 3000, refreshGatt: 'OnConnected' }],
+    [{ shouldRefreshGatt: true }, { timeout: 4000, refreshGatt: 'OnConnected' }],
   ])('connects by id without a scan, converting %j to %j', async (options, expectedOptions) => {
     await openConnection(fixture, options);
 

@@ -160,6 +160,64 @@ describe.each(SYSTEM_VERSIONS)('$name', ({ apiLevel }) => {
     });
   });
 
+  describe.each([19, 22])('a disconnect with status %i', (attErrorCode) => {
+    const error = { errorCode: 201, attErrorCode };
+
+    test('twice in a row before the first acknowledged write is a pairing failure', async () => {
+      ble.behavior.writeDisconnectErrors = [error, error, error];
+      await reconnectUntilFirstWrite();
+      await time.advance(40_000);
+
+      expect(getState()).toMatchObject({ status: 'disconnected', failureCode: 'pairingFailed' });
+      expect(getAttemptCount()).toBe(2);
+    });
+
+    test('also counts during discovery, and across two taps on the controller', async () => {
+      for (const failureCode of ['connectionFailed', 'pairingFailed']) {
+        ble.failNextCall('discoverAllServicesAndCharacteristicsForDevice', error);
+        await connectController();
+        expect(getState().failureCode).toBe(failureCode);
+      }
+    });
+
+    test('is retried if another failure came between', async () => {
+      ble.behavior.writeDisconnectErrors = [error, NATIVE_BLE_ERRORS.disconnected, error];
+      await reconnectUntilFirstWrite();
+      await time.advance(15_000);
+
+      expectConnectionNumber(1);
+    });
+
+    test('is an ordinary drop of a working connection', async () => {
+      await connectController();
+      for (const connectionNumber of [2, 3]) {
+        ble.endLink(error);
+        await time.advance(1000);
+        expectConnectionNumber(connectionNumber);
+      }
+    });
+  });
+
+  test('ATT error 14 on a working connection is retried', async () => {
+    await connectController();
+    ble.failNextCall(WRITE, { errorCode: 401, attErrorCode: 14 });
+
+    expect(await time.waitFor(services.link.send('wbStatus', {}))).toEqual({ wb: 1 });
+  });
+
+  test('a GATT refresh leaves the controller the whole timeout to appear', async () => {
+    await connectController();
+    services.connection.requestGattRefresh();
+
+    simulator.setOptions({ isReachable: false });
+    await time.advance(2700);
+    simulator.setOptions({ isReachable: true });
+    await time.advance(3000);
+
+    expectConnectionNumber(2);
+    expect(getAttemptCount()).toBe(2);
+  });
+
   test('a subscription that fails because the link is lost is retried', async () => {
     await reconnectUntilFirstWrite();
     await time.advance(5);

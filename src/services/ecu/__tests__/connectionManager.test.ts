@@ -30,6 +30,17 @@ test('links the controller, and connects to it by id after a restart', async () 
   });
 });
 
+test('no command id repeats after a restart, so no cached reply can answer a new command', async () => {
+  const app = await startConnectedApp();
+
+  await app.restart();
+  await app.waitUntilLive();
+
+  const ids = app.simulator.getCommandLog().map(({ frame }) => frame.id);
+  expect(ids).toHaveLength(4);
+  expect(new Set(ids).size).toBe(4);
+});
+
 test('a failed first connection makes one attempt and links nothing', async () => {
   const app = await startApp({ isReachable: false });
 

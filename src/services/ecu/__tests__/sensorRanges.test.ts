@@ -52,7 +52,8 @@ test.each([
 });
 
 test('a missing RPM neither ends a ride nor counts as stopped', async () => {
-  const app = await startAppBetweenFrames({ telemetryRateHz: 5, sensorOverrides: { rpm: -1 } });
+  const app = await startAppBetweenFrames({ telemetryRateHz: 5 });
+  app.simulator.setOptions({ sensorOverrides: { rpm: -1 } });
 
   const { session } = await recordSession(app, () => app.time.advance(40_000));
 
@@ -72,7 +73,8 @@ test('impossible values that an earlier release stored are read as missing', asy
 
 test('impossible diagnostics rows have no value', async () => {
   const sensorOverrides = { rpm: -5, tpsRaw: 65535, batteryV: 65.535, coolantC: -40, intakeC: 20 };
-  const app = await startAppBetweenFrames({ sensorOverrides });
+  const app = await startAppBetweenFrames();
+  app.simulator.setOptions({ sensorOverrides });
 
   const { rows } = await app.time.waitFor(app.services.link.send('getDiag', {}));
 

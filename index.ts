@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { App } from './src/App';
 import { createBleAdapters } from './src/platform/native/ble/createBleAdapters';
 import { openExpoSqlConnection } from './src/platform/native/expoSqlConnection';
+import { createNativeAlertPlayer } from './src/platform/native/nativeAlertPlayer';
 import { nativeAppLifecycle } from './src/platform/native/nativeAppLifecycle';
 import { nativeBackgroundTask } from './src/platform/native/nativeBackgroundTask';
 import { nativeDatabaseFiles } from './src/platform/native/nativeDatabaseFiles';
@@ -19,6 +20,7 @@ const runtime = createAppRuntime({
   ...createBleAdapters(systemClock, androidApiLevel),
   files: nativeFileAccess,
   phone: nativePhone,
+  alertPlayer: createNativeAlertPlayer(),
   backgroundTask: nativeBackgroundTask,
   clock: systemClock,
   lifecycle: nativeAppLifecycle,

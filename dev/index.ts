@@ -23,6 +23,12 @@ async function loadDevApp() {
     bluetooth: simulator.bluetooth,
     files: host.files,
     phone: { ...host.phone, getBatteryStatus: simulator.getPhoneBatteryStatus },
+    alertPlayer: {
+      play(alert) {
+        simulator.logAlert(alert);
+        return host.alertPlayer.play(alert);
+      },
+    },
     backgroundTask: host.backgroundTask,
     clock: systemClock,
     lifecycle: createSimulatedLifecycle(nativeAppLifecycle, simulator),

@@ -4,3 +4,8 @@ declare module '*.png' {
   const source: ImageSourcePropType;
   export default source;
 }
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}

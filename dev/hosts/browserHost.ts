@@ -1,4 +1,7 @@
+import { Asset } from 'expo-asset';
+import memoize from 'lodash/memoize';
 import noop from 'lodash/noop';
+import { ALERT_TONES } from '../../src/platform/native/alertTones';
 import { openExpoSqlConnection } from '../../src/platform/native/expoSqlConnection';
 import type { DevHost } from './devHost';
 import type { SimulatorOptions } from '../simulator/options';
@@ -12,6 +15,9 @@ function polyfillSetSelection() {
   }
 }
 
+/** In a browser, expo-audio leaves the rejection of a blocked autoplay unhandled. */
+const getAudioElement = memoize((assetId: number) => new Audio(Asset.fromModule(assetId).uri));
+
 /** A desktop browser has no haptics, screen lock or background mode, so those do nothing. */
 export function createBrowserHost(): DevHost {
   polyfillSetSelection();
@@ -22,6 +28,7 @@ export function createBrowserHost(): DevHost {
     // Browser tests and benchmarks call this too, to run SQL on the app's own connection.
     openSqlConnection: () => openExpoSqlConnection({ useNewConnection: false }),
     phone: { appVersion: 'development', playHaptic: noop, keepScreenAwake: () => noop },
+    alertPlayer: { play: (alert) => getAudioElement(ALERT_TONES[alert]).play() },
     backgroundTask: {
       canRunTimers: true,
       start: () => Promise.resolve(),

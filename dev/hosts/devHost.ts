@@ -1,3 +1,4 @@
+import type { AlertPlayer } from '../../src/platform/alertPlayer';
 import type { BackgroundTask } from '../../src/platform/backgroundTask';
 import type { DatabaseFiles } from '../../src/platform/databaseFiles';
 import type { FileAccess } from '../../src/platform/fileAccess';
@@ -11,6 +12,7 @@ export interface DevHost {
   databaseFiles: DatabaseFiles;
   openSqlConnection: () => Promise<SqlConnection>;
   phone: Omit<Phone, 'getBatteryStatus'>;
+  alertPlayer: AlertPlayer;
   backgroundTask: BackgroundTask;
   /** Holds the simulated controller's flash memory. */
   storage: Pick<Storage, 'getItem' | 'setItem'>;

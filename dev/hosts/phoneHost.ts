@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Storage } from 'expo-sqlite/kv-store';
 import { openExpoSqlConnection } from '../../src/platform/native/expoSqlConnection';
+import { createNativeAlertPlayer } from '../../src/platform/native/nativeAlertPlayer';
 import { nativeBackgroundTask } from '../../src/platform/native/nativeBackgroundTask';
 import { nativeDatabaseFiles } from '../../src/platform/native/nativeDatabaseFiles';
 import { nativeFileAccess } from '../../src/platform/native/nativeFileAccess';
@@ -14,6 +15,7 @@ export const phoneHost: DevHost = {
   databaseFiles: nativeDatabaseFiles,
   openSqlConnection: openExpoSqlConnection,
   phone: nativePhone,
+  alertPlayer: createNativeAlertPlayer(),
   backgroundTask: nativeBackgroundTask,
   storage: {
     getItem: (key) => Storage.getItemSync(key),

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createLineDecoder, encodeFrame, encodeLine } from '../../src/domain/protocol/framing';
+import type { AlertName } from '../../src/platform/alertPlayer';
 import { sleep, type Clock } from '../../src/platform/clock';
 import type { ConnectionListener } from '../../src/platform/ecuTransport';
 import type { BatteryStatus } from '../../src/platform/phone';
@@ -39,6 +40,7 @@ export function createSimulator({ clock, seed, initialOptions, engineConfig }: S
   const sensors = createSensors(options, clock, createRandom(seed), engineConfig);
   const stream = createTelemetryStream(options, sensors, clock);
   const commandLog: { timestampMs: number; frame: CommandFrame }[] = [];
+  const alertLog: { timestampMs: number; alert: AlertName }[] = [];
   let faults: FaultHooks = {};
   let activeRadio: RadioLink | null = null;
   let bootEndMs = -Infinity;
@@ -134,6 +136,9 @@ export function createSimulator({ clock, seed, initialOptions, engineConfig }: S
     },
     getState: options.getState,
     getCommandLog: () => [...commandLog],
+    /** The dev entry calls this for each alert that the app sounds. */
+    logAlert: (alert: AlertName) => void alertLog.push({ timestampMs: clock.getWallMs(), alert }),
+    getAlertLog: () => [...alertLog],
     sendLine: (text: string) => activeRadio?.queueFrame(encodeLine(text)),
     sendBurst,
     skipAhead,

@@ -1,4 +1,4 @@
-import type { EngineWarning } from '../domain/warnings/engineWarnings';
+import type { WarningKind } from '../domain/warnings/warningEpisode';
 import { getGaugePositionPct, type GaugeRange } from '../domain/display/gaugeScales';
 import type { ChannelKey, EngineState } from '../domain/ecu/telemetry';
 import { formatInUnit } from '../domain/display/units';
@@ -33,6 +33,6 @@ export function useGaugePositionPct(channelKey: ChannelKey, range: GaugeRange): 
   });
 }
 
-export function useEngineWarnings(): EngineWarning[] {
+export function useEngineWarnings(): WarningKind[] {
   return useFocusedStore(useServices().warningMonitor.store, (state) => state.warnings);
 }

@@ -1,3 +1,4 @@
+import type { AlertPlayer } from './alertPlayer';
 import type { AppLifecycle } from './appLifecycle';
 import type { BackgroundTask } from './backgroundTask';
 import type { BluetoothAccess } from './bluetoothAccess';
@@ -14,6 +15,7 @@ export interface AppDependencies {
   bluetooth: BluetoothAccess;
   files: FileAccess;
   phone: Phone;
+  alertPlayer: AlertPlayer;
   clock: Clock;
   lifecycle: AppLifecycle;
   backgroundTask: BackgroundTask;

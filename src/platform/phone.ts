@@ -4,8 +4,7 @@ export interface BatteryStatus {
   isCharging: boolean;
 }
 
-/** `alert` is long enough to notice on a handlebar and works in the background. */
-export type HapticPattern = 'success' | 'rejection' | 'alert';
+export type HapticPattern = 'success' | 'rejection';
 
 export interface Phone {
   appVersion: string;

@@ -12,6 +12,7 @@ export function pickScreenServices(services: Services) {
   createWriteWorkflow.cache = new WeakMap();
   return {
     ...pick(services, [
+      'alerts',
       'bluetooth',
       'calibrationWizard',
       'clock',
@@ -38,6 +39,7 @@ export function pickScreenServices(services: Services) {
       'spoofWriter',
       'throttleSampler',
       'warningMonitor',
+      'warningSettings',
       'wideband',
     ]),
     createWriteWorkflow,

@@ -20,6 +20,7 @@ export interface PromptOptions extends ConfirmOptions {
   fieldLabel: string;
   initialText?: string;
   autoCapitalize?: 'characters';
+  inputMode?: 'numeric';
   parseText: (text: string) => InputResult<string>;
   /** The prompt stays open, with its text and the error, if this rejects. */
   submit: (value: string) => Promise<unknown>;

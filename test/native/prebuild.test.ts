@@ -43,7 +43,7 @@ describe('Android', () => {
     expect(missingResources).toEqual([]);
   });
 
-  test('a release has exactly these permissions, with no network or storage access', async () => {
+  test('a release has exactly these permissions, with no network, storage or microphone', async () => {
     const permissions = await getPermissions('release');
 
     const maxApiLevels = mapValues(permissions, (attributes) =>
@@ -58,6 +58,7 @@ describe('Android', () => {
       BLUETOOTH_SCAN: Infinity,
       FOREGROUND_SERVICE: Infinity,
       FOREGROUND_SERVICE_CONNECTED_DEVICE: Infinity,
+      MODIFY_AUDIO_SETTINGS: Infinity,
       POST_NOTIFICATIONS: Infinity,
       VIBRATE: Infinity,
       WAKE_LOCK: Infinity,
@@ -131,13 +132,13 @@ describe('iOS', () => {
     }
   });
 
-  test('bluetooth-central is the only background mode', () => {
+  test('the background modes are audio, for alerts, and bluetooth-central', () => {
     expect(readInfoPlist()).toContain(
-      '<key>UIBackgroundModes</key><array><string>bluetooth-central</string></array>',
+      '<key>UIBackgroundModes</key><array><string>audio</string><string>bluetooth-central</string></array>',
     );
   });
 
-  test('asks for Bluetooth with its own text, and for the local network only in development', () => {
+  test('asks for Bluetooth, for the local network only in development, and for no microphone', () => {
     expect(readInfoPlist().match(/NS\w+UsageDescription/g)).toEqual([
       'NSBluetoothAlwaysUsageDescription',
       'NSLocalNetworkUsageDescription',

@@ -40,6 +40,7 @@ export async function startApp(
     ...phone.adapters,
     transport: simulator.transport,
     bluetooth: simulator.bluetooth,
+    alertPlayer: { play: async (alert) => simulator.logAlert(alert) },
     clock: time.appClock,
     databaseFiles: storage.databaseFiles,
     openSqlConnection: storage.openConnection,
@@ -64,6 +65,7 @@ export async function startApp(
       await time.advance(1000);
       await time.waitFor(app.services.liveData.waitForEngineState());
     },
+    getAlertNames: () => simulator.getAlertLog().map(({ alert }) => alert),
     /** The `cmd` of each command that the controller has received. */
     getCommandNames: () => simulator.getCommandLog().map(({ frame }) => frame.cmd),
   };

@@ -7,9 +7,12 @@ export interface ReplayRow {
   readings: Omit<SensorReadings, 'batteryV'>;
 }
 
+/** The fault code that a controller sends for no reading. */
+const MISSING_RPM = 65_535;
+
 const logRowSchema = z.object({
   t_ms: z.number(),
-  rpm: z.number(),
+  rpm: z.number().nullable(),
   tps_pct: z.number().nullable(),
   afr: z.number().nullable(),
   clt_c: z.number().nullable(),
@@ -38,7 +41,13 @@ export function parseReplayCsv(text: string): ReplayRow[] {
     const tpsRaw = convertThrottleToRaw(row.tps_pct ?? 0);
     return {
       offsetMs: row.t_ms,
-      readings: { rpm: row.rpm, tpsRaw, afr: row.afr, coolantC: row.clt_c, intakeC: row.iat_c },
+      readings: {
+        rpm: row.rpm ?? MISSING_RPM,
+        tpsRaw,
+        afr: row.afr,
+        coolantC: row.clt_c,
+        intakeC: row.iat_c,
+      },
     };
   });
 }

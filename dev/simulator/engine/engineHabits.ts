@@ -16,8 +16,6 @@ export interface EngineHabits {
   afrStep: number;
 }
 
-export const MAX_SENSOR_DELAY_MS = 1000;
-
 export const NO_HABITS: EngineHabits = {
   hasClosedLoop: false,
   hasRevLimiter: false,

@@ -19,11 +19,12 @@ function getDefaultIdealAfr(throttlePct: number): number {
 const computeGaussian = (value: number, center: number, width: number) =>
   Math.exp(-(((value - center) / width) ** 2));
 
-/** On the factory map: about AFR 16 at light cruise, and 0.5 over the app's target under load. */
+/** On the factory map: about AFR 16 at light cruise, and 0.3 over the app's target under load. */
 function getDefaultRequiredTrim(rpm: number, throttlePct: number): number {
-  const midrange = Math.min(1, throttlePct / 50) * computeGaussian(rpm, 6300, 2700);
+  const load = Math.min(1, throttlePct / 50);
+  const midrange = computeGaussian(rpm, 6300, 2700);
   const cruise = computeGaussian(throttlePct, 10, 16) * computeGaussian(rpm, 3600, 1500);
-  return 4 + 10 * midrange + 7 * cruise - 4 * computeGaussian(rpm, 1250, 900);
+  return 4 + load * (10 * midrange - 2) + 7 * cruise - 4 * computeGaussian(rpm, 1250, 900);
 }
 
 /** The steady, open-loop AFR at a trim of 0. */

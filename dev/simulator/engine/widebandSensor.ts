@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
+import { MAX_SENSOR_DELAY_MS } from '../../../src/domain/engine/sensorDelay';
 import type { Random } from '../random';
-import { MAX_SENSOR_DELAY_MS, type EngineHabits } from './engineHabits';
+import type { EngineHabits } from './engineHabits';
 import { applyLag } from './firstOrderLag';
 import { STEP_MS } from './rider';
 

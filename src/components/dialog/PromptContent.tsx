@@ -44,6 +44,7 @@ export function PromptContent({ options, close }: PromptContentProps) {
         label={options.fieldLabel}
         autoFocus
         autoCapitalize={options.autoCapitalize}
+        inputMode={options.inputMode}
         selectTextOnFocus
         value={text}
         errorMessage={errorMessage}

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { SCREEN_PADDING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/metrics';
+import { WarningBanner } from '../feedback/WarningBanner';
 import { AppText } from '../text/AppText';
 import { IconButton } from '../controls/IconButton';
 
@@ -42,6 +43,7 @@ export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps
             {subtitle}
           </AppText>
         )}
+        <WarningBanner />
       </View>
       {headerRight}
     </View>
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: 8,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -25,6 +25,11 @@ export function createDeviceRepository({ read, write }: QueryRunner) {
           .onConflictDoUpdate({ target: devices.serial, set: device }),
       ),
 
+    saveHotLimit: (serial: string, hotLimitC: number) =>
+      write('devices', (orm) =>
+        orm.update(devices).set({ hotLimitC }).where(eq(devices.serial, serial)),
+      ),
+
     /** Gives `serial` to the rows that were stored under the BLE id `deviceId` alone. */
     async replacePlaceholderSerial(deviceId: string, serial: string) {
       const placeholder = getPlaceholderSerial(deviceId);

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { UnitPreferences } from '../preferences/preferences';
 import type { StoredTarget } from '../trimSuggestion/rowTargets';
 import type { Sample, Session } from './session';
 
@@ -9,6 +10,7 @@ export interface CondenserInputs {
   storedTargets: StoredTarget[];
   /** Null selects the default. */
   hotLimitC: number | null;
+  tempUnit: UnitPreferences['tempUnit'];
 }
 
 export interface SampleReducer<Result> {

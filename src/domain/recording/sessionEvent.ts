@@ -1,3 +1,4 @@
+import type { WarningEpisode } from '../warnings/warningEpisode';
 import type { Pull } from './pulls';
 import type { Sample } from './session';
 
@@ -6,10 +7,6 @@ interface EventInterval {
   endMs: number;
   /** The instant that represents the event, such as its worst sample. The charts open on it. */
   focusMs: number;
-}
-
-interface WarningEvent extends EventInterval {
-  kind: 'lean' | 'hot';
 }
 
 interface MarkerEvent extends EventInterval {
@@ -22,4 +19,4 @@ interface PullEvent extends EventInterval, Pull {
   kind: 'pull';
 }
 
-export type SessionEvent = WarningEvent | MarkerEvent | PullEvent;
+export type SessionEvent = WarningEpisode | MarkerEvent | PullEvent;

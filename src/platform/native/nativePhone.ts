@@ -2,12 +2,8 @@ import { nativeApplicationVersion } from 'expo-application';
 import { BatteryState, getPowerStateAsync } from 'expo-battery';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import noop from 'lodash/noop';
-import { Vibration } from 'react-native';
 import type { Phone } from '../phone';
 import { createScreenWakeLock } from './screenWakeLock';
-
-/** iOS ignores the duration and vibrates for about 400 ms. */
-const ALERT_DURATION_MS = 1200;
 
 /** `NOT_CHARGING` is a connected charger that battery protection has paused. */
 const PLUGGED_IN_STATES = [BatteryState.CHARGING, BatteryState.FULL, BatteryState.NOT_CHARGING];
@@ -31,9 +27,7 @@ export const nativePhone: Phone = {
   },
 
   playHaptic(pattern) {
-    // The iOS haptic engine is silent in the background.
-    if (pattern === 'alert') Vibration.vibrate(ALERT_DURATION_MS);
-    else notificationAsync(FEEDBACK_TYPES[pattern]).catch(noop);
+    notificationAsync(FEEDBACK_TYPES[pattern]).catch(noop);
   },
 
   keepScreenAwake: createScreenWakeLock(),

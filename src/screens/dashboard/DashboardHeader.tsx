@@ -3,18 +3,13 @@ import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
 import { RecordButton } from '../../components/recording/RecordButton';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { useEngineWarnings } from '../../hooks/useTelemetry';
 import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
 import { useDeviceSummary } from './useDeviceSummary';
 import { useInstalledMapName } from './useInstalledMapName';
-import { WarningBanner } from './WarningBanner';
 
-/** A warning replaces the controller's name, so that no instrument moves when it appears. */
-function TitleOrWarning() {
+function ControllerTitle() {
   const device = useDeviceSummary();
   const mapName = useInstalledMapName();
-  const warnings = useEngineWarnings();
-  if (warnings.length > 0) return <WarningBanner warnings={warnings} />;
   if (!device) return <ScreenHeader title="Dashboard" />;
   return (
     <ScreenHeader title={device.name} subtitle={mapName ?? `Firmware ${device.firmwareVersion}`} />
@@ -26,7 +21,7 @@ export function DashboardHeader() {
   return (
     <View style={styles.row}>
       <View style={styles.title}>
-        <TitleOrWarning />
+        <ControllerTitle />
       </View>
       <ConnectionBadge />
       {useIsLandscape() && (

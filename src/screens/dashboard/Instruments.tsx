@@ -4,6 +4,7 @@ import { RecordButton } from '../../components/recording/RecordButton';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { CheckNotice } from './CheckNotice';
+import { LeanProtectionNotice } from './LeanProtectionNotice';
 import { MixtureCard } from './MixtureCard';
 import { RpmGauge } from './RpmGauge';
 import { TemperatureTiles } from './TemperatureTiles';
@@ -22,6 +23,7 @@ export function Instruments({ availableHeight }: { availableHeight: number }) {
       <ConnectionNotice />
       <UnsupportedFirmwareNotice />
       <CheckNotice />
+      <LeanProtectionNotice />
       <RpmGauge />
     </>
   );

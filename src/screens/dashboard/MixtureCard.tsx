@@ -33,7 +33,7 @@ export function MixtureCard() {
       label={CHANNELS.afr.label}
       readout={<LiveValue testID="value-afr" channelKey="afr" style={styles.readout} />}
       unitText={useChannelUnit('afr').symbol}
-      style={useWarningStyle('leanUnderLoad')}
+      style={useWarningStyle('lean')}
     >
       <WidebandBadge />
       <MixtureScale />

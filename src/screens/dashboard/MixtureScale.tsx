@@ -2,12 +2,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import range from 'lodash/range';
 import { View } from 'react-native';
 import { AppText } from '../../components/text/AppText';
-import { LEAN_AFR } from '../../domain/warnings/engineWarnings';
 import { AFR_RANGE, getGaugePositionPct } from '../../domain/display/gaugeScales';
 import { useGaugePositionPct, useIsTelemetryStale, useTelemetry } from '../../hooks/useTelemetry';
 import { DARK_PALETTE } from '../../theme/palette';
 import { createThemedStyles, usePalette } from '../../theme/paletteContext';
 
+const LEAN_AFR = 15;
 const TRACK_HEIGHT = 12;
 const MARKER_SIZE = { width: 10, height: 26 };
 const LEAN_POSITION_PCT = getGaugePositionPct(LEAN_AFR, AFR_RANGE);

@@ -23,7 +23,7 @@ function TemperatureTile({ channelKey, testID, style }: TemperatureTileProps) {
 }
 
 export function TemperatureTiles() {
-  const coolantStyle = useWarningStyle('coolantHot');
+  const coolantStyle = useWarningStyle('hot');
   return (
     <EqualColumns>
       <TemperatureTile testID="value-coolant" channelKey="coolantC" style={coolantStyle} />

@@ -2,6 +2,7 @@ import { AppText } from '../../components/text/AppText';
 import { SectionCard } from '../../components/layout/SectionCard';
 import { SAMPLE_RATES_HZ } from '../../domain/preferences/preferences';
 import { PreferenceControl } from './PreferenceControl';
+import { WarningsCard } from './WarningsCard';
 
 export function PreferenceCards() {
   return (
@@ -43,6 +44,7 @@ export function PreferenceCards() {
           Readings saved each second. A ride keeps the rate that it started with.
         </AppText>
       </SectionCard>
+      <WarningsCard />
     </>
   );
 }

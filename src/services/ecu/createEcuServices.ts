@@ -11,7 +11,6 @@ import { startLinkLogging } from './linkLogging';
 import { createLiveData } from './liveData';
 import { createPoller } from './poller';
 import { createScanner } from './scanner';
-import { createWarningMonitor } from '../warnings/warningMonitor';
 import { createWidebandMonitor } from './widebandMonitor';
 
 /** The context, the link and the guards: what every feature's services are built on. */
@@ -44,9 +43,8 @@ export function createEcuServices(context: ServiceContext, preferences: Preferen
   const startPolling = createPoller(linkServices);
   const wideband = createWidebandMonitor({ ...linkServices, startPolling });
   const liveData = createLiveData({ ...linkServices, wideband });
-  const warningMonitor = createWarningMonitor({ ...context, liveData });
   const guards = createGuards({ connection, liveData, operationLock });
   startLinkLogging(linkServices);
 
-  return { ...linkServices, scanner, startPolling, wideband, liveData, warningMonitor, guards };
+  return { ...linkServices, scanner, startPolling, wideband, liveData, guards };
 }

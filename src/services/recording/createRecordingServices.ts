@@ -1,4 +1,5 @@
 import type { CoreServices } from '../createCoreServices';
+import { startDataLossAlert } from '../warnings/dataLossAlert';
 import { finalizeSession } from './finalizeSession';
 import { createRecorder } from './recorder';
 import { createSessionCache } from './sessionCache';
@@ -13,6 +14,7 @@ export async function createRecordingServices(services: CoreServices) {
 
   const sessionCache = createSessionCache(services);
   const recorder = createRecorder(services, sessionCache);
+  startDataLossAlert(services, recorder);
   const sessionLibrary = createSessionLibrary(services, recorder, sessionCache);
   return { recorder, sessionCache, sessionLibrary };
 }

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { Repositories } from '../../db/createRepositories';
 import { PULL_CONDENSER } from '../../domain/recording/pulls';
 import type { SessionEvent } from '../../domain/recording/sessionEvent';
+import { WARNING_CONDENSER } from '../../domain/warnings/warningDetector';
 import type { SessionCache } from './sessionCache';
 
 const MAX_MARKER_DISTANCE_MS = 1000;
@@ -14,6 +15,7 @@ export async function listSessionEvents(
 ): Promise<SessionEvent[]> {
   const pulls = await sessionCache.load(sessionId, PULL_CONDENSER);
   const events: SessionEvent[] = pulls.map((pull) => ({ kind: 'pull', ...pull }));
+  events.push(...(await sessionCache.load(sessionId, WARNING_CONDENSER)));
   for (const t of await sessionMarkers.listTimesMs(sessionId)) {
     const sample = await samples.findNearest(sessionId, t, MAX_MARKER_DISTANCE_MS);
     events.push({ kind: 'marker', startMs: t, endMs: t, focusMs: t, sample });

@@ -33,7 +33,7 @@ export interface Recorder {
 }
 
 export function createRecorder(services: CoreServices, sessionCache: SessionCache): Recorder {
-  const { backgroundTask, backgroundClock, backgroundErrors, phone, onDispose } = services;
+  const { backgroundTask, backgroundClock, backgroundErrors, alerts, onDispose } = services;
   const store = createRecordingStore();
   const transitionMutex = new Mutex();
   let activeSession: ActiveSession | null = null;
@@ -84,7 +84,7 @@ export function createRecorder(services: CoreServices, sessionCache: SessionCach
 
   function handleDeadline(reason: AutomaticStopReason) {
     endCapture(reason);
-    phone.playHaptic('alert');
+    alerts.sound('recordingStopped');
     queueSave();
   }
 

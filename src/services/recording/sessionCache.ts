@@ -59,7 +59,8 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
     const session = await getSession(repositories, sessionId);
     const storedTargets = await rowTargets.list(session.serial);
     const device = await devices.find(session.serial);
-    return { session, storedTargets, hotLimitC: device?.hotLimitC ?? null };
+    const { tempUnit } = await repositories.preferences.get();
+    return { session, storedTargets, hotLimitC: device?.hotLimitC ?? null, tempUnit };
   }
 
   async function findEntries(sessionId: string, entryNames: string[]) {

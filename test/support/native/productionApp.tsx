@@ -25,6 +25,8 @@ const IGNORED_WARNINGS = [
   '[Reanimated] scrollTo() is not supported with Jest',
 ];
 
+/** A copy, so that a test can suspend the app's timers alone. */
+const nativeClock = { ...systemClock };
 const consoleMessages: unknown[][] = [];
 
 /** Whatever a test does not take fails it. */
@@ -165,9 +167,9 @@ export async function launchProductionApp(
   const storage = await createTestStorage();
   prepareStorage?.(storage);
   jest.useFakeTimers();
-  const simulator = createSimulator({ clock: systemClock, seed: 1, initialOptions });
+  const simulator = createSimulator({ clock: nativeClock, seed: 1, initialOptions });
   installFakeExpoSqlite(storage);
-  const nativeModules = installFakeNativeModules(simulator, systemClock);
+  const nativeModules = installFakeNativeModules(simulator, nativeClock);
   await launchApp();
 
   return {

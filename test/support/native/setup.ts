@@ -13,6 +13,7 @@ NativeModules.BlePlx = {
 };
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-battery', () => ({
   ...jest.requireActual('expo-battery'),
   getPowerStateAsync: jest.fn(async () => ({ batteryLevel: 0.8, batteryState: 1 })),

@@ -72,6 +72,7 @@ export async function startServices({ time, simulator, transport, bluetooth }) {
     ...phone.adapters,
     transport,
     bluetooth,
+    alertPlayer: { play: async (alert) => simulator.logAlert(alert) },
     lifecycle: nativeAppLifecycle,
     clock: time.appClock,
     openSqlConnection: (await createTestStorage()).openConnection,

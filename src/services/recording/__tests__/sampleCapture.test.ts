@@ -129,7 +129,8 @@ describe.each([
     await time.advance(5000);
 
     expect((await readSession()).session).toMatchObject({ state: 'interrupted', sampleCount: 25 });
-    expect(phone.state).toMatchObject({ playedHaptics: ['alert'], isBackgroundTaskRunning: false });
+    expect(simulator.getAlertLog().at(-1)?.alert).toBe('recordingStopped');
+    expect(phone.state.isBackgroundTaskRunning).toBe(false);
     expect(await services.repositories.sessions.findUnseenStopReason()).toBe('linkLost');
     expect(services.operationLock.store.getState()).toBeNull();
   });
@@ -179,7 +180,7 @@ test('stops at 4 hours with timers frozen', async () => {
   const { session } = await readStoredSession(app, sessionId);
   expect(session).toMatchObject({ state: 'complete', sampleCount: 1440 });
   expect(await app.services.repositories.sessions.findUnseenStopReason()).toBe('timeLimit');
-  expect(app.phone.state.playedHaptics).toEqual(['alert']);
+  expect(app.getAlertNames()).toEqual(['recordingStopped']);
 });
 
 test('stores a null tpsPct while the throttle is uncalibrated', async () => {

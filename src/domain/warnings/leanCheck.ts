@@ -1,0 +1,79 @@
+import memoize from 'lodash/memoize';
+import round from 'lodash/round';
+import { createRevLimiterDetector } from '../engine/revLimiter';
+import type { StoredTarget } from '../trimSuggestion/rowTargets';
+import type { MixtureReading } from './delayEstimator';
+import { MAX_SAMPLE_INTERVAL_MS, type FaultCheck } from './episodeTracker';
+import { computeLeanLimits, MIN_PROTECTED_TPS_PCT } from './leanLimits';
+import { createLeanRun, HYSTERESIS_AFR, type LeanRun } from './leanRun';
+import { createSensorSettling } from './sensorSettling';
+
+/** A stopped or cranking engine pumps air, whatever the throttle. */
+const MIN_RUNNING_RPM = 500;
+/** Leaner readings count as this, so that one of them cannot dominate an average. */
+const MAX_COUNTED_AFR = 20;
+/** What one sample can add to a duration: the period at 2 Hz. */
+const MAX_COUNTED_INTERVAL_MS = 500;
+/** At a low sample rate, it can take `maxWaitMs` to see a limiter's oscillation. */
+const SUSPECTED_LIMITER = { maxRpmFactor: 1.035, maxWaitMs: 5000 };
+
+export function createLeanCheck(storedTargets: StoredTarget[]): FaultCheck {
+  const getLimits = memoize((tpsPct: number) => computeLeanLimits(storedTargets, tpsPct));
+  const settling = createSensorSettling();
+  const revLimiter = createRevLimiterDetector();
+  let previousMs = -Infinity;
+  let run: LeanRun | null = null;
+
+  const isUnderLoad = ({ rpm, tpsPct }: MixtureReading) =>
+    tpsPct >= MIN_PROTECTED_TPS_PCT && rpm >= MIN_RUNNING_RPM && !revLimiter.isAtLimit(rpm);
+
+  /** A limiter stops the RPM as the AFR turns lean; an engine that lacks fuel goes on pulling. */
+  function isLimiterSuspected({ start }: LeanRun, { t, rpm, afr }: MixtureReading) {
+    const { maxRpmFactor, maxWaitMs } = SUSPECTED_LIMITER;
+    const isRpmConstant = rpm < start.rpm * maxRpmFactor;
+    return isRpmConstant && t - start.t < maxWaitMs && revLimiter.isCutSuspected(rpm, afr);
+  }
+
+  return (sample, activeEpisode) => {
+    const { t, rpm, tpsPct } = sample;
+    const measuredAfr = sample.afr ?? sample.overRangeAfr;
+    revLimiter.add(sample);
+    if (rpm === null || tpsPct === null || !measuredAfr) return null;
+
+    const afr = Math.min(measuredAfr, MAX_COUNTED_AFR);
+    const reading = { t, rpm, tpsPct, afr };
+    const isAfterGap = t - previousMs > MAX_SAMPLE_INTERVAL_MS;
+    const intervalMs = isAfterGap ? 0 : Math.min(t - previousMs, MAX_COUNTED_INTERVAL_MS);
+    previousMs = t;
+    settling.add(reading, intervalMs);
+    if (!isUnderLoad(reading)) {
+      run = null;
+      return null;
+    }
+
+    const { targetAfr, limitAfr, dangerAfr } = getLimits(Math.round(tpsPct));
+    const isLean = afr > limitAfr - HYSTERESIS_AFR;
+    if (isAfterGap || run?.hasEnded()) run = null;
+    if (isLean) run ??= createLeanRun(reading, settling);
+    run?.add(afr, isLean, intervalMs);
+    if (!isLean || !run || settling.isFuelCutRecent() || isLimiterSuspected(run, reading))
+      return null;
+    // An engine that misfires makes its rider work the throttle, so the sensor never settles.
+    const isStillDangerous = activeEpisode?.severity === 'danger' && afr >= dangerAfr;
+    if (!isStillDangerous && !run.isConfirmed(limitAfr, activeEpisode !== null)) return null;
+
+    const averageAfr = run.getAverageAfr();
+    return {
+      kind: 'lean',
+      startMs: run.start.t,
+      endMs: t,
+      severity: averageAfr >= dangerAfr ? 'danger' : 'caution',
+      excess: round(averageAfr - targetAfr, 2),
+      focusMs: t,
+      rpm,
+      tpsPct,
+      afr: sample.afr,
+      targetAfr,
+    };
+  };
+}

@@ -23,7 +23,7 @@ export const CHANNELS: Record<ChannelKey, Channel> = {
   rpm: { label: 'RPM', icon: 'tachometer-alt', tone: 'accent', getUnit: () => RPM_UNIT },
   tpsPct: { label: 'Throttle', icon: 'sliders-h', tone: 'live', getUnit: () => PERCENT_UNIT },
   afr: {
-    label: 'Air-fuel ratio',
+    label: 'Mixture',
     icon: 'burn',
     tone: 'warning',
     getUnit: ({ afrMode }) => MIXTURE_UNITS[afrMode],

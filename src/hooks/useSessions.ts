@@ -1,5 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useServices } from './useServices';
 
 const SESSION_PAGE_SIZE = 30;
@@ -24,27 +23,4 @@ export function useSession(sessionId: string) {
     queryKey: ['sessions', sessionId],
     queryFn: () => sessionLibrary.find(sessionId),
   });
-}
-
-export function useSessionSummary(sessionId: string) {
-  const { sessionLibrary } = useServices();
-  return useQuery({
-    queryKey: ['sessions', sessionId, 'summary'],
-    queryFn: () => sessionLibrary.getSummary(sessionId),
-  });
-}
-
-/** The sample at `timeMs`. One lookup runs at a time, so a fast drag leaves no backlog. */
-export function useSampleAt(sessionId: string, timeMs: number) {
-  const { sessionLibrary } = useServices();
-  const [lookupTimeMs, setLookupTimeMs] = useState(timeMs);
-  const query = useQuery({
-    // An ended ride's samples never change, so the key avoids the entity that each flush invalidates.
-    queryKey: ['sessions', sessionId, 'sampleAt', lookupTimeMs],
-    queryFn: () => sessionLibrary.findSampleAt(sessionId, lookupTimeMs),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
-  if (!query.isFetching && lookupTimeMs !== timeMs) setLookupTimeMs(timeMs);
-  return query;
 }

@@ -34,6 +34,7 @@ export function pickScreenServices(services: Services) {
       'recorder',
       'sessionTuner',
       'scanner',
+      'sessionCharts',
       'sessionLibrary',
       'settings',
       'spoofWriter',
@@ -49,5 +50,6 @@ export function pickScreenServices(services: Services) {
     controllerMap: pick(services.controllerMap, ['store']),
     guards: pick(services.guards, ['getBlockReason', 'onInputChange']),
     operationLock: pick(services.operationLock, ['store']),
+    sessionCache: pick(services.sessionCache, ['progressStore']),
   };
 }

@@ -99,7 +99,8 @@ async function tourSessions({ app, page, auditScreen }: TourContext) {
   await app.tapElement('nav-sessions');
   await auditScreen('WWW');
   await app.tapElement('session-row');
-  await auditScreen('Mixture');
+  await auditScreen('Show in map');
+  await app.tapButton('More');
   await app.tapButton('Delete');
   await auditScreen('Delete this ride?');
   await app.tapButton('Cancel');

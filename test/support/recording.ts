@@ -31,3 +31,26 @@ export async function recordSession(app: TestApp, task: () => unknown) {
   await app.services.recorder.stop();
   return readStoredSession(app, sessionId);
 }
+
+/** Stores an ended ride without caches, as an earlier release left it. Returns its id. */
+export async function insertSession(app: TestApp, samples: Sample[], changes = {}) {
+  const { createUuid, repositories } = app.services;
+  const id = createUuid();
+  await repositories.sessions.insert({
+    id,
+    name: 'Ride',
+    serial: 'serial',
+    deviceId: 'device',
+    startedAt: new Date(2027, 0, 7, 14, 32).toISOString(),
+    endedAt: new Date(2027, 0, 7, 14, 32, 0, samples.at(-1)?.t).toISOString(),
+    sampleRateHz: 20,
+    sampleCount: 0,
+    state: 'complete',
+    trimTable: null,
+    tpsCalibration: null,
+    spoofSettings: null,
+    ...changes,
+  });
+  await repositories.samples.append(id, samples);
+  return id;
+}

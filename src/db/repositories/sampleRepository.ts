@@ -1,4 +1,16 @@
-import { and, desc, eq, getTableColumns, gt, lte, max, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  lt,
+  lte,
+  max,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import minBy from 'lodash/minBy';
 import omit from 'lodash/omit';
@@ -9,6 +21,7 @@ import { samples, sessions } from '../schema';
 
 /** Bounds the memory of one read or write, and the time for which it holds the database. */
 export const SAMPLE_PAGE_SIZE = 2000;
+const NO_LIMIT = -1;
 
 /** Does not compile unless the table has a column for every field of `Sample`. */
 const ROW_COLUMNS: Record<keyof Sample, SQLiteColumn> = omit(getTableColumns(samples), 'sessionId');
@@ -79,6 +92,18 @@ export function createSampleRepository({ read, write }: QueryRunner) {
           Promise.resolve(page).then(onPage),
         ]);
       }
+    },
+
+    /** Inclusive, and in time order. The caller bounds the interval, since it is read at once. */
+    listBetween: (sessionId: string, startMs: number, endMs: number) =>
+      selectSamples(sessionId, between(t, startMs, endMs), NO_LIMIT),
+
+    /** The first sample after `timeMs`, or the last one before it. */
+    findAdjacent: async (sessionId: string, timeMs: number, direction: 1 | -1) => {
+      const [sample] = await (direction === 1
+        ? selectSamples(sessionId, gt(t, timeMs), 1)
+        : selectSamples(sessionId, lt(t, timeMs), 1, desc(t)));
+      return sample ?? null;
     },
 
     /** Null if no sample is within `maxDistanceMs` of `timeMs`. */

@@ -6,13 +6,9 @@ import { sessionCaches } from '../schema';
 export type CacheEntry = Omit<typeof sessionCaches.$inferSelect, 'sessionId'>;
 
 const { name } = sessionCaches;
-/** An entry's name up to any slash. */
-const CONDENSER_NAME = sql`substr(${name}, 1, instr(${name} || '/', '/') - 1)`;
 
 export const getPartEntryName = (condenserName: string, partName: string) =>
   `${condenserName}/${partName}`;
-
-const matchSession = (sessionId: string) => eq(sessionCaches.sessionId, sessionId);
 
 export function createSessionCacheRepository({ read, write }: QueryRunner) {
   return {
@@ -21,17 +17,18 @@ export function createSessionCacheRepository({ read, write }: QueryRunner) {
         orm
           .select()
           .from(sessionCaches)
-          .where(and(matchSession(sessionId), inArray(name, entryNames))),
+          .where(and(eq(sessionCaches.sessionId, sessionId), inArray(name, entryNames))),
       ),
 
-    /** Replaces the results and all the parts of the condensers that `entries` come from. */
-    replace: (sessionId: string, entries: CacheEntry[]) =>
-      write('sessionCaches', async (orm) => {
-        const entryNames = entries.map((entry) => entry.name);
-        await orm
-          .delete(sessionCaches)
-          .where(and(matchSession(sessionId), inArray(CONDENSER_NAME, entryNames)));
-        await orm.insert(sessionCaches).values(entries.map((entry) => ({ ...entry, sessionId })));
-      }),
+    save: (sessionId: string, entries: CacheEntry[]) =>
+      write('sessionCaches', (orm) =>
+        orm
+          .insert(sessionCaches)
+          .values(entries.map((entry) => ({ ...entry, sessionId })))
+          .onConflictDoUpdate({
+            target: [sessionCaches.sessionId, name],
+            set: { inputKey: sql`excluded.input_key`, content: sql`excluded.content` },
+          }),
+      ),
   };
 }

@@ -16,7 +16,7 @@ export interface CondenserInputs {
 export interface SampleReducer<Result> {
   /** Receives every sample of a session, in time order. */
   add: (sample: Sample) => void;
-  /** Called once, after the last sample. The result must survive a round trip through JSON. */
+  /** Called once, after the last sample. The result is stored as JSON, and must not be null. */
   finish: () => Result;
 }
 

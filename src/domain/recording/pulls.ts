@@ -18,6 +18,8 @@ const MIN_RPM_GAIN = 750;
 const GEAR_CHANGE_RPM_FRACTION = 0.92;
 /** An opening throttle or a gear change reads lean for this long, whatever the map. */
 const SETTLING_MS = 300;
+/** A smaller rise above the highest RPM can be noise at a rev limiter. */
+const MIN_RISE_RPM = 40;
 const CURVE_STEP_RPM = 250;
 /** The pulls with the largest RPM gain are kept. */
 const MAX_PULL_COUNT = 20;
@@ -90,7 +92,7 @@ function createPullDetector(): SampleReducer<Pull[]> {
       candidate ??= { start: point, peak: point, readings: [] };
 
       // A rev limiter reads lean, so only readings at a rising RPM count.
-      if (point.rpm <= candidate.peak.rpm) return;
+      if (point.rpm < candidate.peak.rpm + MIN_RISE_RPM) return;
       candidate.peak = point;
       const reading = afr ?? overRangeAfr;
       if (reading && point.t - candidate.start.t >= SETTLING_MS) {

@@ -1,6 +1,6 @@
 import { formatCount, formatDateTime, formatDuration } from '../../utils/format';
 import type { SpoofSettings } from '../tps/spoofSettings';
-import type { SensorValues } from '../ecu/telemetry';
+import type { ChannelKey, SensorValues } from '../ecu/telemetry';
 import type { TpsRange } from '../tps/tpsCalibration';
 import type { TrimTable } from '../fuelMap/trimTable';
 
@@ -12,6 +12,11 @@ export const LINK_LOSS_TIMEOUT_MS = 30_000;
 export interface Sample extends SensorValues {
   /** Milliseconds from the start of the session. Strictly increasing. */
   t: number;
+}
+
+/** The value to show or export. A reading beyond the sensor's range counts as the AFR. */
+export function getChannelValue(sample: Sample, channelKey: ChannelKey): number | null {
+  return channelKey === 'afr' ? (sample.afr ?? sample.overRangeAfr ?? null) : sample[channelKey];
 }
 
 /** The controller's settings during a ride. Every field is null if they did not stay the same. */
@@ -53,11 +58,15 @@ export interface Session extends SessionHeader, ControllerSnapshot {}
 
 export type NewSession = Omit<Session, 'tableHash' | 'isDamaged'>;
 
+/** Null until the session has ended. */
+export function formatSessionDuration({ startedAt, endedAt }: SessionHeader) {
+  return endedAt === null ? null : formatDuration(Date.parse(endedAt) - Date.parse(startedAt));
+}
+
 /** Such as "22:34 · 20,317 samples". Null until the session has ended. */
-export function formatSessionSize({ startedAt, endedAt, sampleCount }: SessionHeader) {
-  if (endedAt === null) return null;
-  const durationMs = Date.parse(endedAt) - Date.parse(startedAt);
-  return `${formatDuration(durationMs)} · ${formatCount(sampleCount, 'sample')}`;
+export function formatSessionSize(session: SessionHeader) {
+  const durationText = formatSessionDuration(session);
+  return durationText && `${durationText} · ${formatCount(session.sampleCount, 'sample')}`;
 }
 
 /** The start time to show under the name; undefined if the name is that same text, as by default. */

@@ -1,63 +1,79 @@
 import { z } from 'zod';
-import type { Condenser } from './condenser';
-import type { Sample } from './session';
-import { CHANNEL_KEYS, type ChannelKey } from '../ecu/telemetry';
-import { createChannelSummarizer, type ChannelSummary } from './channelSummary';
+import { CHANNEL_KEYS } from '../ecu/telemetry';
+import { createMergeableBucket } from './charts/buckets';
+import { createFuelCutClassifier } from './charts/fuelCutClassifier';
+import { createTileWriter } from './charts/levels';
+import type { Condenser, EmitPart, SampleReducer } from './condenser';
 
-const BUCKET_DURATION_MS = 8000;
+const statisticsSchema = z.object({ min: z.number(), mean: z.number(), max: z.number() });
 
-/** Everything that the charts and statistics need. */
-export interface SessionSummary {
+const summarySchema = z.object({
+  /** The `t` of the first sample. */
+  firstSampleMs: z.number(),
   /** The `t` of the last sample. */
-  durationMs: number;
-  /** A channel that has no value in the whole ride is absent. */
-  channels: Partial<Record<ChannelKey, ChannelSummary>>;
-}
-
-function createSessionSummarizer() {
-  let durationMs = 0;
-  const summarizers = CHANNEL_KEYS.map((channelKey) => ({
-    channelKey,
-    ...createChannelSummarizer(BUCKET_DURATION_MS),
-  }));
-
-  function addSample(sample: Sample): void {
-    durationMs = sample.t;
-    for (const { channelKey, addValue } of summarizers) {
-      addValue(sample.t, sample[channelKey]);
-    }
-  }
-
-  function getSummary(): SessionSummary {
-    const channels: SessionSummary['channels'] = {};
-    for (const summarizer of summarizers) {
-      const channelSummary = summarizer.getSummary();
-      if (channelSummary) channels[summarizer.channelKey] = channelSummary;
-    }
-    return { durationMs, channels };
-  }
-
-  return { add: addSample, finish: getSummary };
-}
-
-const channelSchema = z.object({
-  min: z.number(),
-  max: z.number(),
-  mean: z.number(),
-  points: z.array(z.tuple([z.number(), z.number().nullable()])),
+  durationMs: z.number(),
+  /** Over every sample. A channel that has no value in the whole ride is absent. */
+  channels: z.partialRecord(z.enum(CHANNEL_KEYS), statisticsSchema),
+  /** The AFR of the running engine outside fuel cuts, which sets the chart's axis. */
+  fuelledAfr: statisticsSchema.optional(),
 });
 
+export type Statistics = z.infer<typeof statisticsSchema>;
+export type SessionSummary = z.infer<typeof summarySchema>;
+
+function createAccumulator() {
+  let min = Infinity;
+  let max = -Infinity;
+  let sum = 0;
+  let count = 0;
+  return {
+    addValue: (value: number | null) => {
+      if (value === null) return;
+      if (value < min) min = value;
+      if (value > max) max = value;
+      sum += value;
+      count++;
+    },
+    getStatistics: () => (count > 0 ? { min, mean: sum / count, max } : undefined),
+  };
+}
+
+function createSummarizer(emitPart: EmitPart): SampleReducer<SessionSummary> {
+  const accumulators = CHANNEL_KEYS.map((channelKey) => ({ channelKey, ...createAccumulator() }));
+  const fuelledAfr = createAccumulator();
+  const tileWriter = createTileWriter(emitPart);
+  let firstSampleMs: number | undefined;
+  let durationMs = 0;
+
+  const classifier = createFuelCutClassifier((sample, isInFuelCut) => {
+    if (!isInFuelCut && sample.rpm) fuelledAfr.addValue(sample.afr);
+    tileWriter.add(createMergeableBucket(sample, isInFuelCut));
+  });
+
+  return {
+    add(sample) {
+      firstSampleMs ??= sample.t;
+      durationMs = sample.t;
+      for (const { channelKey, addValue } of accumulators) addValue(sample[channelKey]);
+      classifier.add(sample);
+    },
+    finish() {
+      classifier.flush();
+      tileWriter.flush();
+      const channels: SessionSummary['channels'] = {};
+      for (const { channelKey, getStatistics } of accumulators) {
+        channels[channelKey] = getStatistics();
+      }
+      firstSampleMs ??= 0;
+      return { firstSampleMs, durationMs, channels, fuelledAfr: fuelledAfr.getStatistics() };
+    },
+  };
+}
+
+/** Its parts are the tiles of the charts' levels. */
 export const SUMMARY_CONDENSER: Condenser<SessionSummary> = {
   name: 'summary',
   getInputKey: () => [1],
-  schema: z.object({
-    durationMs: z.number(),
-    channels: z.partialRecord(z.enum(CHANNEL_KEYS), channelSchema),
-  }),
-  createReducer: createSessionSummarizer,
+  schema: summarySchema,
+  createReducer: (_inputs, emitPart) => createSummarizer(emitPart),
 };
-
-/** The first sample's position in the ride, from 0 to 1. Every sample has an RPM. */
-export function getFirstSampleFraction({ channels, durationMs }: SessionSummary): number {
-  return (channels.rpm?.points[0]?.[0] ?? 0) / Math.max(durationMs, 1);
-}

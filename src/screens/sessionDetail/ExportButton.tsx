@@ -1,28 +1,18 @@
-import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
-import { useAction } from '../../hooks/useAction';
-import { useServices } from '../../hooks/useServices';
+import type { SessionExport } from './useSessionExport';
 
-export function ExportButton({ sessionId }: { sessionId: string }) {
-  const { sessionLibrary } = useServices();
-  const [progressPct, setProgressPct] = useState(0);
-  const exportCsv = useAction(() =>
-    sessionLibrary.exportCsv(sessionId, setProgressPct).finally(() => setProgressPct(0)),
-  );
-
+/** Exports the CSV file, and shows the progress of an export in any format. */
+export function ExportButton({ run, isPending, progressPct }: SessionExport) {
   return (
-    <>
-      {progressPct > 0 && progressPct < 100 && (
-        <ProgressBar label="Writing the file" percent={progressPct} height={6} />
-      )}
-      <Button
-        variant="primary"
-        icon="share-square"
-        label="Export"
-        isBusy={exportCsv.isPending}
-        onPress={exportCsv.run}
-      />
-    </>
+    <Button
+      aria-label="Export"
+      label={isPending ? `${progressPct} %` : 'Export'}
+      isBusy={isPending}
+      style={styles.button}
+      onPress={() => run('csv')}
+    />
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 112 } });

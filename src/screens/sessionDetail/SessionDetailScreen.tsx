@@ -1,34 +1,55 @@
+import compact from 'lodash/compact';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
-import { formatSessionSubtitle, type Session } from '../../domain/recording/session';
+import { formatSessionDuration, type Session } from '../../domain/recording/session';
+import { useTableName } from '../../hooks/useMapLibrary';
 import { useRecording } from '../../hooks/useRecording';
 import { useSession } from '../../hooks/useSessions';
 import type { RouteProps } from '../../navigation/routes';
-import { SessionHeaderButtons } from './SessionHeaderButtons';
-import { SessionReview } from './SessionReview';
+import { SessionCharts } from './charts/SessionCharts';
+import { ExportButton } from './ExportButton';
+import { SessionMenuButton } from './SessionMenuButton';
+import { useSessionExport } from './useSessionExport';
 
-export function SessionDetailScreen({ route }: RouteProps<'SessionDetail'>) {
-  const { sessionId } = route.params;
-  const query = useSession(sessionId);
-  const isActive = useRecording((state) => state.sessionId === sessionId);
-
-  function renderContent(session: Session | null) {
-    if (!session) return <EmptyState icon="trash" {...RECORDING_MESSAGES.sessionDeleted} />;
-    if (isActive)
-      return <EmptyState icon="circle" tone="danger" {...RECORDING_MESSAGES.sessionActive} />;
-    return <SessionReview session={session} />;
-  }
+function SessionDetail({ session }: { session: Session }) {
+  const isActive = useRecording((state) => state.sessionId === session.id);
+  const tableName = useTableName(session.serial, session.tableHash);
+  const sessionExport = useSessionExport(session.id);
+  const facts = compact([
+    formatSessionDuration(session),
+    session.state === 'interrupted' && 'Interrupted',
+    session.isDamaged && 'Damaged',
+    tableName && `on ${tableName}`,
+  ]);
 
   return (
     <Screen
-      title={query.data?.name ?? 'Ride'}
-      subtitle={query.data ? formatSessionSubtitle(query.data) : undefined}
-      headerRight={query.data && <SessionHeaderButtons session={query.data} />}
+      title={session.name}
+      subtitle={facts.join(' · ') || undefined}
+      headerRight={
+        <SessionMenuButton session={session} tableName={tableName} onExport={sessionExport.run} />
+      }
       isScrollable={false}
     >
-      <QueryContent query={query}>{renderContent}</QueryContent>
+      {isActive ? (
+        <EmptyState icon="circle" tone="danger" {...RECORDING_MESSAGES.sessionActive} />
+      ) : (
+        <SessionCharts session={session} secondaryAction={<ExportButton {...sessionExport} />} />
+      )}
+    </Screen>
+  );
+}
+
+export function SessionDetailScreen({ route }: RouteProps<'SessionDetail'>) {
+  const query = useSession(route.params.sessionId);
+  if (query.data) return <SessionDetail key={query.data.id} session={query.data} />;
+  return (
+    <Screen title="Ride" isScrollable={false}>
+      <QueryContent query={query}>
+        {() => <EmptyState icon="trash" {...RECORDING_MESSAGES.sessionDeleted} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { FuelMap } from '../../domain/fuelMap/fuelMap';
+import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import { formatMapCsv, parseMapCsv } from '../../domain/mapCsv/mapCsv';
 import { normalizeName } from '../../domain/input/nameInput';
 import type { FileAccess } from '../../platform/fileAccess';
@@ -10,7 +11,7 @@ const MAX_FILE_KIB = 256;
 
 /** Moves maps between phones and spreadsheets as CSV grids. */
 export interface MapFiles {
-  exportMap: (fuelMap: FuelMap) => Promise<void>;
+  exportMap: (fuelMap: TrimTable & { name: string }) => Promise<void>;
   /** Adds the map in the file that the rider picks. Resolves to null if the rider cancels. */
   importMap: () => Promise<FuelMap | null>;
 }

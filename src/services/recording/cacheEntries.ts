@@ -1,18 +1,15 @@
-import attempt from 'lodash/attempt';
-import isError from 'lodash/isError';
 import type { z } from 'zod';
 import { getPartEntryName, type CacheEntry } from '../../db/repositories/sessionCacheRepository';
 import type { Condenser, CondenserInputs } from '../../domain/recording/condenser';
 import type { Sample } from '../../domain/recording/session';
+import { parseStoredJson } from '../../utils/storedJson';
 
 export const encodeInputKey = (condenser: Condenser<unknown>, inputs: CondenserInputs) =>
   JSON.stringify(condenser.getInputKey(inputs));
 
-/** Undefined if `entry` is missing or damaged. */
+/** Null if `entry` is missing or damaged. */
 export function decodeEntry<Value>(entry: CacheEntry | undefined, schema: z.ZodType<Value>) {
-  if (!entry) return undefined;
-  const value = attempt((): unknown => JSON.parse(entry.content));
-  return isError(value) ? undefined : schema.safeParse(value).data;
+  return entry ? parseStoredJson(schema, entry.content) : null;
 }
 
 /** Feeds one sequence of samples to several condensers, and encodes their results and parts. */
@@ -33,6 +30,8 @@ export function createEntryBuilder(condensers: Condenser<unknown>[], inputs: Con
     addSamples(samples: Sample[]) {
       for (const { add } of reducers) for (const sample of samples) add(sample);
     },
+    /** Removes and returns the parts that have been emitted so far. */
+    takeParts: () => entries.splice(0),
     finish(): CacheEntry[] {
       for (const { finish } of reducers) finish();
       return entries;

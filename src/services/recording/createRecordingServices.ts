@@ -3,6 +3,7 @@ import { startDataLossAlert } from '../warnings/dataLossAlert';
 import { finalizeSession } from './finalizeSession';
 import { createRecorder } from './recorder';
 import { createSessionCache } from './sessionCache';
+import { createSessionCharts } from './sessionCharts';
 import { createSessionLibrary } from './sessionLibrary';
 
 export async function createRecordingServices(services: CoreServices) {
@@ -16,5 +17,6 @@ export async function createRecordingServices(services: CoreServices) {
   const recorder = createRecorder(services, sessionCache);
   startDataLossAlert(services, recorder);
   const sessionLibrary = createSessionLibrary(services, recorder, sessionCache);
-  return { recorder, sessionCache, sessionLibrary };
+  const sessionCharts = createSessionCharts(services, sessionCache);
+  return { recorder, sessionCache, sessionCharts, sessionLibrary };
 }

@@ -47,7 +47,7 @@ export interface SessionCache {
   startLivePass: (sessionId: string) => LivePass;
 }
 
-export function createSessionCache({ clock, repositories }: ServiceContext): SessionCache {
+export function createSessionCache({ clock, logger, repositories }: ServiceContext): SessionCache {
   const { devices, rowTargets, samples, sessionCaches } = repositories;
   const progressStore = createStore<Partial<Record<string, number>>>(() => ({}));
   const getMutex = memoize<(sessionId: string) => Mutex>(() => new Mutex());
@@ -72,7 +72,7 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
   async function findResult<Result>(condenser: Condenser<Result>, inputs: CondenserInputs) {
     const [entry] = await findEntries(inputs.session.id, [condenser.name]);
     const isCurrent = entry?.inputKey === encodeInputKey(condenser, inputs);
-    return isCurrent ? decodeEntry(entry, condenser.schema) : undefined;
+    return isCurrent ? decodeEntry(entry, condenser.schema) : null;
   }
 
   async function saveEntries(sessionId: string, newEntries: CacheEntry[]) {
@@ -81,7 +81,7 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
       if (id === sessionId || !getMutex(id).isLocked()) unsavedEntries.delete(id);
     }
     await sessionCaches
-      .replace(sessionId, entries)
+      .save(sessionId, entries)
       .catch(() => unsavedEntries.set(sessionId, entries));
   }
 
@@ -90,7 +90,7 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
     const inputs = await loadInputs(sessionId);
     const condensers = [requested];
     for (const condenser of CONDENSERS.filter(({ name }) => name !== requested.name)) {
-      if ((await findResult(condenser, inputs)) === undefined) condensers.push(condenser);
+      if ((await findResult(condenser, inputs)) === null) condensers.push(condenser);
     }
 
     const builder = createEntryBuilder(condensers, inputs);
@@ -115,7 +115,7 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
   async function findOrRebuild<Value>(
     sessionId: string,
     condenser: Condenser<unknown>,
-    findValue: () => Promise<Value | undefined>,
+    findValue: () => Promise<Value | null>,
   ) {
     if (sessionId === activeSessionId) {
       throw new AppError(`session ${sessionId} is active`, RECORDING_MESSAGES.sessionActive);
@@ -124,7 +124,7 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
     const findAfterPass = async () => {
       for (let passCount = 0; ; passCount++) {
         const value = await findValue();
-        if (value !== undefined) return value;
+        if (value !== null) return value;
         if (passCount === MAX_PASS_COUNT) {
           throw new Error(`condenser ${condenser.name} gave no result that matches its schema`);
         }
@@ -150,7 +150,7 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
         const entryNames = partNames.map((partName) => getPartEntryName(condenser.name, partName));
         const entries = await findEntries(sessionId, entryNames);
         const parts = entries.map((entry) => decodeEntry(entry, schema));
-        return parts.every((part) => part !== undefined) ? parts : undefined;
+        return parts.every((part) => part !== null) ? parts : null;
       }),
 
     startLivePass(sessionId) {
@@ -163,7 +163,11 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
           try {
             builder ??= createEntryBuilder(CONDENSERS, await loadInputs(sessionId));
             builder.addSamples(newSamples);
-          } catch {
+            // Storing parts now keeps the memory and the time at Stop independent of the duration.
+            const parts = builder.takeParts();
+            if (parts.length > 0) await sessionCaches.save(sessionId, parts);
+          } catch (error) {
+            logger.logError('livePass.addSamples', error);
             builder = null;
           }
         },
@@ -171,7 +175,7 @@ export function createSessionCache({ clock, repositories }: ServiceContext): Ses
           activeSessionId = null;
           await getMutex(sessionId)
             .runExclusive(() => builder && saveEntries(sessionId, builder.finish()))
-            .catch(() => null);
+            .catch((error: unknown) => logger.logError('livePass.finish', error));
         },
       };
     },

@@ -1,9 +1,12 @@
 import mean from 'lodash/mean';
 import {
+  insertSession,
   recordSession,
   startAppBetweenFrames,
   startRecording,
 } from '../../../../test/support/recording';
+import { buildSamples } from '../../../../test/support/samples';
+import { startApp } from '../../../../test/support/testApp';
 
 const CSV_HEADER = 't_ms,rpm,tps_pct,afr,clt_c,iat_c';
 
@@ -85,7 +88,7 @@ test('finds the nearest stored sample, and none inside a gap', async () => {
 
   const samples = await Promise.all(
     [0, 49, 51, 4000, 8900].map((timeMs) =>
-      app.services.sessionLibrary.findSampleAt(session.id, timeMs),
+      app.services.sessionCharts.findSampleAt(session.id, timeMs),
     ),
   );
 
@@ -100,5 +103,59 @@ test('a ride without samples has an empty summary and exports the header', async
   await sessionLibrary.exportCsv(session.id, jest.fn());
 
   expect(app.phone.state.sharedFiles[0].text).toBe(`${CSV_HEADER}\n`);
-  expect(await sessionLibrary.getSummary(session.id)).toEqual({ durationMs: 0, channels: {} });
+  expect(await sessionLibrary.getSummary(session.id)).toEqual({
+    firstSampleMs: 0,
+    durationMs: 0,
+    channels: {},
+  });
+});
+
+test('the operating point of a sample precedes it by the sensor delay', async () => {
+  const app = await startApp();
+  const samples = buildSamples(2000, (t) => ({ rpm: 3000, tpsPct: t < 1000 ? 80 : 0 }));
+  const sessionId = await insertSession(app, samples);
+  const findTpsPct = async (t) =>
+    (await app.services.sessionCharts.findOperatingPoint(sessionId, samples[t / 50])).tpsPct;
+
+  expect(await Promise.all([0, 1200, 1250].map(findTpsPct))).toEqual([80, 80, 0]);
+});
+
+test('exports MSL with seconds, targets, the applied trim and markers', async () => {
+  const app = await startApp();
+  const { repositories, sessionLibrary } = app.services;
+  const changesByTime = { 50: { tpsPct: 100, afr: null, overRangeAfr: 30 }, 100: { tpsPct: null } };
+  const sessionId = await insertSession(
+    app,
+    buildSamples(150, (t) => changesByTime[t]),
+    {
+      name: 'Hill "road"',
+      trimTable: {
+        rpmBreakpoints: [3000, 5000],
+        tpsBreakpoints: [0, 100],
+        cells: [
+          [0, 2],
+          [10, 15],
+        ],
+      },
+    },
+  );
+  await repositories.rowTargets.save('serial', [{ tpsPct: 100, afr: 12.6, isEnabled: true }]);
+  for (const t of [50, 4000]) await repositories.sessionMarkers.insert(sessionId, t);
+
+  await sessionLibrary.exportMsl(sessionId, jest.fn());
+
+  const [{ fileName, text }] = app.phone.state.sharedFiles;
+  expect(fileName).toMatch(/^Hill.*\.msl$/);
+  expect(text.replaceAll('\t', '|').split('\n')).toEqual([
+    '"Mainjet: Hill road"',
+    '"Capture Date: 7 Jan 2027, 14:32"',
+    'Time|RPM|TPS|AFR|AFR Target|Map Trim|CLT|IAT|Battery V',
+    's|rpm|%|AFR|AFR|%|°C|°C|V',
+    '0|4000|20|13.5|13.7|3.3|85|30|13.8',
+    '0.05|4000|100|30|12.6|12.5|85|30|13.8',
+    'MARK 001 - Manual - 0:00.05',
+    '0.1|4000||13.5|||85|30|13.8',
+    'MARK 002 - Manual - 0:04.00',
+    '',
+  ]);
 });

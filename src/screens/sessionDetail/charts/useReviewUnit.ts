@@ -1,6 +1,6 @@
-import type { ChannelKey } from '../../domain/ecu/telemetry';
-import type { DisplayUnit } from '../../domain/display/units';
-import { useChannelUnit } from '../../hooks/usePreferences';
+import type { ChannelKey } from '../../../domain/ecu/telemetry';
+import type { DisplayUnit } from '../../../domain/display/units';
+import { useChannelUnit } from '../../../hooks/usePreferences';
 
 /** A ride is studied rather than glanced at, so it gets one more decimal than the live readouts. */
 export function useReviewUnit(channelKey: ChannelKey): DisplayUnit {

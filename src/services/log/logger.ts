@@ -14,6 +14,7 @@ export interface Logger {
 /** Exceeds the interval of a poll whose every attempt times out. */
 const MAX_SERIES_GAP_MS = 10_000;
 const LINES_PER_SERIES = 3;
+const MAX_SERIES_COUNT = 50;
 
 /** The occurrences of one message that are less than `MAX_SERIES_GAP_MS` apart. */
 interface Series {
@@ -47,7 +48,9 @@ export function createLogger(clock: Clock, appendLine: (line: string) => void) {
         appendLine(`${dateTime} ${message} (${formatRepeats(series)})`);
         Object.assign(series, NO_REPEATS);
       }
-      if (hasEnded(series)) seriesByMessage.delete(message);
+      if (hasEnded(series) || seriesByMessage.size > MAX_SERIES_COUNT) {
+        seriesByMessage.delete(message);
+      }
     }
   }
 

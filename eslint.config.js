@@ -74,6 +74,23 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['src/{navigation,screens,components,hooks}/**/*.{ts,tsx}'],
+    // The guard is mounted above the services, and changes only at a tap.
+    ignores: ['src/hooks/useStore.ts', 'src/components/controls/DoubleTapGuard.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...Object.entries({ zustand: 'useStore', react: 'useSyncExternalStore' }).map(
+          ([name, hookName]) => ({
+            name,
+            importNames: [hookName],
+            message: 'It renders in the background. Use hooks/useStore.',
+          }),
+        ),
+      ],
+    },
+  },
+  {
     files: ['src/{services,store,db,domain,utils}/**/*.ts', 'src/platform/*.ts'],
     rules: {
       'no-restricted-imports': [

@@ -41,7 +41,7 @@ export function FailureLayout({ error, actionFailure, onRetry, children }: Failu
             numberOfLines={3}
             style={styles.cause}
           >
-            {String(listCauseChain(error).at(-1))}
+            {String(listCauseChain(error).at(-1)).replace(/^(Error: )+/, '')}
           </AppText>
         </EmptyState>
         <View style={styles.actions}>

@@ -40,8 +40,7 @@ export function DataCard() {
   return (
     <SectionCard title="Your data">
       <AppText variant="caption" tone="secondary">
-        Rides, maps and settings are stored only on this phone. So is a log of connections and
-        errors, which you can export to get help with a problem.
+        Rides, maps, settings and a log of connections and errors are stored only on this phone.
       </AppText>
       <Button
         isCompact

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { Keyboard } from 'react-native';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import {
@@ -15,6 +14,7 @@ import { useSpoofSettings } from '../../hooks/useControllerSettings';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
 
 const CONFIRMATION_TITLES = {
   running: 'Write with the engine running?',

@@ -1,4 +1,5 @@
-import { measureFrameStep, type FrameTiming } from '../recording/frameStep';
+import { createFrameClock } from '../recording/frameClock';
+import type { FrameStep, FrameTiming } from '../recording/frameStep';
 
 /** A longer pause is a gap in the data, and not a delayed burst. */
 const MAX_BACKLOG_MS = 3000;
@@ -10,17 +11,13 @@ const PERIOD_WINDOW_FRAME_COUNT = 100;
  * arrive in a burst are spread over the pause before it, at about their usual period.
  */
 export function createFrameTimeline(): (frame: FrameTiming) => number {
-  let previousFrame: FrameTiming | undefined;
+  let addFrame: ((frame: FrameTiming) => void) | undefined;
   let timeMs = 0;
   let backlogMs = 0;
   let periodMs = 0;
   let stepCount = 0;
 
-  return (frame) => {
-    const step = previousFrame && measureFrameStep(previousFrame, frame);
-    previousFrame = frame;
-    if (!step) return timeMs;
-
+  function advanceTime(_frame: FrameTiming, step: FrameStep) {
     if (step.durationMs < MAX_BACKLOG_MS) {
       stepCount = Math.min(stepCount + 1, PERIOD_WINDOW_FRAME_COUNT);
       periodMs += (step.durationMs - periodMs) / stepCount;
@@ -30,6 +27,11 @@ export function createFrameTimeline(): (frame: FrameTiming) => number {
     const advanceMs = canBeBurst ? Math.min(backlogMs, CATCH_UP_FACTOR * periodMs) : backlogMs;
     backlogMs -= advanceMs;
     timeMs += advanceMs;
+  }
+
+  return (frame) => {
+    addFrame?.(frame);
+    addFrame ??= createFrameClock(frame, advanceTime).add;
     return timeMs;
   };
 }

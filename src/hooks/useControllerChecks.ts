@@ -16,7 +16,7 @@ export function useControllerChecks(isSubscribed = true): ControllerCheck[] | nu
   );
   const { data } = useQuery({
     queryKey: ['writeLog', 'fuelMaps', 'checks', serial],
-    queryFn: async () => (serial === null ? [] : controllerChecks.list(serial)),
+    queryFn: () => controllerChecks.list(serial),
     subscribed: isSubscribed && !isWriting,
   });
   return data ?? null;

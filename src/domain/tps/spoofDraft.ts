@@ -26,7 +26,7 @@ export interface SpoofDraft {
   rows: CorrectionDraft[];
 }
 
-export interface ParsedCorrection {
+interface ParsedCorrection {
   rpm: InputResult<number>;
   offsetPct: InputResult<number>;
 }
@@ -34,6 +34,8 @@ export interface ParsedCorrection {
 export interface ParsedSpoofDraft {
   throttleCap: InputResult<number>;
   rows: ParsedCorrection[];
+  /** The element of `rows` with the form's first error, unless that is in the throttle cap. */
+  firstErrorRow: ParsedCorrection | undefined;
   /** With its rows sorted by RPM. Null if any field is invalid. */
   settings: SpoofSettings | null;
 }
@@ -93,7 +95,10 @@ export function parseSpoofDraft(draft: SpoofDraft): ParsedSpoofDraft {
     throttleCap.isValid && rpmCorrection.length === rows.length
       ? { enabled: draft.enabled, throttleCap: throttleCap.value, rpmCorrection }
       : null;
-  return { throttleCap, rows, settings };
+  const firstErrorRow = throttleCap.isValid
+    ? rows.find(({ rpm, offsetPct }) => !rpm.isValid || !offsetPct.isValid)
+    : undefined;
+  return { throttleCap, rows, firstErrorRow, settings };
 }
 
 /** Compares values, so "1,5" is no change from 1.5. */

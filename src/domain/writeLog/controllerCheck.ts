@@ -39,7 +39,7 @@ export function describeUnverifiedWrite(entry: WriteLogEntry): string {
   if (subject === 'map' || origin === 'read') return 'The last write was not verified.';
   if (outcome === 'corrupted') {
     const change = describeSettingChange(subject, valueAfter, valueReadBack);
-    return `The controller stored the write wrongly: ${change}.`;
+    return `Sent and stored values differ: ${change}.`;
   }
   return outcome === 'pending'
     ? 'The controller may hold the old or the new values. Mainjet checks when it next connects.'
@@ -61,5 +61,5 @@ export function describeMapChange(
     return `A map with other breakpoints has replaced ${oldName}.`;
   }
   const cellCount = listTrimChanges(oldTable.cells, newTable.cells).length;
-  return `The map differs from ${oldName} in ${formatCount(cellCount, 'cell')}.`;
+  return `${formatCount(cellCount, 'cell')} ${cellCount === 1 ? 'differs' : 'differ'} from ${oldName}.`;
 }

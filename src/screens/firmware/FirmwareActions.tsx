@@ -2,6 +2,7 @@ import { Button } from '../../components/controls/Button';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { isJobCancellable } from '../../domain/firmware/firmwareJob';
 import { useAction } from '../../hooks/useAction';
+import { useControllerChecks } from '../../hooks/useControllerChecks';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFirmware } from './useFirmware';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -15,6 +16,7 @@ export function FirmwareActions() {
   const hasImage = useFirmware(({ selection }) => selection?.image !== undefined);
   const jobState = useFirmware(({ job }) => job?.state);
   const canCancel = useFirmware(({ job }) => isJobCancellable(job));
+  const hasChecks = Boolean(useControllerChecks()?.length);
   const hasFailed = jobState === 'failed';
 
   const chooseFile = useAction(firmwareUpdater.chooseFile);
@@ -24,7 +26,7 @@ export function FirmwareActions() {
   });
 
   if (jobState === 'done') {
-    return <Button label="Done" variant="primary" onPress={goBack} />;
+    return <Button label="Done" variant={hasChecks ? 'secondary' : 'primary'} onPress={goBack} />;
   }
   if (canCancel) return <Button label="Cancel" onPress={firmwareUpdater.cancelUpdate} />;
   if (jobState && !hasFailed) return null;

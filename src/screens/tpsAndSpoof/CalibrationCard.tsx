@@ -74,9 +74,11 @@ export function CalibrationCard({ children }: { children: ReactNode }) {
           <RawThrottleStat />
         )}
         {range && (
-          <CountsStat testID="calibration-closed" label="Closed" counts={range.closedRaw} />
+          <View style={styles.range}>
+            <CountsStat testID="calibration-closed" label="Closed" counts={range.closedRaw} />
+            <CountsStat testID="calibration-open" label="Open" counts={range.openRaw} />
+          </View>
         )}
-        {range && <CountsStat testID="calibration-open" label="Open" counts={range.openRaw} />}
       </View>
       {hasCalibration && <LiveBar channelKey="tpsPct" range={THROTTLE_RANGE} />}
       <AppText variant="caption" tone="secondary">
@@ -89,5 +91,6 @@ export function CalibrationCard({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  range: { flex: 2, minWidth: 150, flexDirection: 'row', gap: 6 },
   stat: { flex: 1, minWidth: 72 },
 });

@@ -26,9 +26,6 @@ interface CorrectionTableProps {
 export function CorrectionTable(props: CorrectionTableProps) {
   const { rows, parsedDraft, submitCount, shouldFlagEmptyFields, editDraft } = props;
   const styles = useStyles();
-  const firstErrorRow =
-    parsedDraft.throttleCap.isValid &&
-    parsedDraft.rows.find(({ rpm, offsetPct }) => !rpm.isValid || !offsetPct.isValid);
 
   const getErrorMessage = (text: string, { message }: InputResult<number>) =>
     shouldFlagEmptyFields || !isBlankNumberInput(text) ? message : undefined;
@@ -43,7 +40,7 @@ export function CorrectionTable(props: CorrectionTableProps) {
         rpmError={getErrorMessage(row.rpmText, parsedRow.rpm)}
         offsetError={getErrorMessage(row.offsetText, parsedRow.offsetPct)}
         submitCount={submitCount}
-        hasFirstError={parsedRow === firstErrorRow}
+        hasFirstError={parsedRow === parsedDraft.firstErrorRow}
         editDraft={editDraft}
       />
     );

@@ -8,11 +8,13 @@ import {
   sortRows,
   type SpoofDraft,
 } from '../../domain/tps/spoofDraft';
+import type { ControllerCheck } from '../../domain/writeLog/controllerCheck';
 import { useAction } from '../../hooks/useAction';
 import { useControllerChecks } from '../../hooks/useControllerChecks';
 import { useSpoofSettings } from '../../hooks/useControllerSettings';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 
@@ -29,14 +31,17 @@ const UNVERIFIED_LEAVE_DIALOG = {
   cancelLabel: 'Stay',
 };
 
+const isSpoofCheck = ({ subject }: ControllerCheck) => subject === 'spoof';
+
 export type SpoofForm = ReturnType<typeof useSpoofForm>;
 
 /** The form follows the controller until the first edit. From then on only the rider changes it. */
 export function useSpoofForm() {
-  const { spoofWriter, phone } = useServices();
+  const { spoofWriter, controllerChecks, phone } = useServices();
+  const serial = usePreferences(({ linkedSerial }) => linkedSerial);
   const dialogs = useDialogs();
   const settings = useSpoofSettings();
-  const check = useControllerChecks()?.find(({ subject }) => subject === 'spoof');
+  const check = useControllerChecks()?.find(isSpoofCheck);
   const writeState = useStore(spoofWriter.store);
   const [editedDraft, setEditedDraft] = useState<SpoofDraft | null>(null);
   const [wasSubmitRejected, setWasSubmitRejected] = useState(false);
@@ -88,7 +93,9 @@ export function useSpoofForm() {
       dialogs.showMessage(BLOCK_MESSAGES.operationActive);
       return false;
     }
-    if (check?.kind === 'unverified') return dialogs.confirm(UNVERIFIED_LEAVE_DIALOG);
+    // `check` may still be loading directly after a write.
+    const currentCheck = (await controllerChecks.list(serial)).find(isSpoofCheck);
+    if (currentCheck?.kind === 'unverified') return dialogs.confirm(UNVERIFIED_LEAVE_DIALOG);
     return dialogs.confirmDiscard('Your spoof changes have not been written to the controller.');
   });
 

@@ -21,7 +21,11 @@ export function WizardActions({ stepName, writeStatus, isPaused }: WizardActions
   const writeCalibration = useAction(calibrationWizard.write);
   const isWriting = writeStatus === 'writing';
 
-  const captureProps = { label: 'Capture', onPress: captureReading.run };
+  const captureProps = {
+    label: 'Capture',
+    isBusy: captureReading.isPending,
+    onPress: captureReading.run,
+  };
   const propsByStep: Record<CalibrationStep['name'], ButtonProps> = {
     closed: captureProps,
     open: captureProps,

@@ -24,7 +24,7 @@ interface SettingRewrite {
 /** What a rider has to check before riding, and the ways to resolve it. */
 export interface ControllerChecks {
   /** Unverified writes first. */
-  list: (serial: string) => Promise<ControllerCheck[]>;
+  list: (serial: string | null) => Promise<ControllerCheck[]>;
   /** Accepts the value that the controller came back with. An unverified write stays listed. */
   acceptChange: (target: WriteTarget) => Promise<unknown>;
   /** Needs a stopped engine. Resolves to the failure, if any. Rejects only if nothing was sent. */
@@ -45,6 +45,7 @@ export function createControllerChecks(services: CoreServices): ControllerChecks
     acceptChange: repositories.writeLog.markSeen,
 
     async list(serial) {
+      if (serial === null) return [];
       const checks = await Promise.all(
         SUBJECTS.map((subject) => findControllerCheck(services, { serial, subject })),
       );

@@ -1,5 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
-import { describeSettingChange, parseSetting } from '../../domain/tps/settingValues';
+import {
+  describeSetting,
+  describeSettingChange,
+  parseSetting,
+} from '../../domain/tps/settingValues';
 import { isCalibrated } from '../../domain/tps/tpsCalibration';
 import {
   describeMapChange,
@@ -27,8 +31,11 @@ export async function findControllerCheck(
   const keepIfWritable = async (value: string | null) => ((await isWritable(value)) ? value : null);
 
   async function describeChange(oldValue: string, newValue: string | null) {
-    if (subject !== 'map')
-      return `${upperFirst(describeSettingChange(subject, oldValue, newValue))}.`;
+    if (subject !== 'map') {
+      return newValue === null
+        ? `It was erased. Before: ${describeSetting(subject, oldValue)}.`
+        : `${upperFirst(describeSettingChange(subject, oldValue, newValue))}.`;
+    }
     const label = await repositories.mapVersions.findLabel(serial, oldValue);
     const oldName = label ? `“${label.mapName}”` : 'the earlier map';
     return describeMapChange(await findTable(oldValue), await findTable(newValue), oldName);

@@ -101,7 +101,7 @@ describe('a controller that comes back changed', () => {
     expect(await listChecks(app)).toMatchObject([
       {
         kind: 'changed',
-        detail: 'The map differs from “Original” in 1 cell.',
+        detail: '1 cell differs from “Original”.',
         restoreValue: hashTrimTable(FACTORY_TABLE),
       },
     ]);

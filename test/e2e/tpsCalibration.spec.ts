@@ -85,7 +85,7 @@ test('says when the throttle is moving or the data is stale', async ({ app, page
 test('never asks for full throttle while the engine runs or the link is down', async ({ app }) => {
   async function checkPauseAndResume(runningText: string, disconnectedText: string) {
     await app.setOptions({ sensorOverrides: { rpm: 1300 } });
-    await expect(app.getText(/^Engine running$/)).toBeVisible();
+    await expect(app.getText(/^Engine on$/)).toBeVisible();
     await expect(app.getText(runningText)).toBeVisible();
     await expect(app.getText(FULL_THROTTLE_REQUEST)).toHaveCount(0);
 

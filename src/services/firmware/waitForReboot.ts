@@ -6,7 +6,7 @@ import type { EcuServices } from '../ecu/createEcuServices';
 const FRAME_TIMEOUT_MS = 10_000;
 const CHECK_INTERVAL_MS = 100;
 
-/** Resolves to the controller on its next connection, or to null on timeout or abort. */
+/** Resolves to the controller on its next connection; to null on timeout, abort or a change of device. */
 export async function waitForReboot(
   { link, connection, clock }: EcuServices,
   previous: ConnectedController,
@@ -22,12 +22,11 @@ export async function waitForReboot(
       const { controller, deviceId, failureCode } = connection.store.getState();
       const isSameConnection = controller?.connectionNumber === previous.connectionNumber;
       if (controller?.deviceId === previous.deviceId && !isSameConnection) return controller;
-      if (getAgeMs(clock, startedAt) >= timeoutMs) break;
+      if (deviceId !== previous.deviceId || getAgeMs(clock, startedAt) >= timeoutMs) break;
 
       if (isSameConnection && getAgeMs(clock, lastFrameAt) >= FRAME_TIMEOUT_MS) link.reportDrop();
       // The connection manager's own attempts end before `timeoutMs`.
-      if (failureCode === 'connectionFailed' && deviceId === previous.deviceId)
-        connection.reconnect();
+      if (failureCode === 'connectionFailed') connection.reconnect();
       await sleep(clock, CHECK_INTERVAL_MS, signal);
     }
     return null;

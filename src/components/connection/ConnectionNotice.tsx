@@ -7,27 +7,30 @@ import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
 import { TransportProblemNotice } from './TransportProblemNotice';
 
+const RECONNECTING_TEXT = 'Disconnected — reconnecting';
+
 /** The disconnected state of every screen that needs the controller. Empty while data arrives. */
 export function ConnectionNotice() {
   const { connection } = useServices();
   const { status, attemptNumber, failureCode, telemetryStatus } = useConnection((state) => state);
   const isLinked = useIsLinked();
-  const noDataTitle = telemetryStatus === 'missing' ? BLOCK_MESSAGES.noData.title : null;
 
-  if (status === 'connected') {
-    return (
-      noDataTitle && <Notice tone="warning" title={noDataTitle} detail="Is the ignition on?" />
-    );
+  if (telemetryStatus === 'missing') {
+    const detail =
+      status === 'connected'
+        ? 'Is the ignition on?'
+        : `${RECONNECTING_TEXT} (${attemptNumber}/${MAX_ATTEMPT_COUNT})`;
+    return <Notice tone="warning" title={BLOCK_MESSAGES.noData.title} detail={detail} />;
   }
+  if (status === 'connected') return null;
   if (status === 'connecting') {
     return (
       <Notice tone="secondary" title="Looking for your controller" detail="Turn the ignition on." />
     );
   }
   if (status === 'reconnecting') {
-    const hint = noDataTitle ? `${noDataTitle}.` : 'Is the ignition on?';
-    const detail = `Attempt ${attemptNumber} of ${MAX_ATTEMPT_COUNT}. ${hint}`;
-    return <Notice tone="warning" title="Disconnected — reconnecting" detail={detail} />;
+    const detail = `Attempt ${attemptNumber} of ${MAX_ATTEMPT_COUNT}. Is the ignition on?`;
+    return <Notice tone="warning" title={RECONNECTING_TEXT} detail={detail} />;
   }
 
   const reconnectButton = isLinked && (

@@ -11,7 +11,7 @@ export async function startAppBetweenFrames(...parameters: Parameters<typeof sta
 
 /** Returns the id of the new session. */
 export async function startRecording(app: TestApp) {
-  await app.services.recorder.start();
+  await app.time.waitFor(app.services.recorder.start());
   return app.services.recorder.store.getState().sessionId!;
 }
 

@@ -78,9 +78,10 @@ export const REJECTION_MESSAGES: Record<RejectionReason, UserMessage> = {
     title: 'Wideband reading stuck',
     detail: 'The sensor was still heating up, or has failed.',
   },
-  throttleTransient: {
-    title: 'Throttle moving',
-    detail: 'The mixture needs a moment to settle. Hold the throttle steady for longer.',
+  revLimiter: { title: 'Rev limiter', detail: 'The limiter reads lean whatever the map says.' },
+  leanSpike: {
+    title: 'Brief lean spikes',
+    detail: 'Far leaner than usual at the same RPM and throttle, as in a misfire or a gear change.',
   },
   gap: {
     title: 'Just after a gap',

@@ -27,7 +27,7 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
   return {
     ...coreServices,
     ...recordingServices,
-    sessionTuner: createSessionTuner(coreServices),
+    sessionTuner: createSessionTuner({ ...coreServices, ...recordingServices }),
     ...createTpsServices(coreServices),
     controllerChecks: createControllerChecks(coreServices),
     firmwareUpdater: await loadFirmwareUpdater(coreServices),

@@ -9,8 +9,8 @@ const OVERSHOOT_FACTOR = 1.015;
 /** A smaller reversal of the RPM is measurement noise. */
 const MIN_REVERSAL_RPM = 90;
 const MIN_DROP_COUNT = 2;
-/** A cut reads at least this much leaner than the richest reading of its pull. */
-const MIN_AFR_RISE = 2;
+/** A cut reads at least this much leaner than its pull's `richestAfr` or `approachAfr`. */
+const MIN_AFR_RISE = { confirmed: 2, suspected: 1.2 };
 const MIN_PULL_GAIN_RPM = 500;
 /** A faster rise is a downshift. */
 const MAX_PULL_RPM_PER_MS = 4;
@@ -31,6 +31,9 @@ function createPull(rpm: number) {
     peakRpm: rpm,
     gainRpm: 0,
     richestAfr: Infinity,
+    /** The AFR is noted at each band's width of RPM. `approachAfr` is from one to two bands below. */
+    checkpoint: { rpm, afr: Infinity },
+    approachAfr: Infinity,
     /** The extreme RPM since the last reversal. */
     turningRpm: rpm,
     isFalling: false,
@@ -82,19 +85,23 @@ export function createRevLimiterDetector(): RevLimiterDetector {
 
       pull ??= createPull(rpm);
       pull.richestAfr = Math.min(pull.richestAfr, afr ?? Infinity);
+      if (afr !== null && rpm * BAND_FRACTION > pull.checkpoint.rpm) {
+        pull.approachAfr = pull.checkpoint.afr;
+        pull.checkpoint = { rpm, afr };
+      }
       trackPeak(pull, rpm, intervalMs);
       countDrops(pull, rpm);
       if (pull.peakRpm > topPull.peakRpm) topPull = pull;
       if (rpm * BAND_FRACTION > limitRpm) limitRpm = Infinity;
 
       const isAtTop = rpm >= Math.max(MIN_LIMIT_RPM, topPull.peakRpm * BAND_FRACTION);
-      const isLean = (afr ?? overRangeAfr ?? 0) >= pull.richestAfr + MIN_AFR_RISE;
+      const isLean = (afr ?? overRangeAfr ?? 0) >= pull.richestAfr + MIN_AFR_RISE.confirmed;
       if (isAtTop && isLean && pull.dropCount >= MIN_DROP_COUNT) limitRpm = pull.peakRpm;
     },
     isAtLimit: (rpm) => rpm >= limitRpm * BAND_FRACTION,
     isCutSuspected: (rpm, afr) =>
       topPull.gainRpm >= MIN_PULL_GAIN_RPM &&
       rpm >= Math.max(MIN_LIMIT_RPM, topPull.peakRpm * BAND_FRACTION) &&
-      afr >= topPull.richestAfr + MIN_AFR_RISE,
+      afr >= topPull.approachAfr + MIN_AFR_RISE.suspected,
   };
 }

@@ -2,7 +2,7 @@
 export type YieldControl = () => Promise<void>;
 
 /** About 10 ms of work without a JIT. */
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 400;
 
 export async function forEachInBatches<Element>(
   elements: readonly Element[],

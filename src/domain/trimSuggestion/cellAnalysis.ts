@@ -1,99 +1,54 @@
-import clamp from 'lodash/clamp';
-import sumBy from 'lodash/sumBy';
 import { getElement } from '../../utils/getElement';
 import { countSelectedCells, type CellSelection } from '../fuelMap/editing/cellSelection';
-import {
-  getCell,
-  HIGH_LOAD_TPS_PCT,
-  mapCells,
-  TRIM_RULE,
-  type CellPosition,
-} from '../fuelMap/trimTable';
-import { CHANGE_LIMITS, COVERAGE } from './thresholds';
+import { getCell, HIGH_LOAD_TPS_PCT, mapCells } from '../fuelMap/trimTable';
+
+/** Why a cell is left alone whatever its neighbours need. */
+export type LockReason = 'rowOff' | 'leanPastMeasuring' | 'closedLoop' | 'unresponsive';
+
+export type CellReason =
+  | LockReason
+  | 'changed'
+  /** Has no readings of its own, and gains fuel with its neighbours. */
+  | 'tapered'
+  | 'onTarget'
+  /** On target on average, but with lean episodes under load, which no trim explains. */
+  | 'leanAtTimes'
+  /** Reads rich, on too little evidence to remove fuel. */
+  | 'removalWithheld'
+  | 'atTrimLimit'
+  | 'tooLittleData'
+  | 'notRidden';
+
+export type Mixture = 'rich' | 'onTarget' | 'lean';
 
 interface TrimProposal {
   trim: number;
-  /** False under load with little data: the proposal then never lowers the cell. */
+  /** False unless the cell's readings were rich: the proposal then never lowers an edited trim. */
   canRemoveFuel: boolean;
 }
 
 /** What the rides say about one cell. It does not depend on the trims being edited. */
 export interface CellAnalysis {
-  coverageSeconds: number;
-  /** Null without enough coverage. */
+  reason: CellReason;
+  /** Null in a row that is switched off. */
+  targetAfr: number | null;
+  /** At a steady throttle, on the latest ride's map. Null without enough measurable readings. */
   measuredAfr: number | null;
-  /** Null without enough coverage, and in a row that is switched off. */
+  mixture: Mixture | null;
+  /** Also true if only readings that cannot be fitted show it, such as a cold engine's. */
+  isLeanUnderLoad: boolean;
+  /** The usable riding for which this is the nearest cell. */
+  coverageSeconds: number;
+  /** Relative to the latest ride's map. */
+  change: number;
+  /** Null unless `reason` is `changed`, `tapered` or `onTarget`. */
   proposal: TrimProposal | null;
-}
-
-type CellTotals = ReturnType<typeof createCellTotals>;
-
-/** Sums over the observations, each weighted by its duration and the cell's share of it. */
-export function createCellTotals() {
-  return { seconds: 0, highLoadSeconds: 0, afrSeconds: 0, changeSeconds: 0 };
-}
-
-const sliceAround = <Element>(elements: Element[], index: number) =>
-  elements.slice(Math.max(0, index - 1), index + 2);
-
-/** The cell at `position` and up to eight cells around it. */
-export function getNeighborhood<Cell>(cells: Cell[][], position: CellPosition): Cell[] {
-  return sliceAround(cells, position.rowIndex).flatMap((row) =>
-    sliceAround(row, position.columnIndex),
-  );
 }
 
 /** The last row applies up to full throttle, whatever its breakpoint. */
 export function isHighLoadRow(tpsBreakpoints: number[], rowIndex: number): boolean {
   const isLastRow = rowIndex === tpsBreakpoints.length - 1;
   return isLastRow || getElement(tpsBreakpoints, rowIndex) >= HIGH_LOAD_TPS_PCT;
-}
-
-interface ProposalInputs {
-  /** The latest ride's trim at this cell; fractional if its map had other breakpoints. */
-  appliedTrim: number;
-  fittedChange: number;
-  totals: CellTotals;
-  neighborhood: CellTotals[];
-  isInHighLoadRow: boolean;
-}
-
-/** At the edge of the data the fit extrapolates, so a cell there loses no more than was measured nearby. */
-function getMaxLoss({ totals, neighborhood }: ProposalInputs): number {
-  if (totals.seconds >= COVERAGE.minRemovalSeconds) return CHANGE_LIMITS.maxDecrease;
-  const measuredLosses = neighborhood
-    .filter(({ seconds }) => seconds >= COVERAGE.minSeconds)
-    .map(({ seconds, changeSeconds }) => Math.round(-changeSeconds / seconds));
-  return clamp(Math.max(...measuredLosses), 0, CHANGE_LIMITS.maxDecrease);
-}
-
-/** Applies the safety limits to a fitted change. */
-function proposeTrim(inputs: ProposalInputs): TrimProposal {
-  const { appliedTrim, fittedChange, totals, isInHighLoadRow } = inputs;
-  // A short pull must not remove fuel through the row just below half throttle either.
-  const isHighLoad = isInHighLoadRow || totals.highLoadSeconds > totals.seconds / 2;
-  const canRemoveFuel = !isHighLoad || totals.seconds >= COVERAGE.minRemovalSeconds;
-  const maxDecrease = canRemoveFuel ? getMaxLoss(inputs) : 0;
-  const minTrim = Math.max(TRIM_RULE.min, Math.ceil(appliedTrim - maxDecrease));
-  const maxTrim = Math.min(TRIM_RULE.max, Math.floor(appliedTrim + CHANGE_LIMITS.maxIncrease));
-  // Adding 0 turns -0 into 0.
-  return {
-    trim: clamp(Math.round(appliedTrim + fittedChange), minTrim, maxTrim) + 0,
-    canRemoveFuel,
-  };
-}
-
-export function analyzeCell(inputs: ProposalInputs): CellAnalysis {
-  const { seconds: coverageSeconds, afrSeconds } = inputs.totals;
-  const hasSupport =
-    coverageSeconds >= COVERAGE.minSeconds &&
-    sumBy(inputs.neighborhood, 'seconds') >= COVERAGE.minNeighborhoodSeconds;
-  if (!hasSupport) return { coverageSeconds, measuredAfr: null, proposal: null };
-  return {
-    coverageSeconds,
-    measuredAfr: afrSeconds / coverageSeconds,
-    proposal: proposeTrim(inputs),
-  };
 }
 
 /** Returns `cells` with every proposal applied. Applying them again changes nothing. */

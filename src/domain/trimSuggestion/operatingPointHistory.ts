@@ -1,29 +1,40 @@
-import { MAX_SENSOR_DELAY_MS } from '../engine/sensorDelay';
-import { PAIRING_GAP_THRESHOLD_MS, TRANSIENT } from './thresholds';
-
 export interface OperatingPoint {
   t: number;
   rpm: number;
   tpsPct: number;
 }
 
+/** A longer interval between samples is a gap. One lost sample at 2 Hz is not. */
+const MAX_INTERVAL_MS = 1200;
+const HISTORY_DURATION_MS = 2000;
+
 /** The recent operating points of one ride, back to the last gap. */
 export function createOperatingPointHistory() {
   let points: OperatingPoint[] = [];
 
+  /** The index of the last point at or before `t`, or -1. */
+  function findIndexAt(t: number): number {
+    let index = points.length - 1;
+    while (index >= 0 && (points[index]?.t ?? t) > t) index--;
+    return index;
+  }
+
   return {
-    add(point: OperatingPoint) {
+    /** Returns the interval since the previous point in ms, or null after a gap. */
+    add(point: OperatingPoint): number | null {
       const intervalMs = point.t - (points.at(-1)?.t ?? -Infinity);
-      if (intervalMs <= 0 || intervalMs > PAIRING_GAP_THRESHOLD_MS) points = [];
+      const isContinuous = intervalMs > 0 && intervalMs <= MAX_INTERVAL_MS;
+      if (!isContinuous) points = [];
       points.push(point);
-      while ((points[1]?.t ?? Infinity) <= point.t - MAX_SENSOR_DELAY_MS) points.shift();
+      while ((points[1]?.t ?? Infinity) <= point.t - HISTORY_DURATION_MS) points.shift();
+      return isContinuous ? intervalMs : null;
     },
 
-    /** Returns null if `t` is before the history. */
+    /** Returns null if `t` is outside the history. */
     interpolateAt(t: number): OperatingPoint | null {
-      const laterIndex = points.findIndex((point) => point.t > t);
-      const earlier = points[laterIndex - 1];
-      const later = points[laterIndex];
+      const earlierIndex = findIndexAt(t);
+      const earlier = points[earlierIndex];
+      const later = points[earlierIndex + 1];
       if (!earlier || !later) return null;
       const fraction = (t - earlier.t) / (later.t - earlier.t);
       return {
@@ -33,13 +44,16 @@ export function createOperatingPointHistory() {
       };
     },
 
-    /** Compares `latest`, the point last added, with its predecessor and the transient window. */
-    isThrottleMoving(latest: OperatingPoint): boolean {
-      return points.some(
-        (point, index) =>
-          (point.t >= latest.t - TRANSIENT.windowMs || index === points.length - 2) &&
-          Math.abs(point.tpsPct - latest.tpsPct) > TRANSIENT.maxChangePct,
-      );
+    /** The extremes of the throttle over the points that enclose `startMs` to `endMs`. */
+    getThrottleRange(startMs: number, endMs: number) {
+      const range = { minPct: Infinity, maxPct: -Infinity };
+      let index = Math.max(0, findIndexAt(startMs));
+      for (let point = points[index]; point; point = points[++index]) {
+        if (point.tpsPct < range.minPct) range.minPct = point.tpsPct;
+        if (point.tpsPct > range.maxPct) range.maxPct = point.tpsPct;
+        if (point.t >= endMs) break;
+      }
+      return range;
     },
   };
 }

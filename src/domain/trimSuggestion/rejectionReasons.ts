@@ -12,7 +12,8 @@ export function createRejectionCounts() {
     overrun: 0,
     afrSaturated: 0,
     afrConstant: 0,
-    throttleTransient: 0,
+    revLimiter: 0,
+    leanSpike: 0,
     gap: 0,
     rowDisabled: 0,
   };

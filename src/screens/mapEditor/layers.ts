@@ -1,5 +1,5 @@
 import { applyProposals, type CellAnalysis } from '../../domain/trimSuggestion/cellAnalysis';
-import { COVERAGE } from '../../domain/trimSuggestion/thresholds';
+import { OWN_DATA } from '../../domain/trimSuggestion/thresholds';
 import { getCell, mapCells } from '../../domain/fuelMap/trimTable';
 import { formatInUnit, type DisplayUnit } from '../../domain/display/units';
 import type { Tuning } from '../../services/tuning/tuningStore';
@@ -72,7 +72,7 @@ function createCoverageLayer(inputs: LayerInputs) {
     ({ coverageSeconds, proposal }) =>
       proposal && {
         text: formatCoverage(coverageSeconds),
-        shade: getCoverageShade(inputs.palette, coverageSeconds / COVERAGE.minRemovalSeconds),
+        shade: getCoverageShade(inputs.palette, coverageSeconds / OWN_DATA.ampleWeight),
       },
   );
 }

@@ -1,42 +1,89 @@
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 import { SESSION_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
-import {
-  findSessionConflict,
-  type SessionConflict,
-} from '../../domain/trimSuggestion/sessionConflict';
-import type { RecordedSession } from '../../domain/trimSuggestion/observationSet';
+import type { Session } from '../../domain/recording/session';
+import type { TuningSession } from '../../domain/trimSuggestion/analysis/observations';
+import { TUNING_CONDENSER } from '../../domain/trimSuggestion/condense/tuningCondenser';
+import { findSessionConflict } from '../../domain/trimSuggestion/sessionConflict';
 import { AppError } from '../../utils/appError';
+import { getElement } from '../../utils/getElement';
 import type { CoreServices } from '../createCoreServices';
 import { getSession } from '../recording/getSession';
+import type { SessionCache } from '../recording/sessionCache';
 
-const createConflictError = (sessionId: string, conflict: SessionConflict) =>
-  new AppError(
-    `session ${sessionId} has conflict ${conflict}`,
-    SESSION_CONFLICT_MESSAGES[conflict],
-  );
+export type TuningDependencies = CoreServices & { sessionCache: SessionCache };
 
-/** Returns the rides oldest first, with their samples unread. Throws if they cannot be combined. */
-export async function loadSessions(
-  { repositories, connection }: CoreServices,
+/** The oldest maps differ most from the present one, so they stay in the check for good. */
+const EARLIER_MAP_COUNT = { oldest: 3, newest: 5 };
+
+/** Returns the rides oldest first. Throws if they cannot be combined. */
+async function getSelectedSessions(
+  { repositories, connection }: TuningDependencies,
   sessionIds: string[],
-): Promise<(RecordedSession & { serial: string; sampleCount: number })[]> {
+) {
   const sessions = await Promise.all(sessionIds.map((id) => getSession(repositories, id)));
   const { controller } = connection.store.getState();
+  for (const session of sessions) {
+    const candidate = { ...session, hasTrimTable: session.trimTable !== null };
+    const conflict = findSessionConflict(candidate, controller, sessions[0]);
+    if (conflict) {
+      const userMessage = SESSION_CONFLICT_MESSAGES[conflict];
+      throw new AppError(`session ${session.id} has conflict ${conflict}`, userMessage);
+    }
+  }
+  return sortBy(sessions, 'startedAt');
+}
 
-  return sortBy(sessions, 'startedAt').map((session) => {
-    const { id, serial, trimTable, sampleCount } = session;
-    if (!trimTable) throw createConflictError(id, session.isDamaged ? 'damaged' : 'noTrimTable');
-    const conflict = findSessionConflict(
-      { ...session, hasTrimTable: true },
-      controller,
-      sessions[0],
-    );
-    if (conflict) throw createConflictError(id, conflict);
-    return {
-      serial,
-      trimTable,
-      sampleCount,
-      samples: (onPage) => repositories.samples.readPages(id, onPage),
-    };
-  });
+/** The longest compatible ride on each other map before the last of `selected`, oldest first. */
+async function listEarlierSessions({ repositories }: TuningDependencies, selected: Session[]) {
+  const latest = getElement(selected, selected.length - 1);
+  const candidates = (await repositories.sessions.listTuningCandidates()).filter(
+    (candidate) =>
+      candidate.startedAt < latest.startedAt &&
+      candidate.tableHash !== latest.tableHash &&
+      !selected.some(({ id }) => id === candidate.id) &&
+      findSessionConflict(candidate, latest) === null,
+  );
+  const longestByMap = uniqBy(sortBy(candidates, 'sampleCount').reverse(), 'tableHash');
+  const { oldest, newest } = EARLIER_MAP_COUNT;
+  return Promise.all(
+    sortBy(longestByMap, 'startedAt')
+      .filter((_candidate, index) => index < oldest || index >= longestByMap.length - newest)
+      .map(({ id }) => getSession(repositories, id)),
+  );
+}
+
+/** Loads the condensed rides of an analysis. `onProgress` receives the share of their samples. */
+export async function loadSessions(
+  dependencies: TuningDependencies,
+  sessionIds: string[],
+  { signal, onProgress }: { signal: AbortSignal; onProgress: (percent: number) => void },
+) {
+  const selected = await getSelectedSessions(dependencies, sessionIds);
+  const earlier = await listEarlierSessions(dependencies, selected);
+  const totalSampleCount = Math.max(1, sumBy([...selected, ...earlier], 'sampleCount'));
+  let loadedSampleCount = 0;
+
+  async function loadCondensed(sessions: Session[]) {
+    const results: TuningSession[] = [];
+    for (const { id, trimTable, sampleCount } of sessions) {
+      if (!trimTable || signal.aborted) continue;
+      const reportProgress = (percent: number) =>
+        onProgress(
+          Math.floor((100 * loadedSampleCount + percent * sampleCount) / totalSampleCount),
+        );
+      const condensed = await dependencies.sessionCache.load(id, TUNING_CONDENSER, reportProgress);
+      reportProgress(100);
+      loadedSampleCount += sampleCount;
+      results.push({ trimTable, condensed });
+    }
+    return results;
+  }
+
+  return {
+    serial: getElement(selected, 0).serial,
+    sessions: await loadCondensed(selected),
+    earlierSessions: await loadCondensed(earlier),
+  };
 }

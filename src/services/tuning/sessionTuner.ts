@@ -1,7 +1,5 @@
-import omit from 'lodash/omit';
-import sumBy from 'lodash/sumBy';
 import type { CellSelection } from '../../domain/fuelMap/editing/cellSelection';
-import { analyzeObservations } from '../../domain/trimSuggestion/analyzeObservations';
+import { analyzeSessions } from '../../domain/trimSuggestion/analyzeSessions';
 import { applySelectedProposals } from '../../domain/trimSuggestion/cellAnalysis';
 import type { SessionCandidate } from '../../domain/trimSuggestion/sessionConflict';
 import {
@@ -9,13 +7,10 @@ import {
   resolveRowTargets,
   type RowTarget,
 } from '../../domain/trimSuggestion/rowTargets';
-import { suggestTrims } from '../../domain/trimSuggestion/suggestTrims';
 import { findActiveDraft } from '../fuelMap/mapDraftStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createTuningStore, type Tuning, type TuningState } from './tuningStore';
-import { getElement } from '../../utils/getElement';
-import type { CoreServices } from '../createCoreServices';
-import { loadSessions } from './loadSessions';
+import { loadSessions, type TuningDependencies } from './loadSessions';
 import { createTimeSlicer } from './timeSlicer';
 
 /** Suggests trims for the map that is open in the editor. It sends nothing to the controller. */
@@ -33,7 +28,7 @@ export interface SessionTuner {
   close: () => void;
 }
 
-export function createSessionTuner(services: CoreServices): SessionTuner {
+export function createSessionTuner(services: TuningDependencies): SessionTuner {
   const { clock, mapEditor, repositories, onDispose } = services;
   const store = createTuningStore();
   let analysisController = new AbortController();
@@ -48,30 +43,24 @@ export function createSessionTuner(services: CoreServices): SessionTuner {
     const draft = findActiveDraft(mapEditor.store.getState());
     if (!draft) throw new Error('drafts is empty: there is no map to tune');
     const trimTable = draft.savedMap;
-    const sessions = await loadSessions(services, sessionIds);
-    const { serial } = getElement(sessions, 0);
-    const sampleCount = Math.max(1, sumBy(sessions, 'sampleCount'));
+    const { serial, ...sessions } = await loadSessions(services, sessionIds, {
+      signal,
+      onProgress(progressPct) {
+        if (!signal.aborted) store.setState({ progressPct });
+      },
+    });
     const targets = resolveRowTargets(
       await repositories.rowTargets.list(serial),
       trimTable.tpsBreakpoints,
     );
+
+    const request = { ...sessions, trimTable, targetAfrByRow: getTargetAfrByRow(targets) };
     const yieldIfDue = createTimeSlicer(clock);
-
-    function onProgress(readSampleCount: number) {
-      if (signal.aborted) return;
-      store.setState({ progressPct: Math.floor((readSampleCount / sampleCount) * 100) });
-      return yieldIfDue();
-    }
-
-    const targetAfrByRow = getTargetAfrByRow(targets);
-    const suggestion = await suggestTrims({
-      trimTable,
-      sessions,
-      targetAfrByRow,
-      signal,
-      onProgress,
+    const analysis = await analyzeSessions(request, async () => {
+      await yieldIfDue();
+      if (signal.aborted) throw new Error(`the analysis of [${sessionIds.join()}] was aborted`);
     });
-    return { ...omit(suggestion, 'cells'), draftId: draft.id, serial, sessionIds, targets };
+    return { ...analysis, draftId: draft.id, serial, sessionIds, request, targets };
   }
 
   function cancelAnalysis() {
@@ -112,14 +101,12 @@ export function createSessionTuner(services: CoreServices): SessionTuner {
     cancelAnalysis,
     async saveTargets(targets) {
       const tuning = getTuning();
-      const { observationSet } = tuning;
       await repositories.rowTargets.save(tuning.serial, targets);
-      const analysis = await analyzeObservations(
-        observationSet,
-        getTargetAfrByRow(targets),
+      const analysis = await analyzeSessions(
+        { ...tuning.request, targetAfrByRow: getTargetAfrByRow(targets) },
         createTimeSlicer(clock),
       );
-      const isCurrent = store.getState().tuning?.observationSet === observationSet;
+      const isCurrent = store.getState().tuning?.request === tuning.request;
       if (isCurrent) store.setState({ tuning: { ...tuning, ...analysis, targets } });
     },
     applySuggestion(selection) {

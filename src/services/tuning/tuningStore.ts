@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { SessionAnalysis } from '../../domain/trimSuggestion/analyzeObservations';
-import type { ObservationSet } from '../../domain/trimSuggestion/observationSet';
+import type { AnalysisRequest, SessionAnalysis } from '../../domain/trimSuggestion/analyzeSessions';
 import type { RowTarget } from '../../domain/trimSuggestion/rowTargets';
 
 /** What some rides say about the grid of one draft. No edit of its cells invalidates it. */
@@ -9,7 +8,7 @@ export interface Tuning extends SessionAnalysis {
   /** The controller that the sessions and targets belong to. */
   serial: string;
   sessionIds: string[];
-  observationSet: ObservationSet;
+  request: Omit<AnalysisRequest, 'targetAfrByRow'>;
   targets: RowTarget[];
 }
 

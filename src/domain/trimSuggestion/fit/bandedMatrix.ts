@@ -1,3 +1,5 @@
+import type { YieldControl } from '../batching';
+
 /** A symmetric matrix that is zero further than `bandwidth` from its diagonal. */
 export interface BandedMatrix {
   size: number;
@@ -6,34 +8,24 @@ export interface BandedMatrix {
   elements: Float64Array;
 }
 
+export type SparseVector = { index: number; weight: number }[];
+
 export function createBandedMatrix(size: number, bandwidth: number): BandedMatrix {
   return { size, bandwidth, elements: new Float64Array(size * (bandwidth + 1)) };
 }
 
-const getRowOffset = ({ bandwidth }: BandedMatrix, row: number) => (row + 1) * bandwidth;
+export const getRowOffset = ({ bandwidth }: BandedMatrix, row: number) => (row + 1) * bandwidth;
 
 /** Adds `scale × v × vᵀ` for the sparse vector `v`. */
-export function addOuterProduct(
-  matrix: BandedMatrix,
-  vector: { cellIndex: number; weight: number }[],
-  scale: number,
-): void {
+export function addOuterProduct(matrix: BandedMatrix, vector: SparseVector, scale: number): void {
   for (const row of vector) {
-    const rowOffset = getRowOffset(matrix, row.cellIndex);
+    const rowOffset = getRowOffset(matrix, row.index);
     for (const column of vector) {
-      if (column.cellIndex > row.cellIndex) continue;
-      const index = rowOffset + column.cellIndex;
+      if (column.index > row.index) continue;
+      const index = rowOffset + column.index;
       matrix.elements[index] = (matrix.elements[index] ?? 0) + scale * row.weight * column.weight;
     }
   }
-}
-
-/** Returns `base + scale × addend`. Both have the same size and bandwidth. */
-export function addScaled(base: BandedMatrix, addend: BandedMatrix, scale: number): BandedMatrix {
-  const elements = base.elements.map(
-    (value, index) => value + scale * (addend.elements[index] ?? 0),
-  );
-  return { ...base, elements };
 }
 
 /** The Cholesky factor of a positive definite matrix, in O(size × bandwidth²). */
@@ -55,7 +47,8 @@ export function computeCholeskyFactor(matrix: BandedMatrix): BandedMatrix {
   return { ...matrix, elements };
 }
 
-const getMatrixElement = (matrix: BandedMatrix, row: number, column: number) =>
+/** `column` must be from `row - bandwidth` to `row`. */
+export const getMatrixElement = (matrix: BandedMatrix, row: number, column: number) =>
   matrix.elements[getRowOffset(matrix, row) + column] ?? 0;
 
 /** The logarithm of the determinant of the matrix whose Cholesky factor is `factor`. */
@@ -83,4 +76,36 @@ export function solveFactorized(factor: BandedMatrix, rightHandSide: Float64Arra
     }
   }
   return solution;
+}
+
+/** The diagonal of the inverse of `L × Lᵀ`, by Takahashi's recurrence in O(size × bandwidth²). */
+export async function computeInverseDiagonal(
+  factor: BandedMatrix,
+  yieldControl: YieldControl,
+): Promise<number[]> {
+  const { size, bandwidth } = factor;
+  // Only the elements within the band are computed.
+  const inverse = new Float64Array(size * size);
+  const multipliers = new Float64Array(size);
+  for (let row = size - 1; row >= 0; row--) {
+    const pivot = getMatrixElement(factor, row, row);
+    const lastIndex = Math.min(size - 1, row + bandwidth);
+    for (let inner = row + 1; inner <= lastIndex; inner++) {
+      multipliers[inner] = getMatrixElement(factor, inner, row) / pivot;
+    }
+    for (let column = lastIndex; column >= row; column--) {
+      const columnOffset = column * size;
+      let sum = column === row ? 1 / pivot ** 2 : 0;
+      for (let inner = row + 1; inner <= lastIndex; inner++) {
+        sum -= (multipliers[inner] ?? 0) * (inverse[columnOffset + inner] ?? 0);
+      }
+      inverse[columnOffset + row] = inverse[row * size + column] = sum;
+    }
+    if (row % bandwidth === 0) await yieldControl();
+  }
+  return Array.from({ length: size }, (_element, index) => inverse[index * (size + 1)] ?? 0);
+}
+
+export function computeDotProduct(first: Float64Array, second: ArrayLike<number>): number {
+  return first.reduce((sum, value, index) => sum + value * (second[index] ?? 0), 0);
 }

@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+import sum from 'lodash/sum';
+import { trimTableArbitrary } from '../../../../test/support/arbitraries';
+import { checkProperty } from '../../../../test/support/checkProperty';
+import { findNearestIndex, resampleTrimTable } from '../../fuelMap/interpolation';
+import { getCell, listCellPositions, listTrimChanges } from '../../fuelMap/trimTable';
+import { findTrimTableViolation } from '../../fuelMap/trimTableRules';
+import { getDefaultTargetAfr } from '../targetAfr';
+import { buildSamples, SAMPLE_RATES_HZ, suggest } from './sessionBuilder';
+
+const RUN_COUNT = 40;
+
+const createAfrArbitrary = (min, max) =>
+  fc.integer({ min: min * 10, max: max * 10 }).map((tenths) => tenths / 10);
+
+const createSegmentArbitrary = (overrides = {}, minSeconds = 1) =>
+  fc.tuple(
+    fc.integer({ min: minSeconds, max: 15 }),
+    fc.record({
+      rpm: fc.integer({ min: 1000, max: 14_000 }),
+      tpsPct: fc.integer({ min: 0, max: 100 }),
+      afr: createAfrArbitrary(10.5, 19),
+      ...overrides,
+    }),
+  );
+
+const rideArbitrary = fc.record({
+  trimTable: trimTableArbitrary,
+  segments: fc.array(createSegmentArbitrary(), { minLength: 1, maxLength: 12, size: 'max' }),
+  sampleRateHz: fc.constantFrom(...SAMPLE_RATES_HZ),
+  sensorDelayMs: fc.constantFrom(0, 500, 1000),
+});
+
+const createSession = (ride) => ({
+  trimTable: ride.trimTable,
+  samples: buildSamples(ride.segments, ride),
+});
+
+/** The last argument is the predicate. It receives a ride, then a value of each other argument. */
+const checkRides = (...inputs) =>
+  checkProperty(fc.asyncProperty(rideArbitrary, ...inputs), RUN_COUNT);
+
+const findCell = ({ rpmBreakpoints, tpsBreakpoints }, { rpm, tpsPct }) => ({
+  rowIndex: findNearestIndex(tpsBreakpoints, tpsPct),
+  columnIndex: findNearestIndex(rpmBreakpoints, rpm),
+});
+
+const listOwnAfrs = ({ trimTable, segments }, position) =>
+  segments.flatMap(([, values]) => {
+    const { rowIndex, columnIndex } = findCell(trimTable, values);
+    return rowIndex === position.rowIndex && columnIndex === position.columnIndex ? values.afr : [];
+  });
+
+test('a cell loses fuel, or gains more than 7, only on its own readings', () =>
+  checkRides(async (ride) => {
+    const { cells } = await suggest([createSession(ride)]);
+    for (const { position, oldTrim, newTrim } of listTrimChanges(ride.trimTable.cells, cells)) {
+      const targetAfr = getDefaultTargetAfr(ride.trimTable.tpsBreakpoints[position.rowIndex]);
+      const afrs = listOwnAfrs(ride, position);
+      if (newTrim < oldTrim) expect(Math.min(...afrs)).toBeLessThan(targetAfr);
+      if (newTrim > oldTrim + 7) expect(Math.max(...afrs)).toBeGreaterThan(targetAfr);
+    }
+  }));
+
+test('every change agrees with the measured AFR that is shown beside it', () =>
+  checkRides(async (ride) => {
+    const { cellAnalyses } = await suggest([createSession(ride)]);
+    const contradictions = cellAnalyses
+      .flat()
+      .filter(
+        ({ change, measuredAfr, targetAfr }) =>
+          measuredAfr && change * (measuredAfr - targetAfr) < 0,
+      );
+    expect(contradictions).toEqual([]);
+  }));
+
+test('adjacent changes differ by more than 8 only if both cells have readings', () =>
+  checkRides(async (ride) => {
+    const { cellAnalyses } = await suggest([createSession(ride)]);
+    for (const position of listCellPositions(ride.trimTable.cells, () => true)) {
+      const { rowIndex, columnIndex } = position;
+      const { change } = getCell(cellAnalyses, position);
+      const isAtStep = [-1, 1]
+        .flatMap((offset) => [
+          cellAnalyses[rowIndex + offset]?.[columnIndex],
+          cellAnalyses[rowIndex][columnIndex + offset],
+        ])
+        .some((neighbor) => Math.abs(neighbor?.change - change) > 8);
+      if (isAtStep) expect(listOwnAfrs(ride, position)).not.toEqual([]);
+    }
+  }));
+
+test('lean under load is never hidden, and its cell keeps its fuel', () => {
+  const leanSegmentArbitrary = createSegmentArbitrary(
+    {
+      tpsPct: fc.integer({ min: 35, max: 100 }),
+      afr: createAfrArbitrary(16.1, 30),
+      coolantC: fc.constantFrom(20, 85),
+    },
+    5,
+  );
+  return checkRides(leanSegmentArbitrary, fc.nat(), async (ride, leanSegment, index) => {
+    const segments = ride.segments.toSpliced(index % ride.segments.length, 0, leanSegment);
+    const { findings, cellAnalyses } = await suggest([createSession({ ...ride, segments })]);
+    expect(findings[0]).toBe('leanUnderLoad');
+    expect(findings).not.toContain('onTarget');
+    const { change } = getCell(cellAnalyses, findCell(ride.trimTable, leanSegment[1]));
+    expect(change).toBeGreaterThanOrEqual(0);
+  });
+});
+
+test('a ride that is on target changes nothing', () =>
+  checkRides(async (ride) => {
+    const segments = ride.segments.map(([seconds, values]) => [
+      seconds,
+      { ...values, afr: (index) => 13.2 + 0.15 * Math.sin(index * 2) },
+    ]);
+    const targetAfrByRow = ride.trimTable.tpsBreakpoints.map(() => 13.2);
+    const { cells } = await suggest([createSession({ ...ride, segments })], { targetAfrByRow });
+    expect(cells).toEqual(ride.trimTable.cells);
+  }));
+
+test('a light-load area at 14.7 gains nothing', () =>
+  checkRides(async (ride) => {
+    const segments = ride.segments.map(([seconds, { rpm, tpsPct }]) => [
+      seconds + 5,
+      { rpm, tpsPct: 10 + tpsPct / 3, afr: (index) => 14.7 + 0.25 * Math.sin(index * 2) },
+    ]);
+    const { changes, findings } = await suggest([createSession({ ...ride, segments })]);
+    expect(changes).toEqual([]);
+    expect(findings).toContain('closedLoop');
+  }));
+
+test('an impossible value is a missing reading', () => {
+  const faultArbitrary = fc.tuple(
+    fc.nat(),
+    fc.constantFrom('rpm', 'tpsPct', 'afr', 'coolantC'),
+    fc.constantFrom(65_535, -40, NaN, Infinity),
+  );
+  return checkRides(fc.array(faultArbitrary, { minLength: 5 }), async (ride, faults) => {
+    async function suggestWith(getValue) {
+      const { trimTable, samples } = createSession(ride);
+      for (const [index, key, value] of faults)
+        samples[index % samples.length][key] = getValue(value);
+      return (await suggest([{ trimTable, samples: samples.map(Object.freeze) }])).cellAnalyses;
+    }
+    expect(await suggestWith((value) => value)).toEqual(await suggestWith(() => null));
+  });
+});
+
+test('on any two grids the result is valid, within the limits, idempotent and counts every sample', () =>
+  checkRides(trimTableArbitrary, async (ride, trimTable) => {
+    const session = createSession(ride);
+    const { cells, usedSampleCount, rejectionCounts } = await suggest([session], { trimTable });
+
+    const suggestedTable = { ...trimTable, cells };
+    expect(findTrimTableViolation(suggestedTable)).toBeNull();
+    expect(usedSampleCount + sum(Object.values(rejectionCounts))).toBe(session.samples.length);
+    expect((await suggest([session], { trimTable: suggestedTable })).cells).toEqual(cells);
+    const appliedCells = resampleTrimTable(ride.trimTable, trimTable).cells;
+    for (const { position, newTrim } of listTrimChanges(trimTable.cells, cells)) {
+      expect(newTrim - getCell(appliedCells, position)).toBeGreaterThanOrEqual(-8);
+      expect(newTrim - getCell(appliedCells, position)).toBeLessThanOrEqual(15);
+    }
+  }));

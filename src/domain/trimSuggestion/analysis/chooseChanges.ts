@@ -1,0 +1,73 @@
+import at from 'lodash/at';
+import clamp from 'lodash/clamp';
+import sumBy from 'lodash/sumBy';
+import { getElement } from '../../../utils/getElement';
+import type { ChangeEstimate } from '../fit/fitTrimChanges';
+import type { CellEvidence } from './cellEvidence';
+import type { CellGrid } from './cellGrid';
+import { getChangeRange } from './changeRange';
+import { limitSteps } from './limitSteps';
+
+/** Weather moves the AFR by about this much, so tuning ends once no cell clearly needs more. */
+const WORTHWHILE = { minChange: 2, minZScore: 3 };
+/** The deviations that one cell of a changed area must clear, and those that every other must. */
+const MIN_Z_SCORE = { area: 1.5, addition: 0.5, removal: 1 };
+/** The fit stays within this many trim points plus standard errors of a cell's own readings. */
+const MAX_DEPARTURE = { trim: 1.5, standardErrorCount: 2 };
+/** A change tapers out within this many cells of the last measured one. */
+const TAPER_STEP_COUNT = 2;
+
+function createCandidate(cell: CellEvidence, estimate: ChangeEstimate, areaSeconds: number) {
+  const { readings } = cell;
+  const range = getChangeRange(cell, areaSeconds);
+  let fittedChange = estimate.change;
+  if (readings) {
+    const { requiredChange, standardErrorPct } = readings;
+    const margin = MAX_DEPARTURE.trim + MAX_DEPARTURE.standardErrorCount * standardErrorPct;
+    fittedChange = clamp(fittedChange, requiredChange - margin, requiredChange + margin);
+  }
+
+  const zScore = Math.abs(fittedChange) / estimate.deviation;
+  const isClear = zScore >= (fittedChange > 0 ? MIN_Z_SCORE.addition : MIN_Z_SCORE.removal);
+  const change = isClear ? clamp(fittedChange * estimate.shrinkageFactor, range.min, range.max) : 0;
+  return {
+    change: Math.round(change),
+    maxChange: range.max,
+    isMeasured: readings !== null,
+    zScore: readings ? zScore : 0,
+  };
+}
+
+/** Turns the fit into whole changes that obey the safety rules. All lists are in row-major order. */
+export function chooseChanges(
+  cells: CellEvidence[],
+  estimates: ChangeEstimate[],
+  grid: CellGrid,
+): number[] {
+  const candidates = cells.map((cell, index) => {
+    const areaSeconds = sumBy(at(cells, grid.listNearby(index)), 'coverageSeconds');
+    return createCandidate(cell, getElement(estimates, index), areaSeconds);
+  });
+  const isWorthwhile = candidates.some(
+    ({ change, zScore }) =>
+      zScore >= WORTHWHILE.minZScore && Math.abs(change) >= WORTHWHILE.minChange,
+  );
+  if (!isWorthwhile) return cells.map(() => 0);
+
+  const getCandidate = (index: number) => getElement(candidates, index);
+  const changedCells = grid.growRegions(
+    (index) => getCandidate(index).zScore >= MIN_Z_SCORE.area,
+    (index, fromIndex) => getCandidate(index).change * getCandidate(fromIndex).change > 0,
+  );
+  const getMeasuredChange = (index: number) =>
+    changedCells.has(index) && getCandidate(index).isMeasured ? getCandidate(index).change : 0;
+
+  const steppedCells = candidates.map(({ change, maxChange, isMeasured }, index) => {
+    // The fit extrapolates slopes, so an unmeasured cell gets no more than a measured one nearby.
+    const nearbyChanges = grid.listNearby(index, TAPER_STEP_COUNT).map(getMeasuredChange);
+    const taperedChange = isMeasured ? change : Math.min(change, Math.max(...nearbyChanges));
+    const evidence = getElement(cells, index);
+    return { evidence, maxChange, change: changedCells.has(index) ? taperedChange : 0 };
+  });
+  return limitSteps(steppedCells, grid);
+}

@@ -1,0 +1,116 @@
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
+import { getElement } from '../../../utils/getElement';
+import { interpolateTrim } from '../../fuelMap/interpolation';
+import { HIGH_LOAD_TPS_PCT, type OperatingPoint, type TrimTable } from '../../fuelMap/trimTable';
+import type { Bin } from '../condense/condensedSession';
+import { STOICHIOMETRIC_AFR } from '../thresholds';
+
+/** The deviations of a bin's mean from 14.7: in closed loop after one second and at best, and otherwise. */
+const DEVIATION_AFR = { oneSecond: 0.3, systematic: 0.07, openLoop: 0.8 };
+/** Bounds the influence of one bin. A bin at the bound is never in closed loop. */
+const MIN_SCORE = -5;
+const STEP = { rpm: 250, tpsPct: 2.5 };
+/** Shares of the light-load riding. An open-loop engine also crosses 14.7, but in a narrow area. */
+const AREA_SHARE = { major: 0.25, conclusive: 0.5 };
+const MIN_WEIGHT = 3;
+const MIN_MINOR_AREA_WEIGHT = 60;
+const MAX_FLAT_DEVIATION_AFR = 0.05;
+/** The smoothed AFR of an open-loop engine drifts, and is at 14.7 for less of the time. */
+const MIN_STOICHIOMETRIC_SHARE = 0.75;
+/** An area that is still at 14.7 with this mean trim has had its first round of fuel. */
+const CONCLUSIVE_TRIM = 5;
+
+/** The log likelihood ratio of closed to open loop. */
+function computeScore({ steadyAfr, weight }: Bin): number {
+  const closedVariance = DEVIATION_AFR.oneSecond ** 2 / weight + DEVIATION_AFR.systematic ** 2;
+  const openVariance = closedVariance + DEVIATION_AFR.openLoop ** 2;
+  const getLogDensity = (variance: number) =>
+    -((steadyAfr - STOICHIOMETRIC_AFR) ** 2 / variance + Math.log(variance)) / 2;
+  return Math.max(MIN_SCORE, getLogDensity(closedVariance) - getLogDensity(openVariance));
+}
+
+const getColumn = ({ rpm }: OperatingPoint) => Math.floor(rpm / STEP.rpm);
+const getRow = ({ tpsPct }: OperatingPoint) => Math.floor(tpsPct / STEP.tpsPct);
+
+/** The RPM range and throttle limit with the highest total score, by Kadane's algorithm. */
+function findBestArea(bins: Bin[]): (point: OperatingPoint) => boolean {
+  const columnCount = 1 + bins.reduce((max, bin) => Math.max(max, getColumn(bin)), 0);
+  const rowCount = HIGH_LOAD_TPS_PCT / STEP.tpsPct;
+  const scores = new Float64Array(rowCount * columnCount);
+  for (const bin of bins) {
+    const index = getRow(bin) * columnCount + getColumn(bin);
+    scores[index] = getElement(scores, index) + computeScore(bin);
+  }
+
+  const columnScores = new Float64Array(columnCount);
+  let best = { score: 0, lastRow: -1, firstColumn: 0, lastColumn: 0 };
+  for (let lastRow = 0; lastRow < rowCount; lastRow++) {
+    let score = 0;
+    let firstColumn = 0;
+    for (let lastColumn = 0; lastColumn < columnCount; lastColumn++) {
+      const columnScore =
+        getElement(columnScores, lastColumn) +
+        getElement(scores, lastRow * columnCount + lastColumn);
+      columnScores[lastColumn] = columnScore;
+      if (score <= 0) [score, firstColumn] = [0, lastColumn];
+      score += columnScore;
+      if (score > best.score) best = { score, lastRow, firstColumn, lastColumn };
+    }
+  }
+  return (point) =>
+    getRow(point) <= best.lastRow &&
+    getColumn(point) >= best.firstColumn &&
+    getColumn(point) <= best.lastColumn;
+}
+
+const computeMean = (bins: Bin[], getValue: (bin: Bin) => number) =>
+  sumBy(bins, (bin) => bin.weight * getValue(bin)) / sumBy(bins, 'weight');
+
+/** Counts well-measured bins, so that a long idle or cruise does not outweigh the rest. */
+const measureExtent = (bins: Bin[]) => sumBy(bins, ({ weight }) => Math.min(weight, MIN_WEIGHT));
+
+/** True if the AFR differs from 14.7 across the area by no more than its noise explains. */
+function isFlat(bins: Bin[]): boolean {
+  const blocks = Object.values(
+    groupBy(bins, ({ rpm, tpsPct }) => [Math.floor(rpm / 1000), Math.floor(Math.sqrt(tpsPct) / 2)]),
+  );
+  const excessScatter = sumBy(blocks, (block) => {
+    const offsetAfr = computeMean(block, ({ steadyAfr }) => steadyAfr) - STOICHIOMETRIC_AFR;
+    const noiseVariance = DEVIATION_AFR.oneSecond ** 2 / sumBy(block, 'weight');
+    return measureExtent(block) * (offsetAfr ** 2 - noiseVariance);
+  });
+  return excessScatter / measureExtent(bins) <= MAX_FLAT_DEVIATION_AFR ** 2;
+}
+
+function isRegulated(areaBins: Bin[], lightLoadBins: Bin[], latestTable: TrimTable): boolean {
+  const weight = sumBy(areaBins, 'weight');
+  const share = measureExtent(areaBins) / measureExtent(lightLoadBins);
+  const isMajor = Math.max(share, weight / sumBy(lightLoadBins, 'weight')) >= AREA_SHARE.major;
+  if (weight < (isMajor ? MIN_WEIGHT : MIN_MINOR_AREA_WEIGHT)) return false;
+  if (sumBy(areaBins, 'stoichiometricWeight') >= MIN_STOICHIOMETRIC_SHARE * weight) return true;
+
+  const meanTrim = computeMean(areaBins, (bin) =>
+    interpolateTrim(latestTable, bin.rpm, bin.tpsPct),
+  );
+  const minShare = meanTrim >= CONCLUSIVE_TRIM ? AREA_SHARE.major : AREA_SHARE.conclusive;
+  return share >= minShare && isFlat(areaBins);
+}
+
+export interface ClosedLoopArea {
+  containsPoint: (point: OperatingPoint) => boolean;
+  /** False for a bin in the area that is clearly not at 14.7. */
+  containsBin: (bin: Bin) => boolean;
+}
+
+/** Finds the light-load area in which the stock ECU holds the AFR at 14.7. It may be empty. */
+export function findClosedLoopArea(bins: Bin[], latestTable: TrimTable): ClosedLoopArea {
+  const lightLoadBins = bins.filter(
+    ({ kind, tpsPct }) => kind === 'usable' && tpsPct < HIGH_LOAD_TPS_PCT,
+  );
+  const containsPoint = findBestArea(lightLoadBins);
+  const containsBin = (bin: Bin) => containsPoint(bin) && computeScore(bin) > MIN_SCORE;
+  return isRegulated(lightLoadBins.filter(containsBin), lightLoadBins, latestTable)
+    ? { containsPoint, containsBin }
+    : { containsPoint: () => false, containsBin: () => false };
+}

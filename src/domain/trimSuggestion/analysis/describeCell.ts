@@ -1,0 +1,47 @@
+import type { CellAnalysis, CellReason, Mixture } from '../cellAnalysis';
+import { TRIM_RULE } from '../../fuelMap/trimTable';
+import { ON_TARGET_TOLERANCE_PCT, OWN_DATA } from '../thresholds';
+import type { CellEvidence } from './cellEvidence';
+import { canRemoveFuel } from './changeRange';
+
+function classifyMixture({ readings, lockReason }: CellEvidence): Mixture | null {
+  if (lockReason === 'leanPastMeasuring') return 'lean';
+  if (!readings || lockReason === 'rowOff') return null;
+  if (Math.abs(readings.errorPct) <= ON_TARGET_TOLERANCE_PCT) return 'onTarget';
+  return readings.errorPct > 0 ? 'lean' : 'rich';
+}
+
+function findReason(cell: CellEvidence, change: number, mixture: Mixture | null): CellReason {
+  const { lockReason, readings, appliedTrim } = cell;
+  if (lockReason) return lockReason;
+  if (change !== 0) return readings ? 'changed' : 'tapered';
+  if (!readings) return cell.isRidden ? 'tooLittleData' : 'notRidden';
+  if (mixture === 'rich') return appliedTrim <= TRIM_RULE.min ? 'atTrimLimit' : 'removalWithheld';
+  if (mixture === 'lean') return appliedTrim >= TRIM_RULE.max ? 'atTrimLimit' : 'tooLittleData';
+  if (cell.isLeanUnderLoad) return 'leanAtTimes';
+  return readings.weight >= OWN_DATA.reliableWeight ? 'onTarget' : 'tooLittleData';
+}
+
+/** A fractional `appliedTrim` is rounded so that the change stays within its limits. */
+function addChange(appliedTrim: number, change: number): number {
+  return (change > 0 ? Math.floor(appliedTrim) : Math.ceil(appliedTrim)) + change;
+}
+
+export function describeCell(cell: CellEvidence, change: number): CellAnalysis {
+  const { targetAfr, readings, coverageSeconds, isLeanUnderLoad, appliedTrim } = cell;
+  const mixture = classifyMixture(cell);
+  const reason = findReason(cell, change, mixture);
+  const hasProposal = change !== 0 || reason === 'onTarget';
+  return {
+    reason,
+    targetAfr,
+    measuredAfr: readings && reason !== 'leanPastMeasuring' ? readings.afr : null,
+    mixture,
+    isLeanUnderLoad,
+    coverageSeconds,
+    change,
+    proposal: hasProposal
+      ? { trim: addChange(appliedTrim, change), canRemoveFuel: canRemoveFuel(cell) }
+      : null,
+  };
+}

@@ -1,0 +1,70 @@
+import { getElement } from '../../../utils/getElement';
+import { CHANGE_LIMITS, OWN_DATA } from '../thresholds';
+import type { CellEvidence } from './cellEvidence';
+import type { CellGrid } from './cellGrid';
+
+const { maxStep } = CHANGE_LIMITS;
+
+interface CellChange {
+  evidence: CellEvidence;
+  change: number;
+  maxChange: number;
+}
+
+/** Adjusts the changes of two adjacent cells, and returns whether it did. */
+type StepRule = (higher: CellChange, lower: CellChange) => boolean;
+
+function getMeasuredNeed({ evidence: { readings, lockReason } }: CellChange): number | null {
+  const isReliable = !lockReason && readings && readings.weight >= OWN_DATA.reliableWeight;
+  return isReliable ? readings.requiredChange : null;
+}
+
+/** A step may exceed the limit as far as the readings of both cells show it. */
+function getAllowedStep(higher: CellChange, lower: CellChange): number {
+  const higherNeed = getMeasuredNeed(higher);
+  const lowerNeed = getMeasuredNeed(lower);
+  if (higherNeed === null || lowerNeed === null) return maxStep;
+  return Math.max(maxStep, Math.floor(higherNeed - lowerNeed));
+}
+
+/** It also counts a slope that the map already has, so that rounds do not add up to a step. */
+const raiseLowerCell: StepRule = (higher, lower) => {
+  if (higher.change <= 0 || lower.change < 0) return false;
+  const isMeasured = lower.evidence.readings !== null;
+  const slope = Math.round(higher.evidence.appliedTrim - lower.evidence.appliedTrim);
+  const existingStep = !isMeasured && slope > 0 && slope <= maxStep ? slope : 0;
+  const minChange = higher.change + existingStep - getAllowedStep(higher, lower);
+  const change = Math.min(minChange, lower.maxChange);
+  if (change <= lower.change) return false;
+  lower.change = change;
+  return true;
+};
+
+/** Gives up a removal before an addition. */
+const reduceChanges: StepRule = (higher, lower) => {
+  const allowedStep = getAllowedStep(higher, lower);
+  if (higher.change - lower.change <= allowedStep) return false;
+  if (lower.change < 0) lower.change = Math.min(0, higher.change - allowedStep);
+  higher.change = lower.change + allowedStep;
+  return true;
+};
+
+/** Returns the changes of `cells`, with no unsupported step between adjacent ones. */
+export function limitSteps(cells: readonly CellChange[], grid: CellGrid): number[] {
+  const results = cells.map((cell) => ({ ...cell }));
+  const pairs = results
+    .flatMap((cell, index) =>
+      grid.listNearby(index).map((nearby) => [cell, getElement(results, nearby)] as const),
+    )
+    .filter((pair) => pair.every(({ evidence }) => evidence.lockReason !== 'rowOff'));
+
+  // Each rule moves a change in one direction only, up to a bound, so both loops terminate.
+  for (const applyRule of [raiseLowerCell, reduceChanges]) {
+    for (let isStable = false; !isStable;) {
+      isStable = true;
+      for (const pair of pairs) if (applyRule(pair[0], pair[1])) isStable = false;
+    }
+  }
+  // Adding 0 turns -0 into 0.
+  return results.map(({ change }) => change + 0);
+}

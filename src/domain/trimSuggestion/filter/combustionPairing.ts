@@ -1,0 +1,47 @@
+import { getSensorDelayMs, MAX_SENSOR_DELAY_MS } from '../../engine/sensorDelay';
+import { createOperatingPointHistory, type OperatingPoint } from '../operatingPointHistory';
+import { advanceTransients, NO_TRANSIENTS, type ThrottleTransients } from './throttleTransients';
+
+/** A reading mixes the combustions of this long before and after the estimated one. */
+const MARGIN = { beforeMs: 200, afterMs: 50 };
+
+/** What the engine did when it produced the gas that the sensor reads now. */
+export interface Combustion {
+  rpm: number;
+  tpsPct: number;
+  transients: ThrottleTransients;
+  /** The extremes of the throttle over every plausible sensor delay. */
+  throttleRange: { minPct: number; maxPct: number };
+  /** The interval since the previous sample. */
+  seconds: number;
+}
+
+/**
+ * Returns a function that takes each operating point of a ride, and the sensor's extra delay if it
+ * is known. It returns null if the combustion precedes the last gap.
+ */
+export function createCombustionPairing() {
+  const history = createOperatingPointHistory();
+  let previous: Combustion | null = null;
+
+  return (current: OperatingPoint, extraDelayMs: number | null): Combustion | null => {
+    const intervalMs = history.add(current);
+    const combustionMs = current.t - getSensorDelayMs(current.rpm) - (extraDelayMs ?? 0);
+    const point = history.interpolateAt(combustionMs);
+    if (!point || intervalMs === null) return (previous = null);
+
+    const { rpm, tpsPct } = point;
+    const earliestMs =
+      combustionMs - (extraDelayMs === null ? MAX_SENSOR_DELAY_MS : MARGIN.beforeMs);
+    previous = {
+      rpm,
+      tpsPct,
+      transients: previous
+        ? advanceTransients(previous.transients, tpsPct - previous.tpsPct, intervalMs)
+        : NO_TRANSIENTS,
+      throttleRange: history.getThrottleRange(earliestMs, combustionMs + MARGIN.afterMs),
+      seconds: intervalMs / 1000,
+    };
+    return previous;
+  };
+}

@@ -1,0 +1,105 @@
+import { discardImpossibleValues } from '../../ecu/sensorRanges';
+import { createRevLimiterDetector } from '../../engine/revLimiter';
+import type { SampleReducer } from '../../recording/condenser';
+import type { FilterSummary, ReadingKind } from '../condense/condensedSession';
+import { createRejectionCounts, type RejectionReason } from '../rejectionReasons';
+import { createCombustionPairing, type Combustion } from './combustionPairing';
+import { createDelayEstimator } from './delayEstimator';
+import { createLookaheadBuffer, type LookaheadHandler } from './lookaheadBuffer';
+import { createOverrunCheck } from './overrunCheck';
+import { createReadingWeigher } from './readingWeight';
+import { createRestingThrottleEstimator } from './restingThrottle';
+import { createWarmUpCheck } from './warmUpCheck';
+
+/** Common widebands clip at 10, and at 18 to 22. The limits themselves count as clipped. */
+const MEASURABLE_AFR = { richLimit: 10, leanLimit: 18 };
+
+/** An AFR of a fuelled engine, paired with the operating point that produced it. */
+export interface Reading extends Omit<Combustion, 'throttleRange'> {
+  kind: ReadingKind;
+  t: number;
+  afr: number;
+  /** `seconds`, reduced while the throttle moves. */
+  weight: number;
+}
+
+/**
+ * Sorts the samples of one ride, in constant memory. `onReading` is called in time order, 2 to 10 s
+ * after the sample. Every sample that gives no usable reading is counted under one reason.
+ */
+export function createSampleFilter(
+  onReading: (reading: Reading) => void,
+): SampleReducer<FilterSummary> {
+  const rejectionCounts = createRejectionCounts();
+  const checkWarmUp = createWarmUpCheck();
+  const restingThrottle = createRestingThrottleEstimator();
+  const delayEstimator = createDelayEstimator();
+  const revLimiter = createRevLimiterDetector();
+  const findCombustion = createCombustionPairing();
+  const checkOverrun = createOverrunCheck();
+  const weighReading = createReadingWeigher();
+  let sampleCount = 0;
+  let coolantSampleCount = 0;
+
+  function countRejection(reason: RejectionReason) {
+    rejectionCounts[reason]++;
+  }
+
+  const classifySample: LookaheadHandler = (sample, upcomingAfr, isStuck) => {
+    const { t, afr, warmUpRejection } = sample;
+    const combustion = findCombustion(sample, delayEstimator.getExtraDelayMs());
+    if (afr === null) return countRejection(warmUpRejection ?? 'afrMissing');
+    if (!combustion) return countRejection(warmUpRejection ?? 'gap');
+    if (checkOverrun({ t, afr, upcomingAfr }, combustion, restingThrottle.getRestingTpsPct())) {
+      return countRejection(warmUpRejection ?? 'overrun');
+    }
+    const { rpm, tpsPct, transients, seconds } = combustion;
+    const highestRpm = Math.max(rpm, sample.rpm);
+    if (revLimiter.isAtLimit(highestRpm)) return countRejection(warmUpRejection ?? 'revLimiter');
+
+    const isCutSuspected = revLimiter.isCutSuspected(highestRpm, afr);
+    const isTooLean = afr >= MEASURABLE_AFR.leanLimit && !isCutSuspected;
+    let rejection: RejectionReason | null = warmUpRejection;
+    if (isCutSuspected) rejection ??= 'revLimiter';
+    if (isTooLean || afr <= MEASURABLE_AFR.richLimit) rejection ??= 'afrSaturated';
+    if (isStuck) rejection ??= 'afrConstant';
+    if (rejection) countRejection(rejection);
+
+    const rejectedKind = isTooLean ? 'tooLean' : 'unreliable';
+    const kind = rejection ? rejectedKind : 'usable';
+    const weight = seconds * weighReading(afr, combustion);
+    onReading({ kind, t, rpm, tpsPct, afr, transients, seconds, weight });
+  };
+  const buffer = createLookaheadBuffer(classifySample);
+
+  return {
+    add(rawSample) {
+      const sample = discardImpossibleValues({ overRangeAfr: null, ...rawSample });
+      const { t, rpm, tpsPct } = sample;
+      sampleCount++;
+      if (sample.coolantC !== null) coolantSampleCount++;
+      if (!Number.isFinite(t)) return countRejection('gap');
+
+      const warmUpRejection = checkWarmUp(sample);
+      if (warmUpRejection === 'engineStopped') return countRejection(warmUpRejection);
+      if (rpm === null) return countRejection('gap');
+      if (tpsPct === null) return countRejection(warmUpRejection ?? 'throttleUncalibrated');
+
+      const afr = sample.afr ?? sample.overRangeAfr;
+      const engineSample = { t, rpm, tpsPct, afr, warmUpRejection };
+      restingThrottle.add(engineSample);
+      delayEstimator.add(engineSample, afr);
+      revLimiter.add(engineSample);
+      buffer.add(engineSample);
+    },
+    finish() {
+      buffer.flush();
+      return {
+        rejectionCounts,
+        restingTpsPct: restingThrottle.getRestingTpsPct(),
+        extraDelayMs: delayEstimator.getExtraDelayMs(),
+        hasCoolantSensor: coolantSampleCount >= sampleCount / 2,
+      };
+    },
+  };
+}

@@ -21,6 +21,9 @@ interface MapPictureProps extends MapPictureSize {
   children?: ReactNode;
 }
 
+/** An edit of one cell changes two paths. */
+const MemoizedPath = memo(Path);
+
 /** The cells of one colour share a path, because each path is a native view. */
 const CellPaths = memo(function CellPaths({ colors, width, height }: MapPictureProps) {
   const geometry = usePictureGeometry();
@@ -36,7 +39,7 @@ const CellPaths = memo(function CellPaths({ colors, width, height }: MapPictureP
   return (
     <Svg width={width} height={height}>
       {[...pathsByColor].map(([color, path]) => (
-        <Path key={color} d={path} fill={color} />
+        <MemoizedPath key={color} d={path} fill={color} />
       ))}
     </Svg>
   );

@@ -16,12 +16,16 @@ export function usePictureGeometry(): PictureGeometry {
   return geometry;
 }
 
+/** On lower rows, rounded corners are invisible and triple the length of a path. */
+const MIN_ROUNDED_ROW_PITCH = 8;
+
 /** Short numbers make a path quicker to build and to parse. */
 const roundLength = (length: number) => Math.round(length * 100) / 100;
 
 /** The relative path commands for a cell, from its top left corner. */
 export function buildCellShape({ columnPitch, rowPitch, gap }: PictureGeometry): string {
-  const radius = roundLength(Math.min(1.5 * gap, (rowPitch - gap) / 3));
+  const radius =
+    rowPitch < MIN_ROUNDED_ROW_PITCH ? 0 : roundLength(Math.min(1.5 * gap, (rowPitch - gap) / 3));
   const width = roundLength(columnPitch - gap - 2 * radius);
   const height = roundLength(rowPitch - gap - 2 * radius);
   if (radius === 0) return `h${width}v${height}h${-width}z`;

@@ -63,6 +63,7 @@ export const MapGrid = memo(function MapGrid({ width, height, viewport, dispatch
           <RowCells
             viewport={viewport}
             rowIndex={rowIndex}
+            columnPitch={cellPitch.width}
             styles={cellStyles}
             onPressCell={pressCell}
           />

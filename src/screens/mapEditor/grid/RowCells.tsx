@@ -1,10 +1,13 @@
 import { memo, use } from 'react';
-import { Text, type GestureResponderEvent } from 'react-native';
+import { Text, View, type GestureResponderEvent } from 'react-native';
+import { containsCell } from '../../../domain/fuelMap/editing/cellWindow';
 import { getCell, isSameCell, type CellPosition } from '../../../domain/fuelMap/trimTable';
+import { useStore } from '../../../hooks/useStore';
 import { getElement } from '../../../utils/getElement';
 import type { CellStyles } from './cellStyles';
 import { GridContentContext, type CellAppearance } from './gridContent';
 import type { GridViewport } from './gridViewport';
+import { useOffscreenContent } from './useOffscreenContent';
 
 /** Longer text, such as an AFR, would wrap in the narrowest cell at a large font scale. */
 const MAX_FULL_SIZE_LENGTH = 3;
@@ -61,20 +64,34 @@ const Cell = memo(function Cell(props: CellProps) {
   );
 });
 
-export function RowCells(props: RowCellsProps) {
-  const { layer, selection, editedFlags, outlierCells } = use(GridContentContext);
-  return getElement(layer, props.rowIndex).map((appearance, columnIndex) => {
-    const position = { rowIndex: props.rowIndex, columnIndex };
+export function RowCells({ columnPitch, ...props }: RowCellsProps & { columnPitch: number }) {
+  const { viewport, rowIndex } = props;
+  const window = useStore(viewport.store, (state) => state.window);
+  const currentContent = use(GridContentContext);
+  const offscreenContent = useOffscreenContent(currentContent, rowIndex);
+
+  function renderCell(_rpm: number, columnIndex: number) {
+    const position = { rowIndex, columnIndex };
+    const content = containsCell(window, position) ? currentContent : offscreenContent;
     return (
-      <Cell
-        key={columnIndex}
-        {...props}
-        {...appearance}
-        columnIndex={columnIndex}
-        isEdited={getCell(editedFlags, position)}
-        isSelected={getCell(selection, position)}
-        isOutlier={outlierCells.some((outlierCell) => isSameCell(outlierCell, position))}
-      />
+      content && (
+        <Cell
+          key={columnIndex}
+          {...props}
+          {...getCell(content.layer, position)}
+          columnIndex={columnIndex}
+          isEdited={getCell(content.editedFlags, position)}
+          isSelected={getCell(content.selection, position)}
+          isOutlier={content.outlierCells.some((outlierCell) => isSameCell(outlierCell, position))}
+        />
+      )
     );
-  });
+  }
+
+  return (
+    <>
+      {!offscreenContent && <View style={{ width: window.columnIndex * columnPitch }} />}
+      {viewport.axes.rpmBreakpoints.map(renderCell)}
+    </>
+  );
 }

@@ -4,7 +4,7 @@ import type { SensorValues } from './telemetry';
  * What a working sensor can report, inclusive. Anything else is a fault code or a damaged frame,
  * such as 65535, or the -40 °C of an open circuit.
  */
-export const SENSOR_RANGES = {
+const SENSOR_RANGES = {
   rpm: { min: 0, max: 25_000 },
   /** Wider than 0 to 100 by the tolerance of a calibration. */
   tpsPct: { min: -10, max: 110 },

@@ -104,6 +104,18 @@ test('a forgotten controller regains its sessions, maps and previous map when it
   expect(app.storage.query('SELECT count(*) FROM devices')).toEqual([[2]]);
 });
 
+test('a controller that was never written to keeps its last read map in the log', async () => {
+  const storage = await createTestStorage(Uint8Array.from(FIXTURE));
+  storage.query('UPDATE controller_maps SET previous_table = NULL, has_unverified_write = 0');
+  storage.query('DELETE FROM fuel_maps');
+
+  const { mapHistory } = await openFixture(storage.exportFile());
+
+  expect(await mapHistory.listLog(SERIAL, 0, 30)).toMatchObject([
+    { reference: { tableHash: hashTrimTable(createTable(14)) } },
+  ]);
+});
+
 test.each([
   'UPDATE fuel_maps SET cells = ?',
   'UPDATE sessions SET trim_table = ?',

@@ -62,6 +62,7 @@ function createEntry(serial: string | null, createdAt: string, hash: string | nu
 /** The entries from which the previous map and the unverified mark derive. */
 function planStatusEntries(
   { serial, lastConnectedAt, hasUnverifiedWrite, lastReadHash, previousHash }: Version2Controller,
+  originals: OwnedMap[],
   getUnverifiedFields: (hash: string | null) => Row,
 ): Row[] {
   const createStatusEntry = (origin: string, hash: string | null, fields?: Row) => {
@@ -69,7 +70,12 @@ function planStatusEntries(
     return createEntry(serial, lastConnectedAt, hash, { id, origin, ...fields });
   };
   const readEntries = previousHash === null ? [] : [createStatusEntry('read', previousHash)];
-  if (previousHash === null && !hasUnverifiedWrite) return [];
+  if (previousHash === null && !hasUnverifiedWrite) {
+    const original = originals.find((map) => map.serial === serial);
+    if (lastReadHash === null || lastReadHash === original?.tableHash) return [];
+    // Only a controller with no `read` entry gets an Original at its next connection.
+    return [createStatusEntry(original ? 'read' : 'backup', lastReadHash)];
+  }
   const unverifiedFields = hasUnverifiedWrite ? getUnverifiedFields(lastReadHash) : {};
   return [
     ...readEntries,
@@ -121,7 +127,9 @@ export function planMapRows(data: Version2Data): Record<string, Row[]> {
             ...(isUnverifiedBackup(map) && getUnverifiedFields(map.tableHash)),
           }),
         ),
-      ...[...controllers].reverse().flatMap((row) => planStatusEntries(row, getUnverifiedFields)),
+      ...[...controllers]
+        .reverse()
+        .flatMap((row) => planStatusEntries(row, originals, getUnverifiedFields)),
     ],
   };
 }

@@ -19,7 +19,7 @@ const TapStoreContext = createContext(createTapStore());
 
 const isDoubleTap = (first: Tap, second: Tap) =>
   second.timeMs - first.timeMs < DOUBLE_TAP_INTERVAL_MS &&
-  Math.max(Math.abs(second.x - first.x), Math.abs(second.y - first.y)) <= SAME_POSITION_DISTANCE;
+  Math.max(Math.abs(second.x - first.x), Math.abs(second.y - first.y)) < SAME_POSITION_DISTANCE;
 
 /**
  * Returns a function that is false for the second tap of a double tap. It compares event times,

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 
 const PAGE_SIZE = 30;
@@ -14,6 +13,7 @@ export function usePagedQuery<Item>(
     initialPageParam: 0,
     getNextPageParam: (page, pages) => (page.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
     select: ({ pages }) => pages.flat(),
-    subscribed: useIsFocused(),
+    // A cached list would load all of its pages again when it is reopened.
+    gcTime: 0,
   });
 }

@@ -10,7 +10,7 @@ import { formatSigned } from '../../utils/format';
 const GAP = 3;
 const MIN_COLUMN_PITCH = 42;
 /** The visible edge of the next column. It shows that the grid scrolls, and has no digit. */
-const OVERHANG_WIDTH = 6;
+const OVERHANG_WIDTH = 4;
 const TEXT_PROPS = { variant: 'number', maxFontSizeMultiplier: 1.2, numberOfLines: 1 } as const;
 
 /** The trims of a table that cannot be edited. The throttle axis stays in view. */

@@ -6,6 +6,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { Screen } from '../../components/layout/Screen';
+import { SplitLayout } from '../../components/layout/SplitLayout';
 import { CORRUPTED_TABLE_MESSAGE, UNREADABLE_TABLE_MESSAGE } from '../../constants/mapMessages';
 import { useIsCorruptedTable } from '../../hooks/useMapHistory';
 import { useServices } from '../../hooks/useServices';
@@ -44,11 +45,16 @@ export function StoredTableScreen({ route, navigation }: RouteProps<'StoredTable
       <QueryContent query={query}>
         {({ table, version }) =>
           table ? (
-            <>
-              {isCorrupted && <Notice tone="danger" {...CORRUPTED_TABLE_MESSAGE} />}
-              <TableDetailsCard name={name} table={table} version={version} />
+            <SplitLayout
+              leading={
+                <>
+                  {isCorrupted && <Notice tone="danger" {...CORRUPTED_TABLE_MESSAGE} />}
+                  <TableDetailsCard name={name} table={table} version={version} />
+                </>
+              }
+            >
               <ReadOnlyGrid table={table} />
-            </>
+            </SplitLayout>
           ) : (
             <EmptyState icon="exclamation-circle" tone="danger" {...UNREADABLE_TABLE_MESSAGE} />
           )

@@ -1,5 +1,5 @@
 import { diffTables } from '../../../domain/fuelMap/tableDiff';
-import { formatGridSize, haveSameGridSize, pickTrimTable } from '../../../domain/fuelMap/trimTable';
+import { formatGridSize, haveSameGridSize } from '../../../domain/fuelMap/trimTable';
 import { hasValidGridSize } from '../../../domain/fuelMap/trimTableRules';
 import type { ConnectedController } from '../../ecu/connectionStore';
 import type { SourceTable, WriteReview } from './mapWriteStore';

@@ -12,6 +12,7 @@ import { createRecordingServices } from './recording/createRecordingServices';
 import type { ServiceContext } from './serviceContext';
 import { createSettingsService } from './settings/settingsService';
 import { createTpsServices } from './tps/createTpsServices';
+import { createSessionSuggester } from './tuning/sessionSuggester';
 import { createSessionTuner } from './tuning/sessionTuner';
 import { createControllerChecks } from './writeLog/controllerChecks';
 
@@ -24,9 +25,11 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
   );
   runBackgroundTaskDuringUpdates(coreServices);
   const recordingServices = await createRecordingServices(coreServices);
+  const sessionSuggester = createSessionSuggester({ ...coreServices, ...recordingServices });
   return {
     ...coreServices,
     ...recordingServices,
+    sessionSuggester,
     sessionTuner: createSessionTuner({ ...coreServices, ...recordingServices }),
     ...createTpsServices(coreServices),
     controllerChecks: createControllerChecks(coreServices),

@@ -59,11 +59,7 @@ function countSamples(sessions: readonly TuningSession[], observations: Observat
   return { usedSampleCount, rejectionCounts };
 }
 
-/** Judges every cell from condensed rides. Its duration does not depend on theirs. */
-export async function analyzeSessions(
-  request: AnalysisRequest,
-  yieldControl: YieldControl,
-): Promise<SessionAnalysis> {
+async function inspectSessions(request: AnalysisRequest, yieldControl: YieldControl) {
   assertValidTargets(request);
   const { trimTable, sessions, earlierSessions = [], targetAfrByRow } = request;
   const latestTable = sessions.at(-1)?.trimTable ?? trimTable;
@@ -80,6 +76,29 @@ export async function analyzeSessions(
   const evidence = await collectCellEvidence(
     observations,
     { grid, appliedTable, targetAfrByRow, closedLoopArea, firstSelectedIndex },
+    yieldControl,
+  );
+  return { appliedTable, grid, firstSelectedIndex, observations, evidence };
+}
+
+/** What the rides measured in each cell. It skips the fit, so every `change` is 0. */
+export async function measureSessions(
+  request: AnalysisRequest,
+  yieldControl: YieldControl,
+): Promise<CellAnalysis[][]> {
+  const { evidence } = await inspectSessions(request, yieldControl);
+  const cells = evidence.map((cell) => describeCell(cell, 0));
+  return chunk(cells, request.trimTable.rpmBreakpoints.length);
+}
+
+/** Judges every cell from condensed rides. Its duration does not depend on theirs. */
+export async function analyzeSessions(
+  request: AnalysisRequest,
+  yieldControl: YieldControl,
+): Promise<SessionAnalysis> {
+  const { trimTable, sessions } = request;
+  const { appliedTable, grid, firstSelectedIndex, observations, evidence } = await inspectSessions(
+    request,
     yieldControl,
   );
   const equations = evidence.flatMap((cell) => cell.observations);

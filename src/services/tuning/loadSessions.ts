@@ -54,13 +54,18 @@ async function listEarlierSessions({ repositories }: TuningDependencies, selecte
   );
 }
 
-/** Loads the condensed rides of an analysis. `onProgress` receives the share of their samples. */
-export async function loadSessions(
+interface LoadOptions {
+  signal?: AbortSignal;
+  /** Receives the share of the samples that has been condensed. */
+  onProgress: (percent: number) => void;
+}
+
+/** Loads the condensed rides of an analysis, without a check for conflicts. */
+export async function loadCondensedSessions(
   dependencies: TuningDependencies,
-  sessionIds: string[],
-  { signal, onProgress }: { signal: AbortSignal; onProgress: (percent: number) => void },
+  selected: Session[],
+  { signal, onProgress }: LoadOptions,
 ) {
-  const selected = await getSelectedSessions(dependencies, sessionIds);
   const earlier = await listEarlierSessions(dependencies, selected);
   const totalSampleCount = Math.max(1, sumBy([...selected, ...earlier], 'sampleCount'));
   let loadedSampleCount = 0;
@@ -68,7 +73,7 @@ export async function loadSessions(
   async function loadCondensed(sessions: Session[]) {
     const results: TuningSession[] = [];
     for (const { id, trimTable, sampleCount } of sessions) {
-      if (!trimTable || signal.aborted) continue;
+      if (!trimTable || signal?.aborted) continue;
       const reportProgress = (percent: number) =>
         onProgress(
           Math.floor((100 * loadedSampleCount + percent * sampleCount) / totalSampleCount),
@@ -86,4 +91,14 @@ export async function loadSessions(
     sessions: await loadCondensed(selected),
     earlierSessions: await loadCondensed(earlier),
   };
+}
+
+/** Throws if the rides cannot be combined. */
+export async function loadSessions(
+  dependencies: TuningDependencies,
+  sessionIds: string[],
+  options: LoadOptions,
+) {
+  const selected = await getSelectedSessions(dependencies, sessionIds);
+  return loadCondensedSessions(dependencies, selected, options);
 }

@@ -41,7 +41,7 @@ function blendOverCard(palette: Palette, color: string, intensity: number): stri
   const channels = hexToBytes(color.slice(1)).map((channel, index) =>
     Math.round(channel * intensity + getElement(cardChannels, index) * (1 - intensity)),
   );
-  return `#${bytesToHex(channels)}`;
+  return `#${bytesToHex(channels).toUpperCase()}`;
 }
 
 /**

@@ -28,7 +28,7 @@ describe.each([
       const ratios = [0, 1, 3, 8, 20, 50].map((magnitude) =>
         computeContrastRatio(palette.card, getShade(sign * magnitude)),
       );
-      expect(ratios[0]).toBe(1);
+      expect(getShade(0)).toBe(palette.card);
       ratios.slice(1).forEach((ratio, index) => expect(ratio).toBeGreaterThan(ratios[index]));
     },
   );

@@ -1,5 +1,6 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import Animated, {
   scrollTo,
   useAnimatedReaction,
@@ -28,10 +29,11 @@ export function FollowerScrollView({
   const realign = useMemo(
     () =>
       debounce(
-        () => scrollRef.current?.scrollTo({ y: offset.get(), animated: false }),
+        (scrollView: ScrollView | null) =>
+          scrollView?.scrollTo({ y: offset.get(), animated: false }),
         REALIGN_DELAY_MS,
       ),
-    [scrollRef, offset],
+    [offset],
   );
   useEffect(() => () => realign.cancel(), [realign]);
 
@@ -40,8 +42,8 @@ export function FollowerScrollView({
       ref={scrollRef}
       scrollEnabled={false}
       showsVerticalScrollIndicator={false}
-      onScroll={() => realign()}
-      onContentSizeChange={() => realign()}
+      onScroll={() => realign(scrollRef.current)}
+      onContentSizeChange={() => realign(scrollRef.current)}
     >
       {children}
     </Animated.ScrollView>

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Text } from 'react-native-svg';
+import Svg, { G, Path, Text, type TextProps } from 'react-native-svg';
 import { isOnLine, type TableLine } from '../../../domain/fuelMap/editing/cellSelection';
 import type { CellPosition, TrimTable } from '../../../domain/fuelMap/trimTable';
 import { useLayoutSize, type Size } from '../../../hooks/useLayoutSize';
@@ -41,6 +41,15 @@ function extractCurve({ line, savedTable, cells, outlierCells }: LineCurveProps)
   };
 }
 
+type PlotLabelProps = Pick<TextProps, 'fill' | 'textAnchor' | 'children'> & {
+  x: number;
+  y: number;
+};
+
+function PlotLabel({ x, y, ...textProps }: PlotLabelProps) {
+  return <Text transform={`translate(${x} ${y})`} {...textProps} />;
+}
+
 function CurvePlot(props: ReturnType<typeof extractCurve> & Size) {
   const { title, breakpoints, unitSymbol, trims, savedTrims, outlierIndices, width, height } =
     props;
@@ -69,23 +78,23 @@ function CurvePlot(props: ReturnType<typeof extractCurve> & Size) {
         stroke={palette.border}
       />
       <G fill={palette.secondary} fontFamily={FONT_FAMILIES.semiBold} fontSize={LABEL_HEIGHT}>
-        <Text x={left} y={10} fill={palette.text}>
+        <PlotLabel x={left} y={10} fill={palette.text}>
           {title}
-        </Text>
+        </PlotLabel>
         {tickTrims.map((trim) => (
-          <Text key={trim} x={left - 5} y={getY(trim) + 4} textAnchor="end">
+          <PlotLabel key={trim} x={left - 5} y={getY(trim) + 4} textAnchor="end">
             {formatSigned(trim)}
-          </Text>
+          </PlotLabel>
         ))}
-        <Text x={left} y={height - 3}>
+        <PlotLabel x={left} y={height - 3}>
           {String(first)}
-        </Text>
-        <Text x={width} y={height - 3} textAnchor="end">{`${last} ${unitSymbol}`}</Text>
+        </PlotLabel>
+        <PlotLabel x={width} y={height - 3} textAnchor="end">{`${last} ${unitSymbol}`}</PlotLabel>
         {!isEqual(trims, savedTrims) && (
           <>
-            <Text x={width} y={10} textAnchor="end">
+            <PlotLabel x={width} y={10} textAnchor="end">
               saved
-            </Text>
+            </PlotLabel>
             <Path
               d={`M${width - 53} 6h17M${listPoints(savedTrims).join('L')}`}
               fill="none"

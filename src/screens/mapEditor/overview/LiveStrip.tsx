@@ -6,7 +6,6 @@ import { LiveValue } from '../../../components/readout/LiveValue';
 import { StatusPill, type StatusPillProps } from '../../../components/text/StatusPill';
 import { Touchable } from '../../../components/controls/Touchable';
 import type { ChannelKey } from '../../../domain/ecu/telemetry';
-import type { TableAxes } from '../../../domain/fuelMap/trimTable';
 import { useController } from '../../../hooks/useConnection';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { useHasLiveCell } from '../../../hooks/useLiveCell';

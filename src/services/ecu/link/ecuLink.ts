@@ -103,7 +103,12 @@ export function createEcuLink(dependencies: LinkDependencies): EcuLink {
     }
     function handleFragment(fragment: Uint8Array) {
       reportProgress();
-      decodeFragment(fragment);
+      try {
+        decodeFragment(fragment);
+      } catch (error) {
+        dependencies.logger.logError('frame listener', error);
+        throw error;
+      }
     }
     const decodeFragment = createLineDecoder((json) => {
       if (!signal.aborted) dispatchLine(json);

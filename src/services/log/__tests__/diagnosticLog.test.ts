@@ -1,5 +1,6 @@
+import attempt from 'lodash/attempt';
 import { reviewEditedMap } from '../../../../test/support/mapWrites';
-import { startApp } from '../../../../test/support/testApp';
+import { startApp, startConnectedApp } from '../../../../test/support/testApp';
 import { MAX_LOG_ENTRY_COUNT } from '../../../db/repositories/logEntryRepository';
 import { AppError } from '../../../utils/appError';
 
@@ -22,6 +23,33 @@ test('logs a background error with its causes and their codes', async () => {
     'ERROR background task: Error: connect failed',
     expect.stringMatching(/^ {2}caused by Error: x{290}\.{3} attErrorCode=14$/),
   ]);
+});
+
+test('logs the commands of a connection, and an exception in a frame listener', async () => {
+  // As the Bluetooth adapter does, this keeps the exception from the radio.
+  const createOverrides = ({ transport }) => ({
+    transport: {
+      ...transport,
+      connect: (deviceId, options, listener) =>
+        transport.connect(deviceId, options, {
+          ...listener,
+          onFragment: (fragment) => attempt(listener.onFragment, fragment),
+        }),
+    },
+  });
+  const app = await startConnectedApp({}, { createOverrides });
+  app.services.liveData.onTelemetry(() => {
+    throw new TypeError('injected listener failure');
+  });
+
+  await app.time.advance(100);
+
+  expect(await exportLines(app)).toEqual(
+    expect.arrayContaining([
+      expect.stringMatching(/^command readMap: ok \(\d+ ms\)$/),
+      'ERROR frame listener: TypeError: injected listener failure',
+    ]),
+  );
 });
 
 test('an hour of two polls takes eight lines, and a failure among them is kept', async () => {

@@ -3,7 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { buildFirmwareImage } from '../../dev/simulator/firmwareImage';
 import {
   advanceTime,
-  enterText,
+  editMapCell,
   launchConnectedApp,
   mountApp,
   preparePickedFile,
@@ -28,12 +28,7 @@ async function recreateActivity(app, absenceMs) {
 /** On a link so slow that the write takes seconds. */
 async function startMapWrite() {
   const app = await launchConnectedApp({ mtu: 23, connectionIntervalMs: 30, telemetryRateHz: 5 });
-  await pressTestId('nav-maps');
-  await pressButton('Read from ECU');
-  await pressTestId('map-row');
-  await pressTestId('cell-1-2');
-  await enterText('cell-input', '-12');
-  await pressButton('Apply');
+  await editMapCell('cell-1-2', '-12');
   await pressButton('Write');
   await pressTestId('confirm-button');
   await waitForResult(() => expect(getOperation(app)).toBe('mapWrite'));

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { buildFirmwareImage } from '../../dev/simulator/firmwareImage';
 import {
   advanceTime,
+  editMapCell,
   enterText,
   getSharedFile,
   launchConnectedApp,
@@ -15,13 +16,7 @@ import {
 
 test('reads, edits and writes a map', async () => {
   const app = await launchConnectedApp();
-  await pressTestId('nav-maps');
-  await pressButton('Read from ECU');
-  await pressTestId('map-row');
-
-  await pressTestId('cell-1-2');
-  await enterText('cell-input', '-12');
-  await pressButton('Apply');
+  await editMapCell('cell-1-2', '-12');
   await pressButton('Save');
   await pressButton('Write');
   await pressTestId('confirm-button');

@@ -25,7 +25,7 @@ export function TextField(props: TextFieldProps) {
    * digit replaces the first, and does nothing with `autoFocus` on iOS.
    */
   function handleFocus(event: FocusEvent) {
-    const input = event.currentTarget as TextInput;
+    const input = event.currentTarget as unknown as Pick<TextInput, 'setSelection'>;
     if (props.selectTextOnFocus) input.setSelection(0, props.value?.length ?? 0);
     props.onFocus?.(event);
   }

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -16,16 +16,6 @@ interface FailureLayoutProps {
   onRetry: () => void;
   /** The buttons under Retry. */
   children: ReactNode;
-}
-
-/** Stands in for `useAction`, whose services and dialogs are absent on a failure screen. */
-export function useRecoveryAction() {
-  const [actionFailure, setActionFailure] = useState<UserMessage | null>(null);
-  function runAction(action: () => Promise<void>) {
-    setActionFailure(null);
-    action().catch((error: unknown) => setActionFailure(getUserMessage(error)));
-  }
-  return { actionFailure, runAction };
 }
 
 export function FailureLayout({ error, actionFailure, onRetry, children }: FailureLayoutProps) {

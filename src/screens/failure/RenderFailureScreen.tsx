@@ -1,7 +1,8 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/controls/Button';
 import { useServices } from '../../hooks/useServices';
-import { FailureLayout, useRecoveryAction } from './FailureLayout';
+import { FailureLayout } from './FailureLayout';
+import { useRecoveryAction } from './useRecoveryAction';
 
 export function RenderFailureScreen({ error, resetErrorBoundary }: FallbackProps) {
   const { settings } = useServices();

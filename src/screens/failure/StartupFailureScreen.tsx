@@ -5,7 +5,8 @@ import { ConfirmButtons } from '../../components/dialog/ConfirmButtons';
 import { DialogFrame } from '../../components/dialog/DialogFrame';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import type { AppRuntime } from '../../services/appRuntime';
-import { FailureLayout, useRecoveryAction } from './FailureLayout';
+import { FailureLayout } from './FailureLayout';
+import { useRecoveryAction } from './useRecoveryAction';
 
 const RESET_DIALOG = {
   title: 'Start afresh?',

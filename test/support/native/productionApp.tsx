@@ -198,3 +198,13 @@ export async function launchConnectedApp(options?: Partial<SimulatorOptions>) {
   await app.connectController();
   return app;
 }
+
+/** From the Dashboard, reads the controller's map and leaves one cell edited. */
+export async function editMapCell(cellTestId: string, trimText: string) {
+  await pressTestId('nav-maps');
+  await pressButton('Read from ECU');
+  await pressTestId('map-row');
+  await pressTestId(cellTestId);
+  await enterText('cell-input', trimText);
+  await pressButton('Apply');
+}

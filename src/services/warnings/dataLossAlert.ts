@@ -16,8 +16,9 @@ export function startDataLossAlert(
 
   function checkForLoss() {
     const { status, sessionId, hasSaveFailed } = recorder.store.getState();
-    const { controller } = connection.store.getState();
-    const isLosingData = status === 'recording' && (!controller || hasSaveFailed);
+    const { controller, telemetryStatus } = connection.store.getState();
+    const isLosingData =
+      status === 'recording' && (!controller || telemetryStatus === 'missing' || hasSaveFailed);
     const hasLossBegun = isLosingData && !wasLosingData;
     wasLosingData = isLosingData;
     if (!hasLossBegun) return;

@@ -12,6 +12,7 @@ import { createSampleRepository } from './repositories/sampleRepository';
 import { createSessionCacheRepository } from './repositories/sessionCacheRepository';
 import { createSessionMarkerRepository } from './repositories/sessionMarkerRepository';
 import { createSessionRepository } from './repositories/sessionRepository';
+import { createSessionVerdictRepository } from './repositories/sessionVerdictRepository';
 import { createSpoofSettingsRepository } from './repositories/spoofSettingsRepository';
 import { createTpsCalibrationRepository } from './repositories/tpsCalibrationRepository';
 import { createTrimTableRepository } from './repositories/trimTableRepository';
@@ -46,6 +47,7 @@ export function createRepositories(runner: QueryRunner) {
     sessions: createSessionRepository(runner),
     sessionCaches: createSessionCacheRepository(runner),
     sessionMarkers: createSessionMarkerRepository(runner),
+    sessionVerdicts: createSessionVerdictRepository(runner),
     spoofSettings: createSpoofSettingsRepository(runner),
     tpsCalibrations: createTpsCalibrationRepository(runner),
     trimTables: createTrimTableRepository(runner),

@@ -23,6 +23,7 @@ export type EntityName =
   | 'samples'
   | 'sessionCaches'
   | 'sessionMarkers'
+  | 'sessionVerdicts'
   | 'rowTargets'
   | 'logEntries'
   | 'preferences';

@@ -9,6 +9,8 @@ import { loadFirmwareUpdater } from './firmware/firmwareUpdater';
 import { runBackgroundTaskDuringUpdates } from './firmware/updateBackgroundTask';
 import { createDiagnosticLog, type DiagnosticLog } from './log/diagnosticLog';
 import { createRecordingServices } from './recording/createRecordingServices';
+import { createNextSteps } from './report/nextSteps';
+import { createSessionReports } from './report/sessionReports';
 import type { ServiceContext } from './serviceContext';
 import { createSettingsService } from './settings/settingsService';
 import { createTpsServices } from './tps/createTpsServices';
@@ -33,6 +35,12 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
     sessionTuner: createSessionTuner({ ...coreServices, ...recordingServices }),
     ...createTpsServices(coreServices),
     controllerChecks: createControllerChecks(coreServices),
+    sessionReports: createSessionReports({
+      ...coreServices,
+      ...recordingServices,
+      sessionSuggester,
+    }),
+    nextSteps: createNextSteps(coreServices),
     firmwareUpdater: await loadFirmwareUpdater(coreServices),
     settings: createSettingsService({ ...coreServices, ...recordingServices }, log),
   };

@@ -30,6 +30,11 @@ export function createDeviceRepository({ read, write }: QueryRunner) {
         orm.update(devices).set({ hotLimitC }).where(eq(devices.serial, serial)),
       ),
 
+    saveDismissedNextStep: (serial: string, dismissedNextStep: string) =>
+      write('devices', (orm) =>
+        orm.update(devices).set({ dismissedNextStep }).where(eq(devices.serial, serial)),
+      ),
+
     /** Gives `serial` to the rows that were stored under the BLE id `deviceId` alone. */
     async replacePlaceholderSerial(deviceId: string, serial: string) {
       const placeholder = getPlaceholderSerial(deviceId);

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, lte, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, lte, ne, not, sql, type SQL } from 'drizzle-orm';
 import omit from 'lodash/omit';
 import {
   UNKNOWN_SNAPSHOT,
@@ -78,6 +78,12 @@ export function createSessionRepository({ read, write }: QueryRunner) {
     listHidden: () => read((orm) => orm.select({ id }).from(sessions).where(eq(isDeleted, true))),
 
     find: async (sessionId: string) => (await selectSessions(eq(id, sessionId)))[0] ?? null,
+
+    /** The controller's latest ended session that has samples. */
+    findLatestRecorded: async (serial: string) => {
+      const isRecorded = and(ne(state, 'recording'), gt(sessions.sampleCount, 0));
+      return (await selectSessions(and(eq(sessions.serial, serial), isRecorded), 0, 1))[0] ?? null;
+    },
 
     /** The reason for the latest automatic stop that the rider has not acknowledged. */
     findUnseenStopReason: async () => {

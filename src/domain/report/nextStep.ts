@@ -1,0 +1,39 @@
+import type { Session } from '../recording/session';
+import { isCalibrated } from '../tps/tpsCalibration';
+import { findSessionConflict, type ControllerSetup } from '../trimSuggestion/sessionConflict';
+import type { WriteLogEntry } from '../writeLog/writeLogEntry';
+import type { StoredVerdict } from './verdict';
+
+/** `id` is what a dismissal stores. It changes with each new ride or map. */
+export type NextStep = { id: string } & (
+  | { kind: 'calibrate' | 'recordBaseline' | 'checkMap' | 'checkSettings' }
+  | { kind: 'seeReport'; sessionId: string; storedVerdict: StoredVerdict | null }
+);
+
+interface NextStepFacts {
+  setup: ControllerSetup;
+  latestMapChange: WriteLogEntry | null;
+  latestSession: Session | null;
+  /** That of `latestSession`. */
+  storedVerdict: StoredVerdict | null;
+}
+
+/** Wall time can jump, so it decides only for a ride whose map is unknown. */
+function hasMapChanged({ tableHash, startedAt }: Session, change: WriteLogEntry): boolean {
+  return tableHash === null ? change.createdAt > startedAt : change.valueAfter !== tableHash;
+}
+
+export function chooseNextStep(facts: NextStepFacts): NextStep {
+  const { setup, latestMapChange, latestSession: session, storedVerdict } = facts;
+  if (!isCalibrated(setup.tpsCalibration)) {
+    return { kind: 'calibrate', id: `calibrate:${session?.id ?? ''}` };
+  }
+  if (!session) return { kind: 'recordBaseline', id: 'recordBaseline' };
+  if (latestMapChange && hasMapChanged(session, latestMapChange)) {
+    return { kind: 'checkMap', id: `checkMap:${latestMapChange.id}` };
+  }
+  if (session.trimTable && findSessionConflict({ ...session, hasTrimTable: true }, setup)) {
+    return { kind: 'checkSettings', id: `checkSettings:${session.id}` };
+  }
+  return { kind: 'seeReport', id: `seeReport:${session.id}`, sessionId: session.id, storedVerdict };
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { NextStep } from '../domain/report/nextStep';
+import { useControllerChecks } from './useControllerChecks';
+import { usePreferences } from './usePreferences';
+import { useRecording } from './useRecording';
+import { useServices } from './useServices';
+
+const INPUT_ENTITIES = [
+  'devices',
+  'sessions',
+  'sessionVerdicts',
+  'rowTargets',
+  'writeLog',
+  'tpsCalibrations',
+  'spoofSettings',
+] as const;
+
+/** Null while it loads, during a recording, and while the controller needs a check. */
+export function useNextStep(): (NextStep & { serial: string }) | null {
+  const { nextSteps } = useServices();
+  const serial = usePreferences(({ linkedSerial }) => linkedSerial);
+  const isIdle = useRecording(({ status }) => status === 'idle');
+  const isFocused = useIsFocused();
+  const checks = useControllerChecks(isFocused);
+  const { data: step } = useQuery({
+    queryKey: [...INPUT_ENTITIES, 'nextStep', serial],
+    queryFn: () => (serial === null ? null : nextSteps.find(serial)),
+    subscribed: isFocused && isIdle,
+  });
+  return step && serial && isIdle && checks?.length === 0 ? { ...step, serial } : null;
+}

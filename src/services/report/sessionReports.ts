@@ -1,0 +1,47 @@
+import { groupEpisodes } from '../../domain/report/episodeGroups';
+import { judgeSession } from '../../domain/report/judgeSession';
+import type { SessionReport } from '../../domain/report/sessionReport';
+import { findUntestedRange } from '../../domain/report/untestedRange';
+import { getSession } from '../recording/getSession';
+import { listSessionEvents } from '../recording/listSessionEvents';
+import type { Recorder } from '../recording/recorder';
+import { listSessionItems } from './listSessionItems';
+import { loadTuneReport, type TuneReportDependencies } from './loadTuneReport';
+import { openVerdictCache } from './verdictCache';
+
+/** Tells what happened on a ride. It needs no controller. */
+export function createSessionReports(services: TuneReportDependencies & { recorder: Recorder }) {
+  const { logger, recorder, repositories, sessionCache, sessionSuggester, onDispose } = services;
+
+  /** Also stores the verdict. */
+  async function load(sessionId: string): Promise<SessionReport> {
+    const session = await getSession(repositories, sessionId);
+    const verdictCache = await openVerdictCache(repositories, session.serial);
+    const storedTargets = await repositories.rowTargets.list(session.serial);
+    const tune = session.sampleCount > 0 ? await loadTuneReport(services, session) : null;
+    const events = await listSessionEvents(repositories, sessionCache, sessionId);
+    const episodeGroups = groupEpisodes(events.filter((event) => 'severity' in event));
+
+    const evidence = { session, episodeGroups, tune };
+    const { verdict, advice } = judgeSession(evidence);
+    const untestedRange = tune && findUntestedRange(tune.cells.flat());
+    await verdictCache
+      .save(sessionId, { verdict, untestedRange })
+      .catch((error: unknown) => logger.logError('verdictCache.save', error));
+    return { ...evidence, verdict, advice, untestedRange, events, storedTargets };
+  }
+
+  // The verdict is then ready by the time that the rider has named the ride.
+  onDispose(
+    recorder.store.subscribe(({ sessionId }, { sessionId: previousId }) => {
+      if (sessionId !== null || previousId === null) return;
+      load(previousId).catch((error: unknown) => logger.logError('sessionReports.load', error));
+    }),
+  );
+
+  return {
+    progressStore: sessionSuggester.progressStore,
+    load,
+    list: (offset: number, limit: number) => listSessionItems(services, offset, limit),
+  };
+}

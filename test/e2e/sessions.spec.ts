@@ -92,6 +92,8 @@ test('a one-sample lean spike is found from the whole ride and shown in the map'
   }
   await app.tapButton('Show in map');
   await expect(page.getByRole('heading', { name: 'Original' })).toBeVisible();
+  const selectedCell = page.getByRole('button', { name: ', selected' }).first();
+  await expect(selectedCell).toHaveAttribute('data-testid', /^cell-9-/);
 });
 
 test('a ride of one sample opens, and can be renamed, exported and deleted', async ({

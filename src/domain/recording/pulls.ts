@@ -4,12 +4,14 @@ import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
+import { createRevLimiterDetector } from '../engine/revLimiter';
 import { getSensorDelayMs } from '../engine/sensorDelay';
 import {
   createOperatingPointHistory,
   type OperatingPoint,
 } from '../trimSuggestion/operatingPointHistory';
 import type { Condenser, SampleReducer } from './condenser';
+import { getChannelValue } from './session';
 
 const MIN_THROTTLE_PCT = 80;
 const MIN_DURATION_MS = 1000;
@@ -17,9 +19,7 @@ const MIN_RPM_GAIN = 750;
 /** A fall to this fraction of the highest RPM is a gear change, which starts another pull. */
 const GEAR_CHANGE_RPM_FRACTION = 0.92;
 /** An opening throttle or a gear change reads lean for this long, whatever the map. */
-const SETTLING_MS = 300;
-/** A smaller rise above the highest RPM can be noise at a rev limiter. */
-const MIN_RISE_RPM = 40;
+const SETTLING_MS = 600;
 const CURVE_STEP_RPM = 250;
 /** The pulls with the largest RPM gain are kept. */
 const MAX_PULL_COUNT = 20;
@@ -66,6 +66,7 @@ function createPull({ start, peak, readings }: PullCandidate): Pull {
 
 function createPullDetector(): SampleReducer<Pull[]> {
   const history = createOperatingPointHistory();
+  const revLimiter = createRevLimiterDetector();
   let pulls: Pull[] = [];
   let candidate: PullCandidate | null = null;
 
@@ -73,30 +74,32 @@ function createPullDetector(): SampleReducer<Pull[]> {
     if (!candidate) return;
     const { start, peak } = candidate;
     if (peak.t - start.t >= MIN_DURATION_MS && peak.rpm - start.rpm >= MIN_RPM_GAIN) {
-      pulls.push(createPull(candidate));
+      // A rev limiter reads lean whatever the map.
+      const readings = candidate.readings.filter(({ rpm }) => !revLimiter.isAtLimit(rpm));
+      pulls.push(createPull({ start, peak, readings }));
       pulls = sortBy(pulls, (pull) => pull.startRpm - pull.endRpm).slice(0, MAX_PULL_COUNT);
     }
     candidate = null;
   }
 
   return {
-    add({ t, rpm, tpsPct, afr, overRangeAfr }) {
+    add(sample) {
+      const { t, rpm, tpsPct } = sample;
+      revLimiter.add(sample);
       if (rpm === null || tpsPct === null) return;
       history.add({ t, rpm, tpsPct });
       const point = history.interpolateAt(t - getSensorDelayMs(rpm));
-      if (!point || point.tpsPct < MIN_THROTTLE_PCT) {
+      if (!point || Math.min(point.tpsPct, tpsPct) < MIN_THROTTLE_PCT) {
         endCandidate();
         return;
       }
       if (candidate && point.rpm < candidate.peak.rpm * GEAR_CHANGE_RPM_FRACTION) endCandidate();
       candidate ??= { start: point, peak: point, readings: [] };
 
-      // A rev limiter reads lean, so only readings at a rising RPM count.
-      if (point.rpm < candidate.peak.rpm + MIN_RISE_RPM) return;
-      candidate.peak = point;
-      const reading = afr ?? overRangeAfr;
-      if (reading && point.t - candidate.start.t >= SETTLING_MS) {
-        candidate.readings.push({ ...point, t, afr: reading });
+      if (point.rpm > candidate.peak.rpm) candidate.peak = point;
+      const afr = getChannelValue(sample, 'afr');
+      if (afr !== null && point.t - candidate.start.t >= SETTLING_MS) {
+        candidate.readings.push({ ...point, t, afr });
       }
     },
     finish() {

@@ -18,7 +18,6 @@ const summarySchema = z.object({
   fuelledAfr: statisticsSchema.optional(),
 });
 
-export type Statistics = z.infer<typeof statisticsSchema>;
 export type SessionSummary = z.infer<typeof summarySchema>;
 
 function createAccumulator() {

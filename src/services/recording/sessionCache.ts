@@ -22,7 +22,7 @@ const BATCH_SIZE = 250;
 const MAX_PASS_COUNT = 2;
 
 /** Condenses the active session. Neither function rejects, since a cache can be rebuilt. */
-export interface LivePass {
+interface LivePass {
   /** Calls must not overlap. */
   addSamples: (samples: Sample[]) => Promise<void>;
   finish: () => Promise<void>;

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { memo, useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import { AppText } from '../../../components/text/AppText';
 import { CHANNELS } from '../../../constants/channels';
@@ -47,7 +47,7 @@ function WindowTransform(props: { data: ChartData; width: number; children: Reac
   return <View style={[StyleSheet.absoluteFill, { transform }]}>{children}</View>;
 }
 
-export function Plot({ panel, data, ref }: PlotProps) {
+export const Plot = memo(function Plot({ panel, data, ref }: PlotProps) {
   const styles = useStyles();
   const model = useChartModel();
   const [channelKey] = panel.channelKeys;
@@ -103,7 +103,7 @@ export function Plot({ panel, data, ref }: PlotProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', marginVertical: 1 },

@@ -17,6 +17,10 @@ export const SESSION_CONFLICT_MESSAGES: Record<SessionConflict, UserMessage> = {
     detail:
       'Its AFR means nothing without the map it was ridden on. Either the map could not be read, or the controller’s settings changed on the way. Record a new ride.',
   },
+  noSamples: {
+    title: 'Nothing was recorded',
+    detail: 'No data arrived from the controller during this ride. Record a new one.',
+  },
   linkedControllerDiffers: {
     title: 'From another controller',
     detail:

@@ -19,7 +19,6 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TpsAndSpoofScreen } from '../screens/tpsAndSpoof/TpsAndSpoofScreen';
 import { TpsCalibrationScreen } from '../screens/tpsCalibration/TpsCalibrationScreen';
 import { SessionPickerScreen } from '../screens/tuning/SessionPickerScreen';
-import { SampleUsageScreen } from '../screens/tuning/SampleUsageScreen';
 import { TargetsScreen } from '../screens/tuning/TargetsScreen';
 import { SCREEN_PADDING } from '../theme/metrics';
 import { usePalette } from '../theme/paletteContext';
@@ -59,7 +58,6 @@ export function RootNavigator() {
         <Stack.Screen name="StoredTable" component={StoredTableScreen} />
         <Stack.Screen name="MapCompare" component={MapCompareScreen} />
         <Stack.Screen name="SessionPicker" component={SessionPickerScreen} />
-        <Stack.Screen name="SampleUsage" component={SampleUsageScreen} />
         <Stack.Screen name="Targets" component={TargetsScreen} />
         <Stack.Screen name="TpsAndSpoof" component={TpsAndSpoofScreen} />
         <Stack.Screen name="TpsCalibration" component={TpsCalibrationScreen} />

@@ -6,8 +6,11 @@ export type RouteParams = {
   Connect: undefined;
   Dashboard: undefined;
   MapLibrary: undefined;
-  /** The cells that set the trim at `operatingPoint` open selected and in view. */
-  MapEditor: { mapId: string; operatingPoint?: OperatingPoint };
+  /**
+   * The cells that set the trim at `operatingPoint` open selected and in view. With `sessionId`,
+   * the map on the bike opens with that ride's suggestion.
+   */
+  MapEditor: ({ mapId: string } | { sessionId: string }) & { operatingPoint?: OperatingPoint };
   MapWrite: MapWriteSource;
   MapHistory: { mapId: string };
   WriteLog: { serial: string };
@@ -15,7 +18,6 @@ export type RouteParams = {
   /** Without `from`, the rider chooses it first. */
   MapCompare: { from?: TableReference; to: TableReference };
   SessionPicker: undefined;
-  SampleUsage: undefined;
   Targets: undefined;
   TpsAndSpoof: undefined;
   TpsCalibration: undefined;

@@ -16,6 +16,7 @@ import { createSettingsService } from './settings/settingsService';
 import { createTpsServices } from './tps/createTpsServices';
 import { createSessionSuggester } from './tuning/sessionSuggester';
 import { createSessionTuner } from './tuning/sessionTuner';
+import { createSuggestionReview } from './tuning/suggestionReview';
 import { createControllerChecks } from './writeLog/controllerChecks';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
@@ -34,6 +35,7 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
     sessionSuggester,
     sessionTuner: createSessionTuner({ ...coreServices, ...recordingServices }),
     ...createTpsServices(coreServices),
+    suggestionReview: createSuggestionReview(coreServices, sessionSuggester),
     controllerChecks: createControllerChecks(coreServices),
     sessionReports: createSessionReports({
       ...coreServices,

@@ -40,6 +40,7 @@ export function pickScreenServices(services: Services) {
       'sessionReports',
       'settings',
       'spoofWriter',
+      'suggestionReview',
       'throttleSampler',
       'warningMonitor',
       'warningSettings',

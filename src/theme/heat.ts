@@ -2,7 +2,7 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import memoize from 'lodash/memoize';
 import { TRIM_RULE } from '../domain/fuelMap/trimTable';
 import { getElement } from '../utils/getElement';
-import { applyOpacity, type Palette } from './palette';
+import { applyOpacity, DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
 
 /** The colours at full intensity. The palette's `text` keeps a contrast of 4.5 on them. */
 const HEAT_COLORS = {
@@ -60,3 +60,10 @@ export function getCoverageShade(palette: Palette, coverageFraction: number): st
   const { coverage } = HEAT_COLORS[palette.isDark ? 'dark' : 'light'];
   return blendOverCard(palette, coverage, Math.sqrt(Math.min(1, coverageFraction)));
 }
+
+/** The opaque shades of cells that are marked as right, as doubtful or as dangerous. */
+export const getStatusShades = memoize((palette: Palette) => ({
+  success: blendOverCard(palette, DARK_PALETTE.success, 0.28),
+  warning: blendOverCard(palette, DARK_PALETTE.warning, 0.28),
+  danger: palette.isDark ? LIGHT_PALETTE.danger : DARK_PALETTE.danger,
+}));

@@ -6,7 +6,7 @@ import { AppText } from '../text/AppText';
 import { Card } from '../layout/Card';
 import { Icon } from '../text/Icon';
 
-const TONE_ICONS = {
+export const TONE_ICONS = {
   secondary: 'info-circle',
   success: 'check-circle',
   warning: 'exclamation-triangle',

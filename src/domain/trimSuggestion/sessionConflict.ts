@@ -14,7 +14,11 @@ export interface SessionCandidate extends SessionHeader, ControllerSetup {
 type SetupDifference = 'Controller' | 'Calibration' | 'Spoof';
 
 export type SessionConflict =
-  'recording' | 'damaged' | 'noTrimTable' | `${'linked' | 'selected'}${SetupDifference}Differs`;
+  | 'recording'
+  | 'damaged'
+  | 'noTrimTable'
+  | 'noSamples'
+  | `${'linked' | 'selected'}${SetupDifference}Differs`;
 
 function getShiftPct(first: TpsRange | null, second: TpsRange | null): number {
   if (!isCalibrated(first) && !isCalibrated(second)) return 0;
@@ -38,6 +42,16 @@ function findDifference(
   return isSameSpoof ? null : 'Spoof';
 }
 
+/** Says what has changed on the controller, whose setup is now `linkedSetup`, since `session`. */
+export function findSetupConflict(
+  session: ControllerSetup,
+  linkedSetup: ControllerSetup | null,
+): SessionConflict | null {
+  const difference =
+    linkedSetup && findDifference(session, linkedSetup, MAX_RECALIBRATION_SHIFT_PCT);
+  return difference && `linked${difference}Differs`;
+}
+
 /**
  * Says why `session` cannot be tuned from together with `selectedSession`. The result will be written to
  * the linked controller, so a ride that describes another setup than `linkedSetup` conflicts too.
@@ -50,9 +64,9 @@ export function findSessionConflict(
   if (session.state === 'recording') return 'recording';
   if (session.isDamaged) return 'damaged';
   if (!session.hasTrimTable) return 'noTrimTable';
-  const linkedDifference =
-    linkedSetup && findDifference(session, linkedSetup, MAX_RECALIBRATION_SHIFT_PCT);
-  if (linkedDifference) return `linked${linkedDifference}Differs`;
+  if (session.sampleCount === 0) return 'noSamples';
+  const setupConflict = findSetupConflict(session, linkedSetup);
+  if (setupConflict) return setupConflict;
   const selectedDifference = findDifference(session, selectedSession, 0);
   return selectedDifference && `selected${selectedDifference}Differs`;
 }

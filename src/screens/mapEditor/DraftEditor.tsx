@@ -1,8 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { countSelectedCells, findSelectedLine } from '../../domain/fuelMap/editing/cellSelection';
 import type { FuelMap } from '../../domain/fuelMap/fuelMap';
 import { getCell, type OperatingPoint } from '../../domain/fuelMap/trimTable';
+import { reviewCells } from '../../domain/trimSuggestion/cellReview';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
@@ -20,9 +21,10 @@ import { OutlierButton } from './overview/OutlierButton';
 import { SelectionBar } from './overview/SelectionBar';
 import { AdjustSheet } from './sheets/AdjustSheet';
 import { CellSheet } from './sheets/CellSheet';
-import { HeatLegend } from './tuning/HeatLegend';
+import { CellReviewSheet } from './tuning/CellReviewSheet';
 import { LayerSwitch } from './tuning/LayerSwitch';
-import { TuningControls } from './tuning/TuningControls';
+import { TuningActions } from './tuning/TuningActions';
+import { TuningSummary } from './tuning/TuningSummary';
 import { useRevealSuggestion } from './tuning/useRevealSuggestion';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useGridContent } from './useGridContent';
@@ -44,16 +46,16 @@ export function DraftEditor({
   const { cells } = history.present;
   const { mapEditor } = useServices();
   const tuning = useTuning((state) => (state.tuning?.draftId === draft.id ? state.tuning : null));
+  const suggestion = useMemo(
+    () => tuning && { tuning, reviews: reviewCells(cells, tuning) },
+    [cells, tuning],
+  );
   const [layerName, setLayerName] = useState<LayerName>('change');
   const [isAdjusting, setIsAdjusting] = useState(false);
   const openAdjustSheet = useCallback(() => setIsAdjusting(true), []);
-  const { viewport, selectionState, dispatch } = useGridState(
-    draft,
-    tuning !== null,
-    operatingPoint,
-  );
+  const { viewport, selectionState, dispatch } = useGridState(draft, operatingPoint);
   const { selection, tool, openCell } = selectionState;
-  const content = useGridContent(draft, selection, tuning, layerName);
+  const content = useGridContent(draft, selection, suggestion?.reviews ?? null, layerName);
   const { editedFlags, outlierCells } = content;
   const unsavedCount = editedFlags.flat().filter(Boolean).length;
 
@@ -83,20 +85,20 @@ export function DraftEditor({
   }
 
   function renderStatus() {
-    if (tuning) return <HeatLegend layerName={layerName} />;
-    return tool ? (
-      <SelectionBar state={selectionState} dispatch={dispatch} />
+    if (tool) return <SelectionBar state={selectionState} dispatch={dispatch} />;
+    return tuning ? (
+      <LayerSwitch value={layerName} onChange={setLayerName} />
     ) : (
       <LiveStrip viewport={viewport} />
     );
   }
 
-  const actions = tuning ? (
-    <TuningControls
-      tuning={tuning}
-      cells={cells}
-      selection={selection}
-      onClearSelection={() => dispatch({ type: 'clear' })}
+  const actions = suggestion ? (
+    <TuningActions
+      {...suggestion}
+      hasUnsavedEdits={unsavedCount > 0}
+      selectionState={selectionState}
+      dispatch={dispatch}
     />
   ) : (
     <EditorActions
@@ -112,7 +114,11 @@ export function DraftEditor({
     <GridContentContext value={content}>
       <Screen
         title={savedMap.name}
-        subtitle={describeSaveState(savedMap, unsavedCount)}
+        subtitle={
+          tuning && unsavedCount === 0
+            ? `From ${tuning.session.name}`
+            : describeSaveState(savedMap, unsavedCount)
+        }
         isScrollable={false}
         headerRight={
           <HistoryButtons
@@ -124,7 +130,7 @@ export function DraftEditor({
       >
         <EditorLayout
           axes={savedMap}
-          toolbar={tuning && <LayerSwitch value={layerName} onChange={setLayerName} />}
+          toolbar={suggestion && <TuningSummary {...suggestion} />}
           overview={<MapOverview viewport={viewport} />}
           detail={renderDetail()}
           status={renderStatus()}
@@ -132,7 +138,16 @@ export function DraftEditor({
           actions={actions}
         />
       </Screen>
-      {openCell && (
+      {openCell && suggestion && (
+        <CellReviewSheet
+          axes={savedMap}
+          position={openCell}
+          review={getCell(suggestion.reviews, openCell)}
+          onSelect={() => dispatch({ type: 'setTool', tool: 'cell' })}
+          onClose={closeSheet}
+        />
+      )}
+      {openCell && !suggestion && (
         <CellSheet
           {...sheetProps}
           position={openCell}

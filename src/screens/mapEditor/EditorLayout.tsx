@@ -14,7 +14,7 @@ const STATUS_CARD_HEIGHT = MIN_TOUCH_SIZE + 2;
 
 interface EditorLayoutProps {
   axes: TableAxes;
-  /** Above everything else, such as the layer switch. */
+  /** Above everything else, such as a suggestion's summary. */
   toolbar: ReactNode;
   /** Left out where the whole grid fits. */
   overview: ReactNode;

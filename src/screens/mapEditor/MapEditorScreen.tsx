@@ -7,7 +7,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { DraftEditor } from './DraftEditor';
 
 export function MapEditorScreen({ route }: RouteProps<'MapEditor'>) {
-  const { draft, query } = useMapDraft(route.params.mapId);
+  const { draft, query } = useMapDraft(route.params);
   if (draft) return <DraftEditor draft={draft} operatingPoint={route.params.operatingPoint} />;
   return (
     <Screen title="Map">

@@ -1,94 +1,59 @@
-import { applyProposals, type CellAnalysis } from '../../domain/trimSuggestion/cellAnalysis';
-import { OWN_DATA } from '../../domain/trimSuggestion/thresholds';
-import { getCell, mapCells } from '../../domain/fuelMap/trimTable';
-import { formatInUnit, type DisplayUnit } from '../../domain/display/units';
-import type { Tuning } from '../../services/tuning/tuningStore';
-import { getCoverageShade, getTrimColorScale } from '../../theme/heat';
+import { CELL_MESSAGES } from '../../constants/suggestionMessages';
+import type { DisplayUnit } from '../../domain/display/units';
+import { mapCells } from '../../domain/fuelMap/trimTable';
+import type { CellReview } from '../../domain/trimSuggestion/cellReview';
+import { getStatusShades, getTrimColorScale } from '../../theme/heat';
 import type { Palette } from '../../theme/palette';
-import { formatSigned, MISSING_VALUE } from '../../utils/format';
-import { getElement } from '../../utils/getElement';
+import { formatSigned } from '../../utils/format';
 import type { CellAppearance, MapLayer } from './grid/gridContent';
+import { formatMeasuredMixture } from './tuning/tuningTexts';
 
-export type LayerName = keyof typeof LAYER_FACTORIES;
-
-interface LayerInputs {
-  /** The draft's trims. */
-  cells: number[][];
-  palette: Palette;
-  tuning: Tuning;
-  mixtureUnit: DisplayUnit;
-}
+export type LayerName = 'change' | 'measured' | 'trim';
 
 export function createTrimLayer({
   cells,
   palette,
-}: Pick<LayerInputs, 'cells' | 'palette'>): MapLayer {
-  const getShade = getTrimColorScale(palette);
-  return mapCells(cells, (trim) => ({
-    text: formatSigned(trim),
-    shade: getShade(trim),
-  }));
+}: {
+  cells: number[][];
+  palette: Palette;
+}): MapLayer {
+  return mapCells(cells, (trim) => getTrimAppearance(trim, palette));
 }
 
-type SessionCell = CellAnalysis & { targetAfr: number; suggestedChange: number };
-
-/** `describeCell` is called for the enabled rows, and returns null if it has nothing to show. */
-function createSessionLayer(
-  { cells, palette, tuning }: LayerInputs,
-  describeCell: (cell: SessionCell) => CellAppearance | null,
-): MapLayer {
-  const suggestedCells = applyProposals(cells, tuning.cellAnalyses);
-  return mapCells(cells, (trim, position) => {
-    const { afr: targetAfr, isEnabled } = getElement(tuning.targets, position.rowIndex);
-    const suggestedChange = getCell(suggestedCells, position) - trim;
-    const cell = { ...getCell(tuning.cellAnalyses, position), targetAfr, suggestedChange };
-    return {
-      text: isEnabled ? MISSING_VALUE : 'off',
-      shade: palette.card,
-      ...(isEnabled && describeCell(cell)),
-    };
-  });
+function getTrimAppearance(trim: number, palette: Palette): CellAppearance {
+  return { text: formatSigned(trim), shade: getTrimColorScale(palette)(trim) };
 }
 
 /** Shaded by the fuel that is missing, so a lean cell has the colour of the change that it needs. */
-function createMeasuredLayer(inputs: LayerInputs) {
-  const getShade = getTrimColorScale(inputs.palette);
-  return createSessionLayer(inputs, ({ measuredAfr, targetAfr }) => {
-    if (measuredAfr === null) return null;
-    const shade = getShade(Math.round((measuredAfr / targetAfr - 1) * 100));
-    return { text: formatInUnit(measuredAfr, inputs.mixtureUnit), shade };
+export function createMeasuredLayer(
+  reviews: CellReview[][],
+  palette: Palette,
+  mixtureUnit: DisplayUnit,
+): MapLayer {
+  function getShade({ reason, mixture, measuredAfr, targetAfr, isLeanUnderLoad }: CellReview) {
+    if (isLeanUnderLoad || reason === 'leanPastMeasuring') return getStatusShades(palette).danger;
+    if (measuredAfr === null || targetAfr === null || reason === 'closedLoop') return palette.card;
+    if (mixture === 'onTarget') return getStatusShades(palette).success;
+    return getTrimColorScale(palette)(Math.round((measuredAfr / targetAfr - 1) * 100));
+  }
+  return mapCells(reviews, (cell) => ({
+    text: formatMeasuredMixture(cell, mixtureUnit),
+    shade: getShade(cell),
+    isLabel: cell.measuredAfr === null,
+  }));
+}
+
+/** A number is a pending change, or 0 for a cell that is on target. Any other cell has a label. */
+export function createChangeLayer(reviews: CellReview[][], palette: Palette): MapLayer {
+  const shades = { ...getStatusShades(palette), secondary: palette.card };
+  return mapCells(reviews, ({ status, pendingChange, change, isLeanUnderLoad }) => {
+    if (pendingChange !== 0) return getTrimAppearance(pendingChange, palette);
+    const isApplied = status === 'applied';
+    const { label, tone } = CELL_MESSAGES[isLeanUnderLoad && !isApplied ? 'leanAtTimes' : status];
+    return {
+      text: label ?? '0',
+      shade: isApplied ? getTrimColorScale(palette)(change) : shades[tone],
+      isLabel: label !== undefined,
+    };
   });
 }
-
-function formatCoverage(seconds: number): string {
-  if (seconds < 1) return '<1s';
-  return seconds < 100 ? `${Math.floor(seconds)}s` : `${Math.round(seconds / 60)}m`;
-}
-
-/** A cell with too little data for a suggestion stays blank, as in the other ride layers. */
-function createCoverageLayer(inputs: LayerInputs) {
-  return createSessionLayer(
-    inputs,
-    ({ coverageSeconds, proposal }) =>
-      proposal && {
-        text: formatCoverage(coverageSeconds),
-        shade: getCoverageShade(inputs.palette, coverageSeconds / OWN_DATA.ampleWeight),
-      },
-  );
-}
-
-function createChangeLayer(inputs: LayerInputs) {
-  const getShade = getTrimColorScale(inputs.palette);
-  return createSessionLayer(
-    inputs,
-    ({ proposal, suggestedChange }) =>
-      proposal && { text: formatSigned(suggestedChange), shade: getShade(suggestedChange) },
-  );
-}
-
-export const LAYER_FACTORIES = {
-  trim: createTrimLayer,
-  measured: createMeasuredLayer,
-  coverage: createCoverageLayer,
-  change: createChangeLayer,
-};

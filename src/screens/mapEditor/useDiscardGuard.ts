@@ -1,6 +1,7 @@
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
+import { hasUnsavedEdits } from '../../services/fuelMap/mapDraftStore';
 import { formatCount } from '../../utils/format';
 
 /** Asks before the rider leaves unsaved edits, and deletes their stored copy on confirmation. */
@@ -8,6 +9,8 @@ export function useDiscardGuard(unsavedCount: number): void {
   const { mapEditor } = useServices();
   const dialogs = useDialogs();
   useLeaveGuard(unsavedCount > 0, async () => {
+    // A covered editor does not render, so `unsavedCount` can predate a write that saved the edits.
+    if (!mapEditor.store.getState().drafts.some(hasUnsavedEdits)) return true;
     const shouldDiscard = await dialogs.confirmDiscard(
       `Your edits to ${formatCount(unsavedCount, 'cell')} have not been saved.`,
     );

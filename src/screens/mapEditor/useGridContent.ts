@@ -2,18 +2,18 @@ import { useMemo } from 'react';
 import type { CellSelection } from '../../domain/fuelMap/editing/cellSelection';
 import { findOutlierCells } from '../../domain/fuelMap/outlierCells';
 import { getCell, mapCells } from '../../domain/fuelMap/trimTable';
+import type { CellReview } from '../../domain/trimSuggestion/cellReview';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
-import type { Tuning } from '../../services/tuning/tuningStore';
 import { usePalette } from '../../theme/paletteContext';
 import type { GridContent } from './grid/gridContent';
-import { createTrimLayer, LAYER_FACTORIES, type LayerName } from './layers';
+import { createChangeLayer, createMeasuredLayer, createTrimLayer, type LayerName } from './layers';
 
-/** Without `tuning`, the layer is the trims. */
+/** Without `reviews`, the layer is the trims. */
 export function useGridContent(
   draft: MapDraft,
   selection: CellSelection,
-  tuning: Tuning | null,
+  reviews: CellReview[][] | null,
   layerName: LayerName,
 ): GridContent {
   const palette = usePalette();
@@ -21,13 +21,12 @@ export function useGridContent(
   const { cells } = draft.history.present;
   const savedCells = draft.savedMap.cells;
 
-  const layer = useMemo(
-    () =>
-      tuning
-        ? LAYER_FACTORIES[layerName]({ cells, palette, tuning, mixtureUnit })
-        : createTrimLayer({ cells, palette }),
-    [cells, palette, tuning, layerName, mixtureUnit],
-  );
+  const layer = useMemo(() => {
+    if (!reviews || layerName === 'trim') return createTrimLayer({ cells, palette });
+    return layerName === 'change'
+      ? createChangeLayer(reviews, palette)
+      : createMeasuredLayer(reviews, palette, mixtureUnit);
+  }, [cells, palette, reviews, layerName, mixtureUnit]);
   const marks = useMemo(
     () => ({
       editedFlags: mapCells(cells, (trim, position) => trim !== getCell(savedCells, position)),

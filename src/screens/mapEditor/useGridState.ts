@@ -5,7 +5,6 @@ import {
   reduceSelection,
   selectOperatingPoint,
   type SelectionAction,
-  type SelectionState,
 } from '../../domain/fuelMap/editing/cellSelection';
 import {
   listCellPositions,
@@ -30,16 +29,11 @@ function createInitialState({ savedMap, history }: MapDraft, operatingPoint?: Op
 }
 
 /** What is selected and what is in view. `viewport` and `dispatch` are stable. */
-export function useGridState(draft: MapDraft, isTuning: boolean, operatingPoint?: OperatingPoint) {
+export function useGridState(draft: MapDraft, operatingPoint?: OperatingPoint) {
   const [{ viewport, selectionState: initialState }] = useState(() =>
     createInitialState(draft, operatingPoint),
   );
-  const [selectionState, dispatchSelection] = useReducer(
-    // While tuning, a tap always selects a cell instead of opening it.
-    (state: SelectionState, action: SelectionAction) =>
-      reduceSelection(isTuning && !state.anchor ? { ...state, tool: 'cell' } : state, action),
-    initialState,
-  );
+  const [selectionState, dispatchSelection] = useReducer(reduceSelection, initialState);
 
   const dispatch = useCallback(
     (action: SelectionAction) => {

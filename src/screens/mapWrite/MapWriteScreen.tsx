@@ -1,5 +1,8 @@
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
+import { SESSION_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
 import { useStore } from '../../hooks/useStore';
+import { useTuning } from '../../hooks/useTuning';
 import { useWriteWorkflow } from './useWriteWorkflow';
 import type { RouteProps } from '../../navigation/routes';
 import { WriteContent } from './WriteContent';
@@ -10,13 +13,22 @@ export function MapWriteScreen({ route }: RouteProps<'MapWrite'>) {
   const review = useStore(workflow.store, (state) =>
     'review' in state ? state.review : undefined,
   );
+  const hasStarted = useStore(workflow.store, (state) => 'progress' in state);
+  // The controller can connect with another setup after a suggestion was applied.
+  const conflict = useTuning((state) =>
+    route.params.source === 'editor' && !hasStarted ? state.conflict : null,
+  );
   return (
     <Screen
       title="Write to ECU"
       subtitle={review && `${review.mapName} → ${review.controller.name}`}
-      footer={<WriteFooter workflow={workflow} />}
+      footer={!conflict && <WriteFooter workflow={workflow} />}
     >
-      <WriteContent workflow={workflow} />
+      {conflict ? (
+        <EmptyState icon="ban" tone="danger" {...SESSION_CONFLICT_MESSAGES[conflict]} />
+      ) : (
+        <WriteContent workflow={workflow} />
+      )}
     </Screen>
   );
 }

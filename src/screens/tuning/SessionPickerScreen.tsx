@@ -10,14 +10,14 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useSessionSelection } from './useSessionSelection';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
-import type { RouteProps } from '../../navigation/routes';
+import { sleep } from '../../platform/clock';
 import { CARD_GAP } from '../../theme/metrics';
 import { formatCount } from '../../utils/format';
 import { AnalysisProgress } from './AnalysisProgress';
 import { SessionOption } from './SessionOption';
 
-export function SessionPickerScreen({ navigation }: RouteProps<'SessionPicker'>) {
-  const { sessionTuner } = useServices();
+export function SessionPickerScreen() {
+  const { clock, sessionTuner } = useServices();
   const goBack = useGoBack();
   const { query, selectedIds, findConflict, toggleSession } = useSessionSelection();
   const isAnalyzing = useTuning(({ progressPct }) => progressPct !== null);
@@ -25,10 +25,10 @@ export function SessionPickerScreen({ navigation }: RouteProps<'SessionPicker'>)
   const hasSelection = selectedIds.length > 0;
 
   const analyzeSessions = useAction(async () => {
-    const tuning = await sessionTuner.analyzeSessions(selectedIds);
-    if (!tuning) return;
-    if (tuning.usedSampleCount > 0) goBack();
-    else navigation.replace('SampleUsage');
+    if (!(await sessionTuner.analyzeSessions(selectedIds))) return;
+    // The editor renders the result in one task, and the transition starts in the next.
+    await sleep(clock, 0);
+    goBack();
   });
 
   useFocusEffect(useCallback(() => sessionTuner.cancelAnalysis, [sessionTuner]));

@@ -30,8 +30,7 @@ function TargetForm({ savedTargets }: { savedTargets: RowTarget[] }) {
       <SplitLayout
         leading={
           <AppText variant="caption" tone="secondary">
-            Lower is richer. Switch a row off where the bike corrects its own mixture (closed loop),
-            or where secondary air makes the wideband read lean.
+            Lower is richer. Switch a row off to leave it as it is.
           </AppText>
         }
       >

@@ -7,5 +7,5 @@ export async function listCompatibleSessions({ sessions }: Repositories, session
   const candidates = await sessions.listTuningCandidates();
   return candidates
     .slice(candidates.findIndex(({ id }) => id === session.id) + 1)
-    .filter((other) => other.sampleCount > 0 && !findSessionConflict(other, null, session));
+    .filter((other) => !findSessionConflict(other, null, session));
 }

@@ -1,16 +1,16 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
-import { SESSION_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
 import type { Session } from '../../domain/recording/session';
 import type { TuningSession } from '../../domain/trimSuggestion/analysis/observations';
 import { TUNING_CONDENSER } from '../../domain/trimSuggestion/condense/tuningCondenser';
 import { findSessionConflict } from '../../domain/trimSuggestion/sessionConflict';
-import { AppError } from '../../utils/appError';
 import { getElement } from '../../utils/getElement';
 import type { CoreServices } from '../createCoreServices';
 import { getSession } from '../recording/getSession';
 import type { SessionCache } from '../recording/sessionCache';
+import { assertNoConflict } from './assertNoConflict';
+import { loadControllerSetup } from './controllerSetup';
 
 export type TuningDependencies = CoreServices & { sessionCache: SessionCache };
 
@@ -18,19 +18,13 @@ export type TuningDependencies = CoreServices & { sessionCache: SessionCache };
 const EARLIER_MAP_COUNT = { oldest: 3, newest: 5 };
 
 /** Returns the rides oldest first. Throws if they cannot be combined. */
-async function getSelectedSessions(
-  { repositories, connection }: TuningDependencies,
-  sessionIds: string[],
-) {
+async function getSelectedSessions(dependencies: TuningDependencies, sessionIds: string[]) {
+  const { repositories } = dependencies;
   const sessions = await Promise.all(sessionIds.map((id) => getSession(repositories, id)));
-  const { controller } = connection.store.getState();
+  const setup = await loadControllerSetup(dependencies, getElement(sessions, 0).serial);
   for (const session of sessions) {
     const candidate = { ...session, hasTrimTable: session.trimTable !== null };
-    const conflict = findSessionConflict(candidate, controller, sessions[0]);
-    if (conflict) {
-      const userMessage = SESSION_CONFLICT_MESSAGES[conflict];
-      throw new AppError(`session ${session.id} has conflict ${conflict}`, userMessage);
-    }
+    assertNoConflict(session.id, findSessionConflict(candidate, setup, sessions[0]));
   }
   return sortBy(sessions, 'startedAt');
 }
@@ -87,18 +81,18 @@ export async function loadCondensedSessions(
   }
 
   return {
-    serial: getElement(selected, 0).serial,
     sessions: await loadCondensed(selected),
     earlierSessions: await loadCondensed(earlier),
   };
 }
 
-/** Throws if the rides cannot be combined. */
+/** `session` is the latest of the rides. Throws if they cannot be combined. */
 export async function loadSessions(
   dependencies: TuningDependencies,
   sessionIds: string[],
   options: LoadOptions,
 ) {
   const selected = await getSelectedSessions(dependencies, sessionIds);
-  return loadCondensedSessions(dependencies, selected, options);
+  const session = getElement(selected, selected.length - 1);
+  return { session, ...(await loadCondensedSessions(dependencies, selected, options)) };
 }

@@ -34,6 +34,7 @@ interface AnalyzedRequest {
 
 /** What one ride and the compatible earlier ones suggest for the map on the bike. */
 export interface SessionSuggestion extends AnalyzedRequest {
+  session: Session;
   /** Oldest first. */
   sessionIds: string[];
   /** That of the controller's latest verified map. */
@@ -104,7 +105,7 @@ export function createSessionSuggester(services: TuningDependencies): SessionSug
       const changeCount = listChangedCells(trimTable.cells, suggestedCells).length;
       const setup = await loadControllerSetup(services, serial);
       const conflict = findSessionConflict({ ...session, hasTrimTable: true }, setup);
-      return { sessionIds, tableHash, targets, request, analysis, changeCount, conflict };
+      return { session, sessionIds, tableHash, targets, request, analysis, changeCount, conflict };
     },
   };
 }

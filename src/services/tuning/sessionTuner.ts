@@ -1,35 +1,51 @@
+import memoize from 'lodash/memoize';
 import type { CellSelection } from '../../domain/fuelMap/editing/cellSelection';
 import { analyzeSessions } from '../../domain/trimSuggestion/analyzeSessions';
 import { applySelectedProposals } from '../../domain/trimSuggestion/cellAnalysis';
-import type { SessionCandidate } from '../../domain/trimSuggestion/sessionConflict';
 import {
   getTargetAfrByRow,
   resolveRowTargets,
   type RowTarget,
 } from '../../domain/trimSuggestion/rowTargets';
-import { findActiveDraft } from '../fuelMap/mapDraftStore';
+import {
+  findSessionConflict,
+  findSetupConflict,
+  type SessionCandidate,
+  type SessionConflict,
+} from '../../domain/trimSuggestion/sessionConflict';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { createTuningStore, type Tuning, type TuningState } from './tuningStore';
+import { findActiveDraft } from '../fuelMap/mapDraftStore';
+import { assertNoConflict } from './assertNoConflict';
+import { loadControllerSetup } from './controllerSetup';
 import { loadSessions, type TuningDependencies } from './loadSessions';
+import type { SessionSuggestion } from './sessionSuggester';
 import { createTimeSlicer } from './timeSlicer';
+import { createTuningStore, type Tuning, type TuningState } from './tuningStore';
+
+export interface TuningCandidate extends SessionCandidate {
+  /** Why it cannot be tuned from, even alone. */
+  conflict: SessionConflict | null;
+}
 
 /** Suggests trims for the map that is open in the editor. It sends nothing to the controller. */
 export interface SessionTuner {
   store: ReadonlyStore<TuningState>;
   /** Newest first. */
-  listCandidates: () => Promise<SessionCandidate[]>;
+  listCandidates: () => Promise<TuningCandidate[]>;
   /** Resolves to null if it is cancelled, which leaves the previous tuning in place. */
   analyzeSessions: (sessionIds: string[]) => Promise<Tuning | null>;
   cancelAnalysis: () => void;
+  /** The open map must have the grid that `suggestion` was computed on. */
+  openSuggestion: (suggestion: SessionSuggestion) => void;
   /** Stores `targets` and updates the tuning, without reading the rides again. */
   saveTargets: (targets: RowTarget[]) => Promise<void>;
-  /** Edits the selected cells, or all if none is selected, as one undo step. */
+  /** Edits the selected cells, or all if none is selected, as one undo step. Throws on a conflict. */
   applySuggestion: (selection: CellSelection) => void;
   close: () => void;
 }
 
 export function createSessionTuner(services: TuningDependencies): SessionTuner {
-  const { clock, mapEditor, repositories, onDispose } = services;
+  const { clock, connection, mapEditor, repositories, onDispose } = services;
   const store = createTuningStore();
   let analysisController = new AbortController();
 
@@ -39,18 +55,36 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
     return tuning;
   }
 
-  async function computeTuning(sessionIds: string[], signal: AbortSignal): Promise<Tuning> {
+  function getDraft() {
     const draft = findActiveDraft(mapEditor.store.getState());
     if (!draft) throw new Error('drafts is empty: there is no map to tune');
-    const trimTable = draft.savedMap;
-    const { serial, ...sessions } = await loadSessions(services, sessionIds, {
+    return draft;
+  }
+
+  /** While disconnected, the conflict with the last known setup stands. */
+  function updateConflict() {
+    const { controller } = connection.store.getState();
+    const { tuning } = store.getState();
+    if (tuning && controller) {
+      store.setState({ conflict: findSetupConflict(tuning.session, controller) });
+    }
+  }
+
+  function openTuning(tuning: Tuning, conflict: SessionConflict | null) {
+    store.setState({ tuning, conflict, progressPct: null });
+    updateConflict();
+  }
+
+  async function computeTuning(sessionIds: string[], signal: AbortSignal) {
+    const { id: draftId, savedMap: trimTable } = getDraft();
+    const { session, ...sessions } = await loadSessions(services, sessionIds, {
       signal,
       onProgress(progressPct) {
         if (!signal.aborted) store.setState({ progressPct });
       },
     });
     const targets = resolveRowTargets(
-      await repositories.rowTargets.list(serial),
+      await repositories.rowTargets.list(session.serial),
       trimTable.tpsBreakpoints,
     );
 
@@ -60,7 +94,10 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
       await yieldIfDue();
       if (signal.aborted) throw new Error(`the analysis of [${sessionIds.join()}] was aborted`);
     });
-    return { ...analysis, draftId: draft.id, serial, sessionIds, request, targets };
+    return {
+      tuning: { ...analysis, draftId, session, sessionIds, request, targets },
+      conflict: findSetupConflict(session, await loadControllerSetup(services, session.serial)),
+    };
   }
 
   function cancelAnalysis() {
@@ -70,10 +107,11 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
 
   function close() {
     cancelAnalysis();
-    store.setState({ tuning: null });
+    store.setState({ tuning: null, conflict: null });
   }
 
   onDispose(cancelAnalysis);
+  onDispose(connection.store.subscribe(updateConflict));
   onDispose(
     mapEditor.store.subscribe((state, previousState) => {
       if (findActiveDraft(state)?.id !== findActiveDraft(previousState)?.id) close();
@@ -82,26 +120,42 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
 
   return {
     store,
-    listCandidates: repositories.sessions.listTuningCandidates,
+    async listCandidates() {
+      const loadSetup = memoize((serial: string) => loadControllerSetup(services, serial));
+      return Promise.all(
+        (await repositories.sessions.listTuningCandidates()).map(async (session) => ({
+          ...session,
+          conflict: findSessionConflict(session, await loadSetup(session.serial)),
+        })),
+      );
+    },
     async analyzeSessions(sessionIds) {
       analysisController.abort();
       analysisController = new AbortController();
       const { signal } = analysisController;
+      // The rebuild of a ride's cache runs on after an abort.
+      const cancellation = new Promise<null>((resolve) => {
+        signal.addEventListener('abort', () => resolve(null));
+      });
       store.setState({ progressPct: 0 });
       try {
-        const tuning = await computeTuning(sessionIds, signal);
-        store.setState({ tuning, progressPct: null });
-        return tuning;
+        const result = await Promise.race([computeTuning(sessionIds, signal), cancellation]);
+        if (!result || signal.aborted) return null;
+        openTuning(result.tuning, result.conflict);
+        return result.tuning;
       } catch (error) {
-        if (signal.aborted) return null;
         store.setState({ progressPct: null });
         throw error;
       }
     },
     cancelAnalysis,
+    openSuggestion({ analysis, session, sessionIds, request, targets, conflict }) {
+      const draftId = getDraft().id;
+      openTuning({ ...analysis, draftId, session, sessionIds, request, targets }, conflict);
+    },
     async saveTargets(targets) {
       const tuning = getTuning();
-      await repositories.rowTargets.save(tuning.serial, targets);
+      await repositories.rowTargets.save(tuning.session.serial, targets);
       const analysis = await analyzeSessions(
         { ...tuning.request, targetAfrByRow: getTargetAfrByRow(targets) },
         createTimeSlicer(clock),
@@ -110,8 +164,10 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
       if (isCurrent) store.setState({ tuning: { ...tuning, ...analysis, targets } });
     },
     applySuggestion(selection) {
+      const { cellAnalyses, session } = getTuning();
+      assertNoConflict(session.id, store.getState().conflict);
       const { cells } = mapEditor.getEditedMap();
-      mapEditor.applyCells(applySelectedProposals(cells, getTuning().cellAnalyses, selection));
+      mapEditor.applyCells(applySelectedProposals(cells, cellAnalyses, selection), session.name);
     },
     close,
   };

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { getCoverageShade, getHeatColor, getTrimColorScale } from '../heat';
+import { getCoverageShade, getHeatColor, getStatusShades, getTrimColorScale } from '../heat';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../palette';
 import { blendColors, computeContrastRatio } from '../../../test/support/contrast';
 
@@ -19,6 +19,7 @@ describe.each([
       getCoverageShade(palette, Math.abs(trim) / 25),
       blendOverCard(getHeatColor(palette, trim, 15)),
     ]);
+    shades.push(...Object.values(getStatusShades(palette)));
     expect(shades.filter((shade) => computeContrastRatio(palette.text, shade) < 4.5)).toEqual([]);
   });
 

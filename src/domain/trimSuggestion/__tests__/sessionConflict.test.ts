@@ -15,6 +15,8 @@ test.each([
   [{ spoofSettings: { ...SPOOF_OFF, throttleCap: 40 } }, null],
   [{ state: 'recording' }, 'recording'],
   [{ hasTrimTable: false }, 'noTrimTable'],
+  [{ isDamaged: true, hasTrimTable: false }, 'damaged'],
+  [{ sampleCount: 0 }, 'noSamples'],
 ])('a ride with %j has conflict %s', (changes, expectedConflict) => {
   expect(findSessionConflict({ ...SESSION, ...changes }, SESSION, SESSION)).toBe(expectedConflict);
 });

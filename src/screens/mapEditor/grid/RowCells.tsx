@@ -53,6 +53,7 @@ const Cell = memo(function Cell(props: CellProps) {
       style={[
         styles.cell,
         text.length > MAX_FULL_SIZE_LENGTH && styles.longText,
+        props.isLabel && styles.label,
         (isSelected || isOutlier) && styles.outlined,
         isOutlier && styles.outlier,
         isSelected && styles.selected,

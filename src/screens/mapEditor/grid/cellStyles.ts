@@ -36,6 +36,7 @@ export function useCellStyles(cellPitch: Size) {
           textAlign: 'center',
         },
         longText: { fontSize: 13 * fontScale },
+        label: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 12 * fontScale },
         outlined: { borderWidth: BORDER_WIDTH, lineHeight: height - 2 * BORDER_WIDTH },
         outlier: { borderColor: palette.warning },
         selected: { borderColor: palette.text },

@@ -6,6 +6,8 @@ export interface CellAppearance {
   text: string;
   /** An opaque background on which the palette's `text` is legible. */
   shade: string;
+  /** True if `text` is a word or a sign in place of a number. */
+  isLabel?: boolean;
 }
 
 /** One quantity for each cell. The grid and the overview do not know which quantity it is. */

@@ -27,9 +27,9 @@ interface BottomSheetProps {
   /** Shown in the header, where it moves no control when it appears. */
   warning?: string;
   /** The main button. It stays in view while `children` scroll. */
-  action: ReactNode;
+  action?: ReactNode;
   /** While true, a tap outside the sheet is ignored, so that it cannot discard input. */
-  hasPendingInput: boolean;
+  hasPendingInput?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -105,6 +105,7 @@ export function BottomSheet({
         >
           {!hasTwoColumns && header}
           <ScrollView
+            tabIndex={action ? undefined : 0}
             keyboardShouldPersistTaps="handled"
             style={hasTwoColumns && styles.fill}
             contentContainerStyle={styles.content}

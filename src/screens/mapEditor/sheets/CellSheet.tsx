@@ -7,6 +7,7 @@ import {
   setCell,
   TRIM_RULE,
   type CellPosition,
+  type TableAxes,
   type TrimTable,
 } from '../../../domain/fuelMap/trimTable';
 import { formatSigned } from '../../../utils/format';
@@ -22,10 +23,13 @@ interface CellSheetProps {
   onClose: () => void;
 }
 
+export function formatCellTitle(axes: TableAxes, { rowIndex, columnIndex }: CellPosition): string {
+  const rpm = getElement(axes.rpmBreakpoints, columnIndex);
+  return `${rpm} rpm · ${getElement(axes.tpsBreakpoints, rowIndex)} % TPS`;
+}
+
 export function CellSheet({ table, position, savedTrim, onApply, onClose }: CellSheetProps) {
   const input = useAmountInput(String(getCell(table.cells, position)), TRIM_RULE);
-  const rpm = getElement(table.rpmBreakpoints, position.columnIndex);
-  const tpsPct = getElement(table.tpsBreakpoints, position.rowIndex);
   const newCells = input.value === undefined ? null : setCell(table.cells, position, input.value);
   const isOutlier =
     newCells && findOutlierCells({ cells: newCells }).some((cell) => isSameCell(cell, position));
@@ -37,7 +41,7 @@ export function CellSheet({ table, position, savedTrim, onApply, onClose }: Cell
 
   return (
     <BottomSheet
-      title={`${rpm} rpm · ${tpsPct} % TPS`}
+      title={formatCellTitle(table, position)}
       subtitle={`Saved value: ${formatSigned(savedTrim)} %`}
       warning={isOutlier ? 'Far from its neighbours. Check the sign.' : undefined}
       action={<Button label="Apply" variant="primary" onPress={submitTrim} />}

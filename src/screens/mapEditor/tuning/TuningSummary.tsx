@@ -1,71 +1,84 @@
-import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import compact from 'lodash/compact';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../components/controls/Touchable';
+import { TONE_ICONS } from '../../../components/feedback/Notice';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
-import { Touchable } from '../../../components/controls/Touchable';
+import type { SuggestionMessage } from '../../../constants/suggestionMessages';
+import { SESSION_CONFLICT_MESSAGES } from '../../../constants/tuningMessages';
+import type { CellReview } from '../../../domain/trimSuggestion/cellReview';
+import type { Finding } from '../../../domain/trimSuggestion/findings';
+import { useTuning } from '../../../hooks/useTuning';
+import type { Tuning } from '../../../services/tuning/tuningStore';
 import { CONTROL_RADIUS } from '../../../theme/metrics';
-import { createThemedStyles } from '../../../theme/paletteContext';
-import { formatCount } from '../../../utils/format';
+import { getTintStyle } from '../../../theme/palette';
+import { usePalette } from '../../../theme/paletteContext';
+import { getElement } from '../../../utils/getElement';
+import { FindingsSheet } from './FindingsSheet';
+import { describeDivergence, describeFindings, describeProgress } from './tuningTexts';
 
 interface TuningSummaryProps {
-  usedSampleCount: number;
-  hasProposals: boolean;
-  selectedCount: number;
-  /** The cells that Apply would change. */
-  changeCount: number;
+  tuning: Tuning;
+  reviews: CellReview[][];
 }
 
-function describeChanges({
-  usedSampleCount,
-  hasProposals,
-  selectedCount,
-  changeCount,
-}: TuningSummaryProps): string {
-  if (usedSampleCount === 0) return 'No usable samples';
-  if (!hasProposals) return 'Too little steady riding';
-  if (selectedCount > 0) return `${changeCount} of ${selectedCount} to change`;
-  return changeCount > 0 ? `${formatCount(changeCount, 'cell')} to change` : 'Nothing to change';
-}
+/** Leads with the main finding and names the others. A tap explains them all. */
+export const TuningSummary = memo(function TuningSummary({ tuning, reviews }: TuningSummaryProps) {
+  const palette = usePalette();
+  const conflict = useTuning((state) => state.conflict);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const messages = compact<SuggestionMessage & { finding?: Finding }>([
+    conflict && { tone: 'danger', ...SESSION_CONFLICT_MESSAGES[conflict] },
+    ...describeFindings(tuning),
+  ]);
+  messages.splice(1, 0, ...compact([describeDivergence(tuning, reviews)]));
+  const { tone, title } = getElement(messages, 0);
+  const otherTitles = messages
+    .slice(1)
+    .filter(({ finding }) => finding !== 'changesSuggested')
+    .map((message) => message.title);
 
-export function TuningSummary(props: TuningSummaryProps) {
-  const styles = useStyles();
-  const navigation = useNavigation();
   return (
-    <Touchable
-      testID="tuning-summary"
-      style={styles.summary}
-      onPress={() => navigation.navigate('SampleUsage')}
-    >
-      <View style={styles.text}>
-        <AppText
-          aria-live="polite"
-          variant="strong"
-          tone={props.hasProposals ? 'text' : 'warning'}
-          maxFontSizeMultiplier={1.3}
-        >
-          {describeChanges(props)}
-        </AppText>
-        <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
-          {formatCount(props.usedSampleCount, 'sample')} used
-        </AppText>
-      </View>
-      <Icon name="chevron-right" tone="secondary" size={13} />
-    </Touchable>
+    <>
+      <Touchable
+        testID="tuning-summary"
+        style={[styles.summary, getTintStyle(palette, tone)]}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        <Icon name={TONE_ICONS[tone]} tone={tone} size={18} />
+        <View aria-live="polite" style={styles.text}>
+          <AppText
+            variant="strong"
+            tone={tone === 'secondary' ? 'text' : tone}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </AppText>
+          <AppText variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {[conflict ? 'Cannot be applied' : describeProgress(reviews), ...otherTitles].join(
+              ' · ',
+            )}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" tone="secondary" size={13} />
+      </Touchable>
+      {isSheetOpen && (
+        <FindingsSheet tuning={tuning} messages={messages} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
   );
-}
+});
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   summary: {
-    flexGrow: 100,
-    flexBasis: 200,
-    minHeight: 50,
     paddingHorizontal: 12,
+    paddingVertical: 5,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 10,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
   },
   text: { flex: 1 },
-}));
+});

@@ -1,0 +1,59 @@
+import { Button } from '../../../components/controls/Button';
+import { Notice } from '../../../components/feedback/Notice';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
+import { LabeledValue } from '../../../components/readout/LabeledValue';
+import { AppText } from '../../../components/text/AppText';
+import { CELL_MESSAGES, FINDING_MESSAGES } from '../../../constants/suggestionMessages';
+import { formatInUnit } from '../../../domain/display/units';
+import type { CellPosition, TableAxes } from '../../../domain/fuelMap/trimTable';
+import type { CellReview } from '../../../domain/trimSuggestion/cellReview';
+import { useChannelUnit } from '../../../hooks/usePreferences';
+import { formatNumber, formatSigned } from '../../../utils/format';
+import { BottomSheet } from '../sheets/BottomSheet';
+import { formatCellTitle } from '../sheets/CellSheet';
+import { formatMeasuredMixture } from './tuningTexts';
+
+interface CellReviewSheetProps {
+  axes: TableAxes;
+  position: CellPosition;
+  review: CellReview;
+  /** Starts a selection with this cell, to apply only part of the suggestion. */
+  onSelect: () => void;
+  onClose: () => void;
+}
+
+function describeTrim({ trim, pendingChange, riddenTrim }: CellReview): string {
+  const change = pendingChange === 0 ? '' : ` → ${formatSigned(trim + pendingChange)}`;
+  const ridden = riddenTrim === trim ? '' : ` · ridden with ${formatSigned(riddenTrim)} %`;
+  return `Trim ${formatSigned(trim)}${change} %${ridden}`;
+}
+
+export function CellReviewSheet(props: CellReviewSheetProps) {
+  const { axes, position, review, onSelect, onClose } = props;
+  const { status, targetAfr, coverageSeconds, pendingChange, isLeanUnderLoad } = review;
+  const unit = useChannelUnit('afr');
+  const { tone, title, detail } = CELL_MESSAGES[status];
+  const renderValue = (label: string, text: string, unitSymbol: string) => (
+    <LabeledValue label={label} unitSymbol={unitSymbol}>
+      <AppText testID="cell-figure" variant="readout">
+        {text}
+      </AppText>
+    </LabeledValue>
+  );
+  return (
+    <BottomSheet
+      title={formatCellTitle(axes, position)}
+      subtitle={describeTrim(review)}
+      action={pendingChange !== 0 && <Button label="Select this cell" onPress={onSelect} />}
+      onClose={onClose}
+    >
+      <EqualColumns>
+        {renderValue('Target', formatInUnit(targetAfr, unit), unit.symbol)}
+        {renderValue('Measured', formatMeasuredMixture(review, unit), unit.symbol)}
+        {renderValue('Data', formatNumber(coverageSeconds, coverageSeconds < 10 ? 1 : 0), 's')}
+      </EqualColumns>
+      {isLeanUnderLoad && tone !== 'danger' && <Notice {...FINDING_MESSAGES.leanUnderLoad} />}
+      <Notice tone={tone} title={title} detail={detail} />
+    </BottomSheet>
+  );
+}

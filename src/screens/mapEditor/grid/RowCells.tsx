@@ -65,6 +65,11 @@ const Cell = memo(function Cell(props: CellProps) {
   );
 });
 
+/** Takes the width of the leading cells that are not mounted. */
+const Spacer = memo(function Spacer({ width }: { width: number }) {
+  return <View style={{ width }} />;
+});
+
 export function RowCells({ columnPitch, ...props }: RowCellsProps & { columnPitch: number }) {
   const { viewport, rowIndex } = props;
   const window = useStore(viewport.store, (state) => state.window);
@@ -91,7 +96,7 @@ export function RowCells({ columnPitch, ...props }: RowCellsProps & { columnPitc
 
   return (
     <>
-      {!offscreenContent && <View style={{ width: window.columnIndex * columnPitch }} />}
+      <Spacer width={offscreenContent ? 0 : window.columnIndex * columnPitch} />
       {viewport.axes.rpmBreakpoints.map(renderCell)}
     </>
   );

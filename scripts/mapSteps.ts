@@ -20,3 +20,10 @@ export async function tapMapAction(app: AppDriver, label: string): Promise<void>
   await app.tapElement('map-actions');
   await app.tapButton(label);
 }
+
+/** In the library, imports a file that holds one table, and confirms its preview. */
+export async function importMap(app: AppDriver, fileName: string, text: string): Promise<void> {
+  await app.pickFile('Import', fileName, text);
+  await app.tapElement('confirm-button');
+  await app.getElement('import-name').waitFor({ state: 'hidden' });
+}

@@ -11,6 +11,7 @@ import { MapEditorScreen } from '../screens/mapEditor/MapEditorScreen';
 import { MapHistoryScreen } from '../screens/mapHistory/MapHistoryScreen';
 import { StoredTableScreen } from '../screens/mapHistory/StoredTableScreen';
 import { WriteLogScreen } from '../screens/mapHistory/WriteLogScreen';
+import { MapImportScreen } from '../screens/mapImport/MapImportScreen';
 import { MapLibraryScreen } from '../screens/mapLibrary/MapLibraryScreen';
 import { MapWriteScreen } from '../screens/mapWrite/MapWriteScreen';
 import { SessionDetailScreen } from '../screens/sessionDetail/SessionDetailScreen';
@@ -51,6 +52,7 @@ export function RootNavigator() {
         <Stack.Screen name="Connect" component={ConnectScreen} />
         <Stack.Screen name="Dashboard" component={DashboardScreen} />
         <Stack.Screen name="MapLibrary" component={MapLibraryScreen} />
+        <Stack.Screen name="MapImport" component={MapImportScreen} />
         <Stack.Screen name="MapEditor" component={MapEditorScreen} />
         <Stack.Screen name="MapWrite" component={MapWriteScreen} />
         <Stack.Screen name="MapHistory" component={MapHistoryScreen} />

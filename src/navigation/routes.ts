@@ -1,16 +1,20 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { MapWriteSource, TableReference } from '../domain/fuelMap/fuelMap';
 import type { OperatingPoint } from '../domain/fuelMap/trimTable';
+import type { ImportSource } from '../services/fuelMap/mapImporter';
 
 export type RouteParams = {
   Connect: undefined;
   Dashboard: undefined;
-  MapLibrary: undefined;
   /**
    * The cells that set the trim at `operatingPoint` open selected and in view. With `sessionId`,
    * the map on the bike opens with that ride's suggestion.
    */
   MapEditor: ({ mapId: string } | { sessionId: string }) & { operatingPoint?: OperatingPoint };
+  /** The map `newMapId` is scrolled into view. */
+  MapLibrary: { newMapId: string } | undefined;
+  /** Without `tableIndex`, the rider first chooses among several tables. */
+  MapImport: { source: ImportSource; tableIndex?: number };
   MapWrite: MapWriteSource;
   MapHistory: { mapId: string };
   WriteLog: { serial: string };

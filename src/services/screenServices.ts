@@ -28,6 +28,7 @@ export function pickScreenServices(services: Services) {
       'mapEditor',
       'mapFiles',
       'mapHistory',
+      'mapImporter',
       'mapLibrary',
       'nextSteps',
       'phone',

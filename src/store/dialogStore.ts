@@ -21,6 +21,7 @@ export interface PromptOptions extends ConfirmOptions {
   initialText?: string;
   autoCapitalize?: 'characters';
   inputMode?: 'numeric';
+  isMultiline?: boolean;
   parseText: (text: string) => InputResult<string>;
   /** The prompt stays open, with its text and the error, if this rejects. */
   submit: (value: string) => Promise<unknown>;

@@ -1,4 +1,4 @@
-import { editCell, tapMapAction } from '../../scripts/mapSteps';
+import { editCell, importMap, tapMapAction } from '../../scripts/mapSteps';
 import { expect, test } from './fixtures';
 
 async function writeTrim(app, trim) {
@@ -98,13 +98,13 @@ test('a second controller gets its own Original, and the first one’s stays wri
 test('an unreadable map is one damaged row, which opens at its history', async ({ app, page }) => {
   await app.open();
   await app.tapElement('nav-maps');
-  await app.pickFile('Import', 'Street.csv', ',2000,4000\n0,1,6');
+  await importMap(app, 'Street.csv', ',2000,4000\n0,1,6');
   await app.getElement('map-row').waitFor();
   await page.evaluate(async () => {
     const { runStatement } = await appDependencies.openSqlConnection();
     await runStatement(`update trim_tables set json = '[[1,'`);
   });
-  await app.pickFile('Import', 'Track.csv', ',2000,4000\n0,1,7');
+  await importMap(app, 'Track.csv', ',2000,4000\n0,1,7');
   await expect(app.getElement('map-row')).toHaveText([/^Track(?!.*Damaged)/, /Street.*Damaged/]);
 
   await app.getElement('map-row').last().click();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { OpenDialog, PromptOptions } from '../../store/dialogStore';
@@ -45,6 +46,8 @@ export function PromptContent({ options, close }: PromptContentProps) {
         autoFocus
         autoCapitalize={options.autoCapitalize}
         inputMode={options.inputMode}
+        multiline={options.isMultiline}
+        style={options.isMultiline && styles.multilineInput}
         selectTextOnFocus
         value={text}
         errorMessage={errorMessage}
@@ -63,3 +66,7 @@ export function PromptContent({ options, close }: PromptContentProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  multilineInput: { height: 96, paddingVertical: 8, textAlignVertical: 'top' },
+});

@@ -32,13 +32,16 @@ export function interpolateAxis(values: number[], interval: AxisInterval): numbe
   return lower + (getElement(values, interval.upperIndex) - lower) * interval.upperWeight;
 }
 
+function interpolateCells(cells: number[][], rows: AxisInterval, columns: AxisInterval): number {
+  const lower = interpolateAxis(getElement(cells, rows.lowerIndex), columns);
+  const upper = interpolateAxis(getElement(cells, rows.upperIndex), columns);
+  return lower + (upper - lower) * rows.upperWeight;
+}
+
 /** The trim that the controller applies at an operating point: bilinear between breakpoints. */
 export function interpolateTrim(table: TrimTable, rpm: number, tpsPct: number): number {
-  const columns = findAxisInterval(table.rpmBreakpoints, rpm);
   const rows = findAxisInterval(table.tpsBreakpoints, tpsPct);
-  const lower = interpolateAxis(getElement(table.cells, rows.lowerIndex), columns);
-  const upper = interpolateAxis(getElement(table.cells, rows.upperIndex), columns);
-  return lower + (upper - lower) * rows.upperWeight;
+  return interpolateCells(table.cells, rows, findAxisInterval(table.rpmBreakpoints, rpm));
 }
 
 /** The unrounded trims of `table` at the breakpoints of `axes`. Its edge values extend outward. */
@@ -46,8 +49,10 @@ export function resampleTrimTable(
   table: TrimTable,
   { rpmBreakpoints, tpsBreakpoints }: TableAxes,
 ): TrimTable {
-  const cells = tpsBreakpoints.map((tpsPct) =>
-    rpmBreakpoints.map((rpm) => interpolateTrim(table, rpm, tpsPct)),
-  );
+  const columnIntervals = rpmBreakpoints.map((rpm) => findAxisInterval(table.rpmBreakpoints, rpm));
+  const cells = tpsBreakpoints.map((tpsPct) => {
+    const rows = findAxisInterval(table.tpsBreakpoints, tpsPct);
+    return columnIntervals.map((columns) => interpolateCells(table.cells, rows, columns));
+  });
   return { rpmBreakpoints, tpsBreakpoints, cells };
 }

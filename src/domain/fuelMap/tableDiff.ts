@@ -8,6 +8,7 @@ import {
   haveSameGridSize,
   HIGH_LOAD_TPS_PCT,
   mapCells,
+  roundTrim,
   type OperatingPoint,
   type TableAxes,
   type TrimTable,
@@ -35,9 +36,6 @@ export interface TableDiff {
 }
 
 const getDelta = ({ oldValue, newValue }: CellChange) => newValue - oldValue;
-
-/** Adding 0 turns -0 into 0. */
-const roundTrim = (trim: number) => Math.round(trim) + 0;
 
 function pairTrims(oldTable: TrimTable, newTable: TrimTable, axes: TableAxes): CellChange[][] {
   const oldCells = resampleTrimTable(oldTable, axes).cells;

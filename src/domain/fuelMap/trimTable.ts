@@ -33,6 +33,9 @@ export const TRIM_RULE: NumberRule = { min: -50, max: 50, decimalPlaces: 0 };
 /** From this throttle, removing fuel can damage the engine. */
 export const HIGH_LOAD_TPS_PCT = 50;
 
+/** A half rounds toward more fuel. Adding 0 turns -0 into 0. */
+export const roundTrim = (trim: number) => Math.round(trim) + 0;
+
 /** Drops every other field, such as the id and name of a `FuelMap`. */
 export function pickTrimTable({ rpmBreakpoints, tpsBreakpoints, cells }: TrimTable): TrimTable {
   return { rpmBreakpoints, tpsBreakpoints, cells };

@@ -1,23 +1,25 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
 import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import type { FuelMap } from '../../domain/fuelMap/fuelMap';
 import { useAction } from '../../hooks/useAction';
 import { useLinkedDevice } from '../../hooks/useConnection';
 import { useLibraryOverview } from '../../hooks/useMapLibrary';
 import { useServices } from '../../hooks/useServices';
+import type { RouteProps } from '../../navigation/routes';
 import { CARD_GAP } from '../../theme/metrics';
 import { MapList } from './MapList';
+import { useImportActions } from './useImportActions';
 
-export function MapLibraryScreen() {
-  const { mapLibrary, mapFiles } = useServices();
+export function MapLibraryScreen({ route, navigation }: RouteProps<'MapLibrary'>) {
+  const { mapLibrary } = useServices();
   const query = useLibraryOverview();
-  const [newMap, setNewMap] = useState<FuelMap | null>(null);
-  const readMap = useAction(() => mapLibrary.readFromController().then(setNewMap));
-  const importFile = useAction(() => mapFiles.importMap().then(setNewMap));
+  const { importFile, promptForTable } = useImportActions();
+  const readMap = useAction(async () =>
+    navigation.setParams({ newMapId: (await mapLibrary.readFromController()).id }),
+  );
 
   return (
     <Screen
@@ -27,12 +29,8 @@ export function MapLibraryScreen() {
       isScrollable={false}
       footer={
         <View style={styles.actions}>
-          <Button
-            label="Import"
-            icon="file-import"
-            isBusy={importFile.isPending}
-            onPress={importFile.run}
-          />
+          <IconButton icon="paste" label="Paste a table" onPress={promptForTable} />
+          <Button label="Import" isBusy={importFile.isPending} onPress={importFile.run} />
           <Button
             label="Read from ECU"
             icon="download"
@@ -45,13 +43,13 @@ export function MapLibraryScreen() {
       }
     >
       <QueryContent query={query}>
-        {(overview) => <MapList overview={overview} newMapId={newMap?.id ?? null} />}
+        {(overview) => <MapList overview={overview} newMapId={route.params?.newMapId ?? null} />}
       </QueryContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: CARD_GAP },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
   mainAction: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { useBlockReason } from '../../hooks/useBlockReason';
@@ -6,6 +5,7 @@ import { useStore } from '../../hooks/useStore';
 import { UnwritableMapError } from '../../services/fuelMap/write/loadReview';
 import type { WriteWorkflow } from '../../services/fuelMap/write/writeWorkflow';
 import { BlockedState } from './BlockedState';
+import { UnwritableState } from './UnwritableState';
 import { WriteDetails } from './WriteDetails';
 
 export function WriteContent({ workflow }: { workflow: WriteWorkflow }) {
@@ -14,7 +14,7 @@ export function WriteContent({ workflow }: { workflow: WriteWorkflow }) {
 
   if (state.status === 'writing' || state.status === 'finished') return <WriteDetails {...state} />;
   if (state.status === 'reviewFailed' && state.error instanceof UnwritableMapError) {
-    return <EmptyState icon="ban" tone="danger" {...state.error.userMessage} />;
+    return <UnwritableState error={state.error} />;
   }
   if (blockReason) return <BlockedState reason={blockReason} />;
   if (state.status === 'reading') return <LoadingState label="Reading the controller’s map" />;

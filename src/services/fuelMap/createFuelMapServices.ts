@@ -5,6 +5,7 @@ import { loadLibraryOverview } from './libraryOverview';
 import { createMapEditor } from './mapEditor';
 import { createMapFiles } from './mapFiles';
 import { createMapHistory } from './mapHistory';
+import { createMapImporter } from './mapImporter';
 import { createMapLibrary } from './mapLibrary';
 import { createMapVersioning } from './mapVersioning';
 import { createWriteWorkflow } from './write/writeWorkflow';
@@ -22,7 +23,8 @@ export async function createFuelMapServices(services: EcuServices) {
   };
   return {
     ...mapServices,
-    mapFiles: createMapFiles(services.files, mapLibrary),
+    mapFiles: createMapFiles(services.files),
+    mapImporter: createMapImporter(services, controllerMap),
     loadLibraryOverview: (serial: string | null) =>
       loadLibraryOverview(services, mapHistory, serial),
     createWriteWorkflow: (request: MapWriteSource) =>

@@ -3,6 +3,7 @@ import {
   formatGridSize,
   hashTrimTable,
   mapCells,
+  roundTrim,
   type TrimTable,
 } from '../../domain/fuelMap/trimTable';
 import { AppError } from '../../utils/appError';
@@ -26,9 +27,9 @@ export function createMapConverter(services: CoreServices) {
         detail: `The controller’s own map is invalid, so its grid is unknown. ${violation.message}`,
       });
     }
+    // Unlike an import, this extends every edge: the controller did so while it held `source`.
     const { cells } = resampleTrimTable(source, axes);
-    // Adding 0 turns -0 into 0.
-    const table = { ...axes, cells: mapCells(cells, (trim) => Math.round(trim) + 0) };
+    const table = { ...axes, cells: mapCells(cells, roundTrim) };
     const tableHash = hashTrimTable(table);
     await runTransaction(async (transaction) => {
       if (await transaction.mapVersions.findLabel(serial, tableHash)) return;

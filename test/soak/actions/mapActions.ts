@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import { isChangingController } from '../../../src/domain/guards/guards';
 import { hashTrimTable } from '../../../src/domain/fuelMap/trimTable';
-import { createPickedFile } from '../../support/fakePhone';
+import { previewFile } from '../../support/mapImport';
 import type { Oracles } from '../oracles/createOracles';
 import type { SoakContext } from '../soakContext';
 import { deleteRandomEntry, type WeightedActions } from './actionRunner';
@@ -89,14 +89,14 @@ export function createMapActions(context: SoakContext, oracles: Oracles): Weight
   }
 
   async function exportAndImportMap() {
-    const { mapFiles } = app.services;
+    const { mapFiles, mapLibrary } = app.services;
     const table = createTable();
     await mapFiles.exportMap({ ...(await loadRandomMap()), ...table, name: 'Exported' });
     const { text } = app.phone.state.sharedFiles.findLast(
       ({ fileName }) => fileName === 'Exported.csv',
     );
-    app.phone.state.fileToPick = createPickedFile('map.csv', new TextEncoder().encode(text));
-    expectMap({ ...(await mapFiles.importMap()), ...table });
+    const preview = await previewFile(app, 'map.csv', text);
+    expectMap({ ...(await mapLibrary.addMap(preview.table, preview.defaultName)), ...table });
   }
 
   async function duplicateMap() {

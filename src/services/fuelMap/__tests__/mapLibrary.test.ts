@@ -1,5 +1,4 @@
 import { DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
-import { createPickedFile } from '../../../../test/support/fakePhone';
 import { EDITED_TABLE, replaceFirstTrim } from '../../../../test/support/mapWrites';
 import { startApp, startConnectedApp } from '../../../../test/support/testApp';
 import { hashTrimTable } from '../../../domain/fuelMap/trimTable';
@@ -13,11 +12,6 @@ function saveCells({ services: { mapEditor } }, fuelMap, cells) {
   mapEditor.open(fuelMap, 'draft');
   mapEditor.applyCells(cells);
   return mapEditor.save();
-}
-
-function importFile(app, fileName, text) {
-  app.phone.state.fileToPick = createPickedFile(fileName, Buffer.from(text));
-  return app.services.mapFiles.importMap();
 }
 
 test('each read adds a map, with the engine running too', async () => {
@@ -114,47 +108,4 @@ test('a duplicate is editable and has no history', async () => {
     ecuHash: null,
   });
   expect(await listMaps(app)).toHaveLength(3);
-});
-
-test('an exported map imports on another phone with its name', async () => {
-  const [firstApp, secondApp] = [await startApp(), await startApp()];
-  const name = 'Akrapovič 2" / “race”; v2';
-  await firstApp.services.mapFiles.exportMap(
-    await firstApp.services.mapLibrary.addMap(EDITED_TABLE, name),
-  );
-  const [{ fileName, text }] = firstApp.phone.state.sharedFiles;
-
-  await importFile(secondApp, fileName, text);
-
-  expect(fileName).toBe('Akrapovič-2-race-v2.csv');
-  expect(await listMaps(secondApp)).toMatchObject([{ ...EDITED_TABLE, name, source: 'edited' }]);
-});
-
-test.each([
-  ['Dyno run.CSV', 'Dyno run'],
-  ['.csv', 'Imported map'],
-  [`${'x'.repeat(80)}.csv`, 'x'.repeat(40)],
-])('an import of %s without a title is named %s', async (fileName, expectedName) => {
-  expect((await importFile(await startApp(), fileName, ',1000\n0,5')).name).toBe(expectedName);
-});
-
-test('a file over 256 KiB is refused unread, and one of 256 KiB is accepted', async () => {
-  const app = await startApp();
-  const readBytes = jest.fn();
-  app.phone.state.fileToPick = { name: 'large.csv', byteCount: 256 * 1024 + 1, readBytes };
-
-  await expect(app.services.mapFiles.importMap()).rejects.toThrow('exceeds 256 KiB');
-  await importFile(app, 'padded.csv', ',1000\n0,5'.padEnd(256 * 1024, '\n,'));
-
-  expect(readBytes).not.toHaveBeenCalled();
-  expect(await listMaps(app)).toMatchObject([{ cells: [[5]] }]);
-});
-
-test('a cancelled or refused import adds nothing', async () => {
-  const app = await startApp();
-  expect(await app.services.mapFiles.importMap()).toBeNull();
-  await expect(importFile(app, 'map.csv', ',1000\n0,60')).rejects.toMatchObject({
-    userMessage: { detail: 'Cell B2 is “60”. A trim is a whole number from -50 to 50.' },
-  });
-  expect(await listMaps(app)).toEqual([]);
 });

@@ -9,6 +9,19 @@ import type { WriteServices } from './writeServices';
 /** The map cannot be written to this controller, and a retry would not change that. */
 export class UnwritableMapError extends AppError {}
 
+export class GridSizeError extends UnwritableMapError {
+  readonly source: SourceTable;
+
+  constructor(source: SourceTable, controllerSize: string) {
+    const mapSize = formatGridSize(source.table);
+    super(`grid size is ${mapSize}, expected ${controllerSize}`, {
+      title: 'The grid size does not match',
+      detail: `This map is ${mapSize} and the controller’s is ${controllerSize}. A converted copy can be written.`,
+    });
+    this.source = source;
+  }
+}
+
 /** Reads the map on `controller` and compares the requested map with it. */
 export async function loadReview(
   services: WriteServices,
@@ -29,12 +42,7 @@ export async function loadReview(
   const { table } = source;
   // If even the controller's grid size is invalid, the controller decides whether the map fits.
   if (hasValidGridSize(controllerTable) && !haveSameGridSize(table, controllerTable)) {
-    const mapSize = formatGridSize(table);
-    const controllerSize = formatGridSize(controllerTable);
-    throw new UnwritableMapError(`grid size is ${mapSize}, expected ${controllerSize}`, {
-      title: 'The grid size does not match',
-      detail: `This map is ${mapSize} and the controller’s is ${controllerSize}. Start from a map that was read from this controller.`,
-    });
+    throw new GridSizeError(source, formatGridSize(controllerTable));
   }
 
   return {

@@ -14,7 +14,7 @@ import { selectRecent, summarizeReadings, sumWeights, type CellReadings } from '
 import type { ClosedLoopArea } from './closedLoop';
 import { confirmLeanCells, weighLeanPastMeasuring, weighLeanUnderLoad } from './leanCells';
 import type { Observation } from './observations';
-import { dropOutdatedSessions, findUnresponsiveCells, scoreMissingResponse } from './trimResponse';
+import { dropOutdatedSessions, findUnresponsiveCells, checkResponse } from './trimResponse';
 
 /** A wideband and the stock sensor disagree about 14.7 by up to this much. */
 const SENSOR_TOLERANCE_AFR = 0.4;
@@ -51,7 +51,7 @@ function inspectCell(index: number, history: Observation[], context: EvidenceCon
   const { rowIndex, columnIndex } = grid.getPosition(index);
   const rpm = getElement(appliedTable.rpmBreakpoints, columnIndex);
   const tpsPct = getElement(appliedTable.tpsBreakpoints, rowIndex);
-  const isOpenLoop = ({ bin }: Observation) => !closedLoopArea.containsBin(bin);
+  const isOpenLoop = ({ bin }: Observation) => !closedLoopArea.bins.has(bin);
 
   const selected = history.filter(({ sessionIndex }) => sessionIndex >= firstSelectedIndex);
   const usable = selected.filter(isUsable);
@@ -72,8 +72,8 @@ function inspectCell(index: number, history: Observation[], context: EvidenceCon
     observations: dropOutdatedSessions(usable.filter(isOpenLoop)),
     isClosedLoop:
       sumWeights(recentClosedLoop) > openLoopWeight ||
-      (closedLoopArea.containsPoint({ rpm, tpsPct }) && openLoopWeight < OWN_DATA.reliableWeight),
-    missingResponseScore: scoreMissingResponse(history.filter(isUsable)),
+      (closedLoopArea.isNearPoint({ rpm, tpsPct }) && openLoopWeight < OWN_DATA.reliableWeight),
+    responseStatus: checkResponse(history.filter(isUsable)),
     leanWeight: weighLeanUnderLoad(selected),
     tooLeanWeight: weighLeanPastMeasuring(selected),
   };
@@ -121,7 +121,7 @@ export async function collectCellEvidence(
 
   const leanFlags = confirmLeanCells(map(cells, 'leanWeight'), grid);
   const pastMeasuringFlags = confirmLeanCells(map(cells, 'tooLeanWeight'), grid);
-  const unresponsiveCells = findUnresponsiveCells(map(cells, 'missingResponseScore'), grid);
+  const unresponsiveCells = findUnresponsiveCells(map(cells, 'responseStatus'), grid);
 
   return cells.map((cell, index) => {
     const isPastMeasuring = getElement(pastMeasuringFlags, index);

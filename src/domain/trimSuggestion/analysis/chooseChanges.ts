@@ -3,6 +3,7 @@ import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 import { getElement } from '../../../utils/getElement';
 import type { ChangeEstimate } from '../fit/fitTrimChanges';
+import { ON_TARGET_TOLERANCE_PCT } from '../thresholds';
 import type { CellEvidence } from './cellEvidence';
 import type { CellGrid } from './cellGrid';
 import { getChangeRange } from './changeRange';
@@ -34,6 +35,7 @@ function createCandidate(cell: CellEvidence, estimate: ChangeEstimate, areaSecon
     change: Math.round(change),
     maxChange: range.max,
     isMeasured: readings !== null,
+    isOffTarget: Math.abs(readings?.errorPct ?? 0) > ON_TARGET_TOLERANCE_PCT,
     zScore: readings ? zScore : 0,
   };
 }
@@ -49,8 +51,7 @@ export function chooseChanges(
     return createCandidate(cell, getElement(estimates, index), areaSeconds);
   });
   const isWorthwhile = candidates.some(
-    ({ change, zScore }) =>
-      zScore >= WORTHWHILE.minZScore && Math.abs(change) >= WORTHWHILE.minChange,
+    ({ change, zScore, isOffTarget }) => isOffTarget && zScore >= WORTHWHILE.minZScore && Math.abs(change) >= WORTHWHILE.minChange,
   );
   if (!isWorthwhile) return cells.map(() => 0);
 

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
+import times from 'lodash/times';
 import { getElement } from '../../../utils/getElement';
 import { interpolateTrim } from '../../fuelMap/interpolation';
 import { HIGH_LOAD_TPS_PCT, type OperatingPoint, type TrimTable } from '../../fuelMap/trimTable';
@@ -11,6 +12,7 @@ const DEVIATION_AFR = { oneSecond: 0.3, systematic: 0.07, openLoop: 0.8 };
 /** Bounds the influence of one bin. A bin at the bound is never in closed loop. */
 const MIN_SCORE = -5;
 const STEP = { rpm: 250, tpsPct: 2.5 };
+const MARGIN_COLUMN_COUNT = 3;
 /** Shares of the light-load riding. An open-loop engine also crosses 14.7, but in a narrow area. */
 const AREA_SHARE = { major: 0.25, conclusive: 0.5 };
 const MIN_WEIGHT = 3;
@@ -33,35 +35,44 @@ function computeScore({ steadyAfr, weight }: Bin): number {
 const getColumn = ({ rpm }: OperatingPoint) => Math.floor(rpm / STEP.rpm);
 const getRow = ({ tpsPct }: OperatingPoint) => Math.floor(tpsPct / STEP.tpsPct);
 
-/** The RPM range and throttle limit with the highest total score, by Kadane's algorithm. */
-function findBestArea(bins: Bin[]): (point: OperatingPoint) => boolean {
+/** Inclusive ranges of `getRow` and `getColumn`. */
+const EMPTY_AREA = { score: 0, firstRow: 0, lastRow: -1, firstColumn: 0, lastColumn: -1 };
+
+type Area = typeof EMPTY_AREA;
+
+function isInArea(area: Area, point: OperatingPoint): boolean {
+  const row = getRow(point);
+  const column = getColumn(point);
+  return (
+    row >= area.firstRow && row <= area.lastRow && column >= area.firstColumn && column <= area.lastColumn
+  );
+}
+
+/** The rectangle with the highest total score, by Kadane's algorithm. */
+function findBestArea(bins: Bin[]): Area {
   const columnCount = 1 + bins.reduce((max, bin) => Math.max(max, getColumn(bin)), 0);
-  const rowCount = HIGH_LOAD_TPS_PCT / STEP.tpsPct;
-  const scores = new Float64Array(rowCount * columnCount);
+  const rows = times(HIGH_LOAD_TPS_PCT / STEP.tpsPct, () => new Float64Array(columnCount));
   for (const bin of bins) {
-    const index = getRow(bin) * columnCount + getColumn(bin);
-    scores[index] = getElement(scores, index) + computeScore(bin);
+    const row = getElement(rows, getRow(bin));
+    row[getColumn(bin)] = getElement(row, getColumn(bin)) + computeScore(bin);
   }
 
-  const columnScores = new Float64Array(columnCount);
-  let best = { score: 0, lastRow: -1, firstColumn: 0, lastColumn: 0 };
-  for (let lastRow = 0; lastRow < rowCount; lastRow++) {
-    let score = 0;
-    let firstColumn = 0;
-    for (let lastColumn = 0; lastColumn < columnCount; lastColumn++) {
-      const columnScore =
-        getElement(columnScores, lastColumn) +
-        getElement(scores, lastRow * columnCount + lastColumn);
-      columnScores[lastColumn] = columnScore;
-      if (score <= 0) [score, firstColumn] = [0, lastColumn];
-      score += columnScore;
-      if (score > best.score) best = { score, lastRow, firstColumn, lastColumn };
+  let best = EMPTY_AREA;
+  for (const firstRow of rows.keys()) {
+    const columnScores = new Float64Array(columnCount);
+    for (let lastRow = firstRow; lastRow < rows.length; lastRow++) {
+      let score = 0;
+      let firstColumn = 0;
+      getElement(rows, lastRow).forEach((rowScore, lastColumn) => {
+        const columnScore = getElement(columnScores, lastColumn) + rowScore;
+        columnScores[lastColumn] = columnScore;
+        if (score <= 0) firstColumn = lastColumn;
+        score = Math.max(0, score) + columnScore;
+        if (score > best.score) best = { score, firstRow, lastRow, firstColumn, lastColumn };
+      });
     }
   }
-  return (point) =>
-    getRow(point) <= best.lastRow &&
-    getColumn(point) >= best.firstColumn &&
-    getColumn(point) <= best.lastColumn;
+  return best;
 }
 
 const computeMean = (bins: Bin[], getValue: (bin: Bin) => number) =>
@@ -98,9 +109,10 @@ function isRegulated(areaBins: Bin[], lightLoadBins: Bin[], latestTable: TrimTab
 }
 
 export interface ClosedLoopArea {
-  containsPoint: (point: OperatingPoint) => boolean;
-  /** False for a bin in the area that is clearly not at 14.7. */
-  containsBin: (bin: Bin) => boolean;
+  /** Without those in the area that are clearly not at 14.7. */
+  bins: Set<Bin>;
+  /** True in the area and just beside it, where it probably goes on. */
+  isNearPoint: (point: OperatingPoint) => boolean;
 }
 
 /** Finds the light-load area in which the stock ECU holds the AFR at 14.7. It may be empty. */
@@ -108,9 +120,15 @@ export function findClosedLoopArea(bins: Bin[], latestTable: TrimTable): ClosedL
   const lightLoadBins = bins.filter(
     ({ kind, tpsPct }) => kind === 'usable' && tpsPct < HIGH_LOAD_TPS_PCT,
   );
-  const containsPoint = findBestArea(lightLoadBins);
-  const containsBin = (bin: Bin) => containsPoint(bin) && computeScore(bin) > MIN_SCORE;
-  return isRegulated(lightLoadBins.filter(containsBin), lightLoadBins, latestTable)
-    ? { containsPoint, containsBin }
-    : { containsPoint: () => false, containsBin: () => false };
+  const area = findBestArea(lightLoadBins);
+  const areaBins = lightLoadBins.filter((bin) => isInArea(area, bin) && computeScore(bin) > MIN_SCORE);
+  if (!isRegulated(areaBins, lightLoadBins, latestTable)) {
+    return { bins: new Set(), isNearPoint: () => false };
+  }
+  const widenedArea = {
+    ...area,
+    firstColumn: area.firstColumn - MARGIN_COLUMN_COUNT,
+    lastColumn: area.lastColumn + MARGIN_COLUMN_COUNT,
+  };
+  return { bins: new Set(areaBins), isNearPoint: (point) => isInArea(widenedArea, point) };
 }

@@ -1,7 +1,6 @@
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
-import { getElement } from '../../../utils/getElement';
-import { OWN_DATA } from '../thresholds';
+import { ON_TARGET_TOLERANCE_PCT, OWN_DATA } from '../thresholds';
 import type { CellGrid } from './cellGrid';
 import { groupBySession, selectRecent, summarizeReadings, type CellReadings } from './cellReadings';
 import type { Observation } from './observations';
@@ -9,6 +8,7 @@ import type { Observation } from './observations';
 /** The deviation of the difference between two rides that weather and fuel cause. */
 const BETWEEN_SESSION_DEVIATION_PCT = 1.5;
 const SIGNIFICANT_Z_SCORE = 2.5;
+const SUSPECT_Z_SCORE = 0.5;
 /** Rides whose fuel differs by less are on the same map. */
 const MIN_FUEL_CHANGE_PCT = 1.5;
 /** An AFR that moved by less than this fraction of a change of fuel did not follow it. */
@@ -25,39 +25,42 @@ function computeDiscrepancy(latest: CellReadings, earlier: CellReadings): number
   return Math.abs(latest.errorPct - earlier.errorPct) / deviation;
 }
 
-/** The highest z-score of a change of fuel that a cell's AFR did not follow; 0 if there is none. */
-export function scoreMissingResponse(observations: Observation[]): number {
+/** `suspect`: off target, with neither a response nor enough data to expect one. */
+export type ResponseStatus = 'missing' | 'suspect' | 'normal';
+
+/** Judges whether the AFR of one cell followed the changes of its fuel between rides. */
+export function checkResponse(observations: Observation[]): ResponseStatus {
   const sessions = groupBySession(observations).flatMap((sessionObservations) => {
-    const readings = summarizeReadings(sessionObservations);
+    const readings = summarizeReadings(sessionObservations, Number.MIN_VALUE);
     return readings ? [{ sessionObservations, readings }] : [];
   });
-  const getFuelChangePct = ({ addedFuelPct }: CellReadings) =>
-    addedFuelPct - getElement(sessions, 0).readings.addedFuelPct;
+  const newest = summarizeReadings(selectRecent(observations, OWN_DATA.minWeight));
+  if (!newest) return 'normal';
+  const getFuelChangePct = ({ addedFuelPct }: CellReadings) => addedFuelPct - newest.addedFuelPct;
   const [sameMap, otherMaps] = partition(
     sessions,
     ({ readings }) => Math.abs(getFuelChangePct(readings)) < MIN_FUEL_CHANGE_PCT,
   );
-  const latest = summarizeReadings(sameMap.flatMap((session) => session.sessionObservations));
-  if (!latest) return 0;
+  const latest = summarizeReadings(sameMap.flatMap((session) => session.sessionObservations)) ?? newest;
 
-  const scores = otherMaps.map(({ readings: earlier }) => {
+  const discrepancies = otherMaps.flatMap(({ readings: earlier }) => {
     const fuelChangePct = getFuelChangePct(earlier);
     const responseFraction = 1 - (latest.errorPct - earlier.errorPct) / fuelChangePct;
     const needsMore = latest.errorPct * Math.sign(fuelChangePct) >= MIN_REMAINING_ERROR_PCT;
     const isMissing = needsMore && responseFraction < MIN_RESPONSE_FRACTION;
-    return isMissing ? computeDiscrepancy(latest, earlier) : 0;
+    return isMissing ? computeDiscrepancy(latest, earlier) : [];
   });
-  return Math.max(0, ...scores);
+  const zScore = Math.max(0, ...discrepancies);
+  if (zScore >= SIGNIFICANT_Z_SCORE) return 'missing';
+  const isBrieflyLean = latest.errorPct > ON_TARGET_TOLERANCE_PCT && latest.weight < OWN_DATA.reliableWeight;
+  return zScore >= SUSPECT_Z_SCORE || isBrieflyLean ? 'suspect' : 'normal';
 }
 
-/**
- * The cells that are still off target because their AFR did not follow a change of trim. A cell
- * with too little data to prove it is included if it adjoins one that does.
- */
-export function findUnresponsiveCells(scores: number[], grid: CellGrid): Set<number> {
+/** The cells whose response is missing, and the suspect cells that are connected to them. */
+export function findUnresponsiveCells(statuses: ResponseStatus[], grid: CellGrid): Set<number> {
   return grid.growRegions(
-    (index) => getElement(scores, index) >= SIGNIFICANT_Z_SCORE,
-    (index) => getElement(scores, index) > 0,
+    (index) => statuses[index] === 'missing',
+    (index) => statuses[index] === 'suspect',
   );
 }
 

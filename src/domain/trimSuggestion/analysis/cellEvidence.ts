@@ -3,7 +3,6 @@ import map from 'lodash/map';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { getElement } from '../../../utils/getElement';
-import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
 import { HIGH_LOAD_TPS_PCT, TRIM_RULE, type TrimTable } from '../../fuelMap/trimTable';
 import type { YieldControl } from '../batching';
 import { isHighLoadRow, type LockReason } from '../cellAnalysis';
@@ -57,15 +56,13 @@ function inspectCell(index: number, history: Observation[], context: EvidenceCon
   const usable = selected.filter(isUsable);
   const [recentOpenLoop, recentClosedLoop] = partition(selectRecent(usable), isOpenLoop);
   const openLoopWeight = sumWeights(recentOpenLoop);
-  const getShareFrom = (minTpsPct: number) =>
-    sumWeights(usable.filter(({ bin }) => bin.tpsPct >= minTpsPct)) / sumWeights(usable);
+  const highLoadWeight = sumWeights(usable.filter(({ bin }) => bin.tpsPct >= HIGH_LOAD_TPS_PCT));
 
   return {
     appliedTrim: getElement(getElement(appliedTable.cells, rowIndex), columnIndex),
     targetAfr: targetAfrByRow[rowIndex] ?? null,
     isHighLoad:
-      isHighLoadRow(appliedTable.tpsBreakpoints, rowIndex) || getShareFrom(HIGH_LOAD_TPS_PCT) > 0.5,
-    isLightLoad: getShareFrom(UNDER_LOAD_TPS_PCT) < 0.5,
+      isHighLoadRow(appliedTable.tpsBreakpoints, rowIndex) || highLoadWeight > sumWeights(usable) / 2,
     coverageSeconds: sumBy(usable, ({ bin }) => bin.seconds),
     isRidden: selected.length > 0,
     latestReadings: summarizeReadings(selectRecent(usable, OWN_DATA.minWeight)),
@@ -81,11 +78,10 @@ function inspectCell(index: number, history: Observation[], context: EvidenceCon
 
 type CellInspection = ReturnType<typeof inspectCell>;
 
-/** After a full round of fuel, a light-load need beyond the largest trim is air in the exhaust. */
-function isBeyondTrimRange({ isLightLoad, appliedTrim, latestReadings }: CellInspection): boolean {
+/** After a full round of fuel, a need beyond the largest trim is a fault that no map cures. */
+function isBeyondTrimRange({ appliedTrim, latestReadings }: CellInspection): boolean {
   const requiredChange = latestReadings?.requiredChange ?? 0;
   return (
-    isLightLoad &&
     appliedTrim >= CHANGE_LIMITS.maxIncrease &&
     requiredChange > CHANGE_LIMITS.maxStep &&
     appliedTrim + requiredChange > TRIM_RULE.max

@@ -15,6 +15,8 @@ const WORTHWHILE = { minChange: 2, minZScore: 3 };
 const MIN_Z_SCORE = { area: 1.5, addition: 0.5, removal: 1 };
 /** The fit stays within this many trim points plus standard errors of a cell's own readings. */
 const MAX_DEPARTURE = { trim: 1.5, standardErrorCount: 2 };
+/** Under load, a slope that leads away from lean riding still leaves this much of its need. */
+const MIN_LOCAL_FRACTION = 0.55;
 /** A change tapers out within this many cells of the last measured one. */
 const TAPER_STEP_COUNT = 2;
 
@@ -22,6 +24,9 @@ function createCandidate(cell: CellEvidence, estimate: ChangeEstimate, areaSecon
   const { readings } = cell;
   const range = getChangeRange(cell, areaSeconds);
   let fittedChange = estimate.change;
+  if (cell.isHighLoad && estimate.localChange > 0) {
+    fittedChange = Math.max(fittedChange, MIN_LOCAL_FRACTION * estimate.localChange);
+  }
   if (readings) {
     const { requiredChange, standardErrorPct } = readings;
     const margin = MAX_DEPARTURE.trim + MAX_DEPARTURE.standardErrorCount * standardErrorPct;
@@ -66,9 +71,12 @@ export function chooseChanges(
   const steppedCells = candidates.map(({ change, maxChange, isMeasured }, index) => {
     // The fit extrapolates slopes, so an unmeasured cell gets no more than a measured one nearby.
     const nearbyChanges = grid.listNearby(index, TAPER_STEP_COUNT).map(getMeasuredChange);
-    const taperedChange = isMeasured ? change : Math.min(change, Math.max(...nearbyChanges));
-    const evidence = getElement(cells, index);
-    return { evidence, maxChange, change: changedCells.has(index) ? taperedChange : 0 };
+    const ceiling = isMeasured ? Infinity : Math.max(...nearbyChanges);
+    return {
+      evidence: getElement(cells, index),
+      change: changedCells.has(index) ? Math.min(change, ceiling) : 0,
+      maxChange: Math.min(maxChange, ceiling),
+    };
   });
   return limitSteps(steppedCells, grid);
 }

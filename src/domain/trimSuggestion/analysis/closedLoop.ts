@@ -16,10 +16,9 @@ const MARGIN_COLUMN_COUNT = 3;
 /** Shares of the light-load riding. An open-loop engine also crosses 14.7, but in a narrow area. */
 const AREA_SHARE = { major: 0.25, conclusive: 0.5 };
 const MIN_WEIGHT = 3;
-const MIN_MINOR_AREA_WEIGHT = 60;
 const MAX_FLAT_DEVIATION_AFR = 0.05;
 /** The smoothed AFR of an open-loop engine drifts, and is at 14.7 for less of the time. */
-const MIN_STOICHIOMETRIC_SHARE = 0.75;
+const STOICHIOMETRIC_SHARE = { min: 0.75, openLoop: 0.55, oneSecondMargin: 1.5 };
 /** An area that is still at 14.7 with this mean trim has had its first round of fuel. */
 const CONCLUSIVE_TRIM = 5;
 
@@ -97,9 +96,13 @@ function isFlat(bins: Bin[]): boolean {
 function isRegulated(areaBins: Bin[], lightLoadBins: Bin[], latestTable: TrimTable): boolean {
   const weight = sumBy(areaBins, 'weight');
   const share = measureExtent(areaBins) / measureExtent(lightLoadBins);
+  if (weight < MIN_WEIGHT) return false;
+
+  // A minor area is one of many candidates, so it must also be beyond what chance gives.
+  const { min, openLoop, oneSecondMargin } = STOICHIOMETRIC_SHARE;
   const isMajor = Math.max(share, weight / sumBy(lightLoadBins, 'weight')) >= AREA_SHARE.major;
-  if (weight < (isMajor ? MIN_WEIGHT : MIN_MINOR_AREA_WEIGHT)) return false;
-  if (sumBy(areaBins, 'stoichiometricWeight') >= MIN_STOICHIOMETRIC_SHARE * weight) return true;
+  const chanceShare = isMajor ? 0 : openLoop + oneSecondMargin / Math.sqrt(weight);
+  if (sumBy(areaBins, 'stoichiometricWeight') / weight >= Math.max(min, chanceShare)) return true;
 
   const meanTrim = computeMean(areaBins, (bin) =>
     interpolateTrim(latestTable, bin.rpm, bin.tpsPct),

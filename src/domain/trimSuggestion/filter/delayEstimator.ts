@@ -15,6 +15,8 @@ const MIN_PEAK_TO_TROUGH_RATIO = 2;
 const LOG_OFFSET_PCT = 1.5;
 /** An ECU waits before it cuts fuel, so a closing says less about the sensor. */
 const CLOSING_WEIGHT = 0.15;
+/** Unless it ends a fuel cut this long, a falling AFR may end the lean spike of an opening. */
+const FALL = { minCutMs: 700, uncertainWeight: 0.25 };
 
 /**
  * Measures how much slower than typical the sensor is, as the lag at which movements of the
@@ -24,6 +26,7 @@ export function createDelayEstimator() {
   const history = createOperatingPointHistory();
   let scores = Array<number>(LAG_COUNT).fill(0);
   let previous = { t: -Infinity, afr: 0 };
+  let lastFueledMs = 0;
   let extraDelayMs: number | null = null;
 
   /** Positive for an opening. */
@@ -37,12 +40,14 @@ export function createDelayEstimator() {
     const afrChange = afr - previous.afr;
     const { minPct } = history.getThrottleRange(-Infinity, t);
     const isCutEdge = isFuelCut({ tpsPct: minPct, afr: Math.max(afr, previous.afr) });
+    const isUncertain = afrChange < 0 && previous.t - lastFueledMs < FALL.minCutMs;
+    const weight = afrChange ** 2 * (isUncertain ? FALL.uncertainWeight : 1);
     scores = scores.map((score, index) => {
       const lagMs = EDGE_FRACTION * getSensorDelayMs(rpm) + index * STEP_MS;
       const movement = measureMovement(previous.t - lagMs, t - lagMs, minPct - LOG_OFFSET_PCT);
       // An opening does not start a fuel cut, and a closing does not end one.
       if (isCutEdge && movement * afrChange > 0) return score;
-      return score + afrChange ** 2 * Math.max(movement, -CLOSING_WEIGHT * movement);
+      return score + weight * Math.max(movement, -CLOSING_WEIGHT * movement);
     });
 
     const peakScore = Math.max(...scores);
@@ -58,6 +63,7 @@ export function createDelayEstimator() {
       if (afr === null || Math.abs(point.t - previous.t) < STEP_MS) return;
       if (Math.abs(afr - previous.afr) >= MIN_AFR_CHANGE) addAfrChange(point, afr);
       previous = { t: point.t, afr };
+      if (!isFuelCut({ tpsPct: 0, afr })) lastFueledMs = point.t;
     },
 
     /** Null until a lag has stood out. */

@@ -74,7 +74,7 @@ export function createSampleFilter(
 
   return {
     add(rawSample) {
-      const sample = discardImpossibleValues({ overRangeAfr: null, ...rawSample });
+      const sample = discardImpossibleValues({ ...rawSample });
       const { t, rpm, tpsPct } = sample;
       sampleCount++;
       if (sample.coolantC !== null) coolantSampleCount++;
@@ -85,7 +85,7 @@ export function createSampleFilter(
       if (rpm === null) return countRejection('gap');
       if (tpsPct === null) return countRejection(warmUpRejection ?? 'throttleUncalibrated');
 
-      const afr = sample.afr ?? sample.overRangeAfr;
+      const afr = sample.afr ?? sample.overRangeAfr ?? null;
       const engineSample = { t, rpm, tpsPct, afr, warmUpRejection };
       restingThrottle.add(engineSample);
       delayEstimator.add(engineSample, afr);

@@ -24,6 +24,8 @@ export interface ChangeEstimate {
   deviation: number;
   /** From 1 amid the data to 0 far from it. */
   shrinkageFactor: number;
+  /** The mean need of the riding that the cell's trim affects. It extrapolates no slope. */
+  localChange: number;
 }
 
 const INITIAL_SCALES: PriorScales = { amplitude: 3, lengthRpm: 2400, lengthRootTps: 3.6 };
@@ -106,8 +108,10 @@ export async function fitTrimChanges(
   const posterior = await findBestPosterior(normalEquations, yieldControl);
   const estimates = await posterior.listEstimates(yieldControl);
   const shrinkageFactors = await computeShrinkageFactors(normalEquations, yieldControl);
+  const { rightHandSide, rowSums } = normalEquations;
   return estimates.map((estimate, index) => ({
     ...estimate,
     shrinkageFactor: getElement(shrinkageFactors, index),
+    localChange: getElement(rightHandSide, index) / (getElement(rowSums, index) + SHRINKAGE_SCALES.amplitude ** -2),
   }));
 }

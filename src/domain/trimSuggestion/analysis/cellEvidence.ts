@@ -62,7 +62,8 @@ function inspectCell(index: number, history: Observation[], context: EvidenceCon
     appliedTrim: getElement(getElement(appliedTable.cells, rowIndex), columnIndex),
     targetAfr: targetAfrByRow[rowIndex] ?? null,
     isHighLoad:
-      isHighLoadRow(appliedTable.tpsBreakpoints, rowIndex) || highLoadWeight > sumWeights(usable) / 2,
+      isHighLoadRow(appliedTable.tpsBreakpoints, rowIndex) ||
+      highLoadWeight > sumWeights(usable) / 2,
     coverageSeconds: sumBy(usable, ({ bin }) => bin.seconds),
     isRidden: selected.length > 0,
     latestReadings: summarizeReadings(selectRecent(usable, OWN_DATA.minWeight)),

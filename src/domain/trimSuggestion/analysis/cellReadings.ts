@@ -41,12 +41,14 @@ export function summarizeReadings(
   }
   const { weight } = sums;
   if (weight < minWeight) return null;
+  // The transient correction may explain lean readings, but never turns them rich.
+  const afrSum = Math.max(sums.afr, Math.min(sums.rawAfr, sums.target));
   return {
     weight,
-    afr: sums.afr / weight,
+    afr: afrSum / weight,
     rawAfr: sums.rawAfr / weight,
     targetAfr: sums.target / weight,
-    errorPct: 100 * (sums.afr / sums.target - 1),
+    errorPct: 100 * (afrSum / sums.target - 1),
     standardErrorPct: Math.sqrt(sums.variance) / weight,
     requiredChange: sums.change / weight,
     addedFuelPct: 100 * (sums.fuelRatio / weight - 1),

@@ -11,10 +11,10 @@ import { limitSteps } from './limitSteps';
 
 /** Weather moves the AFR by about this much, so tuning ends once no cell clearly needs more. */
 const WORTHWHILE = { minChange: 2, minZScore: 3 };
-/** The deviations that one cell of a changed area must clear, and those that every other must. */
-const MIN_Z_SCORE = { area: 1.5, addition: 0.5, removal: 1 };
-/** The fit stays within this many trim points plus standard errors of a cell's own readings. */
-const MAX_DEPARTURE = { trim: 1.5, standardErrorCount: 2 };
+/** The deviations that one cell of a changed area must clear, and those that every removal must. */
+const MIN_Z_SCORE = { area: 1.5, removal: 1 };
+/** The fit stays within the larger of these of a cell's own readings. */
+const MAX_DEPARTURE = { trim: 1.5, standardErrorCount: 1.6 };
 /** Under load, a slope that leads away from lean riding still leaves this much of its need. */
 const MIN_LOCAL_FRACTION = 0.55;
 /** A change tapers out within this many cells of the last measured one. */
@@ -29,12 +29,12 @@ function createCandidate(cell: CellEvidence, estimate: ChangeEstimate, areaSecon
   }
   if (readings) {
     const { requiredChange, standardErrorPct } = readings;
-    const margin = MAX_DEPARTURE.trim + MAX_DEPARTURE.standardErrorCount * standardErrorPct;
+    const margin = Math.max(MAX_DEPARTURE.trim, MAX_DEPARTURE.standardErrorCount * standardErrorPct);
     fittedChange = clamp(fittedChange, requiredChange - margin, requiredChange + margin);
   }
 
   const zScore = Math.abs(fittedChange) / estimate.deviation;
-  const isClear = zScore >= (fittedChange > 0 ? MIN_Z_SCORE.addition : MIN_Z_SCORE.removal);
+  const isClear = fittedChange > 0 || zScore >= MIN_Z_SCORE.removal;
   const change = isClear ? clamp(fittedChange * estimate.shrinkageFactor, range.min, range.max) : 0;
   return {
     change: Math.round(change),
@@ -56,7 +56,8 @@ export function chooseChanges(
     return createCandidate(cell, getElement(estimates, index), areaSeconds);
   });
   const isWorthwhile = candidates.some(
-    ({ change, zScore, isOffTarget }) => isOffTarget && zScore >= WORTHWHILE.minZScore && Math.abs(change) >= WORTHWHILE.minChange,
+    ({ change, zScore, isOffTarget }) =>
+      isOffTarget && zScore >= WORTHWHILE.minZScore && Math.abs(change) >= WORTHWHILE.minChange,
   );
   if (!isWorthwhile) return cells.map(() => 0);
 

@@ -43,7 +43,10 @@ function isInArea(area: Area, point: OperatingPoint): boolean {
   const row = getRow(point);
   const column = getColumn(point);
   return (
-    row >= area.firstRow && row <= area.lastRow && column >= area.firstColumn && column <= area.lastColumn
+    row >= area.firstRow &&
+    row <= area.lastRow &&
+    column >= area.firstColumn &&
+    column <= area.lastColumn
   );
 }
 
@@ -124,7 +127,9 @@ export function findClosedLoopArea(bins: Bin[], latestTable: TrimTable): ClosedL
     ({ kind, tpsPct }) => kind === 'usable' && tpsPct < HIGH_LOAD_TPS_PCT,
   );
   const area = findBestArea(lightLoadBins);
-  const areaBins = lightLoadBins.filter((bin) => isInArea(area, bin) && computeScore(bin) > MIN_SCORE);
+  const areaBins = lightLoadBins.filter(
+    (bin) => isInArea(area, bin) && computeScore(bin) > MIN_SCORE,
+  );
   if (!isRegulated(areaBins, lightLoadBins, latestTable)) {
     return { bins: new Set(), isNearPoint: () => false };
   }

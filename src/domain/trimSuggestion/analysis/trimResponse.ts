@@ -41,7 +41,8 @@ export function checkResponse(observations: Observation[]): ResponseStatus {
     sessions,
     ({ readings }) => Math.abs(getFuelChangePct(readings)) < MIN_FUEL_CHANGE_PCT,
   );
-  const latest = summarizeReadings(sameMap.flatMap((session) => session.sessionObservations)) ?? newest;
+  const latest =
+    summarizeReadings(sameMap.flatMap((session) => session.sessionObservations)) ?? newest;
 
   const discrepancies = otherMaps.flatMap(({ readings: earlier }) => {
     const fuelChangePct = getFuelChangePct(earlier);
@@ -52,7 +53,8 @@ export function checkResponse(observations: Observation[]): ResponseStatus {
   });
   const zScore = Math.max(0, ...discrepancies);
   if (zScore >= SIGNIFICANT_Z_SCORE) return 'missing';
-  const isBrieflyLean = latest.errorPct > ON_TARGET_TOLERANCE_PCT && latest.weight < OWN_DATA.reliableWeight;
+  const isBrieflyLean =
+    latest.errorPct > ON_TARGET_TOLERANCE_PCT && latest.weight < OWN_DATA.reliableWeight;
   return zScore >= SUSPECT_Z_SCORE || isBrieflyLean ? 'suspect' : 'normal';
 }
 

@@ -28,19 +28,21 @@ export interface ChangeEstimate {
   localChange: number;
 }
 
-const INITIAL_SCALES: PriorScales = { amplitude: 3, lengthRpm: 2400, lengthRootTps: 3.6 };
+const INITIAL_SCALES: PriorScales = { amplitude: 3, lengthRpm: 2400, lengthRootTps: 2.8 };
 const SEARCH_RANGES = [
   { key: 'amplitude', min: 0.5, max: 16 },
   { key: 'lengthRpm', min: 800, max: 7000 },
-  { key: 'lengthRootTps', min: 1.2, max: 11 },
+  { key: 'lengthRootTps', min: 0.9, max: 8.5 },
 ] as const;
 const SEARCH = { stepFactor: 1.7, passCount: 2 };
+/** The likelihood fits the flat majority of a map, and its scales would flatten a resonance peak. */
+const UNDERSMOOTHING = { amplitude: 1.5, lengthRpm: 0.9 };
 
 /**
  * The shrinkage uses the deviation under this fixed prior. Uniform data selects a flat prior, whose
  * deviation is small even where the engine never ran.
  */
-const SHRINKAGE_SCALES: PriorScales = { amplitude: 5, lengthRpm: 2000, lengthRootTps: 2.5 };
+const SHRINKAGE_SCALES: PriorScales = { amplitude: 5, lengthRpm: 2000, lengthRootTps: 2.1 };
 /** A change shrinks to zero at this deviation. */
 const MAX_DEVIATION = 4.2;
 
@@ -83,7 +85,13 @@ async function findBestPosterior(equations: NormalEquations, yieldControl: Yield
       if (best === start) await ascend(range, 1 / SEARCH.stepFactor);
     }
   }
-  return best;
+  await yieldControl();
+  const { amplitude, lengthRpm } = best.scales;
+  return computePosterior(equations, {
+    ...best.scales,
+    amplitude: amplitude * UNDERSMOOTHING.amplitude,
+    lengthRpm: lengthRpm * UNDERSMOOTHING.lengthRpm,
+  });
 }
 
 async function computeShrinkageFactors(
@@ -112,6 +120,8 @@ export async function fitTrimChanges(
   return estimates.map((estimate, index) => ({
     ...estimate,
     shrinkageFactor: getElement(shrinkageFactors, index),
-    localChange: getElement(rightHandSide, index) / (getElement(rowSums, index) + SHRINKAGE_SCALES.amplitude ** -2),
+    localChange:
+      getElement(rightHandSide, index) /
+      (getElement(rowSums, index) + SHRINKAGE_SCALES.amplitude ** -2),
   }));
 }

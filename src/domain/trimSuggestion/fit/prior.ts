@@ -20,6 +20,8 @@ export interface PriorScales {
 const ORDER = 2;
 /** Keeps the covariance of nearly equal breakpoints positive definite. */
 const MAX_CORRELATION = 0.9995;
+/** A closed throttle still passes air, so the square root is less steep at 0. */
+const IDLE_AIR_PCT = 8;
 
 export const getBandwidth = ({ rpmBreakpoints }: TableAxes) => ORDER * (rpmBreakpoints.length + 1);
 
@@ -70,7 +72,7 @@ export function addPriorPrecision(
 ) {
   const columnCount = rpmBreakpoints.length;
   const rpmAxis = computeAxisPrecision(rpmBreakpoints.map((rpm) => rpm / lengthRpm));
-  const tpsAxis = computeAxisPrecision(tpsBreakpoints.map((pct) => Math.sqrt(pct) / lengthRootTps));
+  const tpsAxis = computeAxisPrecision(tpsBreakpoints.map((pct) => Math.sqrt(pct + IDLE_AIR_PCT) / lengthRootTps));
 
   const elements = dataPrecision.elements.slice();
   for (const tps of tpsAxis.elements) {

@@ -64,7 +64,7 @@ test('tunes a map from a ride', async () => {
   await pressTestId('session-row');
   await pressButton('Analyse 1 ride');
   await pressTestId('tuning-summary');
-  await waitForText('Throttle moving');
+  await waitForText('Engine braking or fuel cut');
   await pressButton('Back');
   await pressButton('Targets');
   fireEvent.changeText(screen.getByLabelText('Target at 20 % throttle'), '13.1');

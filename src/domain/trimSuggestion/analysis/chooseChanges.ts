@@ -14,7 +14,7 @@ const WORTHWHILE = { minChange: 2, minZScore: 3 };
 /** The deviations that one cell of a changed area must clear, and those that every removal must. */
 const MIN_Z_SCORE = { area: 1.5, removal: 1 };
 /** The fit stays within the larger of these of a cell's own readings. */
-const MAX_DEPARTURE = { trim: 1.5, standardErrorCount: 1.6 };
+const MAX_DEPARTURE = { trim: 1.5, standardErrorCount: 2 };
 /** Under load, a slope that leads away from lean riding still leaves this much of its need. */
 const MIN_LOCAL_FRACTION = 0.55;
 /** A change tapers out within this many cells of the last measured one. */
@@ -29,7 +29,10 @@ function createCandidate(cell: CellEvidence, estimate: ChangeEstimate, areaSecon
   }
   if (readings) {
     const { requiredChange, standardErrorPct } = readings;
-    const margin = Math.max(MAX_DEPARTURE.trim, MAX_DEPARTURE.standardErrorCount * standardErrorPct);
+    const margin = Math.max(
+      MAX_DEPARTURE.trim,
+      MAX_DEPARTURE.standardErrorCount * standardErrorPct,
+    );
     fittedChange = clamp(fittedChange, requiredChange - margin, requiredChange + margin);
   }
 

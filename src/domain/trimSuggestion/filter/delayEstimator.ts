@@ -14,9 +14,10 @@ const MIN_PEAK_TO_TROUGH_RATIO = 2;
 /** The start of an opening ends a fuel cut, so a movement is scored on a logarithmic scale. */
 const LOG_OFFSET_PCT = 1.5;
 /** An ECU waits before it cuts fuel, so a closing says less about the sensor. */
-const CLOSING_WEIGHT = 0.15;
-/** Unless it ends a fuel cut this long, a falling AFR may end the lean spike of an opening. */
-const FALL = { minCutMs: 700, uncertainWeight: 0.25 };
+const CLOSING_WEIGHT = 0.35;
+/** A shorter lean peak may be the spike of an opening, whose edges say less than a fuel cut's. */
+const MIN_FUEL_CUT_MS = 300;
+const SPIKE_WEIGHT = 0.28;
 
 /**
  * Measures how much slower than typical the sensor is, as the lag at which movements of the
@@ -40,14 +41,15 @@ export function createDelayEstimator() {
     const afrChange = afr - previous.afr;
     const { minPct } = history.getThrottleRange(-Infinity, t);
     const isCutEdge = isFuelCut({ tpsPct: minPct, afr: Math.max(afr, previous.afr) });
-    const isUncertain = afrChange < 0 && previous.t - lastFueledMs < FALL.minCutMs;
-    const weight = afrChange ** 2 * (isUncertain ? FALL.uncertainWeight : 1);
+    const mayBeSpike = afrChange > 0 ? isCutEdge : previous.t - lastFueledMs < MIN_FUEL_CUT_MS;
+    const openingWeight = afrChange ** 2 * (mayBeSpike ? SPIKE_WEIGHT : 1);
+    // A closing does not end a fuel cut.
+    const closingWeight = isCutEdge && afrChange < 0 ? 0 : afrChange ** 2 * CLOSING_WEIGHT;
     scores = scores.map((score, index) => {
       const lagMs = EDGE_FRACTION * getSensorDelayMs(rpm) + index * STEP_MS;
       const movement = measureMovement(previous.t - lagMs, t - lagMs, minPct - LOG_OFFSET_PCT);
-      // An opening does not start a fuel cut, and a closing does not end one.
-      if (isCutEdge && movement * afrChange > 0) return score;
-      return score + weight * Math.max(movement, -CLOSING_WEIGHT * movement);
+      if (movement > 0) return score + openingWeight * movement;
+      return score - closingWeight * movement;
     });
 
     const peakScore = Math.max(...scores);

@@ -11,7 +11,7 @@ const FUEL_CUT_ONSET_MS = 500;
  */
 const STUCK = { durationMs: 10_000, heatingMs: 60_000, minChangeRpm: 100, minChangePct: 1.5 };
 
-interface EngineSample extends OperatingPoint {
+export interface EngineSample extends OperatingPoint {
   afr: number | null;
   warmUpRejection: WarmUpRejection | null;
 }
@@ -29,11 +29,7 @@ interface Entry {
   run: ConstantRun;
 }
 
-export type LookaheadHandler = (
-  sample: EngineSample,
-  upcomingAfr: number,
-  isStuck: boolean,
-) => void;
+type LookaheadHandler = (sample: EngineSample, upcomingAfr: number, isStuck: boolean) => void;
 
 /** Delays each sample until what follows it is known: by 2 s, or up to 10 s at a constant AFR. */
 export function createLookaheadBuffer(onSample: LookaheadHandler) {

@@ -1,11 +1,12 @@
 import { discardImpossibleValues } from '../../ecu/sensorRanges';
 import { createRevLimiterDetector } from '../../engine/revLimiter';
 import type { SampleReducer } from '../../recording/condenser';
+import type { Sample } from '../../recording/session';
 import type { FilterSummary, ReadingKind } from '../condense/condensedSession';
 import { createRejectionCounts, type RejectionReason } from '../rejectionReasons';
 import { createCombustionPairing, type Combustion } from './combustionPairing';
 import { createDelayEstimator } from './delayEstimator';
-import { createLookaheadBuffer, type LookaheadHandler } from './lookaheadBuffer';
+import { createLookaheadBuffer, type EngineSample } from './lookaheadBuffer';
 import { createOverrunCheck } from './overrunCheck';
 import { createReadingWeigher } from './readingWeight';
 import { createRestingThrottleEstimator } from './restingThrottle';
@@ -41,21 +42,26 @@ export function createSampleFilter(
   let sampleCount = 0;
   let coolantSampleCount = 0;
 
-  function countRejection(reason: RejectionReason) {
-    rejectionCounts[reason]++;
+  function countRejection(reason: RejectionReason | null) {
+    if (reason) rejectionCounts[reason]++;
   }
 
-  const classifySample: LookaheadHandler = (sample, upcomingAfr, isStuck) => {
+  /** Emits the reading of a sample that has left the buffer, if it has one. */
+  function classifySample(
+    sample: EngineSample,
+    upcomingAfr: number,
+    isStuck: boolean,
+  ): RejectionReason | null {
     const { t, afr, warmUpRejection } = sample;
     const combustion = findCombustion(sample, delayEstimator.getExtraDelayMs());
-    if (afr === null) return countRejection(warmUpRejection ?? 'afrMissing');
-    if (!combustion) return countRejection(warmUpRejection ?? 'gap');
+    if (afr === null) return warmUpRejection ?? 'afrMissing';
+    if (!combustion) return warmUpRejection ?? 'gap';
     if (checkOverrun({ t, afr, upcomingAfr }, combustion, restingThrottle.getRestingTpsPct())) {
-      return countRejection(warmUpRejection ?? 'overrun');
+      return warmUpRejection ?? 'overrun';
     }
     const { rpm, tpsPct, transients, seconds } = combustion;
     const highestRpm = Math.max(rpm, sample.rpm);
-    if (revLimiter.isAtLimit(highestRpm)) return countRejection(warmUpRejection ?? 'revLimiter');
+    if (revLimiter.isAtLimit(highestRpm)) return warmUpRejection ?? 'revLimiter';
 
     const isCutSuspected = revLimiter.isCutSuspected(highestRpm, afr);
     const isTooLean = afr >= MEASURABLE_AFR.leanLimit && !isCutSuspected;
@@ -63,35 +69,42 @@ export function createSampleFilter(
     if (isCutSuspected) rejection ??= 'revLimiter';
     if (isTooLean || afr <= MEASURABLE_AFR.richLimit) rejection ??= 'afrSaturated';
     if (isStuck) rejection ??= 'afrConstant';
-    if (rejection) countRejection(rejection);
 
     const rejectedKind = isTooLean ? 'tooLean' : 'unreliable';
     const kind = rejection ? rejectedKind : 'usable';
     const weight = seconds * weighReading(afr, combustion);
     onReading({ kind, t, rpm, tpsPct, afr, transients, seconds, weight });
-  };
-  const buffer = createLookaheadBuffer(classifySample);
+    return rejection;
+  }
+
+  const buffer = createLookaheadBuffer((sample, upcomingAfr, isStuck) =>
+    countRejection(classifySample(sample, upcomingAfr, isStuck)),
+  );
+
+  /** Passes a sample with an operating point to the detectors and the buffer. */
+  function admitSample(rawSample: Sample): RejectionReason | null {
+    const sample = discardImpossibleValues({ ...rawSample });
+    const { t, rpm, tpsPct } = sample;
+    sampleCount++;
+    if (sample.coolantC !== null) coolantSampleCount++;
+    if (!Number.isFinite(t)) return 'gap';
+
+    const warmUpRejection = checkWarmUp(sample);
+    if (warmUpRejection === 'engineStopped') return warmUpRejection;
+    if (rpm === null) return 'gap';
+    if (tpsPct === null) return warmUpRejection ?? 'throttleUncalibrated';
+
+    const afr = sample.afr ?? sample.overRangeAfr ?? null;
+    const engineSample = { t, rpm, tpsPct, afr, warmUpRejection };
+    restingThrottle.add(engineSample);
+    delayEstimator.add(engineSample, afr);
+    revLimiter.add(engineSample);
+    buffer.add(engineSample);
+    return null;
+  }
 
   return {
-    add(rawSample) {
-      const sample = discardImpossibleValues({ ...rawSample });
-      const { t, rpm, tpsPct } = sample;
-      sampleCount++;
-      if (sample.coolantC !== null) coolantSampleCount++;
-      if (!Number.isFinite(t)) return countRejection('gap');
-
-      const warmUpRejection = checkWarmUp(sample);
-      if (warmUpRejection === 'engineStopped') return countRejection(warmUpRejection);
-      if (rpm === null) return countRejection('gap');
-      if (tpsPct === null) return countRejection(warmUpRejection ?? 'throttleUncalibrated');
-
-      const afr = sample.afr ?? sample.overRangeAfr ?? null;
-      const engineSample = { t, rpm, tpsPct, afr, warmUpRejection };
-      restingThrottle.add(engineSample);
-      delayEstimator.add(engineSample, afr);
-      revLimiter.add(engineSample);
-      buffer.add(engineSample);
-    },
+    add: (sample) => countRejection(admitSample(sample)),
     finish() {
       buffer.flush();
       return {

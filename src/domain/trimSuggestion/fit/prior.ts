@@ -72,7 +72,9 @@ export function addPriorPrecision(
 ) {
   const columnCount = rpmBreakpoints.length;
   const rpmAxis = computeAxisPrecision(rpmBreakpoints.map((rpm) => rpm / lengthRpm));
-  const tpsAxis = computeAxisPrecision(tpsBreakpoints.map((pct) => Math.sqrt(pct + IDLE_AIR_PCT) / lengthRootTps));
+  const tpsAxis = computeAxisPrecision(
+    tpsBreakpoints.map((pct) => Math.sqrt(pct + IDLE_AIR_PCT) / lengthRootTps),
+  );
 
   const elements = dataPrecision.elements.slice();
   for (const tps of tpsAxis.elements) {

@@ -112,9 +112,15 @@ export function createWriteLog(context: ServiceContext): WriteLog {
     recordReading,
 
     async beginWrite(transaction, write) {
+      let latestChange = await transaction.writeLog.findLatestChange(write);
       // The commit of the read that preceded this write may have failed.
-      await recordReading(transaction, write, write.valueBefore);
-      const latestChange = await transaction.writeLog.findLatestChange(write);
+      if (
+        latestChange?.outcome === 'pending' ||
+        latestChange?.valueReadBack !== write.valueBefore
+      ) {
+        await recordReading(transaction, write, write.valueBefore);
+        latestChange = await transaction.writeLog.findLatestChange(write);
+      }
       const isReplyRequired = latestChange?.outcome === 'unconfirmed';
       return appendEntry(transaction, { ...write, isReplyRequired });
     },

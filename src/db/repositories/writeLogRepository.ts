@@ -13,7 +13,7 @@ const matchTarget = ({ serial, subject }: WriteTarget) =>
 const matchUnseen = (target: WriteTarget) => and(matchTarget(target), eq(writeLog.isUnseen, true));
 
 export function createWriteLogRepository({ read, write }: QueryRunner) {
-  async function findLatest(target: WriteTarget, ...conditions: SQL[]) {
+  async function findLatest(target: WriteTarget, ...conditions: (SQL | undefined)[]) {
     const entry = await read((orm) =>
       orm
         .select()
@@ -38,10 +38,15 @@ export function createWriteLogRepository({ read, write }: QueryRunner) {
     findLatestChange: (target: WriteTarget) =>
       findLatest(target, ne(writeLog.outcome, 'unchanged')),
 
-    /** The latest verified value that is neither null nor `excludedValue`. */
-    findVerifiedValue: async (target: WriteTarget, excludedValue: string | null) => {
+    /** The latest verified value before `endSequence` that is neither null nor `excludedValue`. */
+    findVerifiedValue: async (
+      target: WriteTarget,
+      excludedValue: string | null,
+      endSequence?: number,
+    ) => {
       const isOtherValue = ne(writeLog.valueAfter, excludedValue ?? '');
-      const entry = await findLatest(target, IS_VERIFIED, isOtherValue);
+      const isEarlier = endSequence === undefined ? undefined : lt(writeLog.sequence, endSequence);
+      const entry = await findLatest(target, IS_VERIFIED, isOtherValue, isEarlier);
       return entry?.valueAfter ?? null;
     },
 

@@ -139,13 +139,14 @@ export function createWriteLog(context: ServiceContext): WriteLog {
       const { findLatestChange, findVerifiedValue } = repositories.writeLog;
       const latestChange = await findLatestChange(target);
       if (!latestChange) return { latestChange, isUnverified: false, previousValue: null };
-      const { outcome, origin, valueAfter } = latestChange;
+      // A read may settle `latestChange` before the next query, but earlier entries never change.
+      const { outcome, origin, valueAfter, sequence } = latestChange;
       const isUnverified = outcome !== 'verified';
       // After a failed restore, Restore must not write the value that was being removed.
       const previousValue =
         isUnverified && origin === 'restore'
           ? valueAfter
-          : await findVerifiedValue(target, isUnverified ? null : valueAfter);
+          : await findVerifiedValue(target, isUnverified ? null : valueAfter, sequence);
       return { latestChange, isUnverified, previousValue };
     },
   };

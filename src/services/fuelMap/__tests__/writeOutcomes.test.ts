@@ -1,11 +1,13 @@
-import { DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
+import { CONTROLLER_DEVICE_ID, DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
 import {
   EDITED_TABLE,
   getControllerRecord,
   openReview,
   replaceFirstTrim,
   reviewEditedMap,
+  writeMap,
 } from '../../../../test/support/mapWrites';
+import { startTwoControllerApp } from '../../../../test/support/twoControllerApp';
 import { describeOutcome } from '../../../screens/mapWrite/writeMessages';
 
 const FACTORY_TABLE = DEFAULT_OPTIONS.trimTable;
@@ -103,6 +105,20 @@ test.each([
     expect((await getControllerRecord(app)).hasUnverifiedWrite).toBe(shouldCorruptWrites);
   },
 );
+
+test('Restore offers the replaced map if the write is settled while its review loads', async () => {
+  const app = await startTwoControllerApp();
+  await app.connectDevice(CONTROLLER_DEVICE_ID);
+  const { id: mapId } = await app.services.mapLibrary.addMap(EDITED_TABLE, 'Street');
+  dropLinkAfterWrite(app);
+  await writeMap(app, { source: 'library', mapId });
+  app.setStatementLatency(100);
+  app.simulator.setOptions({ isReachable: true });
+
+  const workflow = await openReview(app, { source: 'previous' });
+
+  expect(workflow.getReview().table).toEqual(FACTORY_TABLE);
+});
 
 test('Retry of a restore that has since been settled does not write the removed map', async () => {
   const { app, workflow } = await reviewRestore();

@@ -29,7 +29,7 @@ export const FINDING_MESSAGES: Record<Finding, SuggestionMessage> = {
   changesSuggested: {
     tone: 'secondary',
     title: 'Partly lean, partly rich',
-    detail: `One round adds at most ${CHANGE_LIMITS.maxIncrease} and removes at most ${CHANGE_LIMITS.maxDecrease}. Write the map, then ride again to check it.`,
+    detail: `One round adds at most ${CHANGE_LIMITS.maxIncrease} and removes at most ${CHANGE_LIMITS.maxDecrease}. Write it, then ride again.`,
   },
   closedLoop: {
     tone: 'secondary',

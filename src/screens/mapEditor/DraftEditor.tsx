@@ -116,7 +116,7 @@ export function DraftEditor({
         title={savedMap.name}
         subtitle={
           tuning && unsavedCount === 0
-            ? `From ${tuning.session.name}`
+            ? `Tuning from ${tuning.session.name}`
             : describeSaveState(savedMap, unsavedCount)
         }
         isScrollable={false}

@@ -28,11 +28,17 @@ function describeTrim({ trim, pendingChange, riddenTrim }: CellReview): string {
   return `Trim ${formatSigned(trim)}${change} %${ridden}`;
 }
 
+function listMessages({ status, isLeanUnderLoad }: CellReview) {
+  const message = CELL_MESSAGES[status];
+  if (!isLeanUnderLoad || message.tone === 'danger') return [message];
+  const { leanUnderLoad } = FINDING_MESSAGES;
+  return status === 'needsMoreFuel' ? [leanUnderLoad] : [leanUnderLoad, message];
+}
+
 export function CellReviewSheet(props: CellReviewSheetProps) {
   const { axes, position, review, onSelect, onClose } = props;
-  const { status, targetAfr, coverageSeconds, pendingChange, isLeanUnderLoad } = review;
+  const { targetAfr, coverageSeconds, pendingChange } = review;
   const unit = useChannelUnit('afr');
-  const { tone, title, detail } = CELL_MESSAGES[status];
   const renderValue = (label: string, text: string, unitSymbol: string) => (
     <LabeledValue label={label} unitSymbol={unitSymbol}>
       <AppText testID="cell-figure" variant="readout">
@@ -52,8 +58,7 @@ export function CellReviewSheet(props: CellReviewSheetProps) {
         {renderValue('Measured', formatMeasuredMixture(review, unit), unit.symbol)}
         {renderValue('Data', formatNumber(coverageSeconds, coverageSeconds < 10 ? 1 : 0), 's')}
       </EqualColumns>
-      {isLeanUnderLoad && tone !== 'danger' && <Notice {...FINDING_MESSAGES.leanUnderLoad} />}
-      <Notice tone={tone} title={title} detail={detail} />
+      {listMessages(review).map(({ tone, title, detail }) => <Notice key={title} tone={tone} title={title} detail={detail} />)}
     </BottomSheet>
   );
 }

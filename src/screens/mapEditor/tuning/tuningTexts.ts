@@ -1,4 +1,5 @@
 import lowerFirst from 'lodash/lowerFirst';
+import meanBy from 'lodash/meanBy';
 import { FINDING_MESSAGES, type SuggestionMessage } from '../../../constants/suggestionMessages';
 import { REJECTION_MESSAGES } from '../../../constants/tuningMessages';
 import { formatInUnit, type DisplayUnit } from '../../../domain/display/units';
@@ -12,6 +13,8 @@ import { formatCount, formatRange } from '../../../utils/format';
 import { getElement } from '../../../utils/getElement';
 
 const MAX_MEASURABLE_AFR = 18;
+/** The mean sign of changes of which 90 % have one direction. */
+const MIN_ONE_SIDED_SIGN = 0.8;
 
 export function formatMeasuredMixture({ reason, measuredAfr }: CellAnalysis, unit: DisplayUnit) {
   return reason === 'leanPastMeasuring'
@@ -35,9 +38,9 @@ function describeArea(finding: Finding, { cellAnalyses, appliedTable }: Tuning):
 function getFindingTitle(finding: Finding, tuning: Tuning): string {
   const { title } = FINDING_MESSAGES[finding];
   if (finding === 'changesSuggested') {
-    const cells = tuning.cellAnalyses.flat();
-    if (cells.every(({ change }) => change >= 0)) return 'Needs more fuel';
-    if (cells.every(({ change }) => change <= 0)) return 'Needs less fuel';
+    const changedCells = tuning.cellAnalyses.flat().filter(({ change }) => change !== 0);
+    const meanSign = meanBy(changedCells, ({ change }) => Math.sign(change));
+    if (Math.abs(meanSign) >= MIN_ONE_SIDED_SIGN) return `Needs ${meanSign > 0 ? 'more' : 'less'} fuel`;
   }
   const [rejection] = listRejections(tuning.rejectionCounts);
   return finding === 'tooLittleData' && rejection && rejection.sampleCount > tuning.usedSampleCount

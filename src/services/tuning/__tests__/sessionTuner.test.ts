@@ -132,8 +132,8 @@ test('a tuning survives a save and ends with its draft', async () => {
   expect(sessionTuner.store.getState().tuning).toBeNull();
 });
 
-test('refuses a ride that is recording, deleted, from another controller or without a table', async () => {
-  const { app, ride, sessionIds, sessionTuner } = await startWithSession(0);
+test('refuses a ride that is recording, deleted, empty, from another controller or without a table', async () => {
+  const { app, ride, sessionIds, sessionTuner } = await startWithSession(1);
   const { sessions } = app.services.repositories;
 
   await expect(sessionTuner.analyzeSessions([await startRecording(app)])).rejects.toThrow(
@@ -142,12 +142,34 @@ test('refuses a ride that is recording, deleted, from another controller or with
   await expect(sessionTuner.analyzeSessions(['deleted'])).rejects.toThrow('does not exist');
   await sessions.update(ride.session.id, { serial: 'other' });
   await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('linkedControllerDiffers');
+  await sessions.update(ride.session.id, { sampleCount: 0 });
+  await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('noSamples');
   await sessions.update(ride.session.id, { tableHash: null });
   await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('noTrimTable');
 
-  expect(await sessions.listTuningCandidates()).toMatchObject([
-    { hasTrimTable: true },
-    { hasTrimTable: false },
+  expect(await sessionTuner.listCandidates()).toMatchObject([
+    { conflict: 'recording' },
+    { conflict: 'noTrimTable' },
   ]);
-  expect(sessionTuner.store.getState()).toEqual({ tuning: null, progressPct: null });
+  expect(sessionTuner.store.getState()).toMatchObject({ tuning: null, progressPct: null });
+});
+
+test.each([
+  [{ tpsCalibration: { closedRaw: 250, openRaw: 900 } }, 'linkedCalibrationDiffers'],
+  [{ spoofSettings: { enabled: true, throttleCap: 60, rpmCorrection: [] } }, 'linkedSpoofDiffers'],
+])('a reconnection with %j blocks the suggestion, also once unlinked', async (setup, conflict) => {
+  const { app, sessionIds, sessionTuner, applySuggestion } = await startWithSession();
+  const { connection, settings } = app.services;
+  await sessionTuner.analyzeSessions(sessionIds);
+
+  await app.time.waitFor(connection.disconnect());
+  app.simulator.setOptions(setup);
+  connection.reconnect();
+  await app.waitUntilLive();
+  expect(applySuggestion).toThrow(conflict);
+
+  await app.time.waitFor(settings.forgetDevice());
+  expect(applySuggestion).toThrow(conflict);
+  expect(await sessionTuner.listCandidates()).toMatchObject([{ conflict }]);
+  await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow(conflict);
 });

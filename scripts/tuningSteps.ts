@@ -1,9 +1,8 @@
 import type { AppDriver } from './appDriver';
-import { readControllerMap } from './mapSteps';
 
-/** From the Dashboard, opens the controller's map and then the ride picker. */
+/** From the Dashboard, opens the map on the bike and then the ride picker. */
 export async function openSessionPicker(app: AppDriver): Promise<void> {
-  await readControllerMap(app);
+  await app.tapElement('nav-maps');
   await app.tapElement('map-row');
   await app.tapButton('More actions');
   await app.tapButton('Tune from rides');

@@ -19,5 +19,7 @@ test.each([
   ['removalWithheld', 0, WITHHELD, 0, true],
 ])('the status is %s at a trim of %d', (status, trim, analysis, pendingChange, isDiverged) => {
   const sessionAnalysis = { cellAnalyses: [[analysis]], appliedTable: { cells: [[RIDDEN_TRIM]] } };
-  expect(reviewCells([[trim]], sessionAnalysis)).toMatchObject([[{ status, pendingChange, isDiverged }]]);
+  expect(reviewCells([[trim]], sessionAnalysis)).toMatchObject([
+    [{ status, pendingChange, isDiverged }],
+  ]);
 });

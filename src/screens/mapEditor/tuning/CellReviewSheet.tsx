@@ -58,7 +58,9 @@ export function CellReviewSheet(props: CellReviewSheetProps) {
         {renderValue('Measured', formatMeasuredMixture(review, unit), unit.symbol)}
         {renderValue('Data', formatNumber(coverageSeconds, coverageSeconds < 10 ? 1 : 0), 's')}
       </EqualColumns>
-      {listMessages(review).map(({ tone, title, detail }) => <Notice key={title} tone={tone} title={title} detail={detail} />)}
+      {listMessages(review).map(({ tone, title, detail }) => (
+        <Notice key={title} tone={tone} title={title} detail={detail} />
+      ))}
     </BottomSheet>
   );
 }

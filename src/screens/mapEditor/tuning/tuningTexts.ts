@@ -40,7 +40,8 @@ function getFindingTitle(finding: Finding, tuning: Tuning): string {
   if (finding === 'changesSuggested') {
     const changedCells = tuning.cellAnalyses.flat().filter(({ change }) => change !== 0);
     const meanSign = meanBy(changedCells, ({ change }) => Math.sign(change));
-    if (Math.abs(meanSign) >= MIN_ONE_SIDED_SIGN) return `Needs ${meanSign > 0 ? 'more' : 'less'} fuel`;
+    if (Math.abs(meanSign) >= MIN_ONE_SIDED_SIGN)
+      return `Needs ${meanSign > 0 ? 'more' : 'less'} fuel`;
   }
   const [rejection] = listRejections(tuning.rejectionCounts);
   return finding === 'tooLittleData' && rejection && rejection.sampleCount > tuning.usedSampleCount

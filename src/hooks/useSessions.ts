@@ -4,7 +4,10 @@ import { useServices } from './useServices';
 
 /** Newest first. */
 export function useSessionList() {
-  return usePagedQuery(['sessions', 'list'], useServices().sessionLibrary.list);
+  return usePagedQuery(
+    ['sessions', 'sessionVerdicts', 'fuelMaps', 'rowTargets', 'list'],
+    useServices().sessionReports.list,
+  );
 }
 
 export function useSession(sessionId: string) {

@@ -22,9 +22,12 @@ export function groupDigits(count: number): string {
 }
 
 /** "2000–6000", or one number if all `values` are equal. */
-export function formatRange(values: number[]): string {
+export function formatRange(
+  values: number[],
+  formatValue: (value: number) => string = String,
+): string {
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  return min === max ? String(min) : `${min}–${max}`;
+  return min === max ? formatValue(min) : `${formatValue(min)}–${formatValue(max)}`;
 }
 
 /** `formatCount(1, 'cell')` is "1 cell"; `formatCount(1200, 'cell')` is "1,200 cells". */

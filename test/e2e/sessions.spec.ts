@@ -1,6 +1,6 @@
 import { insertEmptySessions } from '../../bench/harness/seedSessions';
 import { expect, test } from './fixtures';
-import { dragAcross, exportSession, recordRows, submitName } from './sessionSteps';
+import { dragAcross, exportSession, openCharts, recordRows, submitName } from './sessionSteps';
 
 test('acceptance check 1: a fresh install shows empty Sessions and Maps lists', async ({ app }) => {
   await app.open();
@@ -25,6 +25,7 @@ test('the charts share a cursor that shows real samples and gaps', async ({ app,
     '10000,5000,100,11.76,100,',
   ]);
   await app.tapElement('session-row');
+  await openCharts(page);
   const readouts = page.getByTestId(/^sample-(?!time)/);
   await expect(page.getByTestId(/^(min|mean|max)-rpm/)).toHaveText(['1000', '4000', '9000']);
   await expect(page.getByTestId(/^(min|mean|max)-afr/)).toHaveText(['0.800', '0.950', '1.000']);
@@ -61,6 +62,7 @@ test('a one-sample lean spike is found from the whole ride and shown in the map'
   await app.openConnected();
   await recordRows(app, page, rows);
   await app.tapElement('session-row');
+  await openCharts(page);
   const readouts = page.getByTestId(/^sample-(rpm|tpsPct|afr)/);
   const timeLabels = app.getElement('time-label');
   const chart = app.getElement('chart-afr');
@@ -103,6 +105,7 @@ test('a ride of one sample opens, and can be renamed, exported and deleted', asy
   await app.openConnected();
   await recordRows(app, page, ['0,4200,37.5,13.4,88,31']);
   await app.tapElement('session-row');
+  await openCharts(page);
   await expect(app.getElement('sample-rpm')).toHaveText('4200');
 
   await app.tapButton('More');
@@ -129,6 +132,8 @@ test('a ride without samples opens', async ({ app, page }) => {
   await app.openConnected();
   await recordRows(app, page, []);
   await app.tapElement('session-row');
+  await expect(app.getElement('verdict')).toHaveText('Not enough data');
+  await openCharts(page);
   await expect(app.getText('Nothing to chart')).toBeVisible();
 });
 
@@ -146,8 +151,13 @@ test('a long list scrolls to its oldest ride, which opens after a tap has undone
     await expect(lastRow).toContainText('Ride 65', { timeout: 100 });
   }).toPass({ intervals: [100] });
 
-  await dragAcross(lastRow, 0.9, 0.3);
+  await dragAcross(app.getElement('session-row').filter({ hasText: 'Ride 64' }), 0.9, 0.3);
   await expect(app.getButton('Delete')).toBeVisible();
+  await dragAcross(lastRow, 0.9, 0.3);
+  await expect(app.getButton('Delete')).toHaveCount(1);
+  await expect
+    .poll(async () => (await app.getText('Ride 64').boundingBox())!.x)
+    .toBeGreaterThan(60);
   await expect(app.getElement('tap-overlay')).toBeHidden();
   await page.mouse.down();
   await page.mouse.up();

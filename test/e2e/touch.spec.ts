@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { readControllerMap } from '../../scripts/mapSteps';
 import { expect, test } from './fixtures';
-import { recordRows } from './sessionSteps';
+import { openCharts, recordRows } from './sessionSteps';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
 
@@ -39,6 +39,7 @@ test('a finger scrubs and pinches a chart, and swipes a ride away', async ({ app
     '8000,3000,9,14,80,30',
   ]);
   await app.getElement('session-row').tap();
+  await openCharts(page);
 
   await swipeFromCenter(app.getElement('chart-rpm'), 160, 0);
   await expect(app.getElement('sample-rpm')).toHaveText('3000');

@@ -99,6 +99,8 @@ async function tourSessions({ app, page, auditScreen }: TourContext) {
   await app.tapElement('nav-sessions');
   await auditScreen('WWW');
   await app.tapElement('session-row');
+  await auditScreen('Not tested');
+  await page.getByRole('radio', { name: 'Charts' }).click();
   await auditScreen('Show in map');
   await app.tapButton('More');
   await app.tapButton('Delete');

@@ -42,7 +42,7 @@ export async function insertSession(app: TestApp, samples: Sample[], changes = {
     serial: 'serial',
     deviceId: 'device',
     startedAt: new Date(2027, 0, 7, 14, 32).toISOString(),
-    endedAt: new Date(2027, 0, 7, 14, 32, 0, samples.at(-1)?.t).toISOString(),
+    endedAt: new Date(2027, 0, 7, 14, 32, 0, samples.at(-1)?.t ?? 0).toISOString(),
     sampleRateHz: 20,
     sampleCount: 0,
     state: 'complete',

@@ -28,6 +28,10 @@ export function judgeTune(tune: TuneReport): Judgement {
   const changedCells = cells.filter(({ change }) => change !== 0);
   const fault = findFault(cells);
 
+  // Around such cells, each round would suggest further changes without ever converging.
+  if (cells.some((cell) => cell.fault === 'unresponsive')) {
+    return { verdict: 'needsInspection', advice: 'unresponsive' };
+  }
   if (changedCells.some(isScored)) {
     return { verdict: previousMap?.comparison?.trend ?? 'needsTuning', advice: 'applyChanges' };
   }

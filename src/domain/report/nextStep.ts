@@ -1,6 +1,6 @@
 import type { Session } from '../recording/session';
 import { isCalibrated } from '../tps/tpsCalibration';
-import { findSessionConflict, type ControllerSetup } from '../trimSuggestion/sessionConflict';
+import { findSetupConflict, type ControllerSetup } from '../trimSuggestion/sessionConflict';
 import type { WriteLogEntry } from '../writeLog/writeLogEntry';
 import type { StoredVerdict } from './verdict';
 
@@ -32,7 +32,7 @@ export function chooseNextStep(facts: NextStepFacts): NextStep {
   if (latestMapChange && hasMapChanged(session, latestMapChange)) {
     return { kind: 'checkMap', id: `checkMap:${latestMapChange.id}` };
   }
-  if (session.trimTable && findSessionConflict({ ...session, hasTrimTable: true }, setup)) {
+  if (session.trimTable && findSetupConflict(session, setup)) {
     return { kind: 'checkSettings', id: `checkSettings:${session.id}` };
   }
   return { kind: 'seeReport', id: `seeReport:${session.id}`, sessionId: session.id, storedVerdict };

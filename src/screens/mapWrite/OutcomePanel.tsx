@@ -27,6 +27,17 @@ function RecoveryButtons({ isUnchanged, onRetry }: { isUnchanged: boolean; onRet
   );
 }
 
+/** A write that began at a ride is followed by the next ride, which starts on the Dashboard. */
+function useCloseScreen() {
+  const navigation = useNavigation<RouteProps<'MapWrite'>['navigation']>();
+  const goBack = useGoBack();
+  return () => {
+    const isFromSession = navigation.getState().routes.some(({ name }) => name === 'SessionDetail');
+    if (isFromSession) navigation.popToTop();
+    else goBack();
+  };
+}
+
 interface OutcomePanelProps {
   outcome: WriteOutcome;
   progress: WriteProgress;
@@ -34,14 +45,14 @@ interface OutcomePanelProps {
 }
 
 export function OutcomePanel({ outcome, progress, onRetry }: OutcomePanelProps) {
-  const goBack = useGoBack();
+  const closeScreen = useCloseScreen();
   const isUnchanged = outcome.readBack === 'previous';
   const failureTone = isUnchanged ? 'warning' : 'danger';
   const tone = outcome.isVerified ? 'success' : failureTone;
   return (
     <SplitLayout leading={<Notice tone={tone} {...describeOutcome(outcome, progress)} />}>
       {outcome.isVerified ? (
-        <Button label="Done" variant="primary" onPress={goBack} style={styles.action} />
+        <Button label="Done" variant="primary" onPress={closeScreen} style={styles.action} />
       ) : (
         <RecoveryButtons isUnchanged={isUnchanged} onRetry={onRetry} />
       )}

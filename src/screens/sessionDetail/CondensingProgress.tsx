@@ -2,15 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { AppText } from '../../components/text/AppText';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 
 const LABEL = 'Preparing this ride';
+/** Reading valid caches takes less, and would only flash the bar. */
+const PROGRESS_DELAY_MS = 200;
 
 /** The loading state of anything that comes from a session's caches. */
 export function CondensingProgress({ sessionId }: { sessionId: string }) {
-  const percent = useStore(useServices().sessionCache.progressStore, (state) => state[sessionId]);
-  if (percent === undefined) return <LoadingState />;
+  const { sessionCache, sessionReports } = useServices();
+  const ownPercent = useStore(sessionCache.progressStore, (state) => state[sessionId]);
+  // A report also needs the caches of earlier rides.
+  const percent = useStore(sessionReports.progressStore, (state) => state[sessionId]) ?? ownPercent;
+  const isSlow = useDelayedFlag(percent !== undefined, PROGRESS_DELAY_MS);
+  if (percent === undefined || !isSlow) return <LoadingState />;
   return (
     <View style={styles.container}>
       <AppText tone="secondary" style={styles.label}>

@@ -1,15 +1,15 @@
-import type { ListRenderItem } from 'react-native';
+import { useState } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/list/PagedList';
-import type { SessionHeader } from '../../domain/recording/session';
 import { useSessionList } from '../../hooks/useSessions';
+import { DayHeading } from './DayHeading';
 import { SessionRow } from './SessionRow';
-
-const renderRow: ListRenderItem<SessionHeader> = ({ item }) => <SessionRow session={item} />;
 
 export function SessionsScreen() {
   const query = useSessionList();
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+
   return (
     <Screen
       title="Sessions"
@@ -18,7 +18,15 @@ export function SessionsScreen() {
     >
       <PagedList
         query={query}
-        renderItem={renderRow}
+        renderItem={({ item, index }) => (
+          <>
+            <DayHeading
+              startedAt={item.startedAt}
+              precedingStartedAt={query.data?.[index - 1]?.startedAt}
+            />
+            <SessionRow session={item} isSwiped={item.id === swipedId} setSwipedId={setSwipedId} />
+          </>
+        )}
         ListEmptyComponent={
           <EmptyState
             icon="chart-line"

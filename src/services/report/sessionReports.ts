@@ -3,15 +3,17 @@ import { judgeSession } from '../../domain/report/judgeSession';
 import type { SessionReport } from '../../domain/report/sessionReport';
 import { findUntestedRange } from '../../domain/report/untestedRange';
 import { getSession } from '../recording/getSession';
-import { listSessionEvents } from '../recording/listSessionEvents';
 import type { Recorder } from '../recording/recorder';
-import { listSessionItems } from './listSessionItems';
+import type { SessionLibrary } from '../recording/sessionLibrary';
+import { buildSessionItems } from './sessionItems';
 import { loadTuneReport, type TuneReportDependencies } from './loadTuneReport';
 import { openVerdictCache } from './verdictCache';
 
+type Dependencies = TuneReportDependencies & { recorder: Recorder; sessionLibrary: SessionLibrary };
+
 /** Tells what happened on a ride. It needs no controller. */
-export function createSessionReports(services: TuneReportDependencies & { recorder: Recorder }) {
-  const { logger, recorder, repositories, sessionCache, sessionSuggester, onDispose } = services;
+export function createSessionReports(services: Dependencies) {
+  const { logger, recorder, repositories, sessionLibrary, sessionSuggester, onDispose } = services;
 
   /** Also stores the verdict. */
   async function load(sessionId: string): Promise<SessionReport> {
@@ -19,7 +21,7 @@ export function createSessionReports(services: TuneReportDependencies & { record
     const verdictCache = await openVerdictCache(repositories, session.serial);
     const storedTargets = await repositories.rowTargets.list(session.serial);
     const tune = session.sampleCount > 0 ? await loadTuneReport(services, session) : null;
-    const events = await listSessionEvents(repositories, sessionCache, sessionId);
+    const events = await sessionLibrary.listEvents(sessionId);
     const episodeGroups = groupEpisodes(events.filter((event) => 'severity' in event));
 
     const evidence = { session, episodeGroups, tune };
@@ -42,6 +44,8 @@ export function createSessionReports(services: TuneReportDependencies & { record
   return {
     progressStore: sessionSuggester.progressStore,
     load,
-    list: (offset: number, limit: number) => listSessionItems(services, offset, limit),
+    /** Newest first. */
+    list: async (offset: number, limit: number) =>
+      buildSessionItems(services, await sessionLibrary.list(offset, limit)),
   };
 }

@@ -11,13 +11,11 @@ export interface SessionListItem extends SessionHeader {
   verdict: Verdict | null;
 }
 
-/** Newest first. It reads stored verdicts only, and analyses no ride. */
-export async function listSessionItems(
+/** It reads stored verdicts only, and analyses no ride. */
+export async function buildSessionItems(
   { mapHistory, repositories }: CoreServices,
-  offset: number,
-  limit: number,
+  sessions: SessionHeader[],
 ): Promise<SessionListItem[]> {
-  const sessions = await repositories.sessions.list(offset, limit);
   const listVerdicts = memoize(async (serial: string) =>
     (await openVerdictCache(repositories, serial)).list(map(sessions, 'id')),
   );

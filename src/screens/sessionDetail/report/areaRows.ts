@@ -1,0 +1,67 @@
+import compact from 'lodash/compact';
+import map from 'lodash/map';
+import uniq from 'lodash/uniq';
+import { FINDING_MESSAGES } from '../../../constants/suggestionMessages';
+import { describeUntestedRange } from '../../../constants/verdictMessages';
+import { FAULTS, type Fault, type ReportCell } from '../../../domain/report/reportCells';
+import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
+import type { UntestedRange } from '../../../domain/report/untestedRange';
+import type { UserMessage } from '../../../utils/appError';
+import { formatRange, groupDigits } from '../../../utils/format';
+import type { RowContent } from './ReportRow';
+import { describeRejection } from './verdictText';
+
+const FAULT_TITLES: Record<Fault, string> = {
+  leanPastMeasuring: FINDING_MESSAGES.leanPastMeasuring.title,
+  unresponsive: FINDING_MESSAGES.unresponsive.title,
+  atTrimLimit: 'Off target at the trim limit',
+};
+
+/** Null if `cells` is empty. */
+function describeArea(title: string, cells: ReportCell[], remark?: string): UserMessage | null {
+  if (cells.length === 0) return null;
+  const bounds = `${formatRange(map(cells, 'rpm'), groupDigits)} rpm, ${formatRange(map(cells, 'tpsPct'))} % throttle`;
+  return { title, detail: compact([bounds, remark]).join('. ') };
+}
+
+function describeUntested(untestedRange: UntestedRange, cells: ReportCell[]): UserMessage | null {
+  const untestedCount = cells.filter(({ state }) => state === 'notRidden').length;
+  if (untestedCount === 0) return null;
+  return {
+    title: describeUntestedRange(untestedRange) ?? 'Not tested everywhere',
+    detail: `This ride says nothing about ${untestedCount} of ${cells.length} cells`,
+  };
+}
+
+/** Areas that are a danger or that tuning cannot fix. */
+export function buildProblemRows({ episodeGroups }: SessionReport, tune: TuneReport): RowContent[] {
+  const cells = tune.cells.flat();
+  const hasLeanEpisode = episodeGroups.some(({ worst }) => worst.kind === 'lean');
+  const leanCells = cells.filter(({ isLeanUnderLoad }) => isLeanUnderLoad && !hasLeanEpisode);
+  const listFaultCells = (fault: Fault) => cells.filter((cell) => cell.fault === fault);
+  return compact([
+    describeArea('Runs lean', leanCells),
+    ...FAULTS.map((fault) => describeArea(FAULT_TITLES[fault], listFaultCells(fault))),
+  ]).map((message) => ({ ...message, tone: 'warning' }));
+}
+
+/** What the verdict does not cover. */
+export function buildLimitRows(report: SessionReport, tune: TuneReport): RowContent[] {
+  const { advice, untestedRange } = report;
+  const cells = tune.cells.flat();
+  const rejection = describeRejection(tune);
+  const messages = compact([
+    untestedRange && describeUntested(untestedRange, cells),
+    describeArea(
+      'Closed loop, not counted',
+      cells.filter(({ state }) => state === 'closedLoop'),
+      'The stock ECU sets the mixture there.',
+    ),
+    tune.findings.includes('throttleRestsOpen') && FINDING_MESSAGES.throttleRestsOpen,
+    !tune.hasCoolantSensor && FINDING_MESSAGES.noCoolantSensor,
+    rejection,
+  ]);
+  return uniq(messages)
+    .filter((message) => message !== rejection || advice !== 'samplesRejected')
+    .map((message) => ({ ...message, tone: 'secondary' }));
+}

@@ -1,0 +1,69 @@
+import compact from 'lodash/compact';
+import { FINDING_MESSAGES } from '../../../constants/suggestionMessages';
+import { REJECTION_MESSAGES, SESSION_CONFLICT_MESSAGES } from '../../../constants/tuningMessages';
+import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
+import type { Advice, Verdict } from '../../../domain/report/verdict';
+import type { UserMessage } from '../../../utils/appError';
+
+const HOT_TEXT = 'Check the cooling. If this heat is normal here, raise the hot limit in Settings.';
+
+const WARNING_TEXTS: Partial<Record<Verdict, string>> = {
+  dangerouslyLean: 'This can damage the engine. Do not ride hard until it is fixed.',
+  leanAndOverheated: 'This can damage the engine. Check the cooling before you ride again.',
+  leanUnderLoad: 'Fix this before you ride hard.',
+  overheated: HOT_TEXT,
+  hot: HOT_TEXT,
+  worse: 'The previous map ran closer to target.',
+};
+
+const ADVICE_TEXTS: Record<Advice, string> = {
+  noSamples: 'The ride ended before the controller sent a reading.',
+  damaged: 'The settings stored with this ride are damaged, so its map cannot be judged.',
+  noTrimTable:
+    'Its map cannot be judged: it was not read, or the controller’s settings changed on the way.',
+  addFuel: 'The suggested changes add fuel there. If it comes back, check the fuel supply.',
+  leanUnexplained: 'No trim is suggested there. Check the fuel supply and look for air leaks.',
+  leanPastMeasuring:
+    'Some cells are too lean to measure. Check the fuel supply and look for air leaks.',
+  unresponsive:
+    'In some cells the trim had no effect. Check the fuel supply and look for exhaust leaks.',
+  atTrimLimit: 'Some cells are off target even at the largest trim, which points to a fault.',
+  applyChanges: 'Write the suggested changes, then ride again to check them.',
+  applyEarlierChanges: 'This ride adds no changes, but those from earlier rides are waiting.',
+  keepMap: 'The map needs no change in the cells that you rode.',
+  retestEarlierProblem:
+    'An earlier ride ran lean in cells that this one did not clear. See that ride’s report.',
+  retestOffTarget: 'Some cells read off target, but not clearly enough to change. Ride them again.',
+  closedLoop: 'The stock ECU set the mixture for most of this ride. Use more throttle next time.',
+  samplesRejected: 'Too little of this ride could be used.',
+  tooShort: 'Too little riding to judge the map. Ride 15 minutes, with varied throttle and revs.',
+};
+
+const ADVICE_WITH_CHANGES: Advice[] = ['addFuel', 'applyChanges', 'applyEarlierChanges'];
+
+const joinMessage = ({ title, detail }: UserMessage) => `${title}. ${detail}`;
+
+export function describeRejection({ mainRejection, hasCoolantSensor }: TuneReport) {
+  if (mainRejection === 'engineCold' && !hasCoolantSensor) return FINDING_MESSAGES.noCoolantSensor;
+  return mainRejection && REJECTION_MESSAGES[mainRejection];
+}
+
+/** Advice about changes holds only while the bike is set up as it was on the ride. */
+function describeAdvice(advice: Advice, tune: TuneReport | null): string {
+  if (!tune) return ADVICE_TEXTS[advice];
+  const { conflict, isMapInstalled, changeCount } = tune;
+  if (!ADVICE_WITH_CHANGES.includes(advice)) {
+    const rejection = advice === 'samplesRejected' && describeRejection(tune);
+    const text = rejection ? joinMessage(rejection) : ADVICE_TEXTS[advice];
+    return isMapInstalled ? text : `${text} The bike has another map now.`;
+  }
+  if (!isMapInstalled && changeCount === 0) return 'The map on the bike already has its changes.';
+  if (conflict) return joinMessage(SESSION_CONFLICT_MESSAGES[conflict]);
+  return isMapInstalled
+    ? ADVICE_TEXTS[advice]
+    : 'The bike has another map now, so this ride’s changes may undo later tuning.';
+}
+
+export function explainVerdict({ verdict, advice, tune }: SessionReport): string {
+  return compact([WARNING_TEXTS[verdict], describeAdvice(advice, tune)]).join(' ');
+}

@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+import { startReportApp } from '../../../../test/support/reportApp';
+import { startApp } from '../../../../test/support/testApp';
+
+const listVerdicts = async ({ services }) =>
+  (await services.sessionReports.list(0, 30)).map(({ verdict }) => verdict);
+
+test('the list analyses no ride, and keeps a verdict only while it holds', async () => {
+  const { app, addSession } = await startReportApp();
+  const sessionId = await addSession([[90, {}]]);
+  const [item] = await app.services.sessionReports.list(0, 30);
+  expect(item).toMatchObject({ mapName: 'Original, version 1', verdict: null });
+  expect(app.storage.query('select name from session_caches')).toEqual([]);
+
+  await app.services.sessionReports.load(sessionId);
+  await app.restart();
+  expect(await listVerdicts(app)).toEqual(['onTarget']);
+
+  const { repositories, sessionReports } = app.services;
+  await repositories.rowTargets.save(item.serial, [{ tpsPct: 20, afr: 12.8, isEnabled: true }]);
+  expect(await listVerdicts(app)).toEqual([null]);
+  await sessionReports.load(sessionId);
+  expect(await listVerdicts(app)).toEqual(['needsTuning']);
+
+  app.storage.query("update session_caches set content = '{'");
+  expect(await listVerdicts(app)).toEqual([null]);
+  await sessionReports.load(sessionId);
+  expect(await listVerdicts(app)).toEqual(['needsTuning']);
+});
+
+test('a report opens while storage is full', async () => {
+  const { app, addSession } = await startReportApp();
+  const sessionId = await addSession([[90, {}]]);
+  app.storage.failStatements((sql) => /^\s*(insert|update)/i.test(sql));
+
+  expect((await app.services.sessionReports.load(sessionId)).verdict).toBe('onTarget');
+});
+
+test('the rides that release 1.0 stored get their reports without a controller', async () => {
+  const fixture = readFileSync(`${__dirname}/../../../../test/fixtures/version2.db`);
+  const app = await startApp({ isReachable: false }, { databaseFile: Uint8Array.from(fixture) });
+  const { list, load } = app.services.sessionReports;
+
+  const reports = await Promise.all((await list(0, 30)).map(({ id }) => load(id)));
+
+  const measured = { advice: 'tooShort', untestedRange: { aboveRpm: expect.any(Number) } };
+  expect(reports).toMatchObject([
+    { verdict: 'notEnoughData', advice: 'samplesRejected' },
+    { verdict: 'notEnoughData', ...measured, tune: { conflict: null } },
+    { verdict: 'notEnoughData', ...measured, tune: { conflict: 'linkedControllerDiffers' } },
+  ]);
+  expect(await listVerdicts(app)).toEqual(reports.map(({ verdict }) => verdict));
+});

@@ -1,16 +1,7 @@
-import {
-  backupDatabaseAsync,
-  deleteDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteDatabase,
-} from 'expo-sqlite';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import { DATABASE_FILE_NAME, type DatabaseFiles } from '../../src/platform/databaseFiles';
 import { downloadFile } from './browserFileAccess';
-
-async function runWithDatabase(fileName: string, run: (database: SQLiteDatabase) => Promise<void>) {
-  const database = await openDatabaseAsync(fileName);
-  await run(database).finally(() => database.closeAsync());
-}
+import { readDatabaseFile, writeDatabaseFile } from './browserSqliteFiles';
 
 /**
  * In a browser only SQLite can reach the files, so this fails for one with a damaged header. It has
@@ -23,17 +14,10 @@ export const browserDatabaseFiles: DatabaseFiles = {
       DATABASE_FILE_NAME,
     ]),
 
-  share: (fileName) =>
-    runWithDatabase(fileName, async (database) =>
-      downloadFile(fileName, [Uint8Array.from(await database.serializeAsync())]),
-    ),
+  share: async (fileName) => downloadFile(fileName, [await readDatabaseFile(fileName)]),
 
   async rename(fileName, newFileName) {
-    await runWithDatabase(fileName, (sourceDatabase) =>
-      runWithDatabase(newFileName, (destDatabase) =>
-        backupDatabaseAsync({ sourceDatabase, destDatabase }),
-      ),
-    );
+    await writeDatabaseFile(newFileName, await readDatabaseFile(fileName));
     localStorage.setItem(newFileName, '');
     await browserDatabaseFiles.delete(fileName);
   },

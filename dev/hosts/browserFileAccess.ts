@@ -1,4 +1,12 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import type { FileAccess, PickedFile } from '../../src/platform/fileAccess';
+import { readDatabaseFile, writeDatabaseFile } from './browserSqliteFiles';
+
+const SCRATCH_PATH = 'scratch.db';
+
+async function deleteScratchDatabase() {
+  for (const suffix of ['', '-journal']) await deleteDatabaseAsync(SCRATCH_PATH + suffix);
+}
 
 export function downloadFile(fileName: string, parts: BlobPart[]): void {
   const anchor = document.createElement('a');
@@ -14,6 +22,11 @@ function wrapFile(file: File): PickedFile {
     byteCount: file.size,
     readBytes: async (byteOffset, byteCount) =>
       new Uint8Array(await file.slice(byteOffset, byteOffset + byteCount).arrayBuffer()),
+    async createScratchDatabase() {
+      await deleteScratchDatabase();
+      await writeDatabaseFile(SCRATCH_PATH, new Uint8Array(await file.arrayBuffer()));
+      return { path: SCRATCH_PATH, delete: deleteScratchDatabase };
+    },
   };
 }
 
@@ -37,6 +50,14 @@ export const browserFileAccess: FileAccess = {
     downloadFile(fileName, parts);
   },
 
-  // A download is not cached.
-  deleteCachedFiles: () => Promise.resolve(),
+  async shareDatabaseFile(fileName, writeContent) {
+    try {
+      await writeContent(SCRATCH_PATH);
+      downloadFile(fileName, [await readDatabaseFile(SCRATCH_PATH)]);
+    } finally {
+      await deleteScratchDatabase();
+    }
+  },
+
+  deleteCachedFiles: deleteScratchDatabase,
 };

@@ -26,7 +26,7 @@ export function createBrowserHost(): DevHost {
     files: browserFileAccess,
     databaseFiles: browserDatabaseFiles,
     // Browser tests and benchmarks call this too, to run SQL on the app's own connection.
-    openSqlConnection: () => openExpoSqlConnection({ useNewConnection: false }),
+    openSqlConnection: (path) => openExpoSqlConnection(path, { useNewConnection: false }),
     phone: { appVersion: 'development', playHaptic: noop, keepScreenAwake: () => noop },
     alertPlayer: { play: (alert) => getAudioElement(ALERT_TONES[alert]).play() },
     backgroundTask: {

@@ -10,7 +10,7 @@ import type { SimulatorOptions } from '../simulator/options';
 export interface DevHost {
   files: FileAccess;
   databaseFiles: DatabaseFiles;
-  openSqlConnection: () => Promise<SqlConnection>;
+  openSqlConnection: (path?: string) => Promise<SqlConnection>;
   phone: Omit<Phone, 'getBatteryStatus'>;
   alertPlayer: AlertPlayer;
   backgroundTask: BackgroundTask;

@@ -32,6 +32,10 @@ export const BLOCK_MESSAGES: Record<BlockReason, UserMessage> = {
     title: 'Stop recording first',
     detail: 'A ride is stored with the controller’s settings, so they cannot change while it runs.',
   },
+  backupActive: {
+    title: 'Busy with a backup',
+    detail: 'Wait for the backup or restore in Settings to finish, then try again.',
+  },
   operationActive: {
     title: 'The controller is busy',
     detail: 'Wait for the write or update to finish, then try again.',

@@ -52,8 +52,25 @@ export interface Database extends QueryRunner {
    * created by release 1.0 keeps its free pages for later writes.
    */
   reclaimSpace: () => Promise<void>;
+  /** Writes a consistent copy to the empty file at `path`, in constant memory. */
+  copyTo: (path: string) => Promise<unknown>;
+  /** While `task` runs, queries can read the closed database at `path` as the schema `backup`. */
+  runWithBackup: <Result>(path: string, task: () => Promise<Result>) => Promise<Result>;
   /** Waits for the queued queries. Every later one fails. */
   close: () => Promise<void>;
+}
+
+export function createOrm(connection: SqlConnection): Orm {
+  return drizzle(
+    async (sql, parameters: SqlValue[], method) => {
+      const rows = await connection.runStatement(sql, parameters);
+      // For `get`, Drizzle expects the row itself, and undefined if there is none.
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    },
+    // This driver reads `casing` only from its third parameter.
+    undefined,
+    { casing: 'snake_case' },
+  );
 }
 
 async function prepareConnection(openConnection: () => Promise<SqlConnection>) {
@@ -78,19 +95,13 @@ export async function openDatabase(
   const mutex = new Mutex();
   const closeConnection = once(connection.close);
   const changes = createEmitter<EntityName>();
-  const orm = drizzle(
-    async (sql, parameters: SqlValue[], method) => {
-      const rows = await connection.runStatement(sql, parameters);
-      // For `get`, Drizzle expects the row itself, and undefined if there is none.
-      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
-    },
-    // This driver reads `casing` only from its third parameter.
-    undefined,
-    { casing: 'snake_case' },
-  );
+  const orm = createOrm(connection);
 
   const runExclusive = <Result>(operation: StorageOperation, task: () => Promise<Result>) =>
     runStorageOperation(operation, () => mutex.runExclusive(task));
+
+  const runStatement = (sql: string, parameters?: SqlValue[]) =>
+    runExclusive('write', () => connection.runStatement(sql, parameters));
 
   async function runTransaction<Result>(task: TransactionTask<Result>) {
     const changedEntityNames = new Set<EntityName>();
@@ -120,6 +131,17 @@ export async function openDatabase(
       runExclusive('write', () =>
         connection.runScript('PRAGMA incremental_vacuum; PRAGMA wal_checkpoint'),
       ),
+    copyTo: (path) => runStatement('VACUUM INTO ?', [path]),
+    async runWithBackup(path, task) {
+      await runStatement('ATTACH ? AS backup', [path]);
+      try {
+        return await task();
+      } finally {
+        // The WAL would otherwise keep the size of all that was copied, also after a rollback.
+        const cleanupStatements = ['DETACH backup', 'PRAGMA wal_checkpoint(TRUNCATE)'];
+        await Promise.allSettled(cleanupStatements.map((sql) => runStatement(sql)));
+      }
+    },
     close: () => mutex.runExclusive(closeConnection),
   };
 }

@@ -7,10 +7,15 @@ import { copyVersion2Rows } from './version3/copyVersion2Rows';
 /** The script at index `n` upgrades format version `n` to `n + 1`. */
 const MIGRATION_SCRIPTS = Object.values<string>(migrationBundle.migrations);
 
+export const FORMAT_VERSION = MIGRATION_SCRIPTS.length;
+
 /** By target version: the part of a migration that SQL cannot express. It runs after the script. */
 const DATA_MIGRATIONS: Record<number, (connection: SqlConnection) => Promise<void>> = {
   3: copyVersion2Rows,
 };
+
+export const readFormatVersion = async (connection: SqlConnection) =>
+  Number((await connection.runStatement('PRAGMA user_version'))[0]?.[0]);
 
 function applyMigration(connection: SqlConnection, script: string, targetVersion: number) {
   return runInTransaction(connection, async () => {
@@ -29,7 +34,7 @@ export async function migrateDatabase(
   connection: SqlConnection,
   scripts = MIGRATION_SCRIPTS,
 ): Promise<void> {
-  const storedVersion = Number((await connection.runStatement('PRAGMA user_version'))[0]?.[0]);
+  const storedVersion = await readFormatVersion(connection);
   if (storedVersion > scripts.length) {
     throw new AppError(`user_version ${storedVersion} exceeds the supported ${scripts.length}`, {
       title: 'Your data is from a newer Mainjet',

@@ -28,9 +28,15 @@ const FILE_DAMAGED_MESSAGE: UserMessage = {
 
 export type StorageOperation = keyof typeof FAILURE_MESSAGES;
 
-/** expo-sqlite exposes no result code, so this matches the text that SQLite has for each. */
+/** expo-sqlite exposes no result code, so callers match the text that SQLite has for each. */
+const getRootCause = (error: unknown) => String(listCauseChain(error).at(-1));
+
+/** SQLite reports a file that it cannot create or extend in any of these ways. */
+export const isOutOfSpace = (error: unknown) =>
+  /disk is full|disk I\/O error|unable to open database/.test(getRootCause(error));
+
 function selectMessage(operation: StorageOperation, error: unknown): UserMessage {
-  const rootCause = String(listCauseChain(error).at(-1));
+  const rootCause = getRootCause(error);
   if (/disk image is malformed|malformed database schema|not a database/.test(rootCause)) {
     return FILE_DAMAGED_MESSAGE;
   }

@@ -20,7 +20,7 @@ export interface AppDependencies {
   lifecycle: AppLifecycle;
   backgroundTask: BackgroundTask;
   databaseFiles: DatabaseFiles;
-  /** Opens `DATABASE_FILE_NAME`. */
-  openSqlConnection: () => Promise<SqlConnection>;
+  /** Opens `DATABASE_FILE_NAME`, or a `path` that `files` has supplied. */
+  openSqlConnection: (path?: string) => Promise<SqlConnection>;
   createUuid: () => string;
 }

@@ -4,6 +4,7 @@ import { openDatabase } from '../db/database';
 import type { AppDependencies } from '../platform/appDependencies';
 import { createDialogs } from '../store/dialogStore';
 import { createEmitter } from '../utils/emitter';
+import { createBackupService } from './backup/backupService';
 import { createCoreServices } from './createCoreServices';
 import { loadFirmwareUpdater } from './firmware/firmwareUpdater';
 import { runBackgroundTaskDuringUpdates } from './firmware/updateBackgroundTask';
@@ -43,6 +44,7 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
       sessionSuggester,
     }),
     nextSteps: createNextSteps(coreServices),
+    backup: createBackupService(coreServices),
     firmwareUpdater: await loadFirmwareUpdater(coreServices),
     settings: createSettingsService({ ...coreServices, ...recordingServices }, log),
   };

@@ -13,6 +13,7 @@ export function pickScreenServices(services: Services) {
   return {
     ...pick(services, [
       'alerts',
+      'backup',
       'bluetooth',
       'calibrationWizard',
       'clock',

@@ -2,6 +2,7 @@ import type { AppDependencies } from '../../src/platform/appDependencies';
 import type { PickedFile } from '../../src/platform/fileAccess';
 import type { HapticPattern, Phone } from '../../src/platform/phone';
 import { createEmitter } from '../../src/utils/emitter';
+import { createScratchDatabase, getScratchDatabase } from './scratchDatabases';
 
 export function createPickedFile(name: string, bytes: Uint8Array): PickedFile {
   return {
@@ -9,6 +10,7 @@ export function createPickedFile(name: string, bytes: Uint8Array): PickedFile {
     byteCount: bytes.length,
     readBytes: async (byteOffset, byteCount) =>
       Uint8Array.from(bytes.subarray(byteOffset, byteOffset + byteCount)),
+    createScratchDatabase: () => createScratchDatabase(bytes),
   };
 }
 
@@ -24,6 +26,7 @@ export function createFakePhone(
     keepAwakeCount: 0,
     playedHaptics: [] as HapticPattern[],
     sharedFiles: [] as { fileName: string; text: string }[],
+    sharedDatabases: [] as { fileName: string; bytes: Uint8Array }[],
     fileToPick: null as PickedFile | null,
   };
 
@@ -43,6 +46,18 @@ export function createFakePhone(
         let text = '';
         await writeContent((part) => (text += part));
         state.sharedFiles.push({ fileName, text });
+      },
+      async shareDatabaseFile(fileName, writeContent) {
+        const scratch = await createScratchDatabase();
+        try {
+          await writeContent(scratch.path);
+          state.sharedDatabases.push({
+            fileName,
+            bytes: getScratchDatabase(scratch.path).export(),
+          });
+        } finally {
+          await scratch.delete();
+        }
       },
       deleteCachedFiles: async () => void (state.sharedFiles = []),
     },

@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import { DATABASE_FILE_NAME, type DatabaseFiles } from '../../src/platform/databaseFiles';
 import type { SqlConnection, SqlValue } from '../../src/platform/sqlConnection';
+import { getScratchDatabase } from './scratchDatabases';
 
 export type TestStorage = Awaited<ReturnType<typeof createTestStorage>>;
 
@@ -10,16 +11,16 @@ export async function createTestStorage(fileContents?: Uint8Array) {
   let database = new Database(fileContents);
   let shouldFail: ((sql: string) => boolean) | null = null;
 
-  const query = (sql: string, parameters?: SqlValue[]) =>
-    (database.exec(sql, parameters)[0]?.values ?? []) as SqlValue[][];
+  const query = (sql: string, parameters?: SqlValue[], target = database) =>
+    (target.exec(sql, parameters)[0]?.values ?? []) as SqlValue[][];
 
-  async function openConnection(): Promise<SqlConnection> {
+  async function openConnection(path?: string): Promise<SqlConnection> {
     let isOpen = true;
     async function runStatement(sql: string, parameters?: SqlValue[]) {
       if (!isOpen) throw new Error(`connection is closed: ${sql}`);
       if (shouldFail?.(sql))
         throw new Error(`injected SQLITE_FULL, database or disk is full: ${sql.slice(0, 60)}`);
-      return query(sql, parameters);
+      return query(sql, parameters, path === undefined ? database : getScratchDatabase(path));
     }
     return {
       runStatement,

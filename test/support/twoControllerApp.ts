@@ -37,8 +37,8 @@ export async function startTwoControllerApp(
           connect: (deviceId, ...parameters) =>
             simulators[deviceId].transport.connect(CONTROLLER_DEVICE_ID, ...parameters),
         },
-        async openSqlConnection() {
-          const connection = await openSqlConnection();
+        async openSqlConnection(path) {
+          const connection = await openSqlConnection(path);
           return {
             ...connection,
             runStatement: addLatency(connection.runStatement),

@@ -122,6 +122,8 @@ export function createSessionRepository({ read, write }: QueryRunner) {
     /** Deletes one page of samples. After the last, also deletes the session and returns true. */
     deleteBatch: (sessionId: string) =>
       write('samples', async (orm) => {
+        // A restore can bring the session back between two batches.
+        if ((await orm.$count(sessions, and(eq(id, sessionId), not(isDeleted)))) > 0) return true;
         const isOwnSample = eq(samples.sessionId, sessionId);
         const lastOfPage = await orm
           .select({ t: samples.t })

@@ -5,9 +5,12 @@ import type { EngineState } from '../ecu/telemetry';
 export type ExclusiveOperation =
   'mapWrite' | 'calibration' | 'spoofWrite' | 'firmwareUpdate' | 'recording';
 
+/** A backup or its restore needs no controller, but occupies the database that the others need. */
+export type LockHolder = ExclusiveOperation | 'backup';
+
 /** A disconnect during such an operation would leave the controller in an unverified state. */
-export const isChangingController = (operation: ExclusiveOperation | null) =>
-  operation !== null && operation !== 'recording';
+export const isChangingController = (operation: LockHolder | null) =>
+  operation !== null && operation !== 'recording' && operation !== 'backup';
 
 /** `read` is any rider-initiated command that changes nothing on the controller. */
 export type GuardedOperation = ExclusiveOperation | 'read';
@@ -20,6 +23,7 @@ export type BlockReason =
   | 'engineStateUnknown'
   | 'noData'
   | 'recordingActive'
+  | 'backupActive'
   | 'operationActive';
 
 export interface GuardInputs {
@@ -28,7 +32,7 @@ export interface GuardInputs {
   engineState: EngineState;
   isReceivingTelemetry: boolean;
   /** The holder of the operation lock, unless that is the caller. */
-  otherOperation: ExclusiveOperation | null;
+  otherOperation: LockHolder | null;
 }
 
 interface Requirements {
@@ -61,6 +65,7 @@ export function evaluateGuards(
   if (needsSupportedFirmware && !isFirmwareSupported(firmwareVersion)) return 'firmwareUnsupported';
   if (needsStoppedEngine && engineState !== 'stopped') return ENGINE_BLOCK_REASONS[engineState];
   if (otherOperation === 'recording') return operation === 'read' ? null : 'recordingActive';
+  if (otherOperation === 'backup') return 'backupActive';
   if (otherOperation !== null) return 'operationActive';
   return operation === 'recording' && !isReceivingTelemetry ? 'noData' : null;
 }

@@ -3,7 +3,7 @@ import type { NumberRule } from '../input/numberInput';
 
 export const DEFAULT_HOT_LIMIT_C = 110;
 /** The upper end is for the cylinder head of an air-cooled engine. */
-const HOT_LIMIT_RANGE_C = { min: 80, max: 230 };
+export const HOT_LIMIT_RANGE_C = { min: 80, max: 230 };
 
 export function convertToCelsius(value: number, { convert }: DisplayUnit): number {
   return (100 * (value - convert(0))) / (convert(100) - convert(0));

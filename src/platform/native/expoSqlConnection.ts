@@ -5,8 +5,13 @@ import type { SqlConnection, SqlValue } from '../sqlConnection';
 /** A shared native connection is closed as soon as any of its wrappers is garbage collected. */
 const DEFAULT_OPTIONS: SQLiteOpenOptions = { useNewConnection: true };
 
-export async function openExpoSqlConnection(options = DEFAULT_OPTIONS): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME, options);
+export async function openExpoSqlConnection(
+  path = DATABASE_FILE_NAME,
+  options = DEFAULT_OPTIONS,
+): Promise<SqlConnection> {
+  const nameIndex = path.lastIndexOf('/') + 1;
+  const directory = nameIndex === 0 ? undefined : path.slice(0, nameIndex);
+  const database = await openDatabaseAsync(path.slice(nameIndex), options, directory);
   /** Values are always parameters, so the number of distinct statements is bounded. */
   const statementsBySql = new Map<string, SQLiteStatement>();
 

@@ -3,7 +3,8 @@ import { AppError, type UserMessage } from '../../utils/appError';
 const FAILURE_MESSAGES = {
   read: {
     title: 'Could not read the file',
-    detail: 'Check that it is saved on this phone, then choose it again.',
+    detail:
+      'Check that it is saved on this phone and that there is free space, then choose it again.',
   },
   write: {
     title: 'Could not create the file',

@@ -22,6 +22,19 @@ function deleteCacheDirectory(name: string) {
   if (directory.exists) directory.delete();
 }
 
+/** SQL takes a path, not a URI. */
+const getPath = ({ uri }: File) => decodeURIComponent(uri.replace(/^file:\/+/, '/'));
+
+/** `file` is the picker's own copy, so no second one is needed. */
+function createScratchDatabase(file: File) {
+  // expo-sqlite parses a path as a URI, and the picker keeps the extension, whatever it contains.
+  file.rename('scratch.db');
+  return {
+    path: getPath(file),
+    delete: () => runFileOperation('delete', () => deleteCacheDirectory(PICKER_DIRECTORY_NAME)),
+  };
+}
+
 async function pickFile(): Promise<PickedFile | null> {
   deleteCacheDirectory(PICKER_DIRECTORY_NAME);
   // A MIME filter hides valid files on Android, so the caller checks the contents.
@@ -39,6 +52,7 @@ async function pickFile(): Promise<PickedFile | null> {
           return handle.readBytes(byteCount);
         }),
       ),
+    createScratchDatabase: () => runFileOperation('write', () => createScratchDatabase(file)),
   };
 }
 
@@ -60,21 +74,30 @@ function appendText(file: File, text: string) {
   }
 }
 
+async function shareFile(
+  fileName: string,
+  mimeType: string,
+  writeContent: (file: File) => Promise<void> | void,
+) {
+  const file = await runFileOperation('write', () => createExportFile(fileName));
+  try {
+    await writeContent(file);
+  } catch (error) {
+    await Promise.allSettled([runFileOperation('delete', () => file.delete())]);
+    throw error;
+  }
+  // The file stays, because on Android the receiving app can read it after the sheet has closed.
+  await runFileOperation('share', () => shareAsync(file.uri, { mimeType }));
+}
+
 export const nativeFileAccess: FileAccess = {
   pickFile: () => runFileOperation('read', pickFile),
   deleteCachedFiles: () =>
     runFileOperation('delete', () =>
       [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME].forEach(deleteCacheDirectory),
     ),
-  async shareTextFile(fileName, mimeType, writeContent) {
-    const file = await runFileOperation('write', () => createExportFile(fileName));
-    try {
-      await writeContent((text) => appendText(file, text));
-    } catch (error) {
-      await Promise.allSettled([runFileOperation('delete', () => file.delete())]);
-      throw error;
-    }
-    // The file stays, because on Android the receiving app can read it after the sheet has closed.
-    await runFileOperation('share', () => shareAsync(file.uri, { mimeType }));
-  },
+  shareTextFile: (fileName, mimeType, writeContent) =>
+    shareFile(fileName, mimeType, (file) => writeContent((text) => appendText(file, text))),
+  shareDatabaseFile: (fileName, writeContent) =>
+    shareFile(fileName, 'application/octet-stream', (file) => writeContent(getPath(file))),
 };

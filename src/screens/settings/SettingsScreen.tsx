@@ -4,6 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { useIsLinked } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import { BackupCard } from './BackupCard';
 import { ControllerCard } from './ControllerCard';
 import { DataCard } from './DataCard';
 import { OtherControllersCard } from './OtherControllersCard';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
       <SplitLayout leading={<PreferenceCards />}>
         {isLinked && <ControllerCard />}
         <OtherControllersCard />
+        <BackupCard />
         <DataCard />
         <AppText variant="caption" tone="secondary" style={styles.version}>
           Mainjet · Version {phone.appVersion}

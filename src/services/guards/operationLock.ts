@@ -1,19 +1,19 @@
 import once from 'lodash/once';
 import { createStore } from 'zustand/vanilla';
-import type { ExclusiveOperation } from '../../domain/guards/guards';
+import type { LockHolder } from '../../domain/guards/guards';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { GuardError } from './guardError';
 
-/** Lets a single write, update or recording run at a time. A second one is refused, not queued. */
+/** Lets one write, update, recording or backup run at a time. A second is refused, not queued. */
 export interface OperationLock {
   /** The operation that holds the lock, or null. */
-  store: ReadonlyStore<ExclusiveOperation | null>;
+  store: ReadonlyStore<LockHolder | null>;
   /** Returns the idempotent function that releases the lock. */
-  acquire: (operation: ExclusiveOperation) => () => void;
+  acquire: (operation: LockHolder) => () => void;
 }
 
 export function createOperationLock(): OperationLock {
-  const store = createStore<ExclusiveOperation | null>(() => null);
+  const store = createStore<LockHolder | null>(() => null);
   return {
     store,
     acquire(operation) {

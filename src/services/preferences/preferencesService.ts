@@ -7,6 +7,8 @@ export interface PreferencesService {
   store: ReadonlyStore<Preferences>;
   /** The store changes only after the database has. */
   update: (changes: Partial<Preferences>) => Promise<void>;
+  /** Brings the store up to date with `changes` that a transaction has committed. */
+  applyStoredChanges: (changes: Partial<Preferences>) => void;
   /** The store changes at once: reconnection and Forget device must work while storage is full. */
   linkDevice: (linkedDeviceId: string, linkedSerial: string) => Promise<void>;
   /** The store changes at once, so that nothing reconnects meanwhile. A failure restores it. */
@@ -24,6 +26,7 @@ export async function loadPreferencesService({
       await repositories.preferences.update(changes);
       store.setState(changes);
     },
+    applyStoredChanges: store.setState,
     async linkDevice(linkedDeviceId, linkedSerial) {
       store.setState({ linkedDeviceId, linkedSerial });
       await repositories.preferences.update({ linkedDeviceId, linkedSerial });

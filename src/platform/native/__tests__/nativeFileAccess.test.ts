@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { openExpoSqlConnection } from '../expoSqlConnection';
 import { nativeFileAccess as files } from '../nativeFileAccess';
 
 const getSharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall[0]);
@@ -130,4 +132,26 @@ test('deleteCachedFiles deletes exports and picked copies only', async () => {
   await files.deleteCachedFiles();
 
   expect([getSharedFile().exists, copy.exists, font.exists]).toEqual([false, false, true]);
+});
+
+test('SQLite opens the picker’s copy under a plain path, until it is deleted', async () => {
+  const copy = preparePickedFile('contents', 'copy.db (1)');
+
+  const scratch = await (await files.pickFile()).createScratchDatabase();
+  await openExpoSqlConnection(scratch.path);
+
+  const [fileName, , directory] = jest.mocked(openDatabaseAsync).mock.lastCall;
+  const file = new File(`file://${scratch.path}`);
+  expect([fileName, directory + fileName]).toEqual(['scratch.db', scratch.path]);
+  expect([file.textSync(), copy.exists]).toEqual(['contents', false]);
+  await scratch.delete();
+  expect(file.exists).toBe(false);
+});
+
+test('a database is shared from the path that SQLite wrote to', async () => {
+  await files.shareDatabaseFile('backup.db', async (path) => {
+    new File(`file://${path}`).write('contents');
+  });
+
+  expect([getSharedFile().name, getSharedFile().textSync()]).toEqual(['backup.db', 'contents']);
 });

@@ -1,0 +1,92 @@
+import { readFileSync } from 'node:fs';
+import pick from 'lodash/pick';
+import {
+  createTable,
+  dumpTables,
+  restoreFile,
+  startPhone,
+  transferBackup,
+} from '../../../../test/support/backups';
+import { startApp } from '../../../../test/support/testApp';
+import {
+  SECOND_DEVICE_ID,
+  SECOND_SERIAL,
+  startTwoControllerApp,
+} from '../../../../test/support/twoControllerApp';
+
+const readFixture = (fileName) => Uint8Array.from(readFileSync(`test/fixtures/${fileName}`));
+
+const COPIED_TABLE_NAMES = [
+  'devices',
+  'map_drafts',
+  'map_versions',
+  'row_targets',
+  'samples',
+  'session_markers',
+  'spoof_settings',
+  'tps_calibrations',
+  'trim_tables',
+];
+
+async function readContents(app) {
+  const { sessionLibrary, mapLibrary, controllerRegistry, controllerChecks } = app.services;
+  const serials = [...(await controllerRegistry.getDeviceNames()).keys()];
+  return {
+    ...pick(dumpTables(app), COPIED_TABLE_NAMES),
+    sessions: await sessionLibrary.list(0, 100),
+    // Release 1.0 allowed two maps of one name.
+    maps: (await mapLibrary.list()).map((map) => ({
+      ...map,
+      name: map.name.replace(' (restored)', ''),
+    })),
+    log: app.storage
+      .query('SELECT * FROM write_log ORDER BY serial, sequence')
+      .map((row) => row.slice(1)),
+    checks: await Promise.all(serials.map(controllerChecks.list)),
+  };
+}
+
+test.each([
+  ['version1.db', 'version1.db'],
+  ['version2.db', 'version2.db'],
+])('restoring %s gives what opening %s does, and only once', async (backupName, databaseName) => {
+  const upgraded = await startApp(
+    { isReachable: false },
+    { databaseFile: readFixture(databaseName) },
+  );
+  const expectedContents = await readContents(upgraded);
+  const [phone, nextPhone] = [await startPhone(), await startPhone()];
+
+  await restoreFile(phone, readFixture(backupName));
+  await transferBackup(upgraded, nextPhone);
+
+  expect(expectedContents.samples).not.toHaveLength(0);
+  for (const app of [phone, nextPhone, upgraded]) {
+    expect(await readContents(app)).toEqual(expectedContents);
+    expect(await restoreFile(app, readFixture(backupName))).toMatchObject({ hasChanges: false });
+  }
+});
+
+test.each(['connected earlier', 'connects later', 'restores a backup that has the serial'])(
+  'a controller that 1.0 forgot regains its ride on a phone that %s',
+  async (scenario) => {
+    const startSecondBike = () => startTwoControllerApp({ trimTable: createTable(-4) });
+    const phone = await startSecondBike();
+    if (scenario === 'connected earlier') await phone.connectDevice(SECOND_DEVICE_ID);
+    await restoreFile(phone, readFixture('version2.db'));
+    if (scenario === 'connects later') await phone.connectDevice(SECOND_DEVICE_ID);
+    if (scenario.startsWith('restores')) {
+      const otherPhone = await startSecondBike();
+      await otherPhone.connectDevice(SECOND_DEVICE_ID);
+      await transferBackup(otherPhone, phone);
+    }
+
+    expect(await restoreFile(phone, readFixture('version2.db'))).toMatchObject({
+      hasChanges: false,
+    });
+    expect(JSON.stringify(dumpTables(phone).devices)).not.toContain('unknown:');
+    expect(await phone.services.sessionLibrary.list(2, 1)).toMatchObject([
+      { name: 'Second bike', serial: SECOND_SERIAL },
+    ]);
+  },
+);

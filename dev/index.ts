@@ -9,13 +9,11 @@ import { systemClock } from '../src/platform/native/systemClock';
 import { createAppRuntime } from '../src/services/appRuntime';
 import { DevApp } from './DevApp';
 import { createBrowserHost } from './hosts/browserHost';
+import type { DevHost } from './hosts/devHost';
 import { startPersistentSimulator } from './persistentSimulator';
 import { createSimulatedLifecycle } from './simulatedLifecycle';
 
-async function loadDevApp() {
-  // The phone host imports native modules that throw when a browser evaluates them.
-  const host =
-    Platform.OS === 'web' ? createBrowserHost() : (await import('./hosts/phoneHost')).phoneHost;
+function createRootComponent(host: DevHost) {
   const simulator = startPersistentSimulator(systemClock, host);
 
   const dependencies: AppDependencies = {
@@ -40,10 +38,16 @@ async function loadDevApp() {
   globalThis.simulator = simulator;
   globalThis.appDependencies = dependencies;
   const runtime = createAppRuntime(dependencies);
-  return { default: () => createElement(DevApp, { runtime, simulator, host }) };
+  return () => createElement(DevApp, { runtime, simulator, host });
 }
 
-const pendingDevApp = loadDevApp();
-const LazyDevApp = lazy(() => pendingDevApp);
-
-registerRootComponent(() => createElement(Suspense, null, createElement(LazyDevApp)));
+// React holds a Suspense fallback for 300 ms, so only a phone's root suspends.
+if (Platform.OS === 'web') {
+  registerRootComponent(createRootComponent(createBrowserHost()));
+} else {
+  // The phone host imports native modules that throw when a browser evaluates them.
+  const LazyRoot = lazy(async () => ({
+    default: createRootComponent((await import('./hosts/phoneHost')).phoneHost),
+  }));
+  registerRootComponent(() => createElement(Suspense, null, createElement(LazyRoot)));
+}

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { DialogHost } from './components/dialog/DialogHost';
 import { PaletteProvider } from './components/layout/PaletteProvider';
 import { AutomaticStopNotice } from './components/recording/AutomaticStopNotice';
-import { RecordingBanner } from './components/recording/RecordingBanner';
 import { SafeBackground } from './components/layout/SafeBackground';
 import { useDatabaseQueryClient } from './hooks/useDatabaseQueryClient';
 import { useServices } from './hooks/useServices';
@@ -18,7 +17,6 @@ export function AppShell() {
       <PaletteProvider>
         <DialogHost>
           <SafeBackground>
-            <RecordingBanner />
             <AutomaticStopNotice />
             <RootNavigator />
           </SafeBackground>

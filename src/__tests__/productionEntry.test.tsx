@@ -78,6 +78,7 @@ test('a field selects its text once, on focus, without the native prop', async (
   }
 
   await pressButton('Record');
+  await advanceTime(500);
   await pressButton('Stop');
   await expectSelectionOnFocus('dialog-input');
   await pressTestId('confirm-button');

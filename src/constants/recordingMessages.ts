@@ -7,6 +7,10 @@ export const RECORDING_MESSAGES = {
     detail:
       'Your phone’s storage may be full. Free some space and keep Mainjet open: it still has the ride and keeps trying.',
   },
+  sessionEmpty: {
+    title: 'Nothing was recorded',
+    detail: 'No readings arrived from the controller, so no ride was saved.',
+  },
   backgroundRefused: {
     title: 'Keep the screen on',
     detail:

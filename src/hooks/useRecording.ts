@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { AutomaticStopReason } from '../domain/recording/session';
 import type { RecordingState } from '../services/recording/recordingStore';
+import { useAction, type Action } from './useAction';
 import { useEntityDialogs } from './useEntityDialogs';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
@@ -14,20 +15,23 @@ export function useRecording<Selection>(select: (state: RecordingState) => Selec
   return useStore(useServices().recorder.store, select);
 }
 
-/** Returns a function that ends the recording and then opens the name prompt. */
-export function useEndSession(): () => Promise<void> {
+/** True from a failure to save an ended ride until a retry succeeds. */
+export function useIsSaveRetryable(): boolean {
+  return useRecording(({ status, hasSaveFailed }) => status === 'saving' && hasSaveFailed);
+}
+
+/** Ends the recording, and then opens the name prompt unless the ride was empty. */
+export function useEndSession(): Action {
   const { recorder, sessionLibrary } = useServices();
   const { promptForName } = useEntityDialogs('sessions');
 
-  return async () => {
+  return useAction(async () => {
     const { status, sessionId } = recorder.store.getState();
     const shouldPrompt = status === 'recording' && sessionId !== null;
-    const [session] = await Promise.all([
-      shouldPrompt ? sessionLibrary.find(sessionId) : null,
-      recorder.stop(),
-    ]);
+    await recorder.stop();
+    const session = shouldPrompt && (await sessionLibrary.find(sessionId));
     if (session) void promptForName(session, NAME_PROMPT_MESSAGE);
-  };
+  });
 }
 
 export function useUnseenStopReason(): AutomaticStopReason | null {

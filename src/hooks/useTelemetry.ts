@@ -1,10 +1,9 @@
 import type { WarningKind } from '../domain/warnings/warningEpisode';
 import { getGaugePositionPct, type GaugeRange } from '../domain/display/gaugeScales';
 import type { ChannelKey, EngineState } from '../domain/ecu/telemetry';
-import { formatInUnit } from '../domain/display/units';
+import { formatInUnit, type DisplayUnit } from '../domain/display/units';
 import type { TelemetryState } from '../services/ecu/liveData';
 import { useFocusedStore } from './useFocusedStore';
-import { useChannelUnit } from './usePreferences';
 import { useServices } from './useServices';
 
 export function useTelemetry<Selection>(select: (state: TelemetryState) => Selection): Selection {
@@ -19,9 +18,8 @@ export function useEngineState(): EngineState {
   return useTelemetry((state) => state.engineState);
 }
 
-/** The live value of a channel in the rider's unit. Re-renders only when the text changes. */
-export function useChannelText(channelKey: ChannelKey): string {
-  const unit = useChannelUnit(channelKey);
+/** The live value of a channel in `unit`. Re-renders only when the text changes. */
+export function useChannelText(channelKey: ChannelKey, unit: DisplayUnit): string {
   return useTelemetry(({ telemetry }) => formatInUnit(telemetry?.[channelKey], unit));
 }
 

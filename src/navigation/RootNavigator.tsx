@@ -4,7 +4,6 @@ import { useIsLinked } from '../hooks/usePreferences';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
-import { FirmwareBanner } from '../screens/firmware/FirmwareBanner';
 import { FirmwareScreen } from '../screens/firmware/FirmwareScreen';
 import { MapCompareScreen } from '../screens/mapCompare/MapCompareScreen';
 import { MapEditorScreen } from '../screens/mapEditor/MapEditorScreen';
@@ -23,6 +22,7 @@ import { SessionPickerScreen } from '../screens/tuning/SessionPickerScreen';
 import { TargetsScreen } from '../screens/tuning/TargetsScreen';
 import { SCREEN_PADDING } from '../theme/metrics';
 import { usePalette } from '../theme/paletteContext';
+import { AppBanner } from './AppBanner';
 import type { RouteParams } from './routes';
 import { useResumableNavigation } from './useResumableNavigation';
 
@@ -44,7 +44,7 @@ export function RootNavigator() {
         screenOptions={SCREEN_OPTIONS}
         layout={({ state, children }) => (
           <>
-            {state.routes.every(({ name }) => name !== 'Firmware') && <FirmwareBanner />}
+            <AppBanner routeNames={state.routes.map(({ name }) => name)} />
             {children}
           </>
         )}

@@ -31,6 +31,7 @@ export interface MenuItem {
   label: string;
   icon: string;
   isDestructive?: boolean;
+  testID?: string;
   onPress: () => void;
 }
 

@@ -129,8 +129,9 @@ test('a ride of one sample opens, and can be renamed, exported and deleted', asy
 });
 
 test('a ride without samples opens', async ({ app, page }) => {
-  await app.openConnected();
-  await recordRows(app, page, []);
+  await app.open();
+  await insertEmptySessions({ app, page }, 1);
+  await app.tapElement('nav-sessions');
   await app.tapElement('session-row');
   await expect(app.getElement('verdict')).toHaveText('Not enough data');
   await openCharts(page);

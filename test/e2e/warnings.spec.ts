@@ -1,10 +1,8 @@
 import { expect, test } from './fixtures';
+import { getAlertNames } from './sessionSteps';
 
 const CRUISING = { rpm: 5000, tpsRaw: 300, afr: 13.7, coolantC: 88 };
 const LEAN_PULL = { ...CRUISING, tpsRaw: 900, afr: 14.9 };
-
-const getAlertNames = (page) =>
-  page.evaluate(() => simulator.getAlertLog().map(({ alert }) => alert));
 
 test('a warning sounds, shows on any screen, and neither moves nor covers a control', async ({
   app,

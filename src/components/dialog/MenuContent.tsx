@@ -17,9 +17,10 @@ export function MenuContent({ items, close }: MenuContentProps) {
   return (
     <>
       <View style={styles.items}>
-        {items.map(({ label, icon, isDestructive, onPress }) => (
+        {items.map(({ label, icon, isDestructive, testID, onPress }) => (
           <Touchable
             key={label}
+            testID={testID}
             aria-label={label}
             style={[styles.item, { width }]}
             onPress={() => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import chunk from 'lodash/chunk';
 import { StyleSheet } from 'react-native';
+import { useDialogs } from '../../hooks/useDialogs';
 import { AppText } from '../text/AppText';
 import { Card } from './Card';
 import { EqualColumns } from './EqualColumns';
@@ -18,6 +19,19 @@ const LINKS = {
 
 type LinkedRouteName = keyof typeof LINKS;
 
+const ALL_ROUTE_NAMES = Object.keys(LINKS) as LinkedRouteName[];
+
+/** Returns a function that opens a menu of all links. */
+export function useScreenMenu(): () => void {
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const items = ALL_ROUTE_NAMES.map((routeName) => ({
+    ...LINKS[routeName],
+    onPress: () => navigation.navigate(routeName),
+  }));
+  return () => dialogs.showMenu({ title: 'Go to', items });
+}
+
 function ScreenLink({ routeName }: { routeName: LinkedRouteName }) {
   const navigation = useNavigation();
   const { label, icon, testID } = LINKS[routeName];
@@ -29,8 +43,8 @@ function ScreenLink({ routeName }: { routeName: LinkedRouteName }) {
       onPress={() => navigation.navigate(routeName)}
     >
       <Card style={styles.tile}>
-        <Icon name={icon} tone="accent" size={17} />
-        <AppText variant="tag" style={styles.label}>
+        <Icon name={icon} tone="accent" size={16} />
+        <AppText variant="tag" maxFontSizeMultiplier={1.2} style={styles.label}>
           {label}
         </AppText>
       </Card>
@@ -39,12 +53,12 @@ function ScreenLink({ routeName }: { routeName: LinkedRouteName }) {
 }
 
 interface ScreenLinksProps {
-  routeNames: LinkedRouteName[];
+  routeNames?: LinkedRouteName[];
   columnCount?: number;
 }
 
 /** Rows of tiles that open other screens. */
-export function ScreenLinks({ routeNames, columnCount = 3 }: ScreenLinksProps) {
+export function ScreenLinks({ routeNames = ALL_ROUTE_NAMES, columnCount = 3 }: ScreenLinksProps) {
   return chunk(routeNames, columnCount).map((row) => (
     <EqualColumns key={row.join()}>
       {row.map((routeName) => (
@@ -56,6 +70,6 @@ export function ScreenLinks({ routeNames, columnCount = 3 }: ScreenLinksProps) {
 
 const styles = StyleSheet.create({
   link: { flexGrow: 1 },
-  tile: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: 4, paddingVertical: 11 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 3, paddingHorizontal: 2, paddingVertical: 6 },
   label: { textAlign: 'center' },
 });

@@ -118,7 +118,7 @@ export function createSampleRepository({ read, write }: QueryRunner) {
     },
 
     /** The `t` of the last sample, or 0 if there is none. */
-    async getLastTimeMs(sessionId: string): Promise<number> {
+    async findLastTimeMs(sessionId: string): Promise<number | null> {
       const row = await read((orm) =>
         orm
           .select({ timeMs: max(t) })
@@ -126,7 +126,7 @@ export function createSampleRepository({ read, write }: QueryRunner) {
           .where(matchSession(sessionId))
           .get(),
       );
-      return row?.timeMs ?? 0;
+      return row?.timeMs ?? null;
     },
   };
 }

@@ -119,6 +119,11 @@ export function createSessionRepository({ read, write }: QueryRunner) {
     update: (sessionId: string, changes: Partial<Omit<typeof sessions.$inferInsert, 'id'>>) =>
       write('sessions', (orm) => orm.update(sessions).set(changes).where(eq(id, sessionId))),
 
+    deleteEmpty: (sessionId: string) =>
+      write('sessions', (orm) =>
+        orm.delete(sessions).where(and(eq(id, sessionId), eq(sessions.sampleCount, 0))),
+      ),
+
     /** Deletes one page of samples. After the last, also deletes the session and returns true. */
     deleteBatch: (sessionId: string) =>
       write('samples', async (orm) => {

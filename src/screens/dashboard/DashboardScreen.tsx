@@ -1,14 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ScreenLinks } from '../../components/layout/ScreenLinks';
+import { useCallback } from 'react';
 import { useConnection } from '../../hooks/useConnection';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useRecording } from '../../hooks/useRecording';
 import { useServices } from '../../hooks/useServices';
-import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
-import { DashboardHeader } from './DashboardHeader';
-import { Instruments } from './Instruments';
+import { RestingView } from './resting/RestingView';
+import { RidingView } from './riding/RidingView';
 
 /** Also while reconnecting, or a phone on the handlebar would lock during a short drop. */
 function useKeepAwakeWhileConnected() {
@@ -20,49 +16,6 @@ function useKeepAwakeWhileConnected() {
 }
 
 export function DashboardScreen() {
-  const isLandscape = useIsLandscape();
-  const { size: viewport, handleLayout } = useLayoutSize();
-  const scrollRef = useRef<ScrollView>(null);
   useKeepAwakeWhileConnected();
-  // The rider scrolls down to reach a link, which would leave the dial and any notice out of view.
-  useFocusEffect(
-    useCallback(() => {
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-    }, []),
-  );
-
-  return (
-    <View style={styles.fill}>
-      <DashboardHeader />
-      <ScrollView
-        ref={scrollRef}
-        style={styles.fill}
-        contentContainerStyle={styles.content}
-        onLayout={handleLayout}
-      >
-        <Instruments availableHeight={viewport ? viewport.height - CARD_GAP : Infinity} />
-        <ScreenLinks
-          columnCount={isLandscape ? 6 : 3}
-          routeNames={[
-            'MapLibrary',
-            'TpsAndSpoof',
-            'Sessions',
-            'Diagnostics',
-            'Firmware',
-            'Settings',
-          ]}
-        />
-      </ScrollView>
-    </View>
-  );
+  return useRecording(({ status }) => status === 'idle') ? <RestingView /> : <RidingView />;
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: CARD_GAP,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingBottom: CARD_GAP,
-  },
-});

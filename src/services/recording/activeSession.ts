@@ -1,7 +1,10 @@
 import once from 'lodash/once';
-import type { AutomaticStopReason, NewSession } from '../../domain/recording/session';
+import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
+import { createCoverageCounter, type Coverage } from '../../domain/recording/coverage';
+import type { AutomaticStopReason, NewSession, Sample } from '../../domain/recording/session';
 import { getIsoDateTime } from '../../platform/clock';
 import type { RecordingProgress } from './recordingStore';
+import { AppError } from '../../utils/appError';
 import { formatDateTime } from '../../utils/format';
 import type { CoreServices } from '../createCoreServices';
 import { finalizeSession } from './finalizeSession';
@@ -23,6 +26,7 @@ export interface ActiveSession {
 
 interface ActiveSessionListener {
   onTick: (progress: RecordingProgress) => void;
+  onCoverage: (coverage: Coverage) => void;
   onDeadline: (reason: AutomaticStopReason) => void;
 }
 
@@ -30,7 +34,7 @@ interface ActiveSessionListener {
 export async function openActiveSession(
   services: CoreServices,
   sessionCache: SessionCache,
-  { onTick, onDeadline }: ActiveSessionListener,
+  { onTick, onCoverage, onDeadline }: ActiveSessionListener,
 ): Promise<ActiveSession> {
   const { clock, guards, operationLock, preferences, repositories } = services;
   const controller = await guards.waitUntilAllowed('recording');
@@ -60,7 +64,14 @@ export async function openActiveSession(
   }
 
   const livePass = sessionCache.startLivePass(session.id);
-  const writer = createSessionWriter(repositories, session.id, getSnapshot, livePass.addSamples);
+  const countCoverage = createCoverageCounter();
+  const updateCoverage = (samples: Sample[]) =>
+    onCoverage(countCoverage(samples, getSnapshot().trimTable));
+  const writer = createSessionWriter(repositories, session.id, getSnapshot, async (samples) => {
+    await livePass.addSamples(samples);
+    updateCoverage(samples);
+  });
+  updateCoverage([]);
   /** Ticks advance it while the link is down. */
   let currentTimeMs = 0;
   const stopSampleCapture = startSampleCapture(services, session, {
@@ -92,7 +103,10 @@ export async function openActiveSession(
     },
     async finalize(reason) {
       await writer.flush();
-      await finalizeSession(repositories, session, reason);
+      if ((await finalizeSession(repositories, session, reason)) === 'deleted') {
+        const { sessionEmpty } = RECORDING_MESSAGES;
+        services.backgroundErrors.emit(new AppError('the session has no samples', sessionEmpty));
+      }
       // Only a reader of the caches waits for them.
       void livePass.finish();
     },

@@ -103,6 +103,7 @@ export function createRecorder(services: CoreServices, sessionCache: SessionCach
 
     activeSession = await openActiveSession(services, sessionCache, {
       onTick: handleTick,
+      onCoverage: (coverage) => store.setState({ coverage }),
       onDeadline: handleDeadline,
     });
     if (isDisposed) {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { Coverage } from '../../domain/recording/coverage';
 
 export interface RecordingProgress {
   elapsedMs: number;
@@ -12,6 +13,8 @@ export interface RecordingState extends RecordingProgress {
   sessionId: string | null;
   /** True from a failed write until the next successful one. */
   hasSaveFailed: boolean;
+  /** Of the samples that are stored. Null while there is no active session. */
+  coverage: Coverage | null;
 }
 
 export const IDLE_RECORDING_STATE: RecordingState = {
@@ -20,6 +23,7 @@ export const IDLE_RECORDING_STATE: RecordingState = {
   elapsedMs: 0,
   sampleCount: 0,
   hasSaveFailed: false,
+  coverage: null,
 };
 
 export const createRecordingStore = () => createStore<RecordingState>(() => IDLE_RECORDING_STATE);

@@ -39,12 +39,16 @@ export function createSessionOracle({ app, checkInvariant, logEvent, getNowMs }:
     const minCount = wasKilled ? flushedCount : capturedCount;
     checkInvariant(samples.length >= minCount, `ride has ${samples.length} of ${minCount} samples`);
     checkInvariant(isSubsequence(samples, frames), 'ride has a sample that matches no frame');
-    expectedSamples.set(sessionId, samples);
-    const [[stopReason]] = app.storage.query(
-      'SELECT unseen_stop_reason FROM sessions WHERE id = ?',
-      [sessionId],
+    const [row] = app.storage.query('SELECT unseen_stop_reason FROM sessions WHERE id = ?', [
+      sessionId,
+    ]);
+    const isEmpty = samples.length === 0;
+    checkInvariant(
+      isEmpty === !row,
+      `ride of ${samples.length} samples is kept or deleted wrongly`,
     );
-    if (stopReason) logEvent('sessionStoppedAutomatically');
+    if (!isEmpty) expectedSamples.set(sessionId, samples);
+    if (row?.[0]) logEvent('sessionStoppedAutomatically');
     logEvent(wasKilled ? 'sessionKilled' : 'sessionEnded');
     logEvent('sampleStored', samples.length);
     activeSession = null;

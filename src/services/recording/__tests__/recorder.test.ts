@@ -35,14 +35,46 @@ test('holds the operation lock and the background task while recording', async (
 
 test('overlapping calls record one session', async () => {
   const { app, recorder } = await startObservedApp();
-  await Promise.all([
-    recorder.stop(),
-    recorder.start(),
-    recorder.start(),
-    recorder.stop(),
-    recorder.stop(),
-  ]);
-  expect(app.storage.query('select state, sample_count from sessions')).toEqual([['complete', 0]]);
+  await Promise.all([recorder.stop(), recorder.start(), recorder.start()]);
+  await app.time.advance(100);
+  await Promise.all([recorder.start(), recorder.stop(), recorder.stop()]);
+  expect(app.storage.query('select state, sample_count from sessions')).toEqual([['complete', 1]]);
+});
+
+test.each([
+  ['Stop', (app) => app.services.recorder.stop(), ['Nothing was recorded']],
+  ['the link timeout', (app) => app.time.advance(31_000), ['Nothing was recorded']],
+  ['a kill', (app) => app.restart(), []],
+])('a ride without samples is not kept after %s', async (_name, endSession, expectedTitles) => {
+  const { app, errorTitles, recorder } = await startObservedApp();
+  app.simulator.setOptions({ isStreaming: false });
+  await startRecording(app);
+  await recorder.addMarker();
+
+  await endSession(app);
+
+  expect(app.storage.query('select id from sessions')).toEqual([]);
+  expect(errorTitles).toEqual(expectedTitles);
+  expect(app.services.recorder.store.getState().status).toBe('idle');
+});
+
+test('coverage grows while timers are suspended, and restarts with the next ride', async () => {
+  const app = await startAppBetweenFrames({
+    telemetryRateHz: 10,
+    sensorOverrides: { coolantC: 90 },
+  });
+  const getCoverage = () => app.services.recorder.store.getState().coverage!;
+  const getMaxLevel = () => Math.max(...getCoverage().grid!.levels.flat());
+  app.time.setAppTimersFrozen(true);
+
+  await recordSession(app, async () => {
+    await app.time.advance(90_000);
+    expect(getCoverage().usableSeconds).toBeGreaterThan(10);
+    expect(getMaxLevel()).toBeGreaterThan(0);
+  });
+  await startRecording(app);
+
+  expect([getCoverage().usableSeconds, getMaxLevel()]).toEqual([0, 0]);
 });
 
 test('refuses to start without a controller', async () => {

@@ -150,6 +150,7 @@ test('a timer ends the ride 30 s after the last frame', async () => {
 test('a return to the foreground ends a ride that timed out during sleep', async () => {
   const app = await startAppBetweenFrames();
   const { session } = await recordSession(app, async () => {
+    await app.time.advance(1000);
     app.phone.setForeground(false);
     app.simulator.setOptions({ isStreaming: false });
     await app.time.advanceAsleep(35_000);

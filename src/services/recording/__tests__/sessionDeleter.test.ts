@@ -1,5 +1,5 @@
 import { CONTROLLER_DEVICE_ID } from '../../../../dev/simulator/options';
-import { recordSession, startRecording } from '../../../../test/support/recording';
+import { insertSession, startRecording } from '../../../../test/support/recording';
 import { startTwoControllerApp } from '../../../../test/support/twoControllerApp';
 import { SAMPLE_PAGE_SIZE } from '../../../db/repositories/sampleRepository';
 
@@ -9,20 +9,20 @@ const SAMPLE_COUNT = 40_000;
 async function startAppWithLongRide() {
   const app = await startTwoControllerApp();
   await app.connectDevice(CONTROLLER_DEVICE_ID);
-  const { session } = await recordSession(app, jest.fn());
+  const longSessionId = await insertSession(app, []);
   await app.time.advance(0);
   const queryValue = (sql, parameters?) => app.storage.query(sql, parameters)[0][0];
   const initialPageCount = queryValue('pragma page_count');
   app.storage.query(
     `with recursive times(t) as (select 1 union all select t + 1 from times where t < ?)
      insert or ignore into samples (session_id, t, rpm) select ?, t * 50, 4000 from times`,
-    [SAMPLE_COUNT, session.id],
+    [SAMPLE_COUNT, longSessionId],
   );
   app.setStatementLatency(40);
-  const countSamples = (sessionId = session.id) =>
+  const countSamples = (sessionId = longSessionId) =>
     queryValue('select count(*) from samples where session_id = ?', [sessionId]);
-  await app.time.waitFor(app.services.sessionLibrary.delete(session.id));
-  return { app, sessionId: session.id, queryValue, countSamples, initialPageCount };
+  await app.time.waitFor(app.services.sessionLibrary.delete(longSessionId));
+  return { app, sessionId: longSessionId, queryValue, countSamples, initialPageCount };
 }
 
 test('hides the ride at once, deletes it page by page and returns its space', async () => {

@@ -97,13 +97,13 @@ test('finds the nearest stored sample, and none inside a gap', async () => {
 
 test('a ride without samples has an empty summary and exports the header', async () => {
   const app = await startAppBetweenFrames();
-  const { session } = await recordSession(app, jest.fn());
+  const sessionId = await insertSession(app, []);
   const { sessionLibrary } = app.services;
 
-  await sessionLibrary.exportCsv(session.id, jest.fn());
+  await sessionLibrary.exportCsv(sessionId, jest.fn());
 
   expect(app.phone.state.sharedFiles[0].text).toBe(`${CSV_HEADER}\n`);
-  expect(await sessionLibrary.getSummary(session.id)).toEqual({
+  expect(await sessionLibrary.getSummary(sessionId)).toEqual({
     firstSampleMs: 0,
     durationMs: 0,
     channels: {},

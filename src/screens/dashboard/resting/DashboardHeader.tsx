@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { ConnectionBadge } from '../../components/connection/ConnectionBadge';
-import { RecordButton } from '../../components/recording/RecordButton';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
-import { useDeviceSummary } from './useDeviceSummary';
+import { ConnectionBadge } from '../../../components/connection/ConnectionBadge';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
+import { CARD_GAP, SCREEN_PADDING } from '../../../theme/metrics';
+import { useDeviceSummary } from '../useDeviceSummary';
+import { MainActions } from './MainActions';
 import { useInstalledMapName } from './useInstalledMapName';
 
 function ControllerTitle() {
@@ -26,7 +26,7 @@ export function DashboardHeader() {
       <ConnectionBadge />
       {useIsLandscape() && (
         <View style={styles.action}>
-          <RecordButton />
+          <MainActions />
         </View>
       )}
     </View>
@@ -36,5 +36,5 @@ export function DashboardHeader() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SCREEN_PADDING },
   title: { flex: 1 },
-  action: { minWidth: 160, marginLeft: CARD_GAP },
+  action: { marginLeft: CARD_GAP },
 });

@@ -1,7 +1,7 @@
-import { useFocusedStore } from '../../hooks/useFocusedStore';
-import { useTableName } from '../../hooks/useMapLibrary';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useServices } from '../../hooks/useServices';
+import { useFocusedStore } from '../../../hooks/useFocusedStore';
+import { useTableName } from '../../../hooks/useMapLibrary';
+import { usePreferences } from '../../../hooks/usePreferences';
+import { useServices } from '../../../hooks/useServices';
 
 /** The map and version last read from the linked controller; null while that is unknown. */
 export function useInstalledMapName(): string | null {

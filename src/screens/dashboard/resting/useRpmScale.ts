@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { DEFAULT_TOP_RPM, getRpmScale, type RpmScale } from '../../domain/display/gaugeScales';
-import { useFocusedStore } from '../../hooks/useFocusedStore';
-import { useServices } from '../../hooks/useServices';
+import { DEFAULT_TOP_RPM, getRpmScale, type RpmScale } from '../../../domain/display/gaugeScales';
+import { useFocusedStore } from '../../../hooks/useFocusedStore';
+import { useServices } from '../../../hooks/useServices';
 
 /** The scale for the controller's map. It holds while that map is read again after a drop. */
 export function useRpmScale(): RpmScale {

@@ -1,8 +1,8 @@
 import type { ViewStyle } from 'react-native';
-import type { WarningKind } from '../../domain/warnings/warningEpisode';
-import { useEngineWarnings } from '../../hooks/useTelemetry';
-import { getTintStyle } from '../../theme/palette';
-import { usePalette } from '../../theme/paletteContext';
+import type { WarningKind } from '../../../domain/warnings/warningEpisode';
+import { useEngineWarnings } from '../../../hooks/useTelemetry';
+import { getTintStyle } from '../../../theme/palette';
+import { usePalette } from '../../../theme/paletteContext';
 
 /** Highlights the card whose value caused `warning`, while that is active. */
 export function useWarningStyle(warning: WarningKind): ViewStyle | null {

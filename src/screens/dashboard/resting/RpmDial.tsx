@@ -1,13 +1,11 @@
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
-import type { RpmScale } from '../../domain/display/gaugeScales';
-import { useGaugePositionPct, useIsTelemetryStale } from '../../hooks/useTelemetry';
-import { DISABLED_OPACITY } from '../../theme/metrics';
-import { applyOpacity } from '../../theme/palette';
-import { usePalette } from '../../theme/paletteContext';
-import { FONT_FAMILIES } from '../../theme/typography';
+import Svg, { Circle, Line, Text as SvgText } from 'react-native-svg';
+import type { RpmScale } from '../../../domain/display/gaugeScales';
+import { usePalette } from '../../../theme/paletteContext';
+import { FONT_FAMILIES } from '../../../theme/typography';
 import type { DialGeometry } from './dialGeometry';
+import { RpmArc } from './RpmArc';
 
 /** Distances from the centre, as multiples of the radius. */
 const RADIUS_RATIOS = { tickStart: 0.9, minorTickEnd: 0.87, majorTickEnd: 0.84, label: 0.73 };
@@ -43,31 +41,29 @@ function Tick({ dial, scale, rpm }: DialProps & { rpm: number }) {
   );
 }
 
-function getArcProps(dial: DialGeometry, positionPct: number) {
-  const { strokeWidth, getArcPath } = dial;
-  return { d: getArcPath(positionPct), strokeWidth, strokeLinecap: 'round', fill: 'none' } as const;
-}
-
-function LiveArc({ dial, scale }: DialProps) {
-  const { accentFill, secondary } = usePalette();
-  const color = useIsTelemetryStale() ? applyOpacity(secondary, DISABLED_OPACITY) : accentFill;
-  const positionPct = useGaugePositionPct('rpm', scale);
-  return positionPct ? <Path {...getArcProps(dial, positionPct)} stroke={color} /> : null;
-}
-
-/** The arc has an `Svg` of its own, because a phone redraws a whole `Svg` when any part changes. */
 export function RpmDial({ dial, scale }: DialProps) {
+  const { size, radius, strokeWidth } = dial;
+  const center = size.width / 2;
   return (
-    <View aria-hidden testID="gauge-rpm" style={StyleSheet.absoluteFill}>
-      <Svg {...dial.size}>
-        <Path {...getArcProps(dial, 100)} stroke={usePalette().border} />
+    <View aria-hidden testID="gauge-rpm" style={styles.dial}>
+      <Svg {...size}>
+        <Circle
+          cx={center}
+          cy={center}
+          r={radius}
+          fill="none"
+          stroke={usePalette().border}
+          strokeWidth={strokeWidth}
+        />
         {range(0, scale.max + 1, scale.labelStep / 2).map((rpm) => (
           <Tick key={rpm} dial={dial} scale={scale} rpm={rpm} />
         ))}
       </Svg>
-      <Svg {...dial.size} style={StyleSheet.absoluteFill}>
-        <LiveArc dial={dial} scale={scale} />
-      </Svg>
+      <RpmArc dial={dial} scale={scale} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  dial: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+});

@@ -1,5 +1,5 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
@@ -15,15 +15,19 @@ export interface ScreenHeaderProps {
   headerRight?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps) {
+const BackButton = memo(function BackButton() {
   const goBack = useGoBack();
   const routeKey = useRoute().key;
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === routeKey);
+  return !isFirstScreen && <IconButton icon="arrow-left" label="Back" onPress={goBack} />;
+});
+
+export function ScreenHeader({ title, subtitle, headerRight }: ScreenHeaderProps) {
   // Height is scarce in landscape.
   const maxLineCount = useIsLandscape() ? 1 : 2;
   return (
     <View style={styles.header}>
-      {!isFirstScreen && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
+      <BackButton />
       <View style={styles.text}>
         <AppText
           role="heading"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
@@ -10,7 +11,8 @@ export interface AppTextProps extends TextProps {
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
-export function AppText({ variant = 'body', tone = 'text', style, ...textProps }: AppTextProps) {
+export const AppText = memo(function AppText(props: AppTextProps) {
+  const { variant = 'body', tone = 'text', style, ...textProps } = props;
   const color = usePalette()[tone];
   return (
     <Text
@@ -19,4 +21,4 @@ export function AppText({ variant = 'body', tone = 'text', style, ...textProps }
       style={[variantStyles[variant], { color }, style]}
     />
   );
-}
+});

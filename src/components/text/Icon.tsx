@@ -1,4 +1,5 @@
 import FontAwesome5 from '@expo/vector-icons/FontAwesome5';
+import { memo } from 'react';
 import type { ColorName } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
 
@@ -10,6 +11,6 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 16, tone = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 16, tone = 'text' }: IconProps) {
   return <FontAwesome5 aria-hidden solid name={name} size={size} color={usePalette()[tone]} />;
-}
+});

@@ -13,10 +13,10 @@ export function MapWriteScreen({ route }: RouteProps<'MapWrite'>) {
   const review = useStore(workflow.store, (state) =>
     'review' in state ? state.review : undefined,
   );
-  const hasStarted = useStore(workflow.store, (state) => 'progress' in state);
   // The controller can connect with another setup after a suggestion was applied.
-  const conflict = useTuning((state) =>
-    route.params.source === 'editor' && !hasStarted ? state.conflict : null,
+  const tuningConflict = useTuning((state) => state.conflict);
+  const conflict = useStore(workflow.store, (state) =>
+    route.params.source === 'editor' && !('progress' in state) ? tuningConflict : null,
   );
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import {
   isBlankNumberInput,
@@ -9,6 +9,7 @@ import {
 import { FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../text/AppText';
 import { Button } from './Button';
+import { SubmitListener } from './SubmitListener';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'leading' | 'trailing'> {
@@ -17,28 +18,21 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'leading' | 'trailing'> 
   unitSymbol?: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** For a form that stays open after it is submitted. Each submission completes the number. */
-  submitCount?: number;
   /** Focuses the field at a submission, which scrolls it into view. */
   isFirstError?: boolean;
 }
 
 export function NumberField(props: NumberFieldProps) {
-  const { rule, unitSymbol, submitCount = 0, isFirstError, style, ...fieldProps } = props;
+  const { rule, unitSymbol, isFirstError, style, ...fieldProps } = props;
   const { label, value, onChangeText } = fieldProps;
   const inputRef = useRef<TextInput>(null);
   /** Describes the number that is being entered. `signedText` is set if ± came before its digits. */
-  const entryRef = useRef<{ submitCount: number; hasDigits?: boolean; signedText?: string }>({
-    submitCount,
-  });
+  const entryRef = useRef<{ hasDigits?: boolean; signedText?: string }>({});
 
-  const completeEntry = useEffectEvent(() => {
-    entryRef.current = { submitCount };
+  function completeEntry() {
+    entryRef.current = {};
     if (isFirstError) inputRef.current?.focus();
-  });
-  useEffect(() => {
-    if (submitCount !== entryRef.current.submitCount) completeEntry();
-  }, [submitCount]);
+  }
 
   function toggleSign() {
     const text = toggleInputSign(value);
@@ -49,7 +43,7 @@ export function NumberField(props: NumberFieldProps) {
   /** Focus selects the whole text, so the first digit would replace a sign that was chosen for it. */
   function handleChangeText(text: string) {
     const isSignPending = value === entryRef.current.signedText;
-    entryRef.current = { submitCount, hasDigits: !isBlankNumberInput(text) };
+    entryRef.current = { hasDigits: !isBlankNumberInput(text) };
     onChangeText(isSignPending ? preserveInputSign(value, text) : text);
   }
 
@@ -58,16 +52,19 @@ export function NumberField(props: NumberFieldProps) {
     <Button isCompact label="±" aria-label={`Change sign of ${label}`} onPress={toggleSign} />
   );
   return (
-    <TextField
-      ref={inputRef}
-      inputMode={rule.decimalPlaces > 0 ? 'decimal' : 'numeric'}
-      selectTextOnFocus
-      leading={signButton}
-      trailing={unitSymbol !== undefined && <AppText tone="secondary">{unitSymbol}</AppText>}
-      {...fieldProps}
-      onChangeText={handleChangeText}
-      style={[styles.input, style]}
-    />
+    <>
+      <TextField
+        ref={inputRef}
+        inputMode={rule.decimalPlaces > 0 ? 'decimal' : 'numeric'}
+        selectTextOnFocus
+        leading={signButton}
+        trailing={unitSymbol !== undefined && <AppText tone="secondary">{unitSymbol}</AppText>}
+        {...fieldProps}
+        onChangeText={handleChangeText}
+        style={[styles.input, style]}
+      />
+      <SubmitListener onSubmit={completeEntry} />
+    </>
   );
 }
 

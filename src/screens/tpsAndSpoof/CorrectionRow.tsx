@@ -11,7 +11,6 @@ interface CorrectionRowProps extends CorrectionDraft {
   rowNumber: number;
   rpmError?: string;
   offsetError?: string;
-  submitCount: number;
   hasFirstError: boolean;
   editDraft: SpoofForm['editDraft'];
 }
@@ -32,8 +31,8 @@ export function CorrectionHeadings() {
 
 /** Memoized, so that a keystroke renders one row and not all 32 fields. */
 export const CorrectionRow = memo(function CorrectionRow(props: CorrectionRowProps) {
-  const { id, rpmText, offsetText, rowNumber, rpmError, offsetError, editDraft } = props;
-  const { submitCount, hasFirstError } = props;
+  const { id, rpmText, offsetText, rowNumber, rpmError, offsetError, hasFirstError, editDraft } =
+    props;
   const editRow = (changes: Partial<CorrectionDraft>) =>
     editDraft(({ rows }) => ({
       rows: rows.map((row) => (row.id === id ? { ...row, ...changes } : row)),
@@ -48,7 +47,6 @@ export const CorrectionRow = memo(function CorrectionRow(props: CorrectionRowPro
           rule={SPOOF_RULES.rpm}
           value={rpmText}
           errorMessage={rpmError}
-          submitCount={submitCount}
           isFirstError={hasFirstError && rpmError !== undefined}
           onChangeText={(text) => editRow({ rpmText: text })}
         />
@@ -60,7 +58,6 @@ export const CorrectionRow = memo(function CorrectionRow(props: CorrectionRowPro
           rule={SPOOF_RULES.offsetPct}
           value={offsetText}
           errorMessage={offsetError}
-          submitCount={submitCount}
           isFirstError={hasFirstError && rpmError === undefined}
           onChangeText={(text) => editRow({ offsetText: text })}
         />

@@ -18,13 +18,12 @@ import { CorrectionHeadings, CorrectionRow } from './CorrectionRow';
 interface CorrectionTableProps {
   rows: CorrectionDraft[];
   parsedDraft: ParsedSpoofDraft;
-  submitCount: number;
   shouldFlagEmptyFields: boolean;
   editDraft: SpoofForm['editDraft'];
 }
 
 export function CorrectionTable(props: CorrectionTableProps) {
-  const { rows, parsedDraft, submitCount, shouldFlagEmptyFields, editDraft } = props;
+  const { rows, parsedDraft, shouldFlagEmptyFields, editDraft } = props;
   const styles = useStyles();
 
   const getErrorMessage = (text: string, { message }: InputResult<number>) =>
@@ -39,7 +38,6 @@ export function CorrectionTable(props: CorrectionTableProps) {
         rowNumber={rowIndex + 1}
         rpmError={getErrorMessage(row.rpmText, parsedRow.rpm)}
         offsetError={getErrorMessage(row.offsetText, parsedRow.offsetPct)}
-        submitCount={submitCount}
         hasFirstError={parsedRow === parsedDraft.firstErrorRow}
         editDraft={editDraft}
       />

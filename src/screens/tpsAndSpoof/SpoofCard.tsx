@@ -8,7 +8,7 @@ import { CHECK_PILLS } from './checkPills';
 import { CorrectionTable } from './CorrectionTable';
 
 export function SpoofCard({ form }: { form: SpoofForm }) {
-  const { draft, parsedDraft, hasChanges, check, submitCount, writeState, editDraft } = form;
+  const { draft, parsedDraft, hasChanges, check, writeState, editDraft } = form;
   if (!draft || !parsedDraft) return null;
   const editedPill = hasChanges ? ({ label: 'Edited', tone: 'warning' } as const) : undefined;
   return (
@@ -26,7 +26,6 @@ export function SpoofCard({ form }: { form: SpoofForm }) {
         unitSymbol="%"
         value={draft.throttleCapText}
         errorMessage={parsedDraft.throttleCap.message}
-        submitCount={submitCount}
         isFirstError={!parsedDraft.throttleCap.isValid}
         onChangeText={(throttleCapText) => editDraft(() => ({ throttleCapText }))}
       />
@@ -36,7 +35,6 @@ export function SpoofCard({ form }: { form: SpoofForm }) {
       <CorrectionTable
         rows={draft.rows}
         parsedDraft={parsedDraft}
-        submitCount={submitCount}
         shouldFlagEmptyFields={form.wasSubmitRejected}
         editDraft={editDraft}
       />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/controls/Button';
+import { SubmitCountContext } from '../../components/controls/SubmitListener';
 import { ConnectionNotice } from '../../components/connection/ConnectionNotice';
 import { EngineBadge } from '../../components/connection/EngineBadge';
 import { UnsupportedFirmwareNotice } from '../../components/connection/UnsupportedFirmwareNotice';
@@ -62,7 +63,9 @@ export function TpsAndSpoofScreen() {
       footer={footer}
     >
       <SplitLayout leading={sensorSection} trailingFlex={SPOOF_COLUMN_FLEX}>
-        <SpoofCard form={form} />
+        <SubmitCountContext value={form.submitCount}>
+          <SpoofCard form={form} />
+        </SubmitCountContext>
       </SplitLayout>
     </Screen>
   );

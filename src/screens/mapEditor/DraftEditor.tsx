@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
 import { formatCount } from '../../utils/format';
+import { DiscardGuard } from './DiscardGuard';
 import { EditorActions } from './EditorActions';
 import { EditorLayout } from './EditorLayout';
 import { GridContentContext } from './grid/gridContent';
@@ -26,7 +27,6 @@ import { LayerSwitch } from './tuning/LayerSwitch';
 import { TuningActions } from './tuning/TuningActions';
 import { TuningSummary } from './tuning/TuningSummary';
 import { useRevealSuggestion } from './tuning/useRevealSuggestion';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useGridContent } from './useGridContent';
 import { useGridState } from './useGridState';
 
@@ -55,11 +55,14 @@ export function DraftEditor({
   const openAdjustSheet = useCallback(() => setIsAdjusting(true), []);
   const { viewport, selectionState, dispatch } = useGridState(draft, operatingPoint);
   const { selection, tool, openCell } = selectionState;
-  const content = useGridContent(draft, selection, suggestion?.reviews ?? null, layerName);
-  const { editedFlags, outlierCells } = content;
-  const unsavedCount = editedFlags.flat().filter(Boolean).length;
+  const { content, outlierCells } = useGridContent(
+    draft,
+    selection,
+    suggestion?.reviews ?? null,
+    layerName,
+  );
+  const unsavedCount = content.flat().filter(({ isEdited }) => isEdited).length;
 
-  useDiscardGuard(unsavedCount);
   useRevealSuggestion(tuning, cells, viewport);
 
   function closeSheet() {
@@ -138,6 +141,7 @@ export function DraftEditor({
           actions={actions}
         />
       </Screen>
+      <DiscardGuard unsavedCount={unsavedCount} />
       {openCell && suggestion && (
         <CellReviewSheet
           axes={savedMap}

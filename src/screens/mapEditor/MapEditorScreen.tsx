@@ -1,29 +1,21 @@
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { LoadingState } from '../../components/feedback/LoadingState';
-import { QueryContent } from '../../components/feedback/QueryContent';
-import { Screen } from '../../components/layout/Screen';
-import { useMapDraft } from './useMapDraft';
+import { useEffect, useId } from 'react';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
+import { useServices } from '../../hooks/useServices';
 import type { RouteProps } from '../../navigation/routes';
 import { DraftEditor } from './DraftEditor';
+import { DraftLoader } from './DraftLoader';
 
-export function MapEditorScreen({ route }: RouteProps<'MapEditor'>) {
-  const { draft, query } = useMapDraft(route.params);
-  if (draft) return <DraftEditor draft={draft} operatingPoint={route.params.operatingPoint} />;
-  return (
-    <Screen title="Map">
-      <QueryContent query={query}>
-        {(fuelMap) =>
-          fuelMap ? (
-            <LoadingState />
-          ) : (
-            <EmptyState
-              icon="th"
-              title="This map was deleted"
-              detail="Go back and open another map."
-            />
-          )
-        }
-      </QueryContent>
-    </Screen>
+export function MapEditorScreen({ route: { params } }: RouteProps<'MapEditor'>) {
+  const { mapEditor } = useServices();
+  const draftId = useId();
+  const draft = useFocusedStore(mapEditor.store, ({ drafts }) =>
+    drafts.find(({ id }) => id === draftId),
+  );
+  useEffect(() => () => mapEditor.close(draftId), [mapEditor, draftId]);
+
+  return draft ? (
+    <DraftEditor draft={draft} operatingPoint={params.operatingPoint} />
+  ) : (
+    <DraftLoader params={params} draftId={draftId} />
   );
 }

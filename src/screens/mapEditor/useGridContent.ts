@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import type { CellSelection } from '../../domain/fuelMap/editing/cellSelection';
 import { findOutlierCells } from '../../domain/fuelMap/outlierCells';
-import { getCell, mapCells } from '../../domain/fuelMap/trimTable';
+import { getCell, isSameCell, mapCells } from '../../domain/fuelMap/trimTable';
 import type { CellReview } from '../../domain/trimSuggestion/cellReview';
 import { useChannelUnit } from '../../hooks/usePreferences';
+import { useStructuralSharing } from '../../hooks/useStructuralSharing';
 import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
 import { usePalette } from '../../theme/paletteContext';
-import type { GridContent } from './grid/gridContent';
+import type { CellContent } from './grid/gridContent';
 import { createChangeLayer, createMeasuredLayer, createTrimLayer, type LayerName } from './layers';
 
 /** Without `reviews`, the layer is the trims. */
@@ -15,7 +16,7 @@ export function useGridContent(
   selection: CellSelection,
   reviews: CellReview[][] | null,
   layerName: LayerName,
-): GridContent {
+) {
   const palette = usePalette();
   const mixtureUnit = useChannelUnit('afr');
   const { cells } = draft.history.present;
@@ -27,12 +28,18 @@ export function useGridContent(
       ? createChangeLayer(reviews, palette)
       : createMeasuredLayer(reviews, palette, mixtureUnit);
   }, [cells, palette, reviews, layerName, mixtureUnit]);
-  const marks = useMemo(
-    () => ({
-      editedFlags: mapCells(cells, (trim, position) => trim !== getCell(savedCells, position)),
-      outlierCells: findOutlierCells({ cells }),
-    }),
-    [cells, savedCells],
+  const outlierCells = useMemo(() => findOutlierCells({ cells }), [cells]);
+  const content = useMemo(
+    () =>
+      mapCells(layer, ({ text, shade, isLabel = false }, position): CellContent => ({
+        text,
+        shade,
+        isLabel,
+        isEdited: getCell(cells, position) !== getCell(savedCells, position),
+        isSelected: getCell(selection, position),
+        isOutlier: outlierCells.some((outlierCell) => isSameCell(outlierCell, position)),
+      })),
+    [layer, cells, savedCells, selection, outlierCells],
   );
-  return useMemo(() => ({ layer, selection, ...marks }), [layer, selection, marks]);
+  return { content: useStructuralSharing(content), outlierCells };
 }

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../../components/text/Icon';
 import type { Size } from '../../../hooks/useLayoutSize';
 import { usePalette } from '../../../theme/paletteContext';
-import { GridContentContext } from './gridContent';
+import { GridContentContext, type CellContent } from './gridContent';
 import { getCellFrame } from './gridMetrics';
 
 const DOT_SIZE = 5;
@@ -28,31 +28,44 @@ const DotRow = memo(function DotRow({
   );
 });
 
-/** A dot on each unsaved cell, and a warning sign on each outlier. */
-export function CellBadges({ cellPitch }: { cellPitch: Size }) {
-  const { editedFlags, outlierCells } = use(GridContentContext);
-  const buildDot = (isEdited: boolean, columnIndex: number) =>
+interface RowBadgesProps {
+  cells: CellContent[];
+  rowIndex: number;
+  cellPitch: Size;
+}
+
+const RowBadges = memo(function RowBadges({ cells, rowIndex, cellPitch }: RowBadgesProps) {
+  const buildDot = ({ isEdited }: CellContent, columnIndex: number) =>
     isEdited ? `M${(columnIndex + 1) * cellPitch.width - DOT_INSET} ${DOT_INSET}h0.1` : '';
+  const renderOutlierBadge = ({ isOutlier }: CellContent, columnIndex: number) =>
+    isOutlier && (
+      <View
+        key={columnIndex}
+        style={[getCellFrame({ rowIndex, columnIndex }, cellPitch), styles.outlierBadge]}
+      >
+        <Icon name="exclamation-triangle" tone="warning" size={10} />
+      </View>
+    );
+  const path = cells.map(buildDot).join('');
   return (
     <>
-      {editedFlags.map(
-        (flags, rowIndex) =>
-          flags.includes(true) && (
-            <DotRow
-              key={rowIndex}
-              path={flags.map(buildDot).join('')}
-              top={rowIndex * cellPitch.height}
-              width={flags.length * cellPitch.width}
-            />
-          ),
+      {path !== '' && (
+        <DotRow
+          path={path}
+          top={rowIndex * cellPitch.height}
+          width={cells.length * cellPitch.width}
+        />
       )}
-      {outlierCells.map((position, index) => (
-        <View key={index} style={[getCellFrame(position, cellPitch), styles.outlierBadge]}>
-          <Icon name="exclamation-triangle" tone="warning" size={10} />
-        </View>
-      ))}
+      {cells.map(renderOutlierBadge)}
     </>
   );
+});
+
+/** A dot on each unsaved cell, and a warning sign on each outlier. */
+export function CellBadges({ cellPitch }: { cellPitch: Size }) {
+  return use(GridContentContext).map((cells, rowIndex) => (
+    <RowBadges key={rowIndex} cells={cells} rowIndex={rowIndex} cellPitch={cellPitch} />
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
+import { memo, type Dispatch } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/text/AppText';
-import type { TableLine } from '../../../domain/fuelMap/editing/cellSelection';
+import type { SelectionAction, TableLine } from '../../../domain/fuelMap/editing/cellSelection';
 import type { TableAxes } from '../../../domain/fuelMap/trimTable';
-import type { Size } from '../../../hooks/useLayoutSize';
 import { useIsLineLive } from '../../../hooks/useLiveCell';
 import { AXIS_SIZE } from './gridMetrics';
 
@@ -26,23 +26,25 @@ function AxisText({ axes, line, breakpoint }: AxisTextProps) {
   );
 }
 
-/** Selects its row or column. */
-export function AxisLabel({
-  cellPitch,
-  onPress,
-  ...textProps
-}: AxisTextProps & { cellPitch: Size; onPress: () => void }) {
-  const isRow = textProps.line.indexKey === 'rowIndex';
+interface AxisLabelProps extends TableLine, Omit<AxisTextProps, 'line'> {
+  columnPitch: number;
+  dispatch: Dispatch<SelectionAction>;
+}
+
+/** Selects its row or column. Row labels divide their parent's height, so a new one renders none. */
+export const AxisLabel = memo(function AxisLabel(props: AxisLabelProps) {
+  const { axes, breakpoint, columnPitch, dispatch, ...line } = props;
+  const isRow = line.indexKey === 'rowIndex';
   return (
     <Touchable
-      aria-label={`Select ${textProps.breakpoint} ${isRow ? '% row' : 'rpm column'}`}
-      onPress={onPress}
-      style={[styles.label, isRow ? { height: cellPitch.height } : { width: cellPitch.width }]}
+      aria-label={`Select ${breakpoint} ${isRow ? '% row' : 'rpm column'}`}
+      onPress={() => dispatch({ type: 'toggleLine', line })}
+      style={[styles.label, isRow ? styles.rowLabel : { width: columnPitch }]}
     >
-      <AxisText {...textProps} />
+      <AxisText axes={axes} line={line} breakpoint={breakpoint} />
     </Touchable>
   );
-}
+});
 
 export function AxisTitles() {
   return (
@@ -60,6 +62,7 @@ export function AxisTitles() {
 
 const styles = StyleSheet.create({
   label: { height: AXIS_SIZE, alignItems: 'center', justifyContent: 'center' },
+  rowLabel: { flex: 1 },
   text: { fontSize: 12 },
   titles: {
     flexShrink: 0,

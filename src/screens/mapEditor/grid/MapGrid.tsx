@@ -43,10 +43,11 @@ export const MapGrid = memo(function MapGrid({ width, height, viewport, dispatch
       <AxisLabel
         key={breakpoint}
         axes={axes}
-        line={{ indexKey, index }}
+        indexKey={indexKey}
+        index={index}
         breakpoint={breakpoint}
-        cellPitch={cellPitch}
-        onPress={() => dispatch({ type: 'toggleLine', line: { indexKey, index } })}
+        columnPitch={cellPitch.width}
+        dispatch={dispatch}
       />
     ));
 

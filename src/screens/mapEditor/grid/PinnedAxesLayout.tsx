@@ -40,7 +40,9 @@ export function PinnedAxesLayout(props: PinnedAxesLayoutProps) {
     <View testID="map-grid" style={[styles.container, size]}>
       <View style={{ width: axisWidth }}>
         {corner}
-        <FollowerScrollView offset={offsetY}>{rowLabels}</FollowerScrollView>
+        <FollowerScrollView offset={offsetY}>
+          <View style={{ height: tableHeight }}>{rowLabels}</View>
+        </FollowerScrollView>
       </View>
       <SnapScrollView viewport={viewport} indexKey="columnIndex" pitch={cellPitch.width}>
         {columnLabels}

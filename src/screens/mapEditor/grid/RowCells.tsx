@@ -1,13 +1,13 @@
 import { memo, use } from 'react';
 import { Text, View, type GestureResponderEvent } from 'react-native';
 import { containsCell } from '../../../domain/fuelMap/editing/cellWindow';
-import { getCell, isSameCell, type CellPosition } from '../../../domain/fuelMap/trimTable';
+import type { CellPosition } from '../../../domain/fuelMap/trimTable';
 import { useStore } from '../../../hooks/useStore';
 import { getElement } from '../../../utils/getElement';
-import type { CellStyles } from './cellStyles';
-import { GridContentContext, type CellAppearance } from './gridContent';
+import { getShadeStyle, type CellStyles } from './cellStyles';
+import { GridContentContext, type CellContent } from './gridContent';
 import type { GridViewport } from './gridViewport';
-import { useOffscreenContent } from './useOffscreenContent';
+import { useOffscreenCells } from './useOffscreenCells';
 
 /** Longer text, such as an AFR, would wrap in the narrowest cell at a large font scale. */
 const MAX_FULL_SIZE_LENGTH = 3;
@@ -15,25 +15,24 @@ const MAX_FULL_SIZE_LENGTH = 3;
 interface RowCellsProps {
   viewport: GridViewport;
   rowIndex: number;
+  columnPitch: number;
   styles: CellStyles;
   onPressCell: (event: GestureResponderEvent, position: CellPosition) => void;
 }
 
-interface CellProps extends RowCellsProps, CellAppearance {
+interface CellProps extends RowCellsProps {
   columnIndex: number;
-  isEdited: boolean;
-  isSelected: boolean;
-  isOutlier: boolean;
+  content: CellContent;
 }
 
-function describeCell({ viewport: { axes }, rowIndex, columnIndex, text, ...flags }: CellProps) {
+function describeCell({ viewport: { axes }, rowIndex, columnIndex, content }: CellProps) {
   const rpm = getElement(axes.rpmBreakpoints, columnIndex);
   const tpsPct = getElement(axes.tpsBreakpoints, rowIndex);
   return [
-    `${rpm} rpm, ${tpsPct} % throttle: ${text}`,
-    flags.isEdited && 'edited',
-    flags.isOutlier && 'far from its neighbours',
-    flags.isSelected && 'selected',
+    `${rpm} rpm, ${tpsPct} % throttle: ${content.text}`,
+    content.isEdited && 'edited',
+    content.isOutlier && 'far from its neighbours',
+    content.isSelected && 'selected',
   ]
     .filter(Boolean)
     .join(', ');
@@ -41,7 +40,8 @@ function describeCell({ viewport: { axes }, rowIndex, columnIndex, text, ...flag
 
 /** One `Text` is the cell's number, shade, outline and button. */
 const Cell = memo(function Cell(props: CellProps) {
-  const { rowIndex, columnIndex, text, shade, isSelected, isOutlier, styles, onPressCell } = props;
+  const { rowIndex, columnIndex, content, styles, onPressCell } = props;
+  const { text, shade, isLabel, isSelected, isOutlier } = content;
   return (
     <Text
       testID={`cell-${rowIndex}-${columnIndex}`}
@@ -53,11 +53,11 @@ const Cell = memo(function Cell(props: CellProps) {
       style={[
         styles.cell,
         text.length > MAX_FULL_SIZE_LENGTH && styles.longText,
-        props.isLabel && styles.label,
+        isLabel && styles.label,
         (isSelected || isOutlier) && styles.outlined,
         isOutlier && styles.outlier,
         isSelected && styles.selected,
-        { backgroundColor: shade },
+        getShadeStyle(shade),
       ]}
     >
       {text}
@@ -70,34 +70,30 @@ const Spacer = memo(function Spacer({ width }: { width: number }) {
   return <View style={{ width }} />;
 });
 
-export function RowCells({ columnPitch, ...props }: RowCellsProps & { columnPitch: number }) {
-  const { viewport, rowIndex } = props;
+const CellList = memo(function CellList({
+  cells,
+  ...props
+}: RowCellsProps & { cells: CellContent[] }) {
+  const { viewport, rowIndex, columnPitch } = props;
   const window = useStore(viewport.store, (state) => state.window);
-  const currentContent = use(GridContentContext);
-  const offscreenContent = useOffscreenContent(currentContent, rowIndex);
+  const offscreenCells = useOffscreenCells(cells, rowIndex);
 
-  function renderCell(_rpm: number, columnIndex: number) {
-    const position = { rowIndex, columnIndex };
-    const content = containsCell(window, position) ? currentContent : offscreenContent;
+  function renderCell(currentContent: CellContent, columnIndex: number) {
+    const isInView = containsCell(window, { rowIndex, columnIndex });
+    const content = isInView ? currentContent : offscreenCells?.[columnIndex];
     return (
-      content && (
-        <Cell
-          key={columnIndex}
-          {...props}
-          {...getCell(content.layer, position)}
-          columnIndex={columnIndex}
-          isEdited={getCell(content.editedFlags, position)}
-          isSelected={getCell(content.selection, position)}
-          isOutlier={content.outlierCells.some((outlierCell) => isSameCell(outlierCell, position))}
-        />
-      )
+      content && <Cell key={columnIndex} {...props} columnIndex={columnIndex} content={content} />
     );
   }
 
   return (
     <>
-      <Spacer width={offscreenContent ? 0 : window.columnIndex * columnPitch} />
-      {viewport.axes.rpmBreakpoints.map(renderCell)}
+      <Spacer width={offscreenCells ? 0 : window.columnIndex * columnPitch} />
+      {cells.map(renderCell)}
     </>
   );
+});
+
+export function RowCells(props: RowCellsProps) {
+  return <CellList {...props} cells={getElement(use(GridContentContext), props.rowIndex)} />;
 }

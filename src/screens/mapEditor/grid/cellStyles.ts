@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Size } from '../../../hooks/useLayoutSize';
@@ -8,6 +9,11 @@ import { CELL_MARGIN, CELL_RADIUS } from './gridMetrics';
 const BORDER_WIDTH = 2;
 /** The largest at which "+50" and "14.7" fit the narrowest cell. */
 const MAX_FONT_SCALE = 1.25;
+
+/** The shades are few, and an inline style would be resolved again for every cell. */
+export const getShadeStyle = memoize(
+  (backgroundColor: string) => StyleSheet.create({ shade: { backgroundColor } }).shade,
+);
 
 export type CellStyles = ReturnType<typeof useCellStyles>;
 

@@ -1,6 +1,4 @@
 import { createContext } from 'react';
-import type { CellSelection } from '../../../domain/fuelMap/editing/cellSelection';
-import type { CellPosition } from '../../../domain/fuelMap/trimTable';
 
 export interface CellAppearance {
   text: string;
@@ -13,18 +11,15 @@ export interface CellAppearance {
 /** One quantity for each cell. The grid and the overview do not know which quantity it is. */
 export type MapLayer = CellAppearance[][];
 
-/** All that the grid and the overview draw of a table. */
-export interface GridContent {
-  layer: MapLayer;
-  selection: CellSelection;
-  editedFlags: boolean[][];
-  outlierCells: CellPosition[];
+/** All that the grid and the overview draw of a cell. */
+export interface CellContent extends CellAppearance {
+  isEdited: boolean;
+  isSelected: boolean;
+  isOutlier: boolean;
 }
 
-/** Passes a change to the cells without rendering the scroll views and axes around them. */
-export const GridContentContext = createContext<GridContent>({
-  layer: [],
-  selection: [],
-  editedFlags: [],
-  outlierCells: [],
-});
+/**
+ * Passes a change to the cells without rendering the scroll views and axes around them. A row or a
+ * cell keeps its reference until its content changes.
+ */
+export const GridContentContext = createContext<CellContent[][]>([]);

@@ -1,4 +1,4 @@
-import { memo, use, useMemo } from 'react';
+import { memo, use, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CellOutline, LiveCellOutline } from '../../../components/fuelMap/CellOutline';
@@ -7,7 +7,7 @@ import { mapCells } from '../../../domain/fuelMap/trimTable';
 import { useLayoutSize, type Size } from '../../../hooks/useLayoutSize';
 import { useStore } from '../../../hooks/useStore';
 import { usePalette } from '../../../theme/paletteContext';
-import { GridContentContext } from '../grid/gridContent';
+import { GridContentContext, type CellContent } from '../grid/gridContent';
 import type { GridViewport } from '../grid/gridViewport';
 import { OverviewMarks } from './OverviewMarks';
 
@@ -19,14 +19,22 @@ function WindowOutline({ viewport }: { viewport: GridViewport }) {
   return <CellOutline testID="overview-window" cells={window} tone="text" />;
 }
 
-function LayerPicture({ viewport, size }: { viewport: GridViewport; size: Size }) {
+interface PictureProps {
+  viewport: GridViewport;
+  size: Size;
+}
+
+const ContentPicture = memo(function ContentPicture({
+  viewport,
+  size,
+  content,
+}: PictureProps & { content: CellContent[][] }) {
   const { axes } = viewport;
-  const { layer } = use(GridContentContext);
   const { card, raised } = usePalette();
   // The picture is on a card, where an unshaded cell would be invisible.
   const colors = useMemo(
-    () => mapCells(layer, ({ shade }) => (shade === card ? raised : shade)),
-    [layer, card, raised],
+    () => mapCells(content, ({ shade }) => (shade === card ? raised : shade)),
+    [content, card, raised],
   );
   const minPitch = Math.min(
     size.width / axes.rpmBreakpoints.length,
@@ -34,11 +42,16 @@ function LayerPicture({ viewport, size }: { viewport: GridViewport; size: Size }
   );
   return (
     <MapPicture colors={colors} {...size} gap={minPitch < MIN_WIDE_GAP_PITCH ? 1 : 2}>
-      <OverviewMarks />
+      <OverviewMarks content={content} />
       <WindowOutline viewport={viewport} />
       <LiveCellOutline testID="overview-live-cell" axes={axes} tone="live" />
     </MapPicture>
   );
+});
+
+/** Renders after the grid's cells, so that it does not delay their paint. */
+function DeferredPicture(props: PictureProps) {
+  return <ContentPicture {...props} content={useDeferredValue(use(GridContentContext))} />;
 }
 
 /** The whole map in the current layer. A tap or a drag centres the grid there. */
@@ -67,7 +80,7 @@ export const MapOverview = memo(function MapOverview({ viewport }: { viewport: G
         onLayout={handleLayout}
       >
         <View style={styles.picture}>
-          {size && <LayerPicture viewport={viewport} size={size} />}
+          {size && <DeferredPicture viewport={viewport} size={size} />}
         </View>
       </View>
     </GestureDetector>

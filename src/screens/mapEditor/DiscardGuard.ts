@@ -4,8 +4,11 @@ import { useServices } from '../../hooks/useServices';
 import { hasUnsavedEdits } from '../../services/fuelMap/mapDraftStore';
 import { formatCount } from '../../utils/format';
 
-/** Asks before the rider leaves unsaved edits, and deletes their stored copy on confirmation. */
-export function useDiscardGuard(unsavedCount: number): void {
+/**
+ * Asks before the rider leaves unsaved edits, and deletes their stored copy on confirmation. It is
+ * a component because activating a guard renders its caller a second time.
+ */
+export function DiscardGuard({ unsavedCount }: { unsavedCount: number }) {
   const { mapEditor } = useServices();
   const dialogs = useDialogs();
   useLeaveGuard(unsavedCount > 0, async () => {
@@ -17,4 +20,5 @@ export function useDiscardGuard(unsavedCount: number): void {
     if (shouldDiscard) mapEditor.discardStoredDraft().catch(dialogs.showError);
     return shouldDiscard;
   });
+  return null;
 }

@@ -17,7 +17,7 @@ test('a chosen table is previewed on the controller’s grid, saved and written'
 
   await expect(app.getElement('import-name')).toHaveValue('Dyno Track');
   await expect(app.getElement('import-source')).toContainText(/2000–8000 rpm.*left column/);
-  await expect(app.getText('does not reach below 2000 rpm or above 8000 rpm')).toBeVisible();
+  await expect(app.getText('Below 2000 rpm and above 8000 rpm, fuel added')).toBeVisible();
   await expect(app.getText(/Largest difference: 0\.\d points/)).toBeVisible();
   await app.getElement('import-name').fill('original');
   await expect(app.getText('A map already has this name.')).toBeVisible();

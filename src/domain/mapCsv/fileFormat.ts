@@ -21,6 +21,10 @@ const UNSUPPORTED_FORMATS = [
     message: `It is an XML or HTML file, which Mainjet does not read. ${COPY_ADVICE}`,
   },
   {
+    signature: /^\s*(\[\s*)?\{\s*"/,
+    message: `It is a JSON file, which Mainjet does not read. ${COPY_ADVICE}`,
+  },
+  {
     signature: /^%PDF|[\x00-\x08]/,
     message: `It is a binary file, not a table saved as text. ${COPY_ADVICE}`,
   },

@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { ReadOnlyGrid } from '../../components/fuelMap/ReadOnlyGrid';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { Screen } from '../../components/layout/Screen';
 import { SplitLayout } from '../../components/layout/SplitLayout';
@@ -11,7 +12,6 @@ import { CORRUPTED_TABLE_MESSAGE, UNREADABLE_TABLE_MESSAGE } from '../../constan
 import { useIsCorruptedTable } from '../../hooks/useMapHistory';
 import { useServices } from '../../hooks/useServices';
 import type { RouteProps } from '../../navigation/routes';
-import { ReadOnlyGrid } from './ReadOnlyGrid';
 import { TableDetailsCard } from './TableDetailsCard';
 
 /** A version of a map, or a table from the write log. */

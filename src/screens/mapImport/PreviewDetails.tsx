@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { Notice } from '../../components/feedback/Notice';
 import { HeatChart } from '../../components/fuelMap/HeatChart';
+import { ReadOnlyGrid } from '../../components/fuelMap/ReadOnlyGrid';
 import { Card } from '../../components/layout/Card';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { AppText } from '../../components/text/AppText';
 import type { ImportPreview } from '../../services/fuelMap/mapImporter';
 import { getFullScaleTrim } from '../../theme/heat';
-import { ReadOnlyGrid } from '../mapHistory/ReadOnlyGrid';
 import { describeResult, listNotices } from './previewMessages';
 import { SourceCard } from './SourceCard';
 

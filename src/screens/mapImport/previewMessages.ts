@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import max from 'lodash/max';
 import min from 'lodash/min';
 import round from 'lodash/round';
+import upperFirst from 'lodash/upperFirst';
 import type { NoticeProps } from '../../components/feedback/Notice';
 import {
   formatGridSize,
@@ -46,8 +47,8 @@ function describeUncoveredCells({ reading, table, conversion }: ImportPreview): 
   const gaps = [...listGaps('rpmBreakpoints', 'rpm'), ...listGaps('tpsBreakpoints', '% throttle')];
   return {
     tone: 'warning',
-    title: `The table does not reach ${gaps.join(' or ')}`,
-    detail: `There (${formatCount(conversion.uncoveredCellCount, 'cell')}), fuel added at the table’s edge carries on, and no fuel is removed.`,
+    title: `The table does not reach ${formatCount(conversion.uncoveredCellCount, 'cell')}`,
+    detail: `${upperFirst(gaps.join(' and '))}, fuel added at its edge carries on, and no fuel is removed.`,
   };
 }
 

@@ -22,8 +22,10 @@ export function useImportActions() {
       isMultiline: true,
       confirmLabel: 'Preview',
       parseText: acceptInput,
-      submit: (text) =>
-        Promise.resolve(navigation.navigate('MapImport', { source: createPastedSource(text) })),
+      submit(text) {
+        navigation.navigate('MapImport', { source: createPastedSource(text) });
+        return Promise.resolve();
+      },
     });
 
   return { importFile, promptForTable };

@@ -39,6 +39,8 @@ test.each([
     '\n,,,\n,TPS,,1500,,12000,\n\n,0,,0,,-3,\n , \n,12.5,,50,,5\n\n,100,,2.5,,7',
   ],
   ['notes below', `${CSV}\nTuned by,Ana,today\nFuel,98\n\n2027\n# checked`],
+  ['numbered notes', `${CSV}\n\n1,Baffle out\n2,New plugs`],
+  ['numbers on the right', ',1500,12000,,2027\n0,0,-3,,98\n12.5,50,5\n100,2.5,7'],
   ['a summary row', `${CSV}\nAverage,17.5,3`],
   [
     'notes on the right',

@@ -15,7 +15,10 @@ test.each([
   [',1000,2000\n0,#DIV/0!,1', 'Cell B2 is “#DIV/0!”. A trim'],
   [',1000,2000\n0,2 ms,1', 'Cell B2 is “2 ms”. A trim'],
   [',1000,2000\n0,,0', 'Cell B2 is empty. Enter its trim'],
-  [',1000,2000\n0,1,2\n50,3', 'Cell C3 is empty. A trim'],
+  [',1000,2000\n0,1,2\n50,3', 'Cell C3 is empty. Its row is shorter'],
+  [',1000,2000\n0,1,5,2,5', 'If the trims have decimal commas'],
+  [',0,40,,98\n1000,1,2,,21\n2000,1,2,,', 'Cell E3 is empty. Enter its trim'],
+  [',1000,2000,3000\n0,,6,\nWOT,,8,', 'Cell A3 is “WOT”'],
   [',1000,2000\n0,1,5,2', 'Cell D1 is empty. A row is longer than the top row'],
   [',1000,1000\n0,1,2', 'Cell C1 is “1000”. It follows 1000, but the RPM axis'],
   [',1000\n0,1\n50,2\n20,3', 'Cell A4 is “20”. It follows 50, but the throttle axis'],
@@ -80,6 +83,7 @@ test.each([
   ['10,10,10 10,10,10 10,10,10', ''],
   ['30,30,30 30,32,32 33,35,35', 'E85'],
   ['0,0.5,1 0,1,1.5 0,1,0.5', ''],
+  ['-3,-1,0 2,6,3 4,8,5', 'Ignition timing: stock'],
   ['-3,-1,0 2,6,3 4,8,5', 'Tuned to AFR 13.2 with new spark plugs'],
 ])('accepts %s as trims', (valuesText, title) => {
   expect(parseTables(createText(valuesText, title)).message).toBeUndefined();
@@ -92,6 +96,7 @@ test.each([
   ['UTF-16', Buffer.from('TPS\t1000', 'utf16le').swap16()],
   ['XML', Buffer.from('\uFEFF<?xml version="1.0"?>')],
   ['XML', Buffer.from('<table>\n<tr>')],
+  ['JSON', Buffer.from('{\n  "cells": []')],
   ['binary', Buffer.from('%PDF-1.7')],
   ['binary', Buffer.from([0x3d, 0xb8, 0, 0, 1])],
 ])('names a %s file', (formatName, bytes) => {

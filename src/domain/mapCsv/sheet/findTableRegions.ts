@@ -46,10 +46,10 @@ function measureRegion(candidate: HeaderCandidate, regions: TableRegion[]): Tabl
 
   const countValues = ({ fields }: SheetRow) =>
     valueColumnIndices.filter((index) => isValue(fields[index])).length;
-  const cornerValueCount = Number(isValue(headerRow.fields[axisColumnIndex]));
+  const headerValueCount = countValues(headerRow) + Number(axisColumnIndex === startIndex);
   // A title can hold a number, such as a year.
   const isTable =
-    cornerValueCount + countValues(headerRow) > valueColumnIndices.length / 2 &&
+    headerValueCount >= Math.min(2, valueColumnIndices.length) &&
     bodyRows.some((row) => countValues(row) > 0);
   return isTable ? { headerRow, bodyRows, axisColumnIndex, valueColumnIndices } : null;
 }

@@ -9,9 +9,7 @@ import { MAX_SOURCE_BREAKPOINT_COUNT } from './tableRegion';
 const CORNER_LABEL_PATTERN = /^\D*(rpm|tps|throttle)/i;
 /** Without "min" and "max", which can also name the ends of the throttle axis. */
 const SUMMARY_LABEL_PATTERN = /^(total|sum|average|avg|mean)\b/i;
-
-/** What lies directly above a row. */
-type PrecedingKind = 'body' | 'empty' | 'note';
+const INVALID_BREAKPOINT_PATTERN = /^(\d|(wot|idle|closed|full|min|max)\b)/i;
 
 const exceedsTrimRange = (text: string) =>
   parseQuantity(removeThousandsSeparator(text)).value > TRIM_RULE.max;
@@ -27,30 +25,32 @@ export function listBodyRows(
   const headerFields = sliceFields(headerRow);
   const columnCount = headerFields.slice(1).filter(Boolean).length;
 
-  function classifyRow(row: SheetRow, precedingKind: PrecedingKind) {
+  function classifyRow(row: SheetRow, isAfterGap: boolean, isAfterNote: boolean) {
     const [axisText = '', ...texts] = sliceFields(row);
     const values = texts.filter(isValue);
     const isDense = values.length > columnCount / 2;
     if (isEqual([axisText, ...texts], headerFields)) return 'header';
     if (isValue(axisText)) {
-      const isBody = { body: true, empty: texts.some(Boolean), note: isDense }[precedingKind];
-      return isBody ? 'body' : 'note';
+      // An empty row ends a table before numbered notes, and with a title, before a narrower list.
+      const isFilled = values.length > 0 || texts.filter(Boolean).length > columnCount / 2;
+      return !isAfterGap || (isAfterNote ? isDense : isFilled) ? 'body' : 'note';
     }
     const hasBreakpoints = CORNER_LABEL_PATTERN.test(axisText) || values.some(exceedsTrimRange);
     if (hasBreakpoints && values.length >= Math.min(2, columnCount)) return 'header';
     if (SUMMARY_LABEL_PATTERN.test(axisText)) return 'note';
-    return isDense || (values.length > 0 && /^\d/.test(axisText)) ? 'body' : 'note';
+    return isDense || (values.length > 0 && INVALID_BREAKPOINT_PATTERN.test(axisText))
+      ? 'body'
+      : 'note';
   }
 
   const bodyRows: SheetRow[] = [];
-  let isAfterNote = false;
+  let noteCount = 0;
   for (const row of followingRows) {
-    const isAdjacent = row.rowIndex === (bodyRows.at(-1) ?? headerRow).rowIndex + 1;
-    const separatorKind: PrecedingKind = isAfterNote ? 'note' : 'empty';
-    const kind = classifyRow(row, isAdjacent ? 'body' : separatorKind);
+    const isAfterGap = row.rowIndex > (bodyRows.at(-1) ?? headerRow).rowIndex + noteCount + 1;
+    const kind = classifyRow(row, isAfterGap, noteCount > 0 && bodyRows.length > 0);
     if (kind === 'header') break;
     if (kind === 'body') bodyRows.push(row);
-    isAfterNote = kind === 'note' && bodyRows.length > 0;
+    noteCount = kind === 'note' ? noteCount + 1 : 0;
   }
   return bodyRows;
 }
@@ -66,7 +66,7 @@ export function listValueColumns(
   const columnIndices: number[] = [];
 
   function continuesTable(heading: string, valueCount: number, isAdjacent: boolean) {
-    if (isValue(heading)) return isAdjacent || valueCount > 0;
+    if (isValue(heading)) return isAdjacent || valueCount >= bodyRows.length / 2;
     const startsNextTable = columnIndices.length > 0 && CORNER_LABEL_PATTERN.test(heading);
     if (!isAdjacent || startsNextTable || SUMMARY_LABEL_PATTERN.test(heading)) return false;
     // A column of notes can hold a number.

@@ -3,83 +3,102 @@ import unzip from 'lodash/unzip';
 import { getElement } from '../../../utils/getElement';
 import { TRIM_RULE } from '../../fuelMap/trimTable';
 
-const TRIM_LABEL_PATTERN = /trim|correction|change|adjust|offset/i;
-const MIXTURE_LABEL_PATTERN = /afr|a\/f|air.fuel|lambda|λ|target/i;
-const VE_LABEL_PATTERN = /\bVE\b|\bveTable|[Vv]olumetric/;
-const PULSE_LABEL_PATTERN = /pulse|\bpw\b|\b(ms|msec)\b|inj\w* (time|duration)/i;
-const IGNITION_LABEL_PATTERN = /^(ignition|timing)\b|(ignition|spark) (map|table|timing|adv)|btdc/i;
+const LABEL_PATTERNS = {
+  trim: /trim|correction|change|adjust|offset/i,
+  fuel: /fuel/i,
+  mixture: /afr|a\/f|air.fuel|lambda|λ|target/i,
+  ve: /\bVE\b|\bveTable|[Vv]olumetric/,
+  pulseWidth: /pulse|\b(pw|ms|msec)\b|inj\w* (time|duration)/i,
+  ignition: /^(ignition|timing)$|^(ignition|spark) (map|table|timing|adv|trim|corr)[^:,]*$|btdc/im,
+};
+
+type Range = [min: number, max: number];
+
+const RANGES = {
+  afr: [9, 23],
+  meanAfr: [11, 16.5],
+  lambda: [0.6, 1.45],
+  multiplier: [0.5, 2],
+  percentMultiplier: [70, 150],
+  fraction: [-0.5, 0.5],
+  nonNegative: [0, Infinity],
+} satisfies Record<string, Range>;
 
 /** Fewer values than this form a pattern by chance. */
 const MIN_PATTERN_LENGTH = 3;
+/** Up to this share of values above the trim range are typing errors, and are named by address. */
+const MAX_ERROR_FRACTION = 0.2;
 
 interface TableValues {
   /** Null for an empty cell. */
   rows: (number | null)[][];
-  /** The title and the corner. */
+  /** The title and the corner, each on a line. */
   label: string;
   hasPlusSign: boolean;
   hasPercentSign: boolean;
 }
 
-const areWithin = (values: number[], min: number, max: number) =>
+const areWithin = (values: number[], [min, max]: Range) =>
   values.every((value) => value >= min && value <= max);
 
 const resemblesAfr = (values: number[]) =>
-  areWithin(values, 9, 23) && areWithin([mean(values)], 11, 16.5);
+  areWithin(values, RANGES.afr) && areWithin([mean(values)], RANGES.meanAfr);
 
 /** Injection time at least doubles from closed to open throttle, and never falls on the way. */
 function resemblesPulseCurve(line: (number | null)[]): boolean {
   const values = line.filter((value) => value !== null);
-  if (values.length < MIN_PATTERN_LENGTH) return false;
+  if (values.length < MIN_PATTERN_LENGTH || values.includes(0)) return false;
   const steps = values.slice(1).map((value, index) => value - getElement(values, index));
-  const isMonotonic = areWithin(steps, 0, Infinity) || areWithin(steps, -Infinity, 0);
+  const isMonotonic = steps.every((step) => step >= 0) || steps.every((step) => step <= 0);
   return isMonotonic && Math.max(...values) >= 2 * Math.min(...values);
+}
+
+/** Decimals in these ranges are not trims, whatever the table's title. */
+function identifyDecimals(values: number[]): string | null {
+  // A table of logged readings has 0 where there was none.
+  const readings = values.filter((value) => value !== 0);
+  if (!values.includes(0) || new Set(readings).size >= MIN_PATTERN_LENGTH) {
+    if (resemblesAfr(readings)) return 'air-fuel ratios';
+    if (areWithin(readings, RANGES.lambda)) return 'lambda values or multipliers';
+  }
+  if (areWithin(values, RANGES.multiplier)) return 'multipliers';
+  return areWithin(values, RANGES.fraction) ? 'fractions' : null;
+}
+
+/** Patterns that trims can have too, and so a title that says "trim" overrules. */
+function identifyAmbiguousValues(values: number[], table: TableValues): string | null {
+  const { rows, label, hasPercentSign } = table;
+  const isLabelledAsTrim = LABEL_PATTERNS.trim.test(label) && !LABEL_PATTERNS.mixture.test(label);
+  if (isLabelledAsTrim || !areWithin(values, RANGES.nonNegative)) return null;
+  if (LABEL_PATTERNS.ve.test(label)) return 'a VE table';
+  if (hasPercentSign) return null;
+  if (LABEL_PATTERNS.pulseWidth.test(label)) return 'injector pulse widths';
+  if (resemblesAfr(values)) return 'air-fuel ratios';
+  if (values.every(Number.isInteger)) {
+    const isUnity = values.length >= MIN_PATTERN_LENGTH && values.every((value) => value === 1);
+    return isUnity ? 'lambda values or multipliers' : null;
+  }
+  const hasPulseCurves = [rows, unzip(rows)].some((lines) => lines.every(resemblesPulseCurve));
+  return hasPulseCurves ? 'injector pulse widths' : null;
 }
 
 /** Names, for the rider, what a table holds if that is evidently or probably not trims. */
 export function identifyOtherQuantity(table: TableValues): string | null {
   const { rows, label, hasPlusSign, hasPercentSign } = table;
+  if (LABEL_PATTERNS.ignition.test(label) && !LABEL_PATTERNS.fuel.test(label)) {
+    return 'ignition timing';
+  }
   const values = rows.flat().filter((value) => value !== null);
-  const arePositive = values.every((value) => value > 0);
-  const hasDecimals = !values.every(Number.isInteger);
   const largeCount = values.filter((value) => value > TRIM_RULE.max).length;
-
-  if (IGNITION_LABEL_PATTERN.test(label)) return 'ignition timing';
-  if (largeCount > Math.max(1, values.length / 5) && areWithin(values, 0, Infinity)) {
-    return areWithin(values, 70, 150) && !VE_LABEL_PATTERN.test(label)
+  const maxErrorCount = Math.max(1, values.length * MAX_ERROR_FRACTION);
+  if (largeCount > maxErrorCount && areWithin(values, RANGES.nonNegative)) {
+    return areWithin(values, RANGES.percentMultiplier)
       ? 'multipliers around 100, or a VE table'
       : 'a VE or base fuel table';
   }
   if (hasPlusSign) return null;
-
-  if (hasDecimals && !hasPercentSign) {
-    // A table of logged readings has 0 where there was none.
-    const readings = values.filter((value) => value !== 0);
-    const isConclusive = arePositive || new Set(readings).size >= MIN_PATTERN_LENGTH;
-    if (isConclusive && resemblesAfr(readings)) return 'air-fuel ratios';
-    if (isConclusive && areWithin(readings, 0.6, 1.45)) return 'lambda values or multipliers';
-    if (arePositive && areWithin(values, 0.5, 2)) return 'multipliers';
-    if (areWithin(values, -0.5, 0.5)) return 'fractions';
-  }
-
-  // The remaining patterns are possible as trims, so a label decides.
-  if (TRIM_LABEL_PATTERN.test(label) && !MIXTURE_LABEL_PATTERN.test(label)) return null;
-  if (!areWithin(values, 0, Infinity)) return null;
-  if (VE_LABEL_PATTERN.test(label)) return 'a VE table';
-  if (hasPercentSign) return null;
-  if (PULSE_LABEL_PATTERN.test(label)) return 'injector pulse widths';
-  if (resemblesAfr(values)) return 'air-fuel ratios';
-  if (values.length >= MIN_PATTERN_LENGTH && areWithin(values, 1, 1)) {
-    return 'lambda values or multipliers';
-  }
-  if (
-    areWithin(values, 15, Infinity) &&
-    !areWithin(values, 0, 40) &&
-    new Set(values).size >= MIN_PATTERN_LENGTH
-  ) {
-    return 'a VE or base fuel table';
-  }
-  const hasPulseCurves = () =>
-    [rows, unzip(rows)].some((lines) => lines.every(resemblesPulseCurve));
-  return arePositive && hasDecimals && hasPulseCurves() ? 'injector pulse widths' : null;
+  const hasPlainDecimals = !hasPercentSign && !values.every(Number.isInteger);
+  return (
+    (hasPlainDecimals ? identifyDecimals(values) : null) ?? identifyAmbiguousValues(values, table)
+  );
 }

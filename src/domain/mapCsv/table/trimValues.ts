@@ -1,6 +1,7 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import { formatCount } from '../../../utils/format';
+import { getElement } from '../../../utils/getElement';
 import { mapCells, TRIM_RULE } from '../../fuelMap/trimTable';
 import { acceptInput, rejectInput, type InputResult } from '../../input/inputResult';
 import { parseQuantity } from '../sheet/cellNumbers';
@@ -17,6 +18,9 @@ function parseTrim({ text, isMissing }: SheetCell): number | null {
   return unit === 'none' || unit === 'percent' ? value : NaN;
 }
 
+const hasDetachedColumn = ([row = []]: SheetCell[][]) =>
+  row.some(({ columnIndex }, index) => columnIndex !== getElement(row, 0).columnIndex + index);
+
 export function readTrims(
   cellRows: SheetCell[][],
   { title, corner, mapName }: TableLabels,
@@ -24,11 +28,14 @@ export function readTrims(
   const rows = mapCells(cellRows, parseTrim);
   const [cells, values] = [cellRows.flat(), rows.flat()];
   const unreadableCell = cells[values.findIndex(Number.isNaN)];
-  if (unreadableCell) return rejectInput(`${describeCell(unreadableCell)} ${TRIM_MESSAGE}`);
+  if (unreadableCell) {
+    const cause = unreadableCell.isMissing ? 'Its row is shorter than the top row.' : TRIM_MESSAGE;
+    return rejectInput(`${describeCell(unreadableCell)} ${cause}`);
+  }
 
   const otherQuantity = identifyOtherQuantity({
     rows,
-    label: mapName === null ? `${title} ${corner}` : 'trim',
+    label: mapName === null ? `${title}\n${corner}` : 'trim',
     hasPlusSign: cells.some(({ text }) => text.startsWith('+')),
     hasPercentSign: cells.some(({ text }) => text.endsWith('%')),
   });
@@ -43,8 +50,8 @@ export function readTrims(
 
   const emptyCells = cells.filter(({ text }) => text === '');
   const [emptyCell] = emptyCells;
-  // In a table that writes its zeros, an empty cell means something else.
-  if (emptyCell && values.includes(0)) {
+  // Where zeros are written, empty means something else. A detached column may be a note.
+  if (emptyCell && (values.includes(0) || hasDetachedColumn(cellRows))) {
     return rejectInput(`${describeCell(emptyCell)} Enter its trim, or 0 for no change.`);
   }
   return acceptInput({

@@ -16,7 +16,7 @@ export class GridSizeError extends UnwritableMapError {
     const mapSize = formatGridSize(source.table);
     super(`grid size is ${mapSize}, expected ${controllerSize}`, {
       title: 'The grid size does not match',
-      detail: `This map is ${mapSize} and the controller’s is ${controllerSize}. A converted copy can be written.`,
+      detail: `This map is ${mapSize}, the controller’s ${controllerSize}.`,
     });
     this.source = source;
   }

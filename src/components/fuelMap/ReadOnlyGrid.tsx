@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/text/AppText';
+import { AppText } from '../text/AppText';
 import type { TrimTable } from '../../domain/fuelMap/trimTable';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { getTrimColorScale } from '../../theme/heat';

@@ -3,7 +3,7 @@ import { getPlaceholderSerial, type Device } from '../../domain/ecu/device';
 import type { EntityName, QueryRunner } from '../database';
 import { controllerMaps, devices, fuelMaps, rowTargets, sessions, writeLog } from '../schema';
 
-/** The tables in which a migration can have left a placeholder serial. */
+/** The tables whose rows with a placeholder serial no connection would recreate. */
 const PLACEHOLDER_TABLES = { devices, controllerMaps, fuelMaps, rowTargets, sessions, writeLog };
 
 export function createDeviceRepository({ read, write }: QueryRunner) {
@@ -38,7 +38,7 @@ export function createDeviceRepository({ read, write }: QueryRunner) {
     /** Gives `serial` to the rows that were stored under the BLE id `deviceId` alone. */
     async replacePlaceholderSerial(deviceId: string, serial: string) {
       const placeholder = getPlaceholderSerial(deviceId);
-      if (!(await find(placeholder))) return;
+      if (serial === placeholder || !(await find(placeholder))) return;
       for (const [entityName, table] of Object.entries(PLACEHOLDER_TABLES)) {
         await write(entityName as EntityName, async (orm) => {
           await orm.run(

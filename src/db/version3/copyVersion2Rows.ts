@@ -16,6 +16,8 @@ const RECREATE_FORGOTTEN_DEVICES = `
   WHERE device_id NOT IN (SELECT id FROM old_devices)
   GROUP BY device_id`;
 
+const REPLACE_EMPTY_SERIALS = `UPDATE old_devices SET serial = ? || id WHERE trim(serial) = ''`;
+
 /** If a serial has several BLE ids, OR IGNORE keeps the rows of the one that connected last. */
 const COPY_PLAIN_ROWS = `
   INSERT OR IGNORE INTO devices (serial, id, name, firmware_version, last_connected_at, tps_calibrated)
@@ -53,6 +55,7 @@ const DROP_OLD_TABLES = `
 export async function copyVersion2Rows(connection: SqlConnection): Promise<void> {
   const { runScript, runStatement } = connection;
   await runStatement(RECREATE_FORGOTTEN_DEVICES, [getPlaceholderSerial('')]);
+  await runStatement(REPLACE_EMPTY_SERIALS, [getPlaceholderSerial('')]);
   await runScript(COPY_PLAIN_ROWS);
 
   const data = await extractTrimTables(connection);

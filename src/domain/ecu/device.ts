@@ -22,5 +22,9 @@ export interface Device {
   tpsCalibrated: boolean;
 }
 
-/** Identifies a controller of which only the BLE id is stored, until it connects again. */
+/** Identifies a controller by its BLE id, until it connects and reports a serial. */
 export const getPlaceholderSerial = (deviceId: string) => `unknown:${deviceId}`;
+
+/** All controllers with an empty serial would otherwise share one write log. */
+export const resolveSerial = (info: ControllerInfo, deviceId: string) =>
+  info.serial.trim() === '' ? getPlaceholderSerial(deviceId) : info.serial;

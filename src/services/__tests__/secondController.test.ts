@@ -1,7 +1,13 @@
 import { CONTROLLER_DEVICE_ID } from '../../../dev/simulator/options';
+import { startWizard } from '../../../test/support/calibrationWizard';
 import { createPickedFile } from '../../../test/support/fakePhone';
 import { NEW_IMAGE } from '../../../test/support/firmwareApp';
-import { SECOND_DEVICE_ID, startTwoControllerApp } from '../../../test/support/twoControllerApp';
+import { EDITED_TABLE } from '../../../test/support/mapWrites';
+import {
+  SECOND_DEVICE_ID,
+  SECOND_SERIAL,
+  startTwoControllerApp,
+} from '../../../test/support/twoControllerApp';
 
 /** Connected to the first controller, until `commandName` arrives there. */
 async function startSwitchingApp(commandName?: string) {
@@ -66,4 +72,28 @@ test('Retry does not continue the firmware job of one controller on another', as
 
   expectOnlyReads(app);
   expect(firmwareUpdater.store.getState().job).toBeNull();
+});
+
+test('the captures of one controller are discarded when its BLE id reports another serial', async () => {
+  const app = await startWizard();
+  await app.advanceToStep('review');
+
+  app.simulator.dropLink();
+  app.simulator.setOptions({ serial: SECOND_SERIAL });
+  await app.waitUntilLive();
+
+  expect(app.getStep()).toEqual({ name: 'closed' });
+});
+
+test('a controller without a serial is not offered the map of another', async () => {
+  const app = await startTwoControllerApp({ serial: '' });
+  app.simulators[SECOND_DEVICE_ID].setOptions({ serial: '', trimTable: EDITED_TABLE });
+  const { controllerChecks, preferences, mapLibrary } = app.services;
+
+  for (const deviceId of [CONTROLLER_DEVICE_ID, SECOND_DEVICE_ID, CONTROLLER_DEVICE_ID]) {
+    await app.connectDevice(deviceId);
+    expect(await controllerChecks.list(preferences.store.getState().linkedSerial)).toEqual([]);
+  }
+
+  expect(await mapLibrary.list()).toMatchObject([{ isOriginal: true }, { isOriginal: true }]);
 });

@@ -1,3 +1,4 @@
+import { resolveSerial } from '../../domain/ecu/device';
 import { sleep } from '../../platform/clock';
 import {
   isPairingFailure,
@@ -99,10 +100,11 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
 
     monitorTelemetry(deviceId, signal);
     shouldRefreshGatt = false;
-    const controller = { ...info, deviceId, connectionNumber: ++connectionCount };
+    const serial = resolveSerial(info, deviceId);
+    const controller = { ...info, serial, deviceId, connectionNumber: ++connectionCount };
     setState({ status: 'connected', deviceId, controller });
     await Promise.all([
-      preferences.linkDevice(deviceId, info.serial),
+      preferences.linkDevice(deviceId, serial),
       saveController(dependencies, controller),
     ]).catch(backgroundErrors.emit);
   }
@@ -204,7 +206,7 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
       if (!current || current.connectionNumber !== previous?.connectionNumber) {
         throw new TransportError('disconnected');
       }
-      const controller = { ...current, ...info };
+      const controller = { ...current, ...info, serial: current.serial };
       store.setState({ controller });
       await saveController(dependencies, controller).catch(backgroundErrors.emit);
       return controller;

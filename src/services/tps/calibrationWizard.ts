@@ -31,7 +31,7 @@ export function createCalibrationWizard(
   services: EcuServices,
   sampler: ThrottleSampler,
 ): CalibrationWizard {
-  const { guards, operationLock, connection, phone, onDispose } = services;
+  const { guards, operationLock, preferences, phone, onDispose } = services;
   const store = createCalibrationWizardStore();
   const writer = createSettingWriter(services, 'calibration');
 
@@ -76,8 +76,8 @@ export function createCalibrationWizard(
     }),
   );
   onDispose(
-    connection.store.subscribe(({ deviceId }, previousState) => {
-      if (deviceId !== previousState.deviceId) restart();
+    preferences.store.subscribe(({ linkedSerial }, previousState) => {
+      if (linkedSerial !== previousState.linkedSerial) restart();
     }),
   );
 
@@ -105,10 +105,10 @@ export function createCalibrationWizard(
       assertNotPaused();
       const { step } = store.getState();
       if (step.name !== 'review') return;
-      const { deviceId } = connection.store.getState();
+      const { linkedSerial } = preferences.store.getState();
       await writer.write(step.range);
-      // During the write, a change of device could not discard the captures.
-      if (connection.store.getState().deviceId !== deviceId) restart();
+      // During the write, a change of controller could not discard the captures.
+      if (preferences.store.getState().linkedSerial !== linkedSerial) restart();
     },
     goBack() {
       const { step } = store.getState();

@@ -212,7 +212,7 @@ test('discards the captures when the controller is no longer the linked one', as
   const app = await startWizard();
   await app.advanceToStep('review');
 
-  app.services.connection.disconnect();
+  await app.services.settings.forgetDevice();
 
   expect(app.getStep()).toEqual({ name: 'closed' });
 });

@@ -1,19 +1,18 @@
 import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
-import type { SqlValue } from '../../platform/sqlConnection';
-import type { Version2Controller, Version2Data, Version2Map } from './version2Data';
-
-/** Keys are column names in camel case. */
-type Row = Record<string, SqlValue>;
-
-interface OwnedMap extends Version2Map {
-  serial: string | null;
-}
+import { MAX_MAP_NAME_LENGTH, ORIGINAL_MAP_NAME } from '../../domain/fuelMap/fuelMap';
+import { createUniqueName } from '../../domain/input/nameInput';
+import { planLogRows } from './planLogRows';
+import {
+  isUnverifiedBackup,
+  type OwnedMap,
+  type Row,
+  type Version2Data,
+  type Version2Map,
+} from './version2Data';
 
 /** The name of an automatic copy that the rider has not renamed. */
 const BACKUP_NAME_PATTERN = /^(Backup|Unverified backup|Restored) \d+ \w+, \d\d:\d\d( \(\d+\))?$/;
-
-const isUnverifiedBackup = ({ name }: Version2Map) => name.startsWith('Unverified backup');
 
 const isBackup = ({ source, name, serial }: OwnedMap) =>
   source === 'ecu' && serial !== null && BACKUP_NAME_PATTERN.test(name);
@@ -30,12 +29,17 @@ function assignSerial({ controllers, sessions }: Version2Data, map: Version2Map)
   return { ...map, serial: serials.length === 1 ? (serials[0] ?? null) : null };
 }
 
-/** True if no map that may be from the same controller was read before `map`. */
+/** True if no map that may be from the same controller was read or written before `map`. */
 function isFirstRead(map: OwnedMap, maps: OwnedMap[]) {
-  const firstRead = maps.find(
-    ({ source, serial }) => source === 'ecu' && (serial ?? map.serial) === map.serial,
+  const candidates = maps.filter(({ serial }) => (serial ?? map.serial) === map.serial);
+  return (
+    map.serial !== null &&
+    !isUnverifiedBackup(map) &&
+    candidates.find(({ source }) => source === 'ecu') === map &&
+    candidates.every(
+      ({ lastWrittenAt }) => lastWrittenAt === null || lastWrittenAt >= map.createdAt,
+    )
   );
-  return firstRead === map && map.serial !== null && !isUnverifiedBackup(map);
 }
 
 /** If the map was edited after its last write and that table survives, it becomes version 1. */
@@ -54,82 +58,33 @@ function planVersions(map: OwnedMap, storedHashes: Set<string | null>): Row[] {
   }));
 }
 
-function createEntry(serial: string | null, createdAt: string, hash: string | null, fields: Row) {
-  const values = { valueAfter: hash, valueReadBack: hash };
-  return { serial, createdAt, subject: 'map', outcome: 'verified', ...values, ...fields };
-}
-
-/** The entries from which the previous map and the unverified mark derive. */
-function planStatusEntries(
-  { serial, lastConnectedAt, hasUnverifiedWrite, lastReadHash, previousHash }: Version2Controller,
-  originals: OwnedMap[],
-  getUnverifiedFields: (hash: string | null) => Row,
-): Row[] {
-  const createStatusEntry = (origin: string, hash: string | null, fields?: Row) => {
-    const id = [serial, lastConnectedAt, origin, hash].join(':');
-    return createEntry(serial, lastConnectedAt, hash, { id, origin, ...fields });
-  };
-  const readEntries = previousHash === null ? [] : [createStatusEntry('read', previousHash)];
-  if (previousHash === null && !hasUnverifiedWrite) {
-    const original = originals.find((map) => map.serial === serial);
-    if (lastReadHash === null || lastReadHash === original?.tableHash) return [];
-    // Only a controller with no `read` entry gets an Original at its next connection.
-    return [createStatusEntry(original ? 'read' : 'backup', lastReadHash)];
-  }
-  const unverifiedFields = hasUnverifiedWrite ? getUnverifiedFields(lastReadHash) : {};
-  return [
-    ...readEntries,
-    createStatusEntry('write', lastReadHash, { valueBefore: previousHash, ...unverifiedFields }),
-  ];
-}
-
 /** The rows that replace the maps of format version 2, by table name. */
 export function planMapRows(data: Version2Data): Record<string, Row[]> {
   const { controllers, sessions } = data;
   const maps = data.maps.map((map) => assignSerial(data, map));
   const originals = maps.filter((map) => isFirstRead(map, maps));
   const libraryMaps = maps.filter((map) => !isBackup(map) || originals.includes(map));
-  const previousHashes = controllers.map(({ previousHash }) => previousHash);
   const storedHashes = new Set([
     ...[...maps, ...sessions].map(({ tableHash }) => tableHash),
-    ...controllers.map(({ lastReadHash }) => lastReadHash),
-    ...previousHashes,
+    ...controllers.flatMap(({ lastReadHash, previousHash }) => [lastReadHash, previousHash]),
   ]);
-  const intendedHashes = new Set([
-    ...maps.filter((map) => !isUnverifiedBackup(map)).map(({ tableHash }) => tableHash),
-    ...previousHashes,
-  ]);
+  const usedNames = maps.map(({ name }) => name);
 
-  /** Version 2 did not store the table that was sent. A table that no map equals is corrupted. */
-  function getUnverifiedFields(hashReadBack: string | null): Row {
-    if (hashReadBack === null) return { outcome: 'pending' };
-    const outcome = intendedHashes.has(hashReadBack) ? 'unconfirmed' : 'corrupted';
-    return { valueAfter: null, outcome };
+  function allocateOriginalName() {
+    const name = createUniqueName(ORIGINAL_MAP_NAME, '', usedNames, MAX_MAP_NAME_LENGTH);
+    usedNames.push(name);
+    return name;
   }
 
   return {
     fuel_maps: libraryMaps.map((map) => ({
       ...omit(map, 'tableHash'),
+      name: isBackup(map) ? allocateOriginalName() : map.name,
       isOriginal: Number(originals.includes(map)),
       versionNumber: planVersions(map, storedHashes).length,
     })),
     map_versions: libraryMaps.flatMap((map) => planVersions(map, storedHashes)),
     controller_maps: controllers.map(({ serial, lastReadHash }) => ({ serial, lastReadHash })),
-    write_log: [
-      ...maps
-        .filter(({ source, serial }) => source === 'ecu' && serial !== null)
-        .map((map) =>
-          createEntry(map.serial, map.createdAt, map.tableHash, {
-            id: map.id,
-            // A first `read` entry prevents a second Original at the next connection.
-            origin: originals.includes(map) ? 'read' : 'backup',
-            mapName: map.name,
-            ...(isUnverifiedBackup(map) && getUnverifiedFields(map.tableHash)),
-          }),
-        ),
-      ...[...controllers]
-        .reverse()
-        .flatMap((row) => planStatusEntries(row, originals, getUnverifiedFields)),
-    ],
+    write_log: planLogRows({ maps, originals, controllers, storedHashes }),
   };
 }

@@ -19,6 +19,15 @@ export interface Version2Map {
   tableHash: string;
 }
 
+export interface OwnedMap extends Version2Map {
+  serial: string | null;
+}
+
+/** A row of format version 3. Keys are column names in camel case. */
+export type Row = Record<string, SqlValue>;
+
+export const isUnverifiedBackup = ({ name }: Version2Map) => name.startsWith('Unverified backup');
+
 export interface Version2Controller {
   serial: string;
   lastConnectedAt: string;
@@ -41,14 +50,35 @@ export interface Version2Data {
   sessions: Version2Session[];
 }
 
+const DAMAGED_PREFIX = 'damaged:';
+
+const discardIfDamaged = (hash: string | null) => (hash?.startsWith(DAMAGED_PREFIX) ? null : hash);
+
 /** A damaged value is kept under a key that is not its hash, so that it reads as damaged. */
 function convertTable(objectJson: string): [hash: string, json: string] {
   const table = attempt(() => JSON.parse(objectJson) as TrimTable);
   if (table instanceof Error || findTrimTableViolation(table)) {
-    return [`damaged:${hashSerializedTable(objectJson)}`, objectJson];
+    return [DAMAGED_PREFIX + hashSerializedTable(objectJson), objectJson];
   }
   const json = serializeTrimTable(table);
   return [hashSerializedTable(json), json];
+}
+
+/** A damaged copy of a controller's table must not count as a change at its next connection. */
+function repairReadTables({ maps, controllers, sessions }: Version2Data): Version2Data {
+  return {
+    sessions,
+    // An `ecu` map was immutable, so any intact table with its `ecuHash` repairs it.
+    maps: maps.map((map) =>
+      map.source === 'ecu' && map.ecuHash !== null
+        ? { ...map, tableHash: discardIfDamaged(map.tableHash) ?? map.ecuHash }
+        : map,
+    ),
+    controllers: controllers.map((row) => ({
+      ...row,
+      lastReadHash: discardIfDamaged(row.lastReadHash),
+    })),
+  };
 }
 
 /** Moves every trim table of format version 2 into `trim_tables`, and returns the rows that had one. */
@@ -61,7 +91,7 @@ export async function extractTrimTables({ runStatement }: SqlConnection): Promis
   }
 
   /** Both records map a field name to an SQL expression. A table field receives the table's hash. */
-  async function selectRows<Row>(
+  async function selectRows<Result>(
     fields: Record<string, string>,
     tableFields: Record<string, string>,
     fromClause: string,
@@ -74,10 +104,10 @@ export async function extractTrimTables({ runStatement }: SqlConnection): Promis
     for (const row of rows) {
       for (const name of Object.keys(tableFields)) row[name] = await storeTable(row[name]);
     }
-    return rows as Row[];
+    return rows as Result[];
   }
 
-  return {
+  return repairReadTables({
     maps: await selectRows(
       {
         id: 'id',
@@ -108,5 +138,5 @@ export async function extractTrimTables({ runStatement }: SqlConnection): Promis
       { tableHash: 'trim_table' },
       'FROM old_sessions JOIN old_devices ON old_devices.id = device_id',
     ),
-  };
+  });
 }

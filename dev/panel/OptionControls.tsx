@@ -49,6 +49,7 @@ const SWITCHES = [
   ['isStreaming', 'Sends telemetry'],
   ['isResponding', 'Replies to commands'],
   ['shouldCorruptWrites', 'Corrupts writes'],
+  ['shouldKeepReplyCache', 'Keeps old replies'],
   ['hasOptionalFields', 'Sends optional fields'],
   ['isWidebandPolling', 'Wideband on'],
   ['isPhoneCharging', 'Phone charging'],

@@ -41,6 +41,7 @@ export function createSimulator({ clock, seed, initialOptions, engineConfig }: S
   const stream = createTelemetryStream(options, sensors, clock);
   const commandLog: { timestampMs: number; frame: CommandFrame }[] = [];
   const alertLog: { timestampMs: number; alert: AlertName }[] = [];
+  const repliesById = new Map<number, object>();
   let faults: FaultHooks = {};
   let activeRadio: RadioLink | null = null;
   let bootEndMs = -Infinity;
@@ -60,7 +61,7 @@ export function createSimulator({ clock, seed, initialOptions, engineConfig }: S
   }
 
   function serveCommands(radio: RadioLink) {
-    const processCommand = createCommandProcessor(options, sensors, installFirmware);
+    const processCommand = createCommandProcessor(options, sensors, installFirmware, repliesById);
 
     async function handleCommand(frame: CommandFrame) {
       commandLog.push({ timestampMs: clock.getWallMs(), frame });

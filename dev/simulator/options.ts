@@ -44,6 +44,8 @@ export interface SimulatorOptions extends EngineHabits {
   isReachable: boolean;
   /** True replies `ok` to a write but stores one wrong value, and keeps the old firmware. */
   shouldCorruptWrites: boolean;
+  /** True answers every `id` that it has ever received from its cache, also on a later connection. */
+  shouldKeepReplyCache: boolean;
   /** The failure of every write, as after a refused pairing prompt. */
   pairingFailure: 'pairingRefused' | 'staleBond' | null;
   /** Further controllers that advertise but accept no connection. */
@@ -108,6 +110,7 @@ export const DEFAULT_OPTIONS: SimulatorOptions = {
   isResponding: true,
   isReachable: true,
   shouldCorruptWrites: false,
+  shouldKeepReplyCache: false,
   pairingFailure: null,
   otherAdvertisements: [],
   permissionState: 'granted',

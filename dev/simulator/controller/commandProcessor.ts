@@ -15,6 +15,7 @@ export function createCommandProcessor(
   options: OptionsStore,
   sensors: Sensors,
   installFirmware: (version: string) => void,
+  repliesById: Map<number, object>,
 ): (frame: CommandFrame) => object {
   const isSupported = () => isFirmwareSupported(options.getState().firmwareVersion);
   const tuningCommands = createTuningCommands(options, sensors);
@@ -30,7 +31,10 @@ export function createCommandProcessor(
       };
     },
   };
-  let cachedReply: { type: 'reply'; id: number } | null = null;
+
+  function evictReplies() {
+    if (!options.getState().shouldKeepReplyCache) repliesById.clear();
+  }
 
   function executeCommand(frame: CommandFrame) {
     try {
@@ -44,10 +48,12 @@ export function createCommandProcessor(
     }
   }
 
+  evictReplies();
   return (frame) => {
-    if (cachedReply?.id !== frame.id) {
-      cachedReply = { type: 'reply', id: frame.id, ...executeCommand(frame) };
-    }
-    return cachedReply;
+    const { id } = frame;
+    const reply = repliesById.get(id) ?? { type: 'reply', id, ...executeCommand(frame) };
+    evictReplies();
+    repliesById.set(id, reply);
+    return reply;
   };
 }

@@ -3,10 +3,13 @@ import {
   desc,
   eq,
   getTableColumns,
+  gt,
   inArray,
   isNotNull,
+  lt,
   ne,
   notExists,
+  or,
   sql,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
@@ -95,7 +98,8 @@ export function createWriteHistoryRepository({ read }: QueryRunner) {
 
     /**
      * The tables that were read back after a corrupted write; at most `tableHash`, if it is given.
-     * A table that has also been verified is one that the rider chose, so it is omitted.
+     * Omits a table that the rider chose independently: it was verified earlier, or as the result of
+     * an edit. A copy of the read-back is always version 1.
      */
     async listCorruptedHashes(tableHash?: string): Promise<string[]> {
       const other = alias(writeLog, 'other');
@@ -103,6 +107,7 @@ export function createWriteHistoryRepository({ read }: QueryRunner) {
         eq(other.valueReadBack, writeLog.valueReadBack),
         eq(other.outcome, 'verified'),
         ne(other.origin, 'backup'),
+        or(lt(other.sequence, writeLog.sequence), gt(other.versionNumber, 1)),
       );
       const rows = await read((orm) =>
         orm

@@ -13,6 +13,7 @@ const READ_BACK_DETAILS: Record<WriteOutcome['readBack'], string> = {
   previous: 'It is the same map as before',
   other: 'It differs from the map that was sent',
   unavailable: 'The controller could not be read',
+  unsaved: 'Your phone could not save the result',
 };
 
 function describeFailure({ entry, readBack }: WriteOutcome): UserMessage {

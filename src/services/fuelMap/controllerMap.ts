@@ -1,5 +1,4 @@
-import stubFalse from 'lodash/stubFalse';
-import stubTrue from 'lodash/stubTrue';
+import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 import type { Transaction } from '../../db/createRepositories';
 import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
@@ -38,6 +37,7 @@ interface ControllerMapState {
 }
 
 interface ControllerMapReading {
+  serial: string;
   table: TrimTable;
   hash: string;
   /** Non-null if the controller holds a table that violates the map rules. */
@@ -49,7 +49,7 @@ interface ControllerMapReading {
 /** Tracks the map on the linked controller, and reads it on every connection. */
 export interface ControllerMap {
   store: ReadonlyStore<ControllerMapState>;
-  /** Sends `readMap`, then updates the store and the write log. */
+  /** Sends `readMap`, then updates the store and the write log. A failure starts the retries. */
   read: () => Promise<ControllerMapReading>;
   /**
    * Commits `beginWrite` with the last reading, clears that reading, then sends `writeMap`. Rejects
@@ -71,10 +71,16 @@ export async function loadControllerMap(
   const { controllerMaps } = services.repositories;
   const store = createStore<ControllerMapState>(() => ({ lastRead: null }));
   let isSending = false;
+  /** True from a connection or a write until the next read, even of an invalid table. */
+  let isReadDue = false;
+  let retryLoop = new AbortController();
   /** Stores the last reading. Null once that has committed. */
   let uncommittedTask: ((transaction: Transaction) => Promise<void>) | null = null;
 
-  const clearLastRead = () => store.setState({ lastRead: null });
+  function clearLastRead() {
+    isReadDue = true;
+    store.setState({ lastRead: null });
+  }
 
   /** `table` is null if it is invalid. */
   async function storeReading(
@@ -96,15 +102,15 @@ export async function loadControllerMap(
     }
   }
 
-  async function read(options?: SendOptions) {
+  async function readOnce(options?: SendOptions) {
     const { controller } = connection.store.getState();
     if (!controller) throw new TransportError('disconnected');
-    const { connectionNumber } = controller;
+    const { serial, connectionNumber } = controller;
     const table = await link.send('readMap', {}, options);
     const hash = hashTrimTable(table);
     const violation = findTrimTableViolation(table);
     // A read that was queued ahead of `writeMap` returns the table that is being replaced.
-    if (isSending) return { table, hash, violation };
+    if (isSending) return { serial, table, hash, violation };
 
     const storeTask = (transaction: Transaction) => {
       transaction.onCommit(() => {
@@ -112,22 +118,35 @@ export async function loadControllerMap(
       });
       return storeReading(transaction, controller, violation ? null : table);
     };
+    isReadDue = false;
     uncommittedTask = storeTask;
     const commit = runTransaction(storeTask);
     commit.catch(backgroundErrors.emit);
     store.setState({ lastRead: violation ? null : { table, hash, connectionNumber } });
-    return { table, hash, violation, commit };
+    return { serial, table, hash, violation, commit };
   }
 
-  /** A ride can be tuned from only if the map was read on its connection. */
-  async function readUntilSuccess(signal: AbortSignal) {
-    let isRead = await read().then(stubTrue, stubFalse);
-    for (let delayMs = MIN_RETRY_DELAY_MS; !isRead; delayMs *= 2) {
+  /** Repeats a due read, or its commit. Without them, a session has no map and a write no outcome. */
+  async function retryUntilStored() {
+    retryLoop.abort();
+    const { signal } = (retryLoop = new AbortController());
+    const shouldRetry = () =>
+      !signal.aborted &&
+      connection.store.getState().controller !== null &&
+      (isReadDue || uncommittedTask !== null);
+
+    for (let delayMs = MIN_RETRY_DELAY_MS; shouldRetry(); delayMs *= 2) {
       await sleep(services.backgroundClock, Math.min(delayMs, MAX_RETRY_DELAY_MS), signal);
-      if (signal.aborted || store.getState().lastRead) return;
-      if (isChangingController(services.operationLock.store.getState())) continue;
-      isRead = await read({ isPoll: true }).then(stubTrue, stubFalse);
+      if (!shouldRetry() || isChangingController(services.operationLock.store.getState())) continue;
+      const storeTask = isReadDue ? null : uncommittedTask;
+      await (storeTask ? runTransaction(storeTask) : readOnce({ isPoll: true })).catch(noop);
     }
+  }
+
+  function read() {
+    const reading = readOnce();
+    reading.then(({ commit }) => commit).catch(retryUntilStored);
+    return reading;
   }
 
   const send: ControllerMap['send'] = async (table, scope, beginWrite) => {
@@ -167,9 +186,8 @@ export async function loadControllerMap(
       // Another phone may have written since the last connection.
       clearLastRead();
       controllerMaps.setLastReadHash(serial, null).catch(backgroundErrors.emit);
-      const reading = new AbortController();
-      if (isFirmwareSupported(firmwareVersion)) void readUntilSuccess(reading.signal);
-      return () => reading.abort();
+      if (isFirmwareSupported(firmwareVersion)) read().catch(noop);
+      return () => retryLoop.abort();
     }),
   );
   onDispose(

@@ -108,6 +108,20 @@ test('the read-back of a corrupted write is marked in the log, a read and a revi
   expect(review.isCorrupted).toBe(true);
 });
 
+test('a damaged map stays marked after it is written, until an edit produces its table', async () => {
+  const { app, workflow } = await reviewEditedMap({ shouldCorruptWrites: true });
+  await workflow.confirmReview();
+  app.simulator.setOptions({ shouldCorruptWrites: false });
+  const readMap = await app.time.waitFor(app.services.mapLibrary.readFromController());
+
+  await writeMap(app, { source: 'library', mapId: readMap.id });
+  expect(await getTableName(app, 6)).toBe('Damaged map');
+
+  await saveVersion(app, 6);
+  await writeMap(app, { source: 'editor' });
+  expect(await getTableName(app, 6)).toBe('My map, version 2');
+});
+
 test('a verified table is not marked because a corrupted write has produced it again', async () => {
   const { app, workflow } = await reviewEditedMap();
   await workflow.confirmReview();

@@ -7,6 +7,8 @@ import {
   reviewEditedMap,
   writeMap,
 } from '../../../../test/support/mapWrites';
+import { recordSession } from '../../../../test/support/recording';
+import { startConnectedApp } from '../../../../test/support/testApp';
 import { startTwoControllerApp } from '../../../../test/support/twoControllerApp';
 import { describeOutcome } from '../../../screens/mapWrite/writeMessages';
 
@@ -147,3 +149,64 @@ test.each([
     expect(await getControllerRecord(app)).toMatchObject({ hasUnverifiedWrite });
   },
 );
+
+test('a failed read-back is repeated on the same connection, so the next ride has its map', async () => {
+  const { app, workflow } = await reviewEditedMap();
+  app.simulator.setFaults({ getReplyDelayMs: ({ cmd }) => (cmd === 'readMap' ? Infinity : 0) });
+  await workflow.confirmReview();
+  app.simulator.setFaults({});
+
+  const { session } = await recordSession(app, () => app.time.advance(3000));
+
+  expect(session.trimTable).toEqual(EDITED_TABLE);
+  expect(getMessage(workflow)).toMatch(/^Write verified/);
+});
+
+test('a read-back that the phone cannot store is unverified everywhere, until it can', async () => {
+  const { app, workflow } = await reviewEditedMap();
+  const onError = jest.fn();
+  app.services.backgroundErrors.subscribe(onError);
+  app.simulator.setFaults({
+    onCommand: () => app.storage.failStatements((sql) => sql === 'COMMIT'),
+  });
+
+  await workflow.confirmReview();
+  await app.time.advance(10_000);
+  expect(getMessage(workflow)).toMatch(/^Write not verified/);
+  expect((await getControllerRecord(app)).hasUnverifiedWrite).toBe(true);
+
+  app.storage.failStatements(null);
+  await app.time.advance(16_000);
+  expect(getMessage(workflow)).toMatch(/^Write verified/);
+  expect((await getControllerRecord(app)).hasUnverifiedWrite).toBe(false);
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('a read from another controller does not verify a write', async () => {
+  const app = await startTwoControllerApp();
+  await app.connectDevice(CONTROLLER_DEVICE_ID);
+  const { id: mapId } = await app.services.mapLibrary.addMap(EDITED_TABLE, 'Street');
+  const workflow = await openReview(app, { source: 'library', mapId });
+  app.setStatementLatency(500);
+
+  const confirmation = workflow.confirm(workflow.getReview());
+  await app.time.advance(100);
+  app.simulator.dropLink();
+  app.simulator.setOptions({ serial: 'MJ1-009999', trimTable: EDITED_TABLE });
+  await app.time.waitFor(confirmation);
+
+  expect(getMessage(workflow)).toMatch(/^Write not verified.*cannot tell/);
+});
+
+test('replies that the controller cached for an earlier launch verify no write', async () => {
+  const app = await startConnectedApp({ engineMode: 'off', shouldKeepReplyCache: true });
+  const { id: mapId } = await app.services.mapLibrary.addMap(EDITED_TABLE, 'Street');
+  await writeMap(app, { source: 'library', mapId });
+  await app.restart();
+  app.simulator.setOptions({ trimTable: FACTORY_TABLE });
+  await app.waitUntilLive();
+
+  expect((await writeMap(app, { source: 'library', mapId })).isVerified).toBe(true);
+
+  expect(app.simulator.getState().trimTable).toEqual(EDITED_TABLE);
+});

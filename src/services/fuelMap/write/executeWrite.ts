@@ -65,7 +65,7 @@ export async function executeWrite(
   const { entry, sendError } = await controllerMap.send(table, scope, beginWrite);
   onProgress({ step: 'readBack', sendFailure: sendError ? getUserMessage(sendError) : null });
   const reading = await controllerMap.read().catch(() => null);
-  if (!reading) return deriveOutcome(writeLog, entry);
+  if (reading?.serial !== controller.serial) return deriveOutcome(writeLog, entry);
   // The log settles the entry by the same rule, so the result need not wait for that commit.
   const valueReadBack = reading.violation ? null : reading.hash;
   const outcome = determineOutcome(entry, valueReadBack);

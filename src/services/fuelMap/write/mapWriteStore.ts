@@ -38,8 +38,11 @@ export interface WriteOutcome {
   /** The log entry from which the other fields derive. */
   entry: WriteLogEntry;
   isVerified: boolean;
-  /** Which table the read-back returned. `previous` is the verified one from before the write. */
-  readBack: 'written' | 'previous' | 'other' | 'unavailable';
+  /**
+   * Which table the read-back returned. `previous` is the verified one from before the write, and
+   * `unsaved` any that could not be stored in the log.
+   */
+  readBack: 'written' | 'previous' | 'other' | 'unavailable' | 'unsaved';
 }
 
 export type MapWriteState =

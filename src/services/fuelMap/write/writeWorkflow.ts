@@ -106,15 +106,17 @@ export function createWriteWorkflow(
       });
     setState({ status: 'finished', review, progress, outcome });
     phone.playHaptic(outcome.isVerified ? 'success' : 'rejection');
+    refreshOutcome().catch(backgroundErrors.emit);
   }
 
-  /** A later read, such as that of a reconnection, settles a write whose own read-back failed. */
-  async function refreshPendingOutcome() {
+  /** Follows the log, where a later read settles a write, and a failed commit leaves it pending. */
+  async function refreshOutcome() {
     const state = store.getState();
-    if (state.status !== 'finished' || state.outcome.entry.outcome !== 'pending') return;
+    if (state.status !== 'finished') return;
     const entry = await repositories.writeLog.find(state.outcome.entry);
-    if (!entry || entry.outcome === 'pending') return;
+    if (!entry || entry.outcome === state.outcome.entry.outcome) return;
     const outcome = await deriveOutcome(writeLog, entry);
+    if (entry.outcome === 'pending') outcome.readBack = 'unsaved';
     if (store.getState() === state) setState({ ...state, outcome });
   }
 
@@ -124,7 +126,7 @@ export function createWriteWorkflow(
     start() {
       const unsubscribeFromGuards = guards.onInputChange(synchronizeReview);
       const unsubscribeFromLog = database.onChange((entityName) => {
-        if (entityName === 'writeLog') refreshPendingOutcome().catch(backgroundErrors.emit);
+        if (entityName === 'writeLog') refreshOutcome().catch(backgroundErrors.emit);
       });
       isActive = true;
       synchronizeReview();

@@ -1,9 +1,12 @@
 import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
+import { hashTrimTable, type TrimTable } from '../../domain/fuelMap/trimTable';
 import {
   LINK_LOSS_TIMEOUT_MS,
   UNKNOWN_SNAPSHOT,
   type ControllerSnapshot,
 } from '../../domain/recording/session';
+import type { WriteLogEntry } from '../../domain/writeLog/writeLogEntry';
 import type { ConnectedController } from '../ecu/connectionStore';
 import type { CoreServices } from '../createCoreServices';
 
@@ -22,7 +25,7 @@ interface SnapshotTracker {
  * but not another phone's during a drop. The ride then continues, with an unknown snapshot.
  */
 export function createSnapshotTracker(
-  { clock, connection, controllerMap }: CoreServices,
+  { clock, connection, controllerMap, repositories }: CoreServices,
   initialController: ConnectedController,
 ): SnapshotTracker {
   function getReportedSnapshot(controller: ConnectedController): ControllerSnapshot {
@@ -34,17 +37,28 @@ export function createSnapshotTracker(
 
   let snapshot = getReportedSnapshot(initialController);
   let lastVerifiedMs = clock.getMonotonicMs();
+  /** The latest map entry before the session. Undefined until it has loaded. */
+  let initialEntry: WriteLogEntry | null | undefined;
+  repositories.writeLog
+    .findLatest({ serial: initialController.serial, subject: 'map' })
+    .then((entry) => (initialEntry = entry), noop);
+
+  /** A table that is first read after a drop counts only if the log shows no change. */
+  function isInitialTable(table: TrimTable, { connectionNumber }: ConnectedController) {
+    if (connectionNumber === initialController.connectionNumber || initialEntry === null)
+      return true;
+    return hashTrimTable(table) === (initialEntry?.valueReadBack ?? initialEntry?.valueAfter);
+  }
 
   function verifySnapshot() {
     const { controller } = connection.store.getState();
-    if (controller?.deviceId !== initialController.deviceId) return;
+    if (controller?.serial !== initialController.serial) return;
     const reported = getReportedSnapshot(controller);
     if (reported.trimTable) lastVerifiedMs = clock.getMonotonicMs();
 
     // A ride can start before the automatic read of its connection has ended.
-    const isInitialConnection = controller.connectionNumber === initialController.connectionNumber;
     const isTablePending = snapshot !== UNKNOWN_SNAPSHOT && !snapshot.trimTable;
-    if (isInitialConnection && isTablePending && reported.trimTable) {
+    if (isTablePending && reported.trimTable && isInitialTable(reported.trimTable, controller)) {
       snapshot = { ...snapshot, trimTable: reported.trimTable };
     }
 

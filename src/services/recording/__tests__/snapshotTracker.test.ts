@@ -1,4 +1,5 @@
 import { CONTROLLER_DEVICE_ID, DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
+import { EDITED_TABLE } from '../../../../test/support/mapWrites';
 import { recordSession } from '../../../../test/support/recording';
 import { startApp, startConnectedApp, type TestApp } from '../../../../test/support/testApp';
 
@@ -51,4 +52,41 @@ test('the snapshot is unknown if the table cannot be read after a reconnection',
   });
 
   expect(session).toMatchObject({ state: 'complete', ...UNKNOWN_SNAPSHOT });
+});
+
+test.each([
+  ['was never read', startApp, trimTable, trimTable],
+  ['is the one that was read last', startConnectedApp, trimTable, trimTable],
+  ['has changed at an unknown time', startConnectedApp, EDITED_TABLE, null],
+])(
+  'a ride whose link drops before its first read, of a map that %s',
+  async (_description, launchApp, laterTable, expectedTable) => {
+    const app = await launchApp();
+    delayMapReads(app, Infinity);
+    app.services.connection.disconnect();
+    await app.time.waitFor(app.services.connection.connect(CONTROLLER_DEVICE_ID));
+
+    const { session } = await recordSession(app, async () => {
+      await app.time.advance(2000);
+      app.simulator.dropLink();
+      app.simulator.setOptions({ trimTable: laterTable });
+      delayMapReads(app, 0);
+      await app.time.advance(5000);
+    });
+
+    expect(session.trimTable).toEqual(expectedTable);
+  },
+);
+
+test('a ride keeps its snapshot if another controller connects under its BLE id', async () => {
+  const app = await startConnectedApp();
+
+  const { session } = await recordSession(app, async () => {
+    await app.time.advance(2000);
+    app.simulator.dropLink();
+    app.simulator.setOptions({ serial: 'MJ1-009999', tpsCalibration: null });
+    await app.time.advance(5000);
+  });
+
+  expect(session).toMatchObject({ state: 'interrupted', ...FACTORY_SNAPSHOT });
 });

@@ -38,7 +38,11 @@ async function connectToSimulator(initialOptions) {
 test.each([
   ['engineRunning', 'idle', createWriteCommand(createFlatTable(1))],
   ['engineRunning', 'idle', { cmd: 'calTps', closedRaw: 200, openRaw: 900 }],
-  ['engineRunning', 'idle', { cmd: 'fwBegin', byteCount: 1, version: '1.0', sha256: '' }],
+  [
+    'engineRunning',
+    'idle',
+    { cmd: 'fwBegin', byteCount: 1, version: '1.0', sha256: '0'.repeat(64) },
+  ],
   ['hashMismatch', 'off', { ...createWriteCommand(createFlatTable(1)), cells: [[2]] }],
   ['gridSizeMismatch', 'off', createWriteCommand(DEFAULT_OPTIONS.trimTable)],
   ['outOfRange', 'off', createWriteCommand(createFlatTable(51))],

@@ -13,7 +13,7 @@ import type { Sensors } from './sensors';
 const beginSchema = z.object({
   byteCount: z.int().positive(),
   version: versionSchema,
-  sha256: z.string(),
+  sha256: z.hash('sha256'),
 });
 const chunkSchema = z.object({ byteOffset: z.int(), payloadBase64: z.base64() });
 

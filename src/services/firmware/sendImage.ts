@@ -10,7 +10,7 @@ import { waitForEngineData } from './waitForEngineData';
 
 /** Its frame fits 16 fragments of 244 bytes. The maximum spills into a 17th, which is 6 % slower. */
 const CHUNK_BYTE_COUNT = MAX_CHUNK_BYTE_COUNT - 12;
-/** Its frame fits 2 such fragments. The loss of either leaves invalid JSON, which is retried. */
+/** Its frame fits 2 such fragments, so it rarely loses one in each of its attempts. */
 const RETRY_CHUNK_BYTE_COUNT = 300;
 
 function assertNotCancelled({ scope, cancellationSignal }: Installation) {
@@ -29,10 +29,10 @@ function createGuardedSender(services: EcuServices, installation: Installation):
     if (services.liveData.getEngineState() === 'running') scope.assertStillAllowed();
   }
 
-  return async (name, parameters) => {
+  return async (name, parameters, options) => {
     await waitForEngineData(services);
     scope.assertStillAllowed();
-    return services.link.send(name, parameters, { assertPrecondition });
+    return services.link.send(name, parameters, { ...options, assertPrecondition });
   };
 }
 
@@ -40,7 +40,7 @@ function createGuardedSender(services: EcuServices, installation: Installation):
 async function attemptTransfer(
   services: EcuServices,
   installation: Installation,
-  chunkByteCount: number,
+  isRetry: boolean,
 ) {
   const { clock } = services;
   const { bytes, version, sha256 } = installation.image;
@@ -53,9 +53,11 @@ async function attemptTransfer(
 
   await sendCommand('fwBegin', { byteCount: bytes.length, version, sha256 });
   try {
-    for (const chunk of splitBytes(bytes, chunkByteCount)) {
+    for (const chunk of splitBytes(bytes, isRetry ? RETRY_CHUNK_BYTE_COUNT : CHUNK_BYTE_COUNT)) {
       const parameters = { byteOffset: bytesSent, payloadBase64: fromByteArray(chunk) };
-      const { nextByteOffset } = await sendCommand('fwChunk', parameters);
+      const { nextByteOffset } = await sendCommand('fwChunk', parameters, {
+        isFragmentLengthOdd: isRetry,
+      });
       if (nextByteOffset !== bytesSent + chunk.length) return false;
       bytesSent = nextByteOffset;
       // Deferred, so that the screen renders while the next fragment is in flight, not before it.
@@ -73,8 +75,7 @@ async function attemptTransfer(
 /** A short chunk is already stored and the protocol cannot rewind, so a retry starts at `fwBegin`. */
 export async function sendImage(services: EcuServices, installation: Installation): Promise<void> {
   for (let retryCount = 0; retryCount <= COMMAND_RETRY_COUNT; retryCount++) {
-    const chunkByteCount = retryCount === 0 ? CHUNK_BYTE_COUNT : RETRY_CHUNK_BYTE_COUNT;
-    if (await attemptTransfer(services, installation, chunkByteCount)) return;
+    if (await attemptTransfer(services, installation, retryCount > 0)) return;
   }
   throw new AppError('fwChunk returned a wrong nextByteOffset in every attempt', {
     title: 'Part of the file was lost on the way',

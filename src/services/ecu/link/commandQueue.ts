@@ -19,6 +19,8 @@ export interface SendOptions {
   isPoll?: boolean;
   /** Runs before each fragment of each attempt. A throw aborts the frame and rejects the command. */
   assertPrecondition?: () => void;
+  /** The loss of up to three such fragments inside a base64 payload makes its length invalid. */
+  isFragmentLengthOdd?: boolean;
 }
 
 export type SendCommand = <Name extends CommandName>(
@@ -76,7 +78,7 @@ export function createCommandQueue(
     do {
       command.attemptCount++;
       try {
-        await writeFrame(frame, shouldContinue);
+        await writeFrame(frame, shouldContinue, command.isFragmentLengthOdd);
       } catch (error) {
         if (!isRetryable(error)) throw error;
       }

@@ -9,7 +9,11 @@ const FIRST_WRITE_TIMEOUT_MS = 35_000;
 const WRITE_TIMEOUT_MS = 5000;
 
 /** Writes `frame` in fragments. `shouldContinue` runs before each one; false or a throw aborts. */
-export type WriteFrame = (frame: Uint8Array, shouldContinue: () => boolean) => Promise<void>;
+export type WriteFrame = (
+  frame: Uint8Array,
+  shouldContinue: () => boolean,
+  isFragmentLengthOdd?: boolean,
+) => Promise<void>;
 
 interface WriterListener {
   onFragmentWritten: () => void;
@@ -39,9 +43,11 @@ export function createFrameWriter(
     hasPartialFrame = false;
   }
 
-  return async (frame, shouldContinue) => {
+  return async (frame, shouldContinue, isFragmentLengthOdd) => {
+    let fragmentByteCount = connection.maxFragmentByteCount;
+    if (isFragmentLengthOdd && fragmentByteCount % 2 === 0) fragmentByteCount--;
     await abortPartialFrame();
-    for (const fragment of splitBytes(frame, connection.maxFragmentByteCount)) {
+    for (const fragment of splitBytes(frame, fragmentByteCount)) {
       if (!shouldContinue()) return;
       hasPartialFrame = true;
       await writeFragment(fragment);

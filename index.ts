@@ -12,6 +12,7 @@ import { nativeDatabaseFiles } from './src/platform/native/nativeDatabaseFiles';
 import { nativeFileAccess } from './src/platform/native/nativeFileAccess';
 import { nativePhone } from './src/platform/native/nativePhone';
 import { systemClock } from './src/platform/native/systemClock';
+import { installErrorHandler } from './src/platform/native/uncaughtErrors';
 import { createAppRuntime } from './src/services/appRuntime';
 
 const androidApiLevel = Platform.OS === 'android' ? Platform.Version : null;
@@ -29,4 +30,5 @@ const runtime = createAppRuntime({
   createUuid: randomUUID,
 });
 
+installErrorHandler(systemClock, runtime.logUncaughtError);
 registerRootComponent(() => createElement(App, { runtime }));

@@ -22,6 +22,8 @@ export interface AppRuntime {
   start: () => void;
   /** Replaces every service, store and screen. The new ones report `pendingError`, if given. */
   restart: (pendingError?: unknown) => Promise<void>;
+  /** Resolves once the entry is stored. Does nothing unless the services have started. */
+  logUncaughtError: (error: unknown) => Promise<void>;
   /** For a failed start. */
   exportDatabase: () => Promise<void>;
   /** For a failed start: keeps the database under another name, and starts with an empty one. */
@@ -63,6 +65,10 @@ export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
     store,
     start: () => void runInStatus('idle', replaceServices),
     restart: (pendingError) => mutex.runExclusive(() => replaceServices(pendingError)),
+    async logUncaughtError(error) {
+      const state = store.getState();
+      if (state.status === 'started') await state.services.logger.logUncaughtError(error);
+    },
     exportDatabase: () =>
       runInStatus('failed', () => dependencies.databaseFiles.share(DATABASE_FILE_NAME)),
     resetDatabase: () =>

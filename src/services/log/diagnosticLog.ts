@@ -13,22 +13,28 @@ export function createDiagnosticLog(clock: Clock, { logEntries }: Repositories) 
   let isPaused = false;
 
   async function storePendingLines() {
-    if (isPaused || pendingLines.length === 0) return;
+    if (pendingLines.length === 0) return;
     const lines = pendingLines.splice(0);
     await logEntries.append(lines).catch(() => {
       pendingLines = [...lines, ...pendingLines].slice(-MAX_LOG_ENTRY_COUNT);
     });
   }
 
-  const queueWrite = () => mutex.runExclusive(storePendingLines);
+  const queueWrite = () => mutex.runExclusive(() => (isPaused ? undefined : storePendingLines()));
 
   const { logger, flushRepeats } = createLogger(clock, (line) => {
     pendingLines.push(line);
     void queueWrite();
   });
 
+  /** Resolves once the entry is stored, even while paused, because the process is about to end. */
+  function logUncaughtError(error: unknown) {
+    logger.logError('uncaught exception', error);
+    return mutex.runExclusive(storePendingLines);
+  }
+
   return {
-    logger,
+    logger: { ...logger, logUncaughtError },
 
     /** While paused, lines stay in memory, so that no other query waits for them. */
     setPaused(shouldPause: boolean) {

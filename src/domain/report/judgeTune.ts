@@ -1,6 +1,6 @@
 import type { Finding } from '../trimSuggestion/findings';
 import { computeSharePct, MIN_SCORED_SECONDS, sumSeconds } from './mixtureScore';
-import { FAULTS, isScored, type Fault, type ReportCell } from './reportCells';
+import { FAULTS, filterByState, isScored, type Fault, type ReportCell } from './reportCells';
 import type { TuneReport } from './sessionReport';
 import type { Advice, Judgement } from './verdict';
 
@@ -15,8 +15,11 @@ export const findFault = (cells: ReportCell[]): Fault | undefined =>
 
 function explainMissingData({ mainRejection }: TuneReport, cells: ReportCell[]): Advice {
   if (mainRejection) return 'samplesRejected';
-  const closedLoopSeconds = sumSeconds(cells.filter(({ state }) => state === 'closedLoop'));
-  return closedLoopSeconds > sumSeconds(cells.filter(isScored)) ? 'closedLoop' : 'tooShort';
+  const scoredSeconds = sumSeconds(cells.filter(isScored));
+  const mainState = (['closedLoop', 'rowOff'] as const).find(
+    (state) => sumSeconds(filterByState(cells, state)) > scoredSeconds,
+  );
+  return mainState ?? 'tooShort';
 }
 
 /** Judges the mixture of a ride that did not run lean under load. It follows the suggestion. */

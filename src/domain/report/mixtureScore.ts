@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import { getCell, mapCells } from '../fuelMap/trimTable';
-import { isScored, type ReportCell } from './reportCells';
+import { filterByState, isScored, type ReportCell } from './reportCells';
 
 /** Less riding than this gives no share on target, no comparison and no all-clear. */
 export const MIN_SCORED_SECONDS = 30;
@@ -20,7 +20,7 @@ export const sumSeconds = (cells: ReportCell[]) => sumBy(cells, 'seconds');
 export function computeSharePct(cells: ReportCell[]): number | null {
   const scoredSeconds = sumSeconds(cells.filter(isScored));
   if (scoredSeconds < MIN_SCORED_SECONDS) return null;
-  const onTargetSeconds = sumSeconds(cells.filter(({ state }) => state === 'onTarget'));
+  const onTargetSeconds = sumSeconds(filterByState(cells, 'onTarget'));
   return Math.floor(100 * (onTargetSeconds / scoredSeconds));
 }
 

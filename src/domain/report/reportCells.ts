@@ -6,7 +6,7 @@ import type { CellAnalysis, Mixture } from '../trimSuggestion/cellAnalysis';
 export const FAULTS = ['leanPastMeasuring', 'unresponsive', 'atTrimLimit'] as const;
 
 export type Fault = (typeof FAULTS)[number];
-export type CellState = Mixture | 'closedLoop' | 'notRidden';
+export type CellState = Mixture | 'closedLoop' | 'rowOff' | 'notRidden';
 
 /** What one ride measured in a cell. `fault` and `change` also take the earlier rides into account. */
 export interface ReportCell extends OperatingPoint {
@@ -21,6 +21,7 @@ export interface ReportCell extends OperatingPoint {
 
 function getState(measured: CellAnalysis, pooled: CellAnalysis): CellState {
   if (measured.isLeanUnderLoad) return 'lean';
+  if (measured.reason === 'rowOff' && measured.coverageSeconds > 0) return 'rowOff';
   if (measured.mixture === null) return 'notRidden';
   return pooled.reason === 'closedLoop' ? 'closedLoop' : measured.mixture;
 }
@@ -50,4 +51,9 @@ export function buildReportCells(
 }
 
 /** In closed loop the stock ECU sets the mixture, so such a cell says nothing about the map. */
-export const isScored = ({ state }: ReportCell) => state !== 'closedLoop' && state !== 'notRidden';
+export const isScored = ({ state }: ReportCell) => ['rich', 'onTarget', 'lean'].includes(state);
+
+export const isTested = (cell: ReportCell) => isScored(cell) || cell.state === 'closedLoop';
+
+export const filterByState = (cells: ReportCell[], state: CellState) =>
+  cells.filter((cell) => cell.state === state);

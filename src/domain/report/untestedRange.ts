@@ -1,7 +1,7 @@
 import map from 'lodash/map';
 import max from 'lodash/max';
 import { z } from 'zod';
-import type { ReportCell } from './reportCells';
+import { isTested, type ReportCell } from './reportCells';
 
 export const untestedRangeSchema = z.object({
   aboveRpm: z.number().nullable(),
@@ -13,7 +13,7 @@ export type UntestedRange = z.infer<typeof untestedRangeSchema>;
 
 /** Null if no cell has a reading. */
 export function findUntestedRange(cells: ReportCell[]): UntestedRange | null {
-  const testedCells = cells.filter(({ state }) => state !== 'notRidden');
+  const testedCells = cells.filter(isTested);
   if (testedCells.length === 0) return null;
   function findLimit(axis: 'rpm' | 'tpsPct') {
     const limit = Math.max(...map(testedCells, axis));

@@ -37,6 +37,7 @@ export type Advice =
   | 'retestEarlierProblem'
   | 'retestOffTarget'
   | 'closedLoop'
+  | 'rowOff'
   | 'samplesRejected'
   | 'tooShort';
 

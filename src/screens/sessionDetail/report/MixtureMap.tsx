@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { MapPicture } from '../../../components/fuelMap/MapPicture';
 import { mapCells } from '../../../domain/fuelMap/trimTable';
-import type { CellState } from '../../../domain/report/reportCells';
+import { filterByState, type CellState } from '../../../domain/report/reportCells';
 import type { TuneReport } from '../../../domain/report/sessionReport';
 import { applyOpacity, DARK_PALETTE, type Palette } from '../../../theme/palette';
 import { usePalette } from '../../../theme/paletteContext';
@@ -13,8 +13,11 @@ const STATE_LABELS: [CellState, string][] = [
   ['onTarget', 'On target'],
   ['lean', 'Lean'],
   ['closedLoop', 'Closed loop'],
+  ['rowOff', 'Switched off'],
   ['notRidden', 'Not ridden'],
 ];
+/** In the legend only if the ride has such a cell. */
+const RARE_STATES: CellState[] = ['closedLoop', 'rowOff'];
 
 /** On target is dimmed, so that it differs from lean in lightness as well as in hue. */
 const getStateColors = (palette: Palette): Record<CellState, string> => ({
@@ -22,6 +25,7 @@ const getStateColors = (palette: Palette): Record<CellState, string> => ({
   onTarget: applyOpacity(DARK_PALETTE.success, palette.isDark ? 0.45 : 0.6),
   lean: palette.accentFill,
   closedLoop: applyOpacity(palette.secondary, 0.7),
+  rowOff: applyOpacity(palette.secondary, 0.35),
   notRidden: palette.isDark ? palette.border : palette.raised,
 });
 
@@ -36,9 +40,9 @@ export function MixtureMap({ tune: { axes, cells } }: { tune: TuneReport }) {
     [cells, stateColors],
   );
   const entries = STATE_LABELS.map(([state, label]) => {
-    const cellCount = cells.flat().filter((cell) => cell.state === state).length;
+    const cellCount = filterByState(cells.flat(), state).length;
     return { state, label, cellCount, color: stateColors[state] };
-  }).filter(({ state, cellCount }) => state !== 'closedLoop' || cellCount > 0);
+  }).filter(({ state, cellCount }) => !RARE_STATES.includes(state) || cellCount > 0);
   const summary = entries.map(({ label, cellCount }) => `${label}: ${cellCount}`).join(', ');
 
   return (

@@ -3,7 +3,13 @@ import map from 'lodash/map';
 import uniq from 'lodash/uniq';
 import { FINDING_MESSAGES } from '../../../constants/suggestionMessages';
 import { describeUntestedRange } from '../../../constants/verdictMessages';
-import { FAULTS, type Fault, type ReportCell } from '../../../domain/report/reportCells';
+import {
+  FAULTS,
+  filterByState,
+  isTested,
+  type Fault,
+  type ReportCell,
+} from '../../../domain/report/reportCells';
 import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
 import type { UntestedRange } from '../../../domain/report/untestedRange';
 import type { UserMessage } from '../../../utils/appError';
@@ -25,7 +31,7 @@ function describeArea(title: string, cells: ReportCell[], remark?: string): User
 }
 
 function describeUntested(untestedRange: UntestedRange, cells: ReportCell[]): UserMessage | null {
-  const untestedCount = cells.filter(({ state }) => state === 'notRidden').length;
+  const untestedCount = cells.length - cells.filter(isTested).length;
   if (untestedCount === 0) return null;
   return {
     title: describeUntestedRange(untestedRange) ?? 'Not tested everywhere',
@@ -54,9 +60,10 @@ export function buildLimitRows(report: SessionReport, tune: TuneReport): RowCont
     untestedRange && describeUntested(untestedRange, cells),
     describeArea(
       'Closed loop, not counted',
-      cells.filter(({ state }) => state === 'closedLoop'),
+      filterByState(cells, 'closedLoop'),
       'The stock ECU sets the mixture there.',
     ),
+    describeArea('Switched off, not counted', filterByState(cells, 'rowOff')),
     tune.findings.includes('throttleRestsOpen') && FINDING_MESSAGES.throttleRestsOpen,
     !tune.hasCoolantSensor && FINDING_MESSAGES.noCoolantSensor,
     rejection,

@@ -35,6 +35,7 @@ const ADVICE_TEXTS: Record<Advice, string> = {
     'An earlier ride ran lean in cells that this one did not clear. See that ride’s report.',
   retestOffTarget: 'Some cells read off target, but not clearly enough to change. Ride them again.',
   closedLoop: 'The stock ECU set the mixture for most of this ride. Use more throttle next time.',
+  rowOff: 'Most of this ride was in rows that you have switched off in Targets.',
   samplesRejected: 'Too little of this ride could be used.',
   tooShort: 'Too little riding to judge the map. Ride 15 minutes, with varied throttle and revs.',
 };

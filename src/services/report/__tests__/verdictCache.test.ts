@@ -43,11 +43,15 @@ test('the rides that release 1.0 stored get their reports without a controller',
 
   const reports = await Promise.all((await list(0, 30)).map(({ id }) => load(id)));
 
-  const measured = { advice: 'tooShort', untestedRange: { aboveRpm: expect.any(Number) } };
+  // The fixture's targets switch off every row below half throttle.
   expect(reports).toMatchObject([
-    { verdict: 'notEnoughData', advice: 'samplesRejected' },
-    { verdict: 'notEnoughData', ...measured, tune: { conflict: null } },
-    { verdict: 'notEnoughData', ...measured, tune: { conflict: 'linkedControllerDiffers' } },
+    { advice: 'samplesRejected', tune: { mainRejection: 'engineStopped' } },
+    { advice: 'rowOff', tune: { conflict: null } },
+    { advice: 'rowOff', tune: { conflict: 'linkedControllerDiffers' } },
   ]);
-  expect(await listVerdicts(app)).toEqual(reports.map(({ verdict }) => verdict));
+  expect(await listVerdicts(app)).toEqual(Array(3).fill('notEnoughData'));
+
+  app.storage.query('delete from row_targets');
+  for (const { id } of await list(0, 30)) await load(id);
+  expect(await listVerdicts(app)).toEqual(['notEnoughData', 'needsTuning', 'needsTuning']);
 });

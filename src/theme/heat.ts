@@ -6,8 +6,8 @@ import { applyOpacity, DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palet
 
 /** The colours at full intensity. The palette's `text` keeps a contrast of 4.5 on them. */
 const HEAT_COLORS = {
-  dark: { lessFuel: '#2260CC', moreFuel: '#AA4A08', coverage: '#0B6B62' },
-  light: { lessFuel: '#6FA8F8', moreFuel: '#FF8A3D', coverage: '#4FD1C2' },
+  dark: { lessFuel: '#2260CC', moreFuel: '#AA4A08' },
+  light: { lessFuel: '#6FA8F8', moreFuel: '#FF8A3D' },
 };
 
 /** A table of small trims is shaded on this scale, so that ±1 does not look extreme. */
@@ -54,12 +54,6 @@ export const getTrimColorScale = memoize((palette: Palette): ((trim: number) => 
     return blendOverCard(palette, color, intensity);
   }),
 );
-
-/** The opaque shade of a cell that has `coverageFraction` of the ride data that it should have. */
-export function getCoverageShade(palette: Palette, coverageFraction: number): string {
-  const { coverage } = HEAT_COLORS[palette.isDark ? 'dark' : 'light'];
-  return blendOverCard(palette, coverage, Math.sqrt(Math.min(1, coverageFraction)));
-}
 
 /** The opaque shades of cells that are marked as right, as doubtful or as dangerous. */
 export const getStatusShades = memoize((palette: Palette) => ({

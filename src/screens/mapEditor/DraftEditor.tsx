@@ -119,7 +119,7 @@ export function DraftEditor({
         title={savedMap.name}
         subtitle={
           tuning && unsavedCount === 0
-            ? `Tuning from ${tuning.session.name}`
+            ? 'Suggested changes'
             : describeSaveState(savedMap, unsavedCount)
         }
         isScrollable={false}

@@ -32,7 +32,8 @@ export function createMeasuredLayer(
 ): MapLayer {
   function getShade({ reason, mixture, measuredAfr, targetAfr, isLeanUnderLoad }: CellReview) {
     if (isLeanUnderLoad || reason === 'leanPastMeasuring') return getStatusShades(palette).danger;
-    if (measuredAfr === null || targetAfr === null || reason === 'closedLoop') return palette.card;
+    if (reason === 'closedLoop') return palette.border;
+    if (measuredAfr === null || targetAfr === null) return palette.card;
     if (mixture === 'onTarget') return getStatusShades(palette).success;
     return getTrimColorScale(palette)(Math.round((measuredAfr / targetAfr - 1) * 100));
   }
@@ -50,9 +51,10 @@ export function createChangeLayer(reviews: CellReview[][], palette: Palette): Ma
     if (pendingChange !== 0) return getTrimAppearance(pendingChange, palette);
     const isApplied = status === 'applied';
     const { label, tone } = CELL_MESSAGES[isLeanUnderLoad && !isApplied ? 'leanAtTimes' : status];
+    const shade = status === 'closedLoop' && !isLeanUnderLoad ? palette.border : shades[tone];
     return {
       text: label ?? '0',
-      shade: isApplied ? getTrimColorScale(palette)(change) : shades[tone],
+      shade: isApplied ? getTrimColorScale(palette)(change) : shade,
       isLabel: label !== undefined,
     };
   });

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { getCoverageShade, getHeatColor, getStatusShades, getTrimColorScale } from '../heat';
+import { getHeatColor, getStatusShades, getTrimColorScale } from '../heat';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../palette';
 import { blendColors, computeContrastRatio } from '../../../test/support/contrast';
 
@@ -16,7 +16,6 @@ describe.each([
       blendColors(color, palette.card, parseInt(color.slice(7), 16) / 255);
     const shades = TRIMS.flatMap((trim) => [
       getShade(trim),
-      getCoverageShade(palette, Math.abs(trim) / 25),
       blendOverCard(getHeatColor(palette, trim, 15)),
     ]);
     shades.push(...Object.values(getStatusShades(palette)));

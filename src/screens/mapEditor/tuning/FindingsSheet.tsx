@@ -31,11 +31,13 @@ function listRejectionShares({ rejectionCounts, usedSampleCount }: Tuning) {
 
 export function FindingsSheet({ tuning, messages, onClose }: FindingsSheetProps) {
   const usableMs = 1000 * sumBy(tuning.cellAnalyses.flat(), 'coverageSeconds');
+  const earlierCount = tuning.sessionIds.length - 1;
+  const earlierText = earlierCount > 0 ? ` and ${formatCount(earlierCount, 'earlier ride')}` : '';
   const shares = listRejectionShares(tuning);
   return (
     <BottomSheet
       title="What was found"
-      subtitle={`${formatDuration(usableMs)} of usable riding in ${formatCount(tuning.sessionIds.length, 'ride')}`}
+      subtitle={`${formatDuration(usableMs)} of usable riding in “${tuning.session.name}”${earlierText}`}
       onClose={onClose}
     >
       {messages.map(({ tone, title, detail }) => (

@@ -5,7 +5,7 @@ import { recordRows, submitName } from './sessionSteps';
 const MAX_ROUND_COUNT = 8;
 
 test('the next-step card alone leads from a lean baseline to on target', async ({ app, page }) => {
-  test.setTimeout(480_000);
+  test.slow();
   const card = app.getElement('next-step');
   const getCells = async () => (await app.getSimulatorState()).trimTable.cells;
   const getSharePct = async () => parseInt(await app.getElement('on-target-share').innerText());

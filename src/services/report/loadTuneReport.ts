@@ -61,7 +61,10 @@ export async function loadTuneReport(
 
   const ownSession = getElement(request.sessions, request.sessions.length - 1);
   const { rejectionCounts, hasCoolantSensor } = ownSession.condensed;
-  const cells = await measureCells([ownSession]);
+  const cells =
+    request.sessions.length === 1
+      ? buildReportCells(request.trimTable, analysis.cellAnalyses, analysis.cellAnalyses)
+      : await measureCells([ownSession]);
   const previous = await loadPreviousSessions(services, session);
   return {
     axes: request.trimTable,

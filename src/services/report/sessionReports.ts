@@ -18,10 +18,12 @@ export function createSessionReports(services: Dependencies) {
   /** Also stores the verdict. */
   async function load(sessionId: string): Promise<SessionReport> {
     const session = await getSession(repositories, sessionId);
-    const verdictCache = await openVerdictCache(repositories, session.serial);
-    const storedTargets = await repositories.rowTargets.list(session.serial);
-    const tune = session.sampleCount > 0 ? await loadTuneReport(services, session) : null;
-    const events = await sessionLibrary.listEvents(sessionId);
+    const [verdictCache, storedTargets, tune, events] = await Promise.all([
+      openVerdictCache(repositories, session.serial),
+      repositories.rowTargets.list(session.serial),
+      session.sampleCount > 0 ? loadTuneReport(services, session) : null,
+      sessionLibrary.listEvents(sessionId),
+    ]);
     const episodeGroups = groupEpisodes(events.filter((event) => 'severity' in event));
 
     const evidence = { session, episodeGroups, tune };

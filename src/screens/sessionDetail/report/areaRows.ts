@@ -11,9 +11,8 @@ import {
   type ReportCell,
 } from '../../../domain/report/reportCells';
 import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
-import type { UntestedRange } from '../../../domain/report/untestedRange';
 import type { UserMessage } from '../../../utils/appError';
-import { formatRange, groupDigits } from '../../../utils/format';
+import { formatCount, formatRange, groupDigits } from '../../../utils/format';
 import type { RowContent } from './ReportRow';
 import { describeRejection } from './verdictText';
 
@@ -30,12 +29,26 @@ function describeArea(title: string, cells: ReportCell[], remark?: string): User
   return { title, detail: compact([bounds, remark]).join('. ') };
 }
 
-function describeUntested(untestedRange: UntestedRange, cells: ReportCell[]): UserMessage | null {
+function describeUntested(
+  { advice, untestedRange }: SessionReport,
+  cells: ReportCell[],
+): UserMessage | null {
   const untestedCount = cells.length - cells.filter(isTested).length;
-  if (untestedCount === 0) return null;
+  if (!untestedRange || untestedCount === 0) return null;
+  // An all-clear states its limits itself.
+  const limitText = advice === 'keepMap' ? null : describeUntestedRange(untestedRange);
   return {
-    title: describeUntestedRange(untestedRange) ?? 'Not tested everywhere',
+    title: limitText ?? 'Not tested everywhere',
     detail: `This ride says nothing about ${untestedCount} of ${cells.length} cells`,
+  };
+}
+
+function describeUnconfirmed(cells: ReportCell[]): UserMessage | null {
+  const cellCount = cells.filter(({ state }) => state === 'rich' || state === 'lean').length;
+  if (cellCount === 0) return null;
+  return {
+    title: `${formatCount(cellCount, 'cell')} read off target`,
+    detail: 'Too briefly or too slightly to change yet',
   };
 }
 
@@ -53,11 +66,12 @@ export function buildProblemRows({ episodeGroups }: SessionReport, tune: TuneRep
 
 /** What the verdict does not cover. */
 export function buildLimitRows(report: SessionReport, tune: TuneReport): RowContent[] {
-  const { advice, untestedRange } = report;
+  const { advice } = report;
   const cells = tune.cells.flat();
   const rejection = describeRejection(tune);
   const messages = compact([
-    untestedRange && describeUntested(untestedRange, cells),
+    advice === 'keepMap' && describeUnconfirmed(cells),
+    describeUntested(report, cells),
     describeArea(
       'Closed loop, not counted',
       filterByState(cells, 'closedLoop'),

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import { FINDING_MESSAGES } from '../../../constants/suggestionMessages';
 import { REJECTION_MESSAGES, SESSION_CONFLICT_MESSAGES } from '../../../constants/tuningMessages';
+import { describeUntestedRange } from '../../../constants/verdictMessages';
 import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
 import type { Advice, Verdict } from '../../../domain/report/verdict';
 import type { UserMessage } from '../../../utils/appError';
@@ -30,7 +31,7 @@ const ADVICE_TEXTS: Record<Advice, string> = {
   atTrimLimit: 'Some cells are off target even at the largest trim, which points to a fault.',
   applyChanges: 'Write the suggested changes, then ride again to check them.',
   applyEarlierChanges: 'This ride adds no changes, but those from earlier rides are waiting.',
-  keepMap: 'The map needs no change in the cells that you rode.',
+  keepMap: 'No change is needed where you rode.',
   retestEarlierProblem:
     'An earlier ride ran lean in cells that this one did not clear. See that ride’s report.',
   retestOffTarget: 'Some cells read off target, but not clearly enough to change. Ride them again.',
@@ -65,6 +66,11 @@ function describeAdvice(advice: Advice, tune: TuneReport | null): string {
     : 'The bike has another map now, so this ride’s changes may undo later tuning.';
 }
 
-export function explainVerdict({ verdict, advice, tune }: SessionReport): string {
-  return compact([WARNING_TEXTS[verdict], describeAdvice(advice, tune)]).join(' ');
+export function explainVerdict({ verdict, advice, tune, untestedRange }: SessionReport): string {
+  const limitText = advice === 'keepMap' && untestedRange && describeUntestedRange(untestedRange);
+  return compact([
+    WARNING_TEXTS[verdict],
+    describeAdvice(advice, tune),
+    limitText && `${limitText}.`,
+  ]).join(' ');
 }

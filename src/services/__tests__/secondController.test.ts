@@ -97,3 +97,15 @@ test('a controller without a serial is not offered the map of another', async ()
 
   expect(await mapLibrary.list()).toMatchObject([{ isOriginal: true }, { isOriginal: true }]);
 });
+
+test('a ride does not start on a controller that connects while its session is inserted', async () => {
+  const app = await startSwitchingApp();
+  app.setStatementLatency(200);
+  const start = app.services.recorder.start();
+  await app.time.advance(10);
+
+  void app.services.connection.connect(SECOND_DEVICE_ID);
+
+  await expect(app.time.waitFor(start)).rejects.toMatchObject({ code: 'disconnected' });
+  expect(app.storage.query('select id from sessions')).toEqual([]);
+});

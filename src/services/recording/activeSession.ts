@@ -3,6 +3,7 @@ import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
 import { createCoverageCounter, type Coverage } from '../../domain/recording/coverage';
 import type { AutomaticStopReason, NewSession, Sample } from '../../domain/recording/session';
 import { getIsoDateTime } from '../../platform/clock';
+import { TransportError } from '../../platform/transportError';
 import type { RecordingProgress } from './recordingStore';
 import { AppError } from '../../utils/appError';
 import { formatDateTime } from '../../utils/format';
@@ -36,7 +37,7 @@ export async function openActiveSession(
   sessionCache: SessionCache,
   { onTick, onCoverage, onDeadline }: ActiveSessionListener,
 ): Promise<ActiveSession> {
-  const { clock, guards, operationLock, preferences, repositories } = services;
+  const { clock, connection, guards, operationLock, preferences, repositories } = services;
   const controller = await guards.waitUntilAllowed('recording');
   const { getSnapshot, verifySnapshot } = createSnapshotTracker(services, controller);
   const startedAt = getIsoDateTime(clock);
@@ -58,6 +59,12 @@ export async function openActiveSession(
     // The notice of an earlier stop was on the screen when the rider tapped Record.
     await repositories.sessions.markStopsSeen();
     await repositories.sessions.insert(session);
+    // The capture detects only the connections that follow its start.
+    const currentSerial = connection.store.getState().controller?.serial ?? session.serial;
+    if (currentSerial !== session.serial) {
+      await repositories.sessions.deleteEmpty(session.id);
+      throw new TransportError('disconnected');
+    }
   } catch (error) {
     releaseLock();
     throw error;

@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
 import { formatCount } from '../../utils/format';
+import { DamagedNotice } from './DamagedNotice';
 import { DiscardGuard } from './DiscardGuard';
 import { EditorActions } from './EditorActions';
 import { EditorLayout } from './EditorLayout';
@@ -133,7 +134,12 @@ export function DraftEditor({
       >
         <EditorLayout
           axes={savedMap}
-          toolbar={suggestion && <TuningSummary {...suggestion} />}
+          toolbar={
+            <>
+              <DamagedNotice tableHash={savedMap.tableHash} />
+              {suggestion && <TuningSummary {...suggestion} />}
+            </>
+          }
           overview={<MapOverview viewport={viewport} />}
           detail={renderDetail()}
           status={renderStatus()}

@@ -76,7 +76,7 @@ export function createMapLibrary(
         table,
         serial,
         source: 'ecu',
-        // The name carries the mark into the editor, copies and exported files.
+        // The name carries the mark into edited versions and exported files.
         baseName: isCorrupted ? 'Damaged ECU map' : 'ECU map',
         note: `Read from ${name}`,
       });

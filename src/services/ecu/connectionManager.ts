@@ -1,4 +1,5 @@
 import { resolveSerial } from '../../domain/ecu/device';
+import type { WriteLogEntry } from '../../domain/writeLog/writeLogEntry';
 import { sleep } from '../../platform/clock';
 import {
   isPairingFailure,
@@ -30,8 +31,8 @@ export interface ConnectionManager {
   /** Starts the attempts to the linked device, unless connected or already trying. */
   reconnect: () => void;
   disconnect: () => void;
-  /** Sends `getInfo`, then updates the store and the database. */
-  refreshController: () => Promise<ConnectedController>;
+  /** Sends `getInfo`, then updates the store and the database. Resolves to the committed log entries. */
+  refreshController: () => Promise<WriteLogEntry[]>;
   /** Makes the next connection discard the phone's GATT cache, as needed after a firmware update. */
   requestGattRefresh: () => void;
 }
@@ -208,8 +209,7 @@ export function createConnectionManager(dependencies: ConnectionDependencies): C
       }
       const controller = { ...current, ...info, serial: current.serial };
       store.setState({ controller });
-      await saveController(dependencies, controller).catch(backgroundErrors.emit);
-      return controller;
+      return (await saveController(dependencies, controller).catch(backgroundErrors.emit)) ?? [];
     },
     requestGattRefresh() {
       shouldRefreshGatt = true;

@@ -1,16 +1,21 @@
+import compact from 'lodash/compact';
 import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import { serializeSetting } from '../../domain/tps/settingValues';
 import { isCalibrated } from '../../domain/tps/tpsCalibration';
+import type { WriteLogEntry } from '../../domain/writeLog/writeLogEntry';
 import { getIsoDateTime } from '../../platform/clock';
 import type { ServiceContext } from '../serviceContext';
 import type { WriteLog } from '../writeLog/writeLog';
 import type { ConnectedController } from './connectionStore';
 
-/** Stores what `controller` reported, which settles a pending calibration or spoof write. */
+/**
+ * Stores what `controller` reported, which settles a pending calibration or spoof write. Resolves to
+ * the log entries that it settled or appended.
+ */
 export function saveController(
   { runTransaction, clock, writeLog }: ServiceContext & { writeLog: WriteLog },
   controller: ConnectedController,
-): Promise<void> {
+): Promise<WriteLogEntry[]> {
   const { deviceId, name, firmwareVersion, serial, tpsCalibration, spoofSettings } = controller;
   return runTransaction(async (transaction) => {
     await transaction.devices.replacePlaceholderSerial(deviceId, serial);
@@ -22,11 +27,15 @@ export function saveController(
       lastConnectedAt: getIsoDateTime(clock),
       tpsCalibrated: isCalibrated(tpsCalibration),
     });
-    if (!isFirmwareSupported(firmwareVersion)) return;
+    if (!isFirmwareSupported(firmwareVersion)) return [];
 
     if (spoofSettings) await transaction.spoofSettings.save(serial, spoofSettings);
     const spoofJson = serializeSetting('spoof', spoofSettings);
-    await writeLog.recordReading(transaction, { serial, subject: 'spoof' }, spoofJson);
+    const spoofEntry = await writeLog.recordReading(
+      transaction,
+      { serial, subject: 'spoof' },
+      spoofJson,
+    );
 
     const entry = await writeLog.recordReading(
       transaction,
@@ -42,5 +51,6 @@ export function saveController(
     } else {
       await transaction.tpsCalibrations.saveReportedRange(serial, tpsCalibration);
     }
+    return compact([spoofEntry, entry]);
   });
 }

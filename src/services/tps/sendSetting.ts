@@ -26,7 +26,7 @@ interface SettingWrite extends SettingWriteOptions {
 }
 
 export interface SentSetting {
-  /** As it was before the read-back. The write log has its outcome. */
+  /** Pending if the read-back or its commit failed. */
   entry: WriteLogEntry;
   sendError: unknown;
 }
@@ -68,9 +68,9 @@ export async function sendSetting(
   );
   const entry = writeLog.recordReply(pendingEntry, sendError);
 
-  await connection.refreshController().catch(() => {
+  const settledEntries = await connection.refreshController().catch(() => {
     const connectionNumber = connection.store.getState().controller?.connectionNumber;
     if (connectionNumber === controller.connectionNumber) link.reportDrop();
   });
-  return { entry, sendError };
+  return { entry: settledEntries?.find(({ id }) => id === entry.id) ?? entry, sendError };
 }

@@ -36,7 +36,10 @@ export function createSettingWriter<Subject extends SettingSubject>(
   }
 
   async function loadOutcome(write: SentSetting) {
-    const storedEntry = await repositories.writeLog.find(write.entry).catch(() => null);
+    const storedEntry =
+      write.entry.outcome === 'pending'
+        ? await repositories.writeLog.find(write.entry).catch(() => null)
+        : null;
     const entry = storedEntry ?? write.entry;
     if (unsettledWrite !== write) return;
     if (entry.outcome !== 'pending') unsettledWrite = null;

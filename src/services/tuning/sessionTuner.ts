@@ -94,6 +94,8 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
       await yieldIfDue();
       if (signal.aborted) throw new Error(`the analysis of [${sessionIds.join()}] was aborted`);
     });
+    // The result is rendered synchronously, which must not extend the last slice.
+    await yieldIfDue();
     return {
       tuning: { ...analysis, draftId, session, sessionIds, request, targets },
       conflict: findSetupConflict(session, await loadControllerSetup(services, session.serial)),

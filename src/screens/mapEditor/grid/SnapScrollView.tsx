@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -27,7 +27,7 @@ export function SnapScrollView(props: SnapScrollViewProps) {
   const offset = useScrollOffset(scrollRef, sharedOffset);
   const offsetKey = indexKey === 'columnIndex' ? 'x' : 'y';
   const index = useStore(viewport.store, ({ window }) => window[indexKey]);
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   /** The last reported index, then those requested since. An event with another is the rider's scroll. */
   const expectedIndicesRef = useRef([0]);
 
@@ -42,11 +42,12 @@ export function SnapScrollView(props: SnapScrollViewProps) {
     expectedIndicesRef.current = [...expectedIndicesRef.current, index];
     syncOffset();
   }, [index]);
+  useLayoutEffect(() => syncOffset(), [pitch]);
   // A covered screen ignores `scrollTo`.
-  useLayoutEffect(() => syncOffset(), [pitch, isFocused]);
+  useEffect(() => navigation.addListener('focus', () => syncOffset()), [navigation]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    if (!isFocused) return;
+    if (!navigation.isFocused()) return;
     const newIndex = Math.round(nativeEvent.contentOffset[offsetKey] / pitch);
     const matchIndex = expectedIndicesRef.current.indexOf(newIndex);
     expectedIndicesRef.current =

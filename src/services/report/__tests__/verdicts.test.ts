@@ -87,6 +87,18 @@ test.each([
   expect(await loadReport([ON_TARGET])).toMatchObject({ verdict, advice });
 });
 
+test('an area that ignored its trim comes before changes elsewhere', async () => {
+  const { addSession, loadReport } = await startReportApp();
+  await addSession([LEAN_CRUISE]);
+
+  const report = await loadReport([LEAN_CRUISE, createLoad(11.5, 20)], {
+    trimTable: createUniformTable(14),
+  });
+
+  expect(report).toMatchObject({ verdict: 'needsInspection', advice: 'unresponsive' });
+  expect(report.tune.findings).toContain('changesSuggested');
+});
+
 test('a ride without a usable map is never on target, and still reports lean running', async () => {
   const { app, addSession, loadReport } = await startReportApp();
   const damagedId = await addSession([ON_TARGET]);

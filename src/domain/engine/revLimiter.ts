@@ -11,6 +11,13 @@ const MIN_REVERSAL_RPM = 90;
 const MIN_DROP_COUNT = 2;
 /** A cut reads at least this much leaner than its pull's `richestAfr` or `approachAfr`. */
 const MIN_AFR_RISE = { confirmed: 2, suspected: 1.2 };
+/**
+ * A limiter cuts as soon as the engine reaches it, and no rider stays on it. So a longer time at one
+ * ceiling, before or after the AFR turns lean, is an engine that surges for lack of fuel.
+ */
+const MAX_CEILING_DURATION = { fueledMs: 2500, leanMs: 6000 };
+/** The oscillation of a limiter shows within this many samples, also if it is aliased. */
+const MAX_UNDECIDED_SAMPLE_COUNT = 12;
 const MIN_PULL_GAIN_RPM = 500;
 /** A faster rise is a downshift. */
 const MAX_PULL_RPM_PER_MS = 4;
@@ -23,7 +30,18 @@ export interface RevLimiterDetector {
   isAtLimit: (rpm: number) => boolean;
   /** True for a lean reading at the very top of a pull: a short cut, or a real lack of fuel. */
   isCutSuspected: (rpm: number, afr: number) => boolean;
+  /** True while the samples at the present RPM are too few to show an oscillation. */
+  isUndecided: () => boolean;
 }
+
+/** A peak of the RPM, and what has happened near it. */
+const createCeiling = (rpm: number) => ({
+  rpm,
+  dropCount: 0,
+  fueledMs: 0,
+  leanMs: 0,
+  sampleCount: 0,
+});
 
 /** An uninterrupted interval under load. */
 function createPull(rpm: number) {
@@ -37,9 +55,7 @@ function createPull(rpm: number) {
     /** The extreme RPM since the last reversal. */
     turningRpm: rpm,
     isFalling: false,
-    /** The peak at which the drops are counted. */
-    ceilingRpm: rpm,
-    dropCount: 0,
+    ceiling: createCeiling(rpm),
   };
 }
 
@@ -54,17 +70,24 @@ function trackPeak(pull: Pull, rpm: number, intervalMs: number) {
 }
 
 function countDrops(pull: Pull, rpm: number) {
-  if (rpm > pull.ceilingRpm * OVERSHOOT_FACTOR || rpm < pull.ceilingRpm * BAND_FRACTION ** 2) {
-    pull.ceilingRpm = rpm;
-    pull.dropCount = 0;
+  if (rpm > pull.ceiling.rpm * OVERSHOOT_FACTOR || rpm < pull.ceiling.rpm * BAND_FRACTION ** 2) {
+    pull.ceiling = createCeiling(rpm);
   }
   const reversalRpm = pull.isFalling ? rpm - pull.turningRpm : pull.turningRpm - rpm;
   if (reversalRpm > 0 && reversalRpm < MIN_REVERSAL_RPM) return;
   pull.turningRpm = rpm;
   if (reversalRpm <= 0) return;
   pull.isFalling = !pull.isFalling;
-  if (pull.isFalling) pull.dropCount++;
+  if (pull.isFalling) pull.ceiling.dropCount++;
 }
+
+function trackMixture({ ceiling }: Pull, isLean: boolean, intervalMs: number) {
+  ceiling.sampleCount++;
+  if (isLean) ceiling.leanMs += intervalMs;
+  else if (ceiling.leanMs === 0) ceiling.fueledMs += intervalMs;
+}
+
+const wasFueledAtCeiling = ({ ceiling }: Pull) => ceiling.fueledMs > MAX_CEILING_DURATION.fueledMs;
 
 export function createRevLimiterDetector(): RevLimiterDetector {
   let pull: Pull | null = null;
@@ -72,6 +95,8 @@ export function createRevLimiterDetector(): RevLimiterDetector {
   let topPull = createPull(0);
   let limitRpm = Infinity;
   let previousMs = 0;
+
+  const isAtTop = (rpm: number) => rpm >= Math.max(MIN_LIMIT_RPM, topPull.peakRpm * BAND_FRACTION);
 
   return {
     add({ t, rpm, tpsPct, afr, overRangeAfr }) {
@@ -94,14 +119,22 @@ export function createRevLimiterDetector(): RevLimiterDetector {
       if (pull.peakRpm > topPull.peakRpm) topPull = pull;
       if (rpm * BAND_FRACTION > limitRpm) limitRpm = Infinity;
 
-      const isAtTop = rpm >= Math.max(MIN_LIMIT_RPM, topPull.peakRpm * BAND_FRACTION);
-      const isLean = (afr ?? overRangeAfr ?? 0) >= pull.richestAfr + MIN_AFR_RISE.confirmed;
-      if (isAtTop && isLean && pull.dropCount >= MIN_DROP_COUNT) limitRpm = pull.peakRpm;
+      const cutAfr = pull.richestAfr + MIN_AFR_RISE.confirmed;
+      const isLean = (afr ?? overRangeAfr ?? 0) >= cutAfr;
+      trackMixture(pull, isLean, intervalMs);
+      if (!isAtTop(rpm)) return;
+
+      const { leanMs, dropCount } = pull.ceiling;
+      const wasLeanOnApproach = Number.isFinite(pull.approachAfr) && pull.approachAfr >= cutAfr;
+      if (wasFueledAtCeiling(pull) || leanMs > MAX_CEILING_DURATION.leanMs) limitRpm = Infinity;
+      else if (isLean && !wasLeanOnApproach && dropCount >= MIN_DROP_COUNT) limitRpm = pull.peakRpm;
     },
     isAtLimit: (rpm) => rpm >= limitRpm * BAND_FRACTION,
     isCutSuspected: (rpm, afr) =>
       topPull.gainRpm >= MIN_PULL_GAIN_RPM &&
-      rpm >= Math.max(MIN_LIMIT_RPM, topPull.peakRpm * BAND_FRACTION) &&
+      isAtTop(rpm) &&
+      !wasFueledAtCeiling(topPull) &&
       afr >= topPull.approachAfr + MIN_AFR_RISE.suspected,
+    isUndecided: () => pull !== null && pull.ceiling.sampleCount <= MAX_UNDECIDED_SAMPLE_COUNT,
   };
 }

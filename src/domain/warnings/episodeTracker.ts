@@ -8,7 +8,7 @@ const HOLD_DURATION_MS = 2000;
 
 /**
  * Takes every sample in time order, and returns an episode that ends at `sample` if that confirms
- * the fault. During an `activeEpisode`, less evidence is enough.
+ * the fault. During an `activeEpisode`, its thresholds are lower.
  */
 export type FaultCheck = (
   sample: Sample,

@@ -2,11 +2,10 @@ import memoize from 'lodash/memoize';
 import round from 'lodash/round';
 import { createRevLimiterDetector } from '../engine/revLimiter';
 import type { StoredTarget } from '../trimSuggestion/rowTargets';
-import type { MixtureReading } from './delayEstimator';
 import { MAX_SAMPLE_INTERVAL_MS, type FaultCheck } from './episodeTracker';
 import { computeLeanLimits, MIN_PROTECTED_TPS_PCT } from './leanLimits';
 import { createLeanRun, HYSTERESIS_AFR, type LeanRun } from './leanRun';
-import { createSensorSettling } from './sensorSettling';
+import { createSensorSettling, type MixtureReading } from './sensorSettling';
 
 /** A stopped or cranking engine pumps air, whatever the throttle. */
 const MIN_RUNNING_RPM = 500;
@@ -14,8 +13,8 @@ const MIN_RUNNING_RPM = 500;
 const MAX_COUNTED_AFR = 20;
 /** What one sample can add to a duration: the period at 2 Hz. */
 const MAX_COUNTED_INTERVAL_MS = 500;
-/** At a low sample rate, it can take `maxWaitMs` to see a limiter's oscillation. */
-const SUSPECTED_LIMITER = { maxRpmFactor: 1.035, maxWaitMs: 5000 };
+/** The RPM on a limiter varies by less than this factor. */
+const MAX_LIMITER_RPM_FACTOR = 1.035;
 
 export function createLeanCheck(storedTargets: StoredTarget[]): FaultCheck {
   const getLimits = memoize((tpsPct: number) => computeLeanLimits(storedTargets, tpsPct));
@@ -28,10 +27,9 @@ export function createLeanCheck(storedTargets: StoredTarget[]): FaultCheck {
     tpsPct >= MIN_PROTECTED_TPS_PCT && rpm >= MIN_RUNNING_RPM && !revLimiter.isAtLimit(rpm);
 
   /** A limiter stops the RPM as the AFR turns lean; an engine that lacks fuel goes on pulling. */
-  function isLimiterSuspected({ start }: LeanRun, { t, rpm, afr }: MixtureReading) {
-    const { maxRpmFactor, maxWaitMs } = SUSPECTED_LIMITER;
-    const isRpmConstant = rpm < start.rpm * maxRpmFactor;
-    return isRpmConstant && t - start.t < maxWaitMs && revLimiter.isCutSuspected(rpm, afr);
+  function isLimiterSuspected({ start }: LeanRun, { rpm, afr }: MixtureReading) {
+    const isRpmConstant = rpm < start.rpm * MAX_LIMITER_RPM_FACTOR;
+    return isRpmConstant && revLimiter.isUndecided() && revLimiter.isCutSuspected(rpm, afr);
   }
 
   return (sample, activeEpisode) => {

@@ -1,5 +1,4 @@
-import type { MixtureReading } from './delayEstimator';
-import type { SensorSettling } from './sensorSettling';
+import type { MixtureReading, SensorSettling } from './sensorSettling';
 
 /** Readings this far below the limit still extend a run or an episode. */
 export const HYSTERESIS_AFR = 0.35;

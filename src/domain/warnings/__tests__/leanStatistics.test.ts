@@ -34,6 +34,15 @@ describe.each([2, 10, 50])('at %i Hz', (sampleRateHz) => {
     expect(measureWarningRate(config)).toBeLessThanOrEqual(0.02);
   });
 
+  test('a slow sensor is mostly recognised within its first opening', () => {
+    const config = { sampleRateHz, minTpsPct: 60, durationMs: 3000, sensorDelayMs: 850 };
+    const getLeanAfr = (tpsPct) => getDefaultTargetAfr(tpsPct) + 1.8;
+    expect(measureWarningRate({ ...config, getAfr: getDefaultTargetAfr })).toBeLessThan(
+      sampleRateHz === 2 ? 0.3 : 0.12,
+    );
+    expect(measureWarningRate({ ...config, getAfr: getLeanAfr })).toBeGreaterThanOrEqual(0.95);
+  });
+
   test('closed-loop cruising up to half throttle never warns', () => {
     const random = createRandom(1);
     const segments = [35, 45, 50].map((tpsPct) => [
@@ -47,6 +56,8 @@ describe.each([2, 10, 50])('at %i Hz', (sampleRateHz) => {
 test.each([
   [{ hasRevLimiter: true, hasClosedLoop: true, hasExhaustLeak: true }, 0, 0.02],
   [{ sensorDelayMs: 850, afrStep: 0.1, restingThrottlePct: 2 }, 0, 0.02],
+  [{ sensorDelayMs: 850, sampleRateHz: 2 }, 0, 0.02],
+  [{ sensorDelayMs: 1000, sampleRateHz: 5 }, 0, 0.02],
   [{ hasFuelStarvation: true, hasRevLimiter: true }, 0.1, 0.5],
 ])('on a tuned engine with %j, from %d to %d of hard openings warn', (habits, minRate, maxRate) => {
   const samples = simulateRide({

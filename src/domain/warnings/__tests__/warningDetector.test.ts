@@ -4,6 +4,11 @@ const FULL_THROTTLE = { tpsPct: 100, afr: 13 };
 const FUEL_CUT = { tpsPct: 0, afr: 20 };
 const LEAN_PULL = { tpsPct: 100, afr: 15.5 };
 const accelerate = (seconds) => ({ ...FULL_THROTTLE, rpm: 6000 + 1000 * seconds });
+const oscillate = (seconds) => ({
+  tpsPct: 100,
+  afr: 16.5,
+  rpm: 9000 + 120 * Math.sin(41 * seconds),
+});
 
 describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
   const detect = (segments, settings) =>
@@ -55,7 +60,7 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
       'a rev limiter',
       [
         [3, accelerate],
-        [9, (seconds) => ({ tpsPct: 100, afr: 16.5, rpm: 9000 + 120 * Math.sin(41 * seconds) })],
+        [5, oscillate],
       ],
     ],
     ['under 2 s of heat', [[1.9, { coolantC: 125 }]]],
@@ -71,6 +76,19 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
         [1.5, starve],
       ]),
     ).toMatchObject([{ severity: 'danger' }]);
+  });
+
+  test.each([
+    [
+      'after the engine ran well at that RPM',
+      [
+        [4, { ...FULL_THROTTLE, rpm: 9100 }],
+        [3, oscillate],
+      ],
+    ],
+    ['that lasts longer than anyone stays on a limiter', [[9, oscillate]]],
+  ])('reports a lean surge at the highest RPM %s', (_description, segments) => {
+    expect(detect([[3, accelerate], ...segments])).toMatchObject([{ severity: 'danger' }]);
   });
 
   test('each lean roll-on is one episode, with its leanest sample', () => {

@@ -26,6 +26,12 @@ export const FINDING_MESSAGES: Record<Finding, SuggestionMessage> = {
     detail:
       'The mixture did not follow an earlier change, so it is left alone. Look for an exhaust leak or secondary air; under load, check the fuel supply.',
   },
+  richPastMeasuring: {
+    tone: 'warning',
+    title: 'Too rich to measure',
+    detail:
+      'A faulty wideband reads the same, so the trim stays as it is. Check the sensor and its wiring. If they are sound, remove fuel by hand and ride again.',
+  },
   changesSuggested: {
     tone: 'secondary',
     title: 'Partly lean, partly rich',
@@ -124,6 +130,7 @@ export const CELL_MESSAGES: Record<CellStatus, SuggestionMessage & { label?: str
     detail: 'Switch it on in Targets to tune it.',
   },
   leanPastMeasuring: { label: 'lean!', ...FINDING_MESSAGES.leanPastMeasuring },
+  richPastMeasuring: { label: 'rich!', ...FINDING_MESSAGES.richPastMeasuring },
   closedLoop: { label: 'loop', ...FINDING_MESSAGES.closedLoop },
   unresponsive: { label: 'stuck', ...FINDING_MESSAGES.unresponsive },
 };

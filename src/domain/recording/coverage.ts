@@ -13,7 +13,7 @@ import { OWN_DATA } from '../trimSuggestion/thresholds';
 import type { Sample } from './session';
 
 /** The weight at which a cell reaches each level above 0. */
-const LEVEL_WEIGHTS = [OWN_DATA.minWeight, OWN_DATA.reliableWeight, OWN_DATA.ampleWeight];
+const LEVEL_WEIGHTS = [OWN_DATA.minWeight, OWN_DATA.reliableWeight, OWN_DATA.singlePassWeight];
 
 /** How much of a session a trim suggestion can use. */
 export interface Coverage {

@@ -5,7 +5,7 @@ import map from 'lodash/map';
 import { getElement } from '../../utils/getElement';
 import { resampleTrimTable } from '../fuelMap/interpolation';
 import type { TrimTable } from '../fuelMap/trimTable';
-import { collectCellEvidence } from './analysis/cellEvidence';
+import { summarizeCells } from './analysis/cellSummary';
 import { createCellGrid } from './analysis/cellGrid';
 import { chooseChanges } from './analysis/chooseChanges';
 import { findClosedLoopArea } from './analysis/closedLoop';
@@ -66,19 +66,23 @@ async function inspectSessions(request: AnalysisRequest, yieldControl: YieldCont
   const appliedTable = resampleTrimTable(latestTable, trimTable);
   const grid = createCellGrid(trimTable);
   const firstSelectedIndex = earlierSessions.length;
+  const allSessions = [...earlierSessions, ...sessions];
+  const sessionTables = allSessions.map((session) =>
+    resampleTrimTable(session.trimTable, trimTable),
+  );
 
   const observations = await listObservations(
-    [...earlierSessions, ...sessions],
+    allSessions,
     { latestTable, appliedTable, targetAfrByRow },
     yieldControl,
   );
-  const closedLoopArea = findClosedLoopArea(map(observations, 'bin'), latestTable);
-  const evidence = await collectCellEvidence(
+  const closedLoopArea = findClosedLoopArea(observations, latestTable);
+  const summaries = await summarizeCells(
     observations,
-    { grid, appliedTable, targetAfrByRow, closedLoopArea, firstSelectedIndex },
+    { grid, appliedTable, sessionTables, targetAfrByRow, closedLoopArea, firstSelectedIndex },
     yieldControl,
   );
-  return { appliedTable, grid, firstSelectedIndex, observations, evidence };
+  return { appliedTable, grid, firstSelectedIndex, observations, summaries };
 }
 
 /** What the rides measured in each cell. It skips the fit, so every `change` is 0. */
@@ -86,8 +90,8 @@ export async function measureSessions(
   request: AnalysisRequest,
   yieldControl: YieldControl,
 ): Promise<CellAnalysis[][]> {
-  const { evidence } = await inspectSessions(request, yieldControl);
-  const cells = evidence.map((cell) => describeCell(cell, 0));
+  const { summaries } = await inspectSessions(request, yieldControl);
+  const cells = summaries.map((cell) => describeCell(cell, 0));
   return chunk(cells, request.trimTable.rpmBreakpoints.length);
 }
 
@@ -97,16 +101,16 @@ export async function analyzeSessions(
   yieldControl: YieldControl,
 ): Promise<SessionAnalysis> {
   const { trimTable, sessions } = request;
-  const { appliedTable, grid, firstSelectedIndex, observations, evidence } = await inspectSessions(
+  const { appliedTable, grid, firstSelectedIndex, observations, summaries } = await inspectSessions(
     request,
     yieldControl,
   );
-  const equations = evidence.flatMap((cell) => cell.observations);
+  const equations = summaries.flatMap((cell) => cell.observations);
   const estimates = await fitTrimChanges(equations, trimTable, yieldControl);
-  const changes = chooseChanges(evidence, estimates, grid);
+  const changes = chooseChanges(summaries, estimates, grid);
   await yieldControl();
 
-  const cells = evidence.map((cell, index) => describeCell(cell, getElement(changes, index)));
+  const cells = summaries.map((cell, index) => describeCell(cell, getElement(changes, index)));
   const selected = observations.filter(({ sessionIndex }) => sessionIndex >= firstSelectedIndex);
   return {
     findings: listFindings(cells, map(sessions, 'condensed')),

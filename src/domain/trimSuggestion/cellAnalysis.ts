@@ -13,8 +13,10 @@ export type CellReason =
   | 'onTarget'
   /** On target on average, but with lean episodes under load, which no trim explains. */
   | 'leanAtTimes'
-  /** Reads rich, on too little evidence to remove fuel. */
+  /** Reads rich, in too few readings to remove fuel. */
   | 'removalWithheld'
+  /** Reads the sensor's rich limit, as a failed sensor does too. */
+  | 'richPastMeasuring'
   | 'atTrimLimit'
   | 'tooLittleData'
   | 'notRidden';

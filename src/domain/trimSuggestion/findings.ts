@@ -12,6 +12,7 @@ const FINDINGS = [
   'leanUnderLoad',
   'leanPastMeasuring',
   'unresponsive',
+  'richPastMeasuring',
   'changesSuggested',
   'closedLoop',
   'tooLittleData',
@@ -30,8 +31,9 @@ export function listFindings(cells: CellAnalysis[], sessions: CondensedSession[]
 
   const leanUnderLoad = cells.some((cell) => cell.isLeanUnderLoad);
   const leanPastMeasuring = hasReason('leanPastMeasuring');
+  const richPastMeasuring = hasReason('richPastMeasuring');
   const changesSuggested = cells.some(({ change }) => change !== 0);
-  const needsAction = leanUnderLoad || leanPastMeasuring || changesSuggested;
+  const needsAction = leanPastMeasuring || richPastMeasuring || changesSuggested;
   const tunableSeconds = sumSeconds('onTarget', 'removalWithheld', 'atTrimLimit', 'tooLittleData');
   const isMeasured =
     sumSeconds('onTarget') >= Math.max(ON_TARGET.minSeconds, ON_TARGET.minShare * tunableSeconds);
@@ -40,10 +42,11 @@ export function listFindings(cells: CellAnalysis[], sessions: CondensedSession[]
     leanUnderLoad,
     leanPastMeasuring,
     unresponsive: hasReason('unresponsive'),
+    richPastMeasuring,
     changesSuggested,
     closedLoop: hasReason('closedLoop'),
-    tooLittleData: !changesSuggested && !leanPastMeasuring && !isMeasured,
-    onTarget: !needsAction && isMeasured,
+    tooLittleData: !needsAction && !isMeasured,
+    onTarget: !needsAction && !leanUnderLoad && isMeasured,
     throttleRestsOpen: (sessions.at(-1)?.restingTpsPct ?? 0) > MAX_RESTING_TPS_PCT,
     noCoolantSensor: sessions.some(({ hasCoolantSensor }) => !hasCoolantSensor),
   };

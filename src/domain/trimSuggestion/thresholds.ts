@@ -2,6 +2,9 @@
 
 export const STOICHIOMETRIC_AFR = 14.7;
 
+/** Common widebands clip at 10, and at 18 to 22. The limits themselves count as clipped. */
+export const MEASURABLE_AFR = { richLimit: 10, leanLimit: 18 };
+
 /** Trim points, relative to the latest ride's map. */
 export const CHANGE_LIMITS = {
   maxIncrease: 15,
@@ -18,7 +21,7 @@ export const OWN_DATA = {
   minWeight: 0.2,
   reliableWeight: 1,
   /** A single pass under load must last this long to remove fuel. */
-  ampleWeight: 8,
+  singlePassWeight: 8,
 };
 
 /** An AFR within this percentage of its target is on target. */

@@ -3,6 +3,7 @@ import { computeTrimForTarget } from '../../../../dev/simulator/engine/fuelDeman
 import { simulateRide } from '../../../../dev/simulator/engine/simulateRide';
 import { DEFAULT_OPTIONS } from '../../../../dev/simulator/options';
 import { interpolateTrim } from '../../fuelMap/interpolation';
+import { listTrimChanges } from '../../fuelMap/trimTable';
 import { analyzeSessions } from '../analyzeSessions';
 import { applyProposals } from '../cellAnalysis';
 import { createSessionCondenser } from '../condense/tuningCondenser';
@@ -20,6 +21,13 @@ const ALL_HABITS = {
 
 const FACTORY_TABLE = DEFAULT_OPTIONS.trimTable;
 const targetAfrByRow = FACTORY_TABLE.tpsBreakpoints.map(getDefaultTargetAfr);
+
+const AREAS = {
+  /** With its edges, and without the part that the leak covers. */
+  closedLoop: (rpm, tpsPct) => rpm >= 4000 && rpm <= 6000 && tpsPct >= 10 && tpsPct <= 20,
+  exhaustLeak: (rpm, tpsPct) => rpm * Math.sqrt(tpsPct) <= 10_000,
+  fuelStarvation: (rpm, tpsPct) => rpm >= 8000 && tpsPct >= 80,
+};
 
 const OPEN_LOOP_POINTS = [
   [4500, 40],
@@ -43,8 +51,17 @@ test('ten rounds on an engine with every habit converge and stop', async () => {
     trimTable = { ...trimTable, cells: applyProposals(trimTable.cells, analysis.cellAnalyses) };
   }
 
-  const getAddedTrim = (rpm, tpsPct) =>
-    interpolateTrim(trimTable, rpm, tpsPct) - interpolateTrim(FACTORY_TABLE, rpm, tpsPct);
+  const getMaxIncrease = (isInArea) =>
+    Math.max(
+      ...listTrimChanges(FACTORY_TABLE.cells, trimTable.cells)
+        .filter(({ position }) =>
+          isInArea(
+            trimTable.rpmBreakpoints[position.columnIndex],
+            trimTable.tpsBreakpoints[position.rowIndex],
+          ),
+        )
+        .map(({ oldTrim, newTrim }) => newTrim - oldTrim),
+    );
   const getError = ([rpm, tpsPct]) =>
     Math.abs(
       interpolateTrim(trimTable, rpm, tpsPct) -
@@ -56,9 +73,7 @@ test('ten rounds on an engine with every habit converge and stop', async () => {
     expect.arrayContaining(['leanUnderLoad', 'unresponsive', 'closedLoop', 'throttleRestsOpen']),
   );
   expect(meanBy(OPEN_LOOP_POINTS, getError)).toBeLessThan(1.5);
-  // Closed loop, outside the leak.
-  expect(getAddedTrim(4000, 15)).toBeLessThanOrEqual(8);
-  // The exhaust leak and fuel starvation get less than two full rounds of fuel.
-  expect(getAddedTrim(1250, 2)).toBeLessThan(30);
-  expect(getAddedTrim(8000, 100)).toBeLessThan(30);
+  expect(getMaxIncrease(AREAS.closedLoop)).toBeLessThanOrEqual(8);
+  expect(getMaxIncrease(AREAS.exhaustLeak)).toBeLessThanOrEqual(15);
+  expect(getMaxIncrease(AREAS.fuelStarvation)).toBeLessThanOrEqual(15);
 }, 120_000);

@@ -1,5 +1,8 @@
 import type { CellPosition, TableAxes } from '../../fuelMap/trimTable';
 
+/** The area of a cell reaches this far: readings are pooled in it, and a change tapers out in it. */
+export const AREA_STEP_COUNT = 2;
+
 export type CellGrid = ReturnType<typeof createCellGrid>;
 
 /** The topology of a table whose cells are listed in row-major order. */
@@ -17,8 +20,12 @@ export function createCellGrid({ rpmBreakpoints, tpsBreakpoints }: TableAxes) {
     const { rowIndex, columnIndex } = getPosition(index);
     const indices = [];
     for (let row = rowIndex - stepCount; row <= rowIndex + stepCount; row++) {
-      const reach = stepCount - Math.abs(row - rowIndex);
-      for (let column = columnIndex - reach; column <= columnIndex + reach; column++) {
+      const columnRadius = stepCount - Math.abs(row - rowIndex);
+      for (
+        let column = columnIndex - columnRadius;
+        column <= columnIndex + columnRadius;
+        column++
+      ) {
         const isInside = row >= 0 && row < rowCount && column >= 0 && column < columnCount;
         if (isInside) indices.push(row * columnCount + column);
       }
@@ -26,17 +33,5 @@ export function createCellGrid({ rpmBreakpoints, tpsBreakpoints }: TableAxes) {
     return indices;
   }
 
-  /** The seed cells, and every cell that they reach through steps for which `canExtend` holds. */
-  function growRegions(
-    isSeed: (index: number) => boolean,
-    canExtend: (index: number, fromIndex: number) => boolean,
-  ): Set<number> {
-    const region = new Set([...Array(rowCount * columnCount).keys()].filter(isSeed));
-    for (const fromIndex of region) {
-      for (const index of listNearby(fromIndex)) if (canExtend(index, fromIndex)) region.add(index);
-    }
-    return region;
-  }
-
-  return { getPosition, listNearby, growRegions };
+  return { getPosition, listNearby };
 }

@@ -2,14 +2,15 @@ import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
 import { TRIM_RULE } from '../../fuelMap/trimTable';
 import { CHANGE_LIMITS, OWN_DATA } from '../thresholds';
-import type { CellEvidence } from './cellEvidence';
+import type { CellSummary } from './cellSummary';
 import { groupBySession, selectRecent, summarizeReadings, type CellReadings } from './cellReadings';
 
-/** A cell changes by at most this multiple of what its own readings ask for. */
-const MAX_OVERSHOOT_FACTOR = 2;
+/** A change stays within the larger of these of what the cell's own readings require. */
+const MARGIN = { trim: 1.5, standardErrorCount: 2 };
+/** With less, a cell moves no further than an unmeasured one. */
+const MIN_COVERAGE = { seconds: 1, weight: 0.6 };
 
-/** The whole changes that a cell's own readings permit. It always includes 0. */
-export interface ChangeRange {
+interface ChangeRange {
   min: number;
   max: number;
 }
@@ -25,7 +26,7 @@ function getDirection(readings: CellReadings | null, rowTargetAfr: number | null
   return Math.max(afr, rawAfr) < Math.min(targetAfr, rowTargetAfr) ? -1 : 0;
 }
 
-export function canRemoveFuel({ readings, observations, targetAfr, ...cell }: CellEvidence) {
+export function canRemoveFuel({ readings, observations, targetAfr, ...cell }: CellSummary) {
   if (!readings || cell.isLeanUnderLoad || getDirection(readings, targetAfr) >= 0) return false;
   const latestReadings = summarizeReadings(selectRecent(observations, OWN_DATA.minWeight));
   if (getDirection(latestReadings, targetAfr) >= 0) return false;
@@ -34,22 +35,35 @@ export function canRemoveFuel({ readings, observations, targetAfr, ...cell }: Ce
     groupBySession(observations),
     (session) => max(session.map(({ bin }) => bin.passCount)) ?? 0,
   );
-  return !cell.isHighLoad || passCount > 1 || readings.weight >= OWN_DATA.ampleWeight;
+  return !cell.isHighLoad || passCount > 1 || readings.weight >= OWN_DATA.singlePassWeight;
 }
 
-/** `areaSeconds` is the coverage of `cell` and the adjacent cells. Each second permits one point more. */
-export function getChangeRange(cell: CellEvidence, areaSeconds: number): ChangeRange {
-  const { appliedTrim, readings, targetAfr, lockReason } = cell;
+/** The changes that agree with `readings`, within their noise. */
+export function getPlausibleRange(readings: CellReadings | null): ChangeRange {
+  if (!readings) return { min: -Infinity, max: Infinity };
+  const { requiredChange, standardErrorPct } = readings;
+  const margin = Math.max(MARGIN.trim, MARGIN.standardErrorCount * standardErrorPct);
+  return { min: requiredChange - margin, max: requiredChange + margin };
+}
+
+/**
+ * The whole changes that `cell` permits, which always include 0. `areaSeconds` is the coverage of
+ * `cell` and the adjacent cells; each second permits one point more.
+ */
+export function getChangeRange(cell: CellSummary, areaSeconds: number): ChangeRange {
+  const { appliedTrim, maxTrim, readings, targetAfr, lockReason } = cell;
   if (lockReason) return { min: 0, max: 0 };
 
   const { maxIncrease, maxDecrease, maxTaperedChange } = CHANGE_LIMITS;
-  const isReliable = readings !== null && readings.weight >= OWN_DATA.reliableWeight;
-  const maxMagnitude = Math.min(
-    maxTaperedChange + (isReliable ? Math.floor(areaSeconds) : 0),
-    readings ? Math.round(MAX_OVERSHOOT_FACTOR * Math.abs(readings.requiredChange)) : Infinity,
-  );
-  const canAddFuel = !readings || getDirection(readings, targetAfr) > 0;
-  const increase = Math.min(maxMagnitude, maxIncrease, Math.floor(TRIM_RULE.max - appliedTrim));
-  const decrease = Math.min(maxMagnitude, maxDecrease, Math.floor(appliedTrim - TRIM_RULE.min));
-  return { min: canRemoveFuel(cell) ? -decrease : 0, max: canAddFuel ? increase : 0 };
+  const isCovered =
+    (readings?.weight ?? 0) >= MIN_COVERAGE.weight && cell.coverageSeconds >= MIN_COVERAGE.seconds;
+  const maxMagnitude = maxTaperedChange + (isCovered ? areaSeconds : 0);
+  const maxPlausible = Math.round(getPlausibleRange(readings).max);
+  const increase = Math.min(maxMagnitude, maxIncrease, maxPlausible, maxTrim - appliedTrim);
+  const decrease = Math.min(maxMagnitude, maxDecrease, appliedTrim - TRIM_RULE.min);
+  const canAddFuel = increase > 0 && (!readings || getDirection(readings, targetAfr) > 0);
+  return {
+    min: canRemoveFuel(cell) ? -Math.floor(decrease) : 0,
+    max: canAddFuel ? Math.floor(increase) : 0,
+  };
 }

@@ -4,53 +4,56 @@ import sumBy from 'lodash/sumBy';
 import { getElement } from '../../../utils/getElement';
 import type { ChangeEstimate } from '../fit/fitTrimChanges';
 import { ON_TARGET_TOLERANCE_PCT } from '../thresholds';
-import type { CellEvidence } from './cellEvidence';
-import type { CellGrid } from './cellGrid';
-import { getChangeRange } from './changeRange';
+import { AREA_STEP_COUNT, type CellGrid } from './cellGrid';
+import type { CellSummary } from './cellSummary';
+import { getChangeRange, getPlausibleRange } from './changeRange';
 import { limitSteps } from './limitSteps';
+import { SYSTEMATIC_DEVIATION } from './observations';
 
 /** Weather moves the AFR by about this much, so tuning ends once no cell clearly needs more. */
-const WORTHWHILE = { minChange: 2, minZScore: 3 };
-/** The deviations that one cell of a changed area must clear, and those that every removal must. */
-const MIN_Z_SCORE = { area: 1.5, removal: 1 };
-/** The fit stays within the larger of these of a cell's own readings. */
-const MAX_DEPARTURE = { trim: 1.5, standardErrorCount: 2 };
-/** Under load, a slope that leads away from lean riding still leaves this much of its need. */
+const SIGNIFICANT = { minChange: 2, minZScore: 3 };
+/** A briefly ridden cell has mostly transient readings, whose bias does not average out. */
+const BRIEF_RIDING = { maxWeight: 8, minChange: 3 };
+const MIN_REMOVAL_Z_SCORE = { offTarget: 1, onTarget: 1.5 };
 const MIN_LOCAL_FRACTION = 0.55;
-/** A change tapers out within this many cells of the last measured one. */
-const TAPER_STEP_COUNT = 2;
 
-function createCandidate(cell: CellEvidence, estimate: ChangeEstimate, areaSeconds: number) {
-  const { readings } = cell;
-  const range = getChangeRange(cell, areaSeconds);
-  let fittedChange = estimate.change;
-  if (cell.isHighLoad && estimate.localChange > 0) {
-    fittedChange = Math.max(fittedChange, MIN_LOCAL_FRACTION * estimate.localChange);
-  }
-  if (readings) {
-    const { requiredChange, standardErrorPct } = readings;
-    const margin = Math.max(
-      MAX_DEPARTURE.trim,
-      MAX_DEPARTURE.standardErrorCount * standardErrorPct,
-    );
-    fittedChange = clamp(fittedChange, requiredChange - margin, requiredChange + margin);
-  }
+/** Under load, a slope that leads away from lean riding does not cancel that riding's fuel. */
+function getHighLoadFloor({ isHighLoad, readings }: CellSummary, localChange: number): number {
+  if (!isHighLoad || localChange <= 0) return -Infinity;
+  const isLean = readings && readings.errorPct > ON_TARGET_TOLERANCE_PCT;
+  return clamp(isLean ? readings.requiredChange : 0, MIN_LOCAL_FRACTION * localChange, localChange);
+}
 
-  const zScore = Math.abs(fittedChange) / estimate.deviation;
-  const isClear = fittedChange > 0 || zScore >= MIN_Z_SCORE.removal;
-  const change = isClear ? clamp(fittedChange * estimate.shrinkageFactor, range.min, range.max) : 0;
-  return {
-    change: Math.round(change),
-    maxChange: range.max,
-    isMeasured: readings !== null,
-    isOffTarget: Math.abs(readings?.errorPct ?? 0) > ON_TARGET_TOLERANCE_PCT,
-    zScore: readings ? zScore : 0,
-  };
+function createCandidate(summary: CellSummary, estimate: ChangeEstimate, areaSeconds: number) {
+  const { readings } = summary;
+  const plausible = getPlausibleRange(readings);
+  const fittedChange = clamp(estimate.change, plausible.min, plausible.max);
+  // Riding between two breakpoints leaves each of them uncertain, however clear its readings are.
+  const deviation = Math.min(
+    estimate.deviation,
+    Math.hypot(readings?.standardErrorPct ?? Infinity, SYSTEMATIC_DEVIATION),
+  );
+  const zScore = Math.abs(fittedChange) / deviation;
+
+  const range = getChangeRange(summary, areaSeconds);
+  const isOffTarget = Math.abs(readings?.errorPct ?? 0) > ON_TARGET_TOLERANCE_PCT;
+  const minChange =
+    zScore >= MIN_REMOVAL_Z_SCORE[isOffTarget ? 'offTarget' : 'onTarget'] ? range.min : 0;
+  const flooredChange = Math.max(fittedChange, getHighLoadFloor(summary, estimate.localChange));
+  const shrunkChange = Math.min(flooredChange, plausible.max) * estimate.shrinkageFactor;
+  const change = Math.round(clamp(shrunkChange, minChange, range.max));
+  const isBrief = (readings?.weight ?? 0) < BRIEF_RIDING.maxWeight;
+  const isSignificant =
+    isOffTarget &&
+    Math.min(Math.abs(change), Math.round(Math.abs(fittedChange))) >=
+      (isBrief ? BRIEF_RIDING : SIGNIFICANT).minChange &&
+    zScore >= SIGNIFICANT.minZScore;
+  return { summary, change, maxChange: range.max, isSignificant };
 }
 
 /** Turns the fit into whole changes that obey the safety rules. All lists are in row-major order. */
 export function chooseChanges(
-  cells: CellEvidence[],
+  cells: CellSummary[],
   estimates: ChangeEstimate[],
   grid: CellGrid,
 ): number[] {
@@ -58,29 +61,15 @@ export function chooseChanges(
     const areaSeconds = sumBy(at(cells, grid.listNearby(index)), 'coverageSeconds');
     return createCandidate(cell, getElement(estimates, index), areaSeconds);
   });
-  const isWorthwhile = candidates.some(
-    ({ change, zScore, isOffTarget }) =>
-      isOffTarget && zScore >= WORTHWHILE.minZScore && Math.abs(change) >= WORTHWHILE.minChange,
-  );
-  if (!isWorthwhile) return cells.map(() => 0);
+  if (!candidates.some(({ isSignificant }) => isSignificant)) return cells.map(() => 0);
 
-  const getCandidate = (index: number) => getElement(candidates, index);
-  const changedCells = grid.growRegions(
-    (index) => getCandidate(index).zScore >= MIN_Z_SCORE.area,
-    (index, fromIndex) => getCandidate(index).change * getCandidate(fromIndex).change > 0,
-  );
-  const getMeasuredChange = (index: number) =>
-    changedCells.has(index) && getCandidate(index).isMeasured ? getCandidate(index).change : 0;
-
-  const steppedCells = candidates.map(({ change, maxChange, isMeasured }, index) => {
+  const measuredChanges = candidates.map(({ summary, change }) => (summary.readings ? change : 0));
+  const tapered = candidates.map(({ summary, change, maxChange }, index) => {
     // The fit extrapolates slopes, so an unmeasured cell gets no more than a measured one nearby.
-    const nearbyChanges = grid.listNearby(index, TAPER_STEP_COUNT).map(getMeasuredChange);
-    const ceiling = isMeasured ? Infinity : Math.max(...nearbyChanges);
-    return {
-      evidence: getElement(cells, index),
-      change: changedCells.has(index) ? Math.min(change, ceiling) : 0,
-      maxChange: Math.min(maxChange, ceiling),
-    };
+    const ceiling = summary.readings
+      ? Infinity
+      : Math.max(...at(measuredChanges, grid.listNearby(index, AREA_STEP_COUNT)));
+    return { summary, change: Math.min(change, ceiling), maxChange: Math.min(maxChange, ceiling) };
   });
-  return limitSteps(steppedCells, grid);
+  return limitSteps(tapered, grid);
 }

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import map from 'lodash/map';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import { getElement } from '../../../utils/getElement';
@@ -6,13 +7,15 @@ import { interpolateTrim } from '../../fuelMap/interpolation';
 import { HIGH_LOAD_TPS_PCT, type OperatingPoint, type TrimTable } from '../../fuelMap/trimTable';
 import type { Bin } from '../condense/condensedSession';
 import { STOICHIOMETRIC_AFR } from '../thresholds';
+import { groupBySession, summarizeReadings } from './cellReadings';
+import type { Observation } from './observations';
 
 /** The deviations of a bin's mean from 14.7: in closed loop after one second and at best, and otherwise. */
 const DEVIATION_AFR = { oneSecond: 0.3, systematic: 0.07, openLoop: 0.8 };
 /** Bounds the influence of one bin. A bin at the bound is never in closed loop. */
 const MIN_SCORE = -5;
 const STEP = { rpm: 250, tpsPct: 2.5 };
-const MARGIN_COLUMN_COUNT = 3;
+const MARGIN = { rowCount: 1, columnCount: 3 };
 /** Shares of the light-load riding. An open-loop engine also crosses 14.7, but in a narrow area. */
 const AREA_SHARE = { major: 0.25, conclusive: 0.5 };
 const MIN_WEIGHT = 3;
@@ -21,6 +24,8 @@ const MAX_FLAT_DEVIATION_AFR = 0.05;
 const STOICHIOMETRIC_SHARE = { min: 0.75, openLoop: 0.55, oneSecondMargin: 1.5 };
 /** An area that is still at 14.7 with this mean trim has had its first round of fuel. */
 const CONCLUSIVE_TRIM = 5;
+/** In open loop, this change of fuel would move the AFR by four times the tolerance. */
+const ACROSS_MAPS = { minFuelChangePct: 4, toleranceAfr: 0.15 };
 
 /** The log likelihood ratio of closed to open loop. */
 function computeScore({ steadyAfr, weight }: Bin): number {
@@ -114,6 +119,16 @@ function isRegulated(areaBins: Bin[], lightLoadBins: Bin[], latestTable: TrimTab
   return share >= minShare && isFlat(areaBins);
 }
 
+/** True if two rides with different amounts of fuel both read 14.7. */
+function isConstantAcrossMaps(observations: Observation[]): boolean {
+  const addedFuelPcts = groupBySession(observations).flatMap((session) => {
+    const offsetAfr = computeMean(map(session, 'bin'), (bin) => bin.steadyAfr) - STOICHIOMETRIC_AFR;
+    const readings = summarizeReadings(session, MIN_WEIGHT);
+    return readings && Math.abs(offsetAfr) <= ACROSS_MAPS.toleranceAfr ? readings.addedFuelPct : [];
+  });
+  return Math.max(...addedFuelPcts) - Math.min(...addedFuelPcts) >= ACROSS_MAPS.minFuelChangePct;
+}
+
 export interface ClosedLoopArea {
   /** Without those in the area that are clearly not at 14.7. */
   bins: Set<Bin>;
@@ -122,21 +137,35 @@ export interface ClosedLoopArea {
 }
 
 /** Finds the light-load area in which the stock ECU holds the AFR at 14.7. It may be empty. */
-export function findClosedLoopArea(bins: Bin[], latestTable: TrimTable): ClosedLoopArea {
-  const lightLoadBins = bins.filter(
-    ({ kind, tpsPct }) => kind === 'usable' && tpsPct < HIGH_LOAD_TPS_PCT,
+export function findClosedLoopArea(
+  observations: Observation[],
+  latestTable: TrimTable,
+): ClosedLoopArea {
+  const lightLoad = observations.filter(
+    ({ bin }) => bin.kind === 'usable' && bin.tpsPct < HIGH_LOAD_TPS_PCT,
   );
+  const lightLoadBins = map(lightLoad, 'bin');
   const area = findBestArea(lightLoadBins);
   const areaBins = lightLoadBins.filter(
     (bin) => isInArea(area, bin) && computeScore(bin) > MIN_SCORE,
   );
-  if (!isRegulated(areaBins, lightLoadBins, latestTable)) {
-    return { bins: new Set(), isNearPoint: () => false };
-  }
+  const isClosedLoop =
+    isRegulated(areaBins, lightLoadBins, latestTable) ||
+    isConstantAcrossMaps(lightLoad.filter(({ bin }) => isInArea(area, bin)));
+  if (!isClosedLoop) return { bins: new Set(), isNearPoint: () => false };
+
   const widenedArea = {
     ...area,
-    firstColumn: area.firstColumn - MARGIN_COLUMN_COUNT,
-    lastColumn: area.lastColumn + MARGIN_COLUMN_COUNT,
+    lastRow: area.lastRow + MARGIN.rowCount,
+    firstColumn: area.firstColumn - MARGIN.columnCount,
+    lastColumn: area.lastColumn + MARGIN.columnCount,
   };
-  return { bins: new Set(areaBins), isNearPoint: (point) => isInArea(widenedArea, point) };
+  // An exhaust leak can leave an area that is no rectangle.
+  const nearbyBins = lightLoadBins.filter(
+    (bin) => isInArea({ ...widenedArea, firstRow: 0 }, bin) && computeScore(bin) > 0,
+  );
+  return {
+    bins: new Set([...areaBins, ...nearbyBins]),
+    isNearPoint: (point) => isInArea(widenedArea, point),
+  };
 }

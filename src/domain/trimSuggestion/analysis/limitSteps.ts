@@ -1,12 +1,12 @@
 import { getElement } from '../../../utils/getElement';
 import { CHANGE_LIMITS, OWN_DATA } from '../thresholds';
-import type { CellEvidence } from './cellEvidence';
+import type { CellSummary } from './cellSummary';
 import type { CellGrid } from './cellGrid';
 
 const { maxStep } = CHANGE_LIMITS;
 
 interface CellChange {
-  evidence: CellEvidence;
+  summary: CellSummary;
   change: number;
   maxChange: number;
 }
@@ -14,24 +14,24 @@ interface CellChange {
 /** Adjusts the changes of two adjacent cells, and returns whether it did. */
 type StepRule = (higher: CellChange, lower: CellChange) => boolean;
 
-function getMeasuredNeed({ evidence: { readings, lockReason } }: CellChange): number | null {
+function getMeasuredChange({ summary: { readings, lockReason } }: CellChange): number | null {
   const isReliable = !lockReason && readings && readings.weight >= OWN_DATA.reliableWeight;
   return isReliable ? readings.requiredChange : null;
 }
 
 /** A step may exceed the limit as far as the readings of both cells show it. */
 function getAllowedStep(higher: CellChange, lower: CellChange): number {
-  const higherNeed = getMeasuredNeed(higher);
-  const lowerNeed = getMeasuredNeed(lower);
-  if (higherNeed === null || lowerNeed === null) return maxStep;
-  return Math.max(maxStep, Math.floor(higherNeed - lowerNeed));
+  const higherChange = getMeasuredChange(higher);
+  const lowerChange = getMeasuredChange(lower);
+  if (higherChange === null || lowerChange === null) return maxStep;
+  return Math.max(maxStep, Math.floor(higherChange - lowerChange));
 }
 
 /** It also counts a slope that the map already has, so that rounds do not add up to a step. */
 const raiseLowerCell: StepRule = (higher, lower) => {
   if (higher.change <= 0 || lower.change < 0) return false;
-  const isMeasured = lower.evidence.readings !== null;
-  const slope = Math.round(higher.evidence.appliedTrim - lower.evidence.appliedTrim);
+  const isMeasured = lower.summary.readings !== null;
+  const slope = Math.round(higher.summary.appliedTrim - lower.summary.appliedTrim);
   const existingStep = !isMeasured && slope > 0 && slope <= maxStep ? slope : 0;
   const minChange = higher.change + existingStep - getAllowedStep(higher, lower);
   const change = Math.min(minChange, lower.maxChange);
@@ -56,7 +56,7 @@ export function limitSteps(cells: readonly CellChange[], grid: CellGrid): number
     .flatMap((cell, index) =>
       grid.listNearby(index).map((nearby) => [cell, getElement(results, nearby)] as const),
     )
-    .filter((pair) => pair.every(({ evidence }) => evidence.lockReason !== 'rowOff'));
+    .filter((pair) => pair.every(({ summary }) => summary.lockReason !== 'rowOff'));
 
   // Each rule moves a change in one direction only, up to a bound, so both loops terminate.
   for (const applyRule of [raiseLowerCell, reduceChanges]) {

@@ -7,7 +7,7 @@ import type { Equation } from '../fit/fitTrimChanges';
 import { getDefaultTargetAfr, interpolateTargetAfr, type TargetAfrByRow } from '../targetAfr';
 
 /** What no amount of riding in one bin averages out, such as the gear, in trim points. */
-const SYSTEMATIC_DEVIATION = 0.4;
+export const SYSTEMATIC_DEVIATION = 0.4;
 
 export interface TuningSession {
   /** The controller's table during the ride. */

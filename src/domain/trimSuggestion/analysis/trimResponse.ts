@@ -1,78 +1,79 @@
-import difference from 'lodash/difference';
-import partition from 'lodash/partition';
+import clamp from 'lodash/clamp';
+import takeWhile from 'lodash/takeWhile';
 import { ON_TARGET_TOLERANCE_PCT, OWN_DATA } from '../thresholds';
-import type { CellGrid } from './cellGrid';
-import { groupBySession, selectRecent, summarizeReadings, type CellReadings } from './cellReadings';
-import type { Observation } from './observations';
+import {
+  computeZScore,
+  hasFuelChanged,
+  poolComparisons,
+  SIGNIFICANT_Z_SCORE,
+  type CellHistory,
+  type SessionComparison,
+} from './sessionComparison';
 
-/** The deviation of the difference between two rides that weather and fuel cause. */
-const BETWEEN_SESSION_DEVIATION_PCT = 1.5;
-const SIGNIFICANT_Z_SCORE = 2.5;
-const SUSPECT_Z_SCORE = 0.5;
-/** Rides whose fuel differs by less are on the same map. */
-const MIN_FUEL_CHANGE_PCT = 1.5;
-/** An AFR that moved by less than this fraction of a change of fuel did not follow it. */
-const MIN_RESPONSE_FRACTION = 0.4;
+/** The fraction of a change of fuel by which the AFR moved. */
+const RESPONSE_FRACTION = { maxMissing: 0.4, minConfirmed: 0.7 };
+const MIN_Z_SCORE = { suspected: 0.5, confirmed: 2, engineChanged: 3 };
 const MIN_REMAINING_ERROR_PCT = 1.5;
 
-/** The z-score of the difference between `latest` and what `earlier` predicts for it. */
-function computeDiscrepancy(latest: CellReadings, earlier: CellReadings): number {
-  const deviation = Math.hypot(
-    latest.standardErrorPct,
-    earlier.standardErrorPct,
-    BETWEEN_SESSION_DEVIATION_PCT,
-  );
-  return Math.abs(latest.errorPct - earlier.errorPct) / deviation;
+export interface TrimResponse {
+  status: 'missing' | 'confirmed' | 'unknown';
+  /** The rides that measured the cell's area since the engine last changed. */
+  sessionIndices: number[];
 }
 
-/** `suspect`: off target, with neither a response nor enough data to expect one. */
-export type ResponseStatus = 'missing' | 'suspect' | 'normal';
+const getResponseFraction = ({ residualPct, fuelChangePct }: SessionComparison) =>
+  1 - residualPct / fuelChangePct;
 
-/** Judges whether the AFR of one cell followed the changes of its fuel between rides. */
-export function checkResponse(observations: Observation[]): ResponseStatus {
-  const sessions = groupBySession(observations).flatMap((sessionObservations) => {
-    const readings = summarizeReadings(sessionObservations, Number.MIN_VALUE);
-    return readings ? [{ sessionObservations, readings }] : [];
+/** A ride that no response from none to full explains, and those before it, had another engine. */
+function selectSameEngine(comparisons: SessionComparison[]): SessionComparison[] {
+  return takeWhile(comparisons, (comparison) => {
+    const { residualPct, fuelChangePct } = comparison;
+    const expectedPct = clamp(residualPct, Math.min(0, fuelChangePct), Math.max(0, fuelChangePct));
+    return computeZScore(comparison, expectedPct) < MIN_Z_SCORE.engineChanged;
   });
-  const newest = summarizeReadings(selectRecent(observations, OWN_DATA.minWeight));
-  if (!newest) return 'normal';
-  const getFuelChangePct = ({ addedFuelPct }: CellReadings) => addedFuelPct - newest.addedFuelPct;
-  const [sameMap, otherMaps] = partition(
-    sessions,
-    ({ readings }) => Math.abs(getFuelChangePct(readings)) < MIN_FUEL_CHANGE_PCT,
-  );
-  const latest =
-    summarizeReadings(sameMap.flatMap((session) => session.sessionObservations)) ?? newest;
-
-  const discrepancies = otherMaps.flatMap(({ readings: earlier }) => {
-    const fuelChangePct = getFuelChangePct(earlier);
-    const responseFraction = 1 - (latest.errorPct - earlier.errorPct) / fuelChangePct;
-    const needsMore = latest.errorPct * Math.sign(fuelChangePct) >= MIN_REMAINING_ERROR_PCT;
-    const isMissing = needsMore && responseFraction < MIN_RESPONSE_FRACTION;
-    return isMissing ? computeDiscrepancy(latest, earlier) : [];
-  });
-  const zScore = Math.max(0, ...discrepancies);
-  if (zScore >= SIGNIFICANT_Z_SCORE) return 'missing';
-  const isBrieflyLean =
-    latest.errorPct > ON_TARGET_TOLERANCE_PCT && latest.weight < OWN_DATA.reliableWeight;
-  return zScore >= SUSPECT_Z_SCORE || isBrieflyLean ? 'suspect' : 'normal';
 }
 
-/** The cells whose response is missing, and the suspect cells that are connected to them. */
-export function findUnresponsiveCells(statuses: ResponseStatus[], grid: CellGrid): Set<number> {
-  return grid.growRegions(
-    (index) => statuses[index] === 'missing',
-    (index) => statuses[index] === 'suspect',
+function isMissing(comparisons: SessionComparison[], errorPct: number, minZScore: number) {
+  return comparisons.some(
+    (comparison) =>
+      hasFuelChanged(comparison) &&
+      errorPct * Math.sign(comparison.fuelChangePct) >= MIN_REMAINING_ERROR_PCT &&
+      getResponseFraction(comparison) < RESPONSE_FRACTION.maxMissing &&
+      computeZScore(comparison) >= minZScore,
   );
 }
 
-/** Drops the rides that the latest readings of a cell contradict, since the engine has changed. */
-export function dropOutdatedSessions(observations: Observation[]): Observation[] {
-  const recent = selectRecent(observations, OWN_DATA.reliableWeight);
-  const latest = summarizeReadings(recent);
-  const consistent = groupBySession(difference(observations, recent)).filter((session) => {
-    const earlier = summarizeReadings(session);
-    return !latest || !earlier || computeDiscrepancy(latest, earlier) < SIGNIFICANT_Z_SCORE;
-  });
-  return recent.concat(...consistent);
+const isConfirmed = (comparison: SessionComparison) =>
+  hasFuelChanged(comparison) &&
+  getResponseFraction(comparison) >= RESPONSE_FRACTION.minConfirmed &&
+  computeZScore(comparison, comparison.fuelChangePct) >= MIN_Z_SCORE.confirmed;
+
+const isLean = ({ latest }: CellHistory) => (latest?.errorPct ?? 0) > ON_TARGET_TOLERANCE_PCT;
+
+/**
+ * Judges whether the AFR of `cell` followed the changes of its fuel between rides. Where its own
+ * readings are too few to tell, those of the `nearbyCells` that are still lean are pooled.
+ */
+export function checkResponse(cell: CellHistory, nearbyCells: CellHistory[]): TrimResponse {
+  const { errorPct = 0, weight = OWN_DATA.minWeight } = cell.latest ?? {};
+  const own = selectSameEngine(cell.comparisons);
+  const area = selectSameEngine(
+    poolComparisons(nearbyCells.filter(isLean).flatMap(({ comparisons }) => comparisons)),
+  );
+
+  function getStatus(): TrimResponse['status'] {
+    if (isMissing(own, errorPct, SIGNIFICANT_Z_SCORE)) return 'missing';
+    const isSuspected = isMissing(own, errorPct, MIN_Z_SCORE.suspected);
+    const followsArea = isSuspected || (isLean(cell) && weight < OWN_DATA.reliableWeight);
+    if (followsArea && isMissing(area, errorPct, SIGNIFICANT_Z_SCORE)) return 'missing';
+    return own.some(isConfirmed) || (!isSuspected && area.some(isConfirmed))
+      ? 'confirmed'
+      : 'unknown';
+  }
+
+  const minAreaWeight = Math.min(weight, OWN_DATA.reliableWeight);
+  return {
+    status: getStatus(),
+    sessionIndices: area.flatMap((item) => (item.weight >= minAreaWeight ? item.sessionIndex : [])),
+  };
 }

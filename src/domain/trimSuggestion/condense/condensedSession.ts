@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { createRejectionCounts } from '../rejectionReasons';
 
 /**
- * Only `usable` readings are fitted. The others can still show that the engine ran lean under load:
- * `tooLean` is beyond the sensor's range, and `unreliable` includes a cold engine.
+ * Only `usable` readings are fitted. The others can still show a fault: `tooLean` and `tooRich`
+ * are beyond the sensor's range, and `unreliable` includes a cold engine.
  */
-export const READING_KINDS = ['usable', 'tooLean', 'leanSpike', 'unreliable'] as const;
+export const READING_KINDS = ['usable', 'tooLean', 'tooRich', 'leanSpike', 'unreliable'] as const;
 
 export type ReadingKind = (typeof READING_KINDS)[number];
 

@@ -1,19 +1,20 @@
 import { discardImpossibleValues } from '../../ecu/sensorRanges';
+import { createDelayEstimator } from '../../engine/delayEstimator';
 import { createRevLimiterDetector } from '../../engine/revLimiter';
 import type { SampleReducer } from '../../recording/condenser';
 import type { Sample } from '../../recording/session';
 import type { FilterSummary, ReadingKind } from '../condense/condensedSession';
 import { createRejectionCounts, type RejectionReason } from '../rejectionReasons';
+import { MEASURABLE_AFR } from '../thresholds';
 import { createCombustionPairing, type Combustion } from './combustionPairing';
-import { createDelayEstimator } from './delayEstimator';
 import { createLookaheadBuffer, type EngineSample } from './lookaheadBuffer';
 import { createOverrunCheck } from './overrunCheck';
 import { createReadingWeigher } from './readingWeight';
 import { createRestingThrottleEstimator } from './restingThrottle';
 import { createWarmUpCheck } from './warmUpCheck';
 
-/** Common widebands clip at 10, and at 18 to 22. The limits themselves count as clipped. */
-const MEASURABLE_AFR = { richLimit: 10, leanLimit: 18 };
+/** At a low sample rate, a limiter that is touched for this long shows no oscillation. */
+const MAX_BRIEF_CUT_SECONDS = 1.5;
 
 /** An AFR of a fuelled engine, paired with the operating point that produced it. */
 export interface Reading extends Omit<Combustion, 'throttleRange'> {
@@ -39,6 +40,9 @@ export function createSampleFilter(
   const findCombustion = createCombustionPairing();
   const checkOverrun = createOverrunCheck();
   const weighReading = createReadingWeigher();
+  /** Many sensors read their rich limit while they heat up. */
+  let hasLeftRichLimit = false;
+  let suspectedCutSeconds = 0;
   let sampleCount = 0;
   let coolantSampleCount = 0;
 
@@ -55,6 +59,8 @@ export function createSampleFilter(
     const { t, afr, warmUpRejection } = sample;
     const combustion = findCombustion(sample, delayEstimator.getExtraDelayMs());
     if (afr === null) return warmUpRejection ?? 'afrMissing';
+    const isAtRichLimit = afr <= MEASURABLE_AFR.richLimit;
+    hasLeftRichLimit ||= !isAtRichLimit;
     if (!combustion) return warmUpRejection ?? 'gap';
     if (checkOverrun({ t, afr, upcomingAfr }, combustion, restingThrottle.getRestingTpsPct())) {
       return warmUpRejection ?? 'overrun';
@@ -64,14 +70,19 @@ export function createSampleFilter(
     if (revLimiter.isAtLimit(highestRpm)) return warmUpRejection ?? 'revLimiter';
 
     const isCutSuspected = revLimiter.isCutSuspected(highestRpm, afr);
+    suspectedCutSeconds = isCutSuspected ? suspectedCutSeconds + seconds : 0;
+    if (isCutSuspected && suspectedCutSeconds <= MAX_BRIEF_CUT_SECONDS)
+      return warmUpRejection ?? 'revLimiter';
+
     const isTooLean = afr >= MEASURABLE_AFR.leanLimit && !isCutSuspected;
     let rejection: RejectionReason | null = warmUpRejection;
     if (isCutSuspected) rejection ??= 'revLimiter';
-    if (isTooLean || afr <= MEASURABLE_AFR.richLimit) rejection ??= 'afrSaturated';
+    if (isTooLean || isAtRichLimit) rejection ??= 'afrSaturated';
     if (isStuck) rejection ??= 'afrConstant';
 
-    const rejectedKind = isTooLean ? 'tooLean' : 'unreliable';
-    const kind = rejection ? rejectedKind : 'usable';
+    let kind: ReadingKind = rejection ? 'unreliable' : 'usable';
+    if (isTooLean) kind = 'tooLean';
+    if (isAtRichLimit && hasLeftRichLimit && !warmUpRejection) kind = 'tooRich';
     const weight = seconds * weighReading(afr, combustion);
     onReading({ kind, t, rpm, tpsPct, afr, transients, seconds, weight });
     return rejection;

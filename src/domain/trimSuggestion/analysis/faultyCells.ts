@@ -3,31 +3,31 @@ import sumBy from 'lodash/sumBy';
 import { getElement } from '../../../utils/getElement';
 import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
 import { HIGH_LOAD_TPS_PCT } from '../../fuelMap/trimTable';
-import type { CellGrid } from './cellGrid';
+import { STOICHIOMETRIC_AFR } from '../thresholds';
+import { AREA_STEP_COUNT, type CellGrid } from './cellGrid';
 import { selectRecent, summarizeReadings, sumWeights } from './cellReadings';
 import type { Observation } from './observations';
 
 const MIN_LEAN_ERROR_PCT = 6;
 /** Below half throttle, stock engines cruise at 14.7 without harm. */
-const MIN_PART_LOAD_AFR = 15.2;
+const MIN_PART_LOAD_AFR = { openLoop: STOICHIOMETRIC_AFR, closedLoop: 15.2 };
 /** The spikes of gear changes add up over a long ride, but stay below this share of a cell. */
 const MIN_LEAN_SHARE = 0.02;
 /** With this share beyond the sensor's range, the mean of the other readings is meaningless. */
-const MIN_TOO_LEAN_SHARE = 1 / 3;
+const MIN_SATURATED_SHARE = 1 / 3;
 /** A pull crosses a cell in a fraction of a second, so nearby cells are counted together. */
 const MIN_WEIGHT = { cell: 0.1, area: 0.8 };
-const AREA_STEP_COUNT = 2;
 
-function isLean(observations: Observation[]): boolean {
+function isLean(observations: Observation[], minPartLoadAfr: number): boolean {
   const readings = summarizeReadings(observations, MIN_WEIGHT.cell);
   if (!readings || readings.errorPct < MIN_LEAN_ERROR_PCT) return false;
-  return isHighLoad(getElement(observations, 0)) || readings.afr >= MIN_PART_LOAD_AFR;
+  return isHighLoad(getElement(observations, 0)) || readings.afr >= minPartLoadAfr;
 }
 
 const isHighLoad = ({ bin }: Observation) => bin.tpsPct >= HIGH_LOAD_TPS_PCT;
 
 /** The weight of a cell's readings, of any kind, that were lean under load. */
-export function weighLeanUnderLoad(observations: Observation[]): number {
+export function weighLeanUnderLoad(observations: Observation[], hasClosedLoop: boolean): number {
   const underLoad = selectRecent(
     observations.filter(({ bin }) => bin.tpsPct >= UNDER_LOAD_TPS_PCT),
   );
@@ -36,22 +36,27 @@ export function weighLeanUnderLoad(observations: Observation[]): number {
     observation.bin.kind,
     isHighLoad(observation),
   ]);
-  const leanWeight = sumBy(Object.values(groups).filter(isLean), sumWeights);
+  const minPartLoadAfr = MIN_PART_LOAD_AFR[hasClosedLoop ? 'closedLoop' : 'openLoop'];
+  const leanGroups = Object.values(groups).filter((group) => isLean(group, minPartLoadAfr));
+  const leanWeight = sumBy(leanGroups, sumWeights);
   return leanWeight >= MIN_LEAN_SHARE * sumWeights(underLoad) ? leanWeight : 0;
 }
 
 /** The weight of a cell's readings beyond the sensor's range; 0 if they are the exception. */
-export function weighLeanPastMeasuring(observations: Observation[]): number {
+export function weighPastMeasuring(
+  observations: Observation[],
+  kind: 'tooLean' | 'tooRich',
+): number {
   const recent = selectRecent(observations);
-  const tooLeanWeight = sumWeights(recent.filter(({ bin }) => bin.kind === 'tooLean'));
-  return tooLeanWeight >= MIN_TOO_LEAN_SHARE * sumWeights(recent) ? tooLeanWeight : 0;
+  const saturatedWeight = sumWeights(recent.filter(({ bin }) => bin.kind === kind));
+  return saturatedWeight >= MIN_SATURATED_SHARE * sumWeights(recent) ? saturatedWeight : 0;
 }
 
-/** For each cell, whether its lean readings and those nearby are more than a momentary spike. */
-export function confirmLeanCells(leanWeights: number[], grid: CellGrid): boolean[] {
+/** For each cell, whether its faulty readings and those nearby are more than a momentary spike. */
+export function confirmFaultyCells(faultWeights: number[], grid: CellGrid): boolean[] {
   const getAreaWeight = (index: number) =>
-    sumBy(grid.listNearby(index, AREA_STEP_COUNT), (nearby) => getElement(leanWeights, nearby));
-  return leanWeights.map(
+    sumBy(grid.listNearby(index, AREA_STEP_COUNT), (nearby) => getElement(faultWeights, nearby));
+  return faultWeights.map(
     (weight, index) => weight >= MIN_WEIGHT.cell && getAreaWeight(index) >= MIN_WEIGHT.area,
   );
 }

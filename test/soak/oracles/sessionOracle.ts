@@ -43,8 +43,9 @@ export function createSessionOracle({ app, checkInvariant, logEvent, getNowMs }:
       sessionId,
     ]);
     const isEmpty = samples.length === 0;
+    // After a kill, the next launch deletes an empty session.
     checkInvariant(
-      isEmpty === !row,
+      isEmpty === !row || (isEmpty && wasKilled),
       `ride of ${samples.length} samples is kept or deleted wrongly`,
     );
     if (!isEmpty) expectedSamples.set(sessionId, samples);

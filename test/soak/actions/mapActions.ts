@@ -16,7 +16,7 @@ export async function confirmReview({ app }: SoakContext, oracles: Oracles, work
   const reportOutcome = oracles.historyOracle.reportConfirmation(review, isRestore);
   await workflow.confirm(review);
   const { outcome } = workflow.store.getState();
-  oracles.writeOracle.checkMapOutcome(outcome);
+  oracles.writeOracle.checkMapOutcome(review, outcome);
   reportOutcome(outcome);
   return outcome;
 }

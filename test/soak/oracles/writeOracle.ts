@@ -24,8 +24,8 @@ export function createWriteOracle(context: SoakContext, mapOracle) {
   /** By device id; absent while the engine is stopped. */
   const engineStartTimesMs = new Map<string, number>();
 
-  function checkSuccess(optionName: string, eventName: string) {
-    const { deviceId, value } = requests[optionName];
+  function checkSuccess(optionName: string, eventName: string, request = requests[optionName]) {
+    const { deviceId, value } = request;
     const storedValue = app.simulators[deviceId].getState()[optionName];
     checkInvariant(isEqual(storedValue, value), `${optionName} was verified falsely`);
     logEvent(eventName);
@@ -57,8 +57,9 @@ export function createWriteOracle(context: SoakContext, mapOracle) {
       checkInvariant(mapOracle.isTableSaved(trimTable), `${commandName} arrived without a backup`);
     },
 
-    checkMapOutcome({ isVerified }) {
-      if (isVerified) checkSuccess('trimTable', 'mapVerified');
+    /** While a write waits for the engine check, a refused one can replace its entry in `requests`. */
+    checkMapOutcome({ controller: { deviceId }, table }, { isVerified }) {
+      if (isVerified) checkSuccess('trimTable', 'mapVerified', { deviceId, value: table });
       else logEvent('mapUnverified');
     },
 

@@ -107,9 +107,9 @@ test('a one-sample lean spike is found from the whole ride and shown in the map'
   for (const channelKey of ['rpm', 'tpsPct', 'afr', 'coolantC']) {
     await expect(app.getElement(`chart-${channelKey}`)).toBeInViewport({ ratio: 0.99 });
   }
-  // The delay of 163 ms gives 4437 rpm, between the breakpoints 4000 and 4500.
-  await expect(app.getElement('sample-rpm')).toHaveText('4600');
-  await expectShownInMap(['cell-9-6', 'cell-9-7']);
+  // The delay of 156 ms gives 4644 rpm, between the breakpoints 4500 and 5000.
+  await expect(app.getElement('sample-rpm')).toHaveText('4800');
+  await expectShownInMap(['cell-9-7', 'cell-9-8']);
 });
 
 test('a ride of one sample opens, and can be renamed, exported and deleted', async ({

@@ -8,12 +8,7 @@ import {
 } from '../../platform/transportError';
 import { assertAttemptActive, attemptConnection } from './attemptConnection';
 import { ATTEMPT_INTERVAL_MS, ATTEMPT_PLANS, type AttemptPlan } from './attemptPlans';
-import {
-  createConnectionStore,
-  DISCONNECTED_STATE,
-  type ConnectedController,
-  type ConnectionState,
-} from './connectionStore';
+import { createConnectionStore, DISCONNECTED_STATE, type ConnectionState } from './connectionStore';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import type { OperationLock } from '../guards/operationLock';
 import type { PreferencesService } from '../preferences/preferencesService';

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { CONTROLLER_DEVICE_ID, DEFAULT_OPTIONS } from '../../dev/simulator/options';
 import { createPickedFile } from './fakePhone';
 import { replaceFirstTrim, writeMap } from './mapWrites';
@@ -5,6 +6,9 @@ import { createScratchDatabase, getScratchDatabase } from './scratchDatabases';
 import { startApp, type TestApp } from './testApp';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const readFixture = (fileName: string) =>
+  Uint8Array.from(readFileSync(`${__dirname}/../fixtures/${fileName}`));
 
 export const createTable = (firstTrim: number) =>
   replaceFirstTrim(DEFAULT_OPTIONS.trimTable, firstTrim);

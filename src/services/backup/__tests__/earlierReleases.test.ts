@@ -1,8 +1,9 @@
-import { readFileSync } from 'node:fs';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import {
   createTable,
   dumpTables,
+  readFixture,
   restoreFile,
   startPhone,
   transferBackup,
@@ -13,8 +14,6 @@ import {
   SECOND_SERIAL,
   startTwoControllerApp,
 } from '../../../../test/support/twoControllerApp';
-
-const readFixture = (fileName) => Uint8Array.from(readFileSync(`test/fixtures/${fileName}`));
 
 const COPIED_TABLE_NAMES = [
   'devices',
@@ -49,6 +48,8 @@ async function readContents(app) {
 test.each([
   ['version1.db', 'version1.db'],
   ['version2.db', 'version2.db'],
+  ['version3.db', 'version3.db'],
+  ['backup-1.1.0.db', 'version3.db'],
 ])('restoring %s gives what opening %s does, and only once', async (backupName, databaseName) => {
   const upgraded = await startApp(
     { isReachable: false },
@@ -90,3 +91,13 @@ test.each(['connected earlier', 'connects later', 'restores a backup that has th
     ]);
   },
 );
+
+test('a restore copies a row of every table that does not belong to one phone', async () => {
+  const phone = await startPhone();
+
+  await restoreFile(phone, readFixture('version3.db'));
+
+  const emptyTables = pickBy(dumpTables(phone), (rows) => rows.length === 0);
+  expect(emptyTables).toEqual({ controller_maps: [], firmware_jobs: [], session_caches: [] });
+  expect(phone.storage.query("SELECT * FROM log_entries WHERE line LIKE '%readMap%'")).toEqual([]);
+});

@@ -79,7 +79,8 @@ async function prepareConnection(openConnection: () => Promise<SqlConnection>) {
     // This is possible only before the first page exists, and would be a write at every launch.
     const isEmpty = (await connection.runStatement('PRAGMA page_count'))[0]?.[0] === 0;
     if (isEmpty) await connection.runScript('PRAGMA auto_vacuum = INCREMENTAL');
-    await connection.runScript('PRAGMA journal_mode = WAL');
+    // The limit shrinks the WAL that a kill during a restore leaves.
+    await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 8000000');
     await migrateDatabase(connection);
     return connection;
   } catch (error) {

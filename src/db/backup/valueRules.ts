@@ -78,7 +78,7 @@ const TABLE_RULES: [SQLiteTable, ...SQL[]][] = [
 
 const matchColumnTypes = (table: SQLiteTable) =>
   and(
-    ...Object.values(getTableColumns(table)).map((column) =>
+    ...Object.values<SQLiteColumn>(getTableColumns(table)).map((column) =>
       column.notNull ? matchType(column) : sql`(${column} is null or ${matchType(column)})`,
     ),
   );

@@ -35,8 +35,8 @@ export function BackupCard() {
   return (
     <SectionCard title="Backup">
       <AppText variant="caption" tone="secondary">
-        Your phone’s own backup leaves Mainjet out. Back up saves your maps and rides in one file;
-        keep it off this phone.
+        Your phone’s own backup leaves Mainjet out. Put your maps and rides in one file, and keep it
+        somewhere safe.
       </AppText>
       <AppText testID="backup-status" variant="strong" aria-live="polite">
         {STATUS_TEXTS[status] ?? `Last backup: ${dateText}`}

@@ -5,25 +5,38 @@ import { chromium, type BrowserContextOptions, type Page } from '@playwright/tes
 import sirv from 'sirv';
 import { getChromiumLaunchOptions } from './chromium';
 
+export interface BrowserOptions extends BrowserContextOptions {
+  /** Without a profile on disk, every access to a database page is a call to another process. */
+  hasDiskProfile?: boolean;
+}
+
+async function launchContext({ hasDiskProfile, ...contextOptions }: BrowserOptions) {
+  const launchOptions = getChromiumLaunchOptions();
+  // An empty path selects a temporary directory.
+  return hasDiskProfile
+    ? chromium.launchPersistentContext('', { ...launchOptions, ...contextOptions })
+    : (await chromium.launch(launchOptions)).newContext(contextOptions);
+}
+
 /** Serves `dev/dist` on a free loopback port and runs `task` on a phone-sized page. */
 export async function runInBrowser<Result>(
-  contextOptions: BrowserContextOptions,
+  options: BrowserOptions,
   task: (page: Page) => Promise<Result>,
 ): Promise<Result> {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  const server = createServer(sirv('dev/dist')).listen(0, '127.0.0.1');
+  const server = createServer(sirv('dev/dist')).listen(0, '127.0.0.1').unref();
+  await once(server, 'listening');
+  const context = await launchContext({
+    baseURL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    viewport: { width: 390, height: 844 },
+    ...options,
+  });
   try {
-    await once(server, 'listening');
-    const page = await browser.newPage({
-      baseURL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-      viewport: { width: 390, height: 844 },
-      ...contextOptions,
-    });
+    const page = await context.newPage();
     // tsx wraps named functions in calls to `__name`, also inside the callbacks of `page.evaluate`.
     await page.addInitScript('globalThis.__name = (target) => target');
     return await task(page);
   } finally {
-    await browser.close();
+    await context.browser()?.close();
     server.close();
   }
 }

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { AppShell } from './AppShell';
 import { DoubleTapGuard } from './components/controls/DoubleTapGuard';
 import { SafeBackground } from './components/layout/SafeBackground';
+import { ICON_FONT_ASSETS } from './components/text/Icon';
 import { RestartContext } from './hooks/useRestartApp';
 import { ServicesContext } from './hooks/useServices';
 import { RenderFailureScreen } from './screens/failure/RenderFailureScreen';
@@ -20,7 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ runtime }: { runtime: AppRuntime }) {
   const state = useStore(runtime.store);
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const isSettled = state.status === 'started' || state.status === 'failed';
   const isReady = isSettled && (areFontsLoaded || fontError !== null);
 
@@ -28,6 +29,9 @@ export function App({ runtime }: { runtime: AppRuntime }) {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+
+  // Nothing delays the effects above, so the database and fonts load while the providers render.
+  if (state.status === 'idle') return null;
 
   function renderContent() {
     if (!isReady) return <SafeBackground />;

@@ -4,6 +4,7 @@ import { findNearestIndex } from '../domain/fuelMap/interpolation';
 import type { CellPosition, TableAxes } from '../domain/fuelMap/trimTable';
 import { useTelemetry } from './useTelemetry';
 import type { TelemetryState } from '../services/ecu/liveData';
+import type { RateLimit } from '../store/rateLimits';
 
 function findLiveCell(axes: TableAxes, { telemetry, isStale }: TelemetryState) {
   if (isStale || !telemetry || telemetry.rpm === null || telemetry.tpsPct === null) return null;
@@ -17,8 +18,11 @@ function findLiveCell(axes: TableAxes, { telemetry, isStale }: TelemetryState) {
  * The cell nearest to the engine's operating point; null while data is stale or the throttle is
  * uncalibrated. The reference changes only when the cell does.
  */
-export function useLiveCell(axes: TableAxes): CellPosition | null {
-  return useTelemetry(useShallow((state) => findLiveCell(axes, state)));
+export function useLiveCell(axes: TableAxes, limitRate?: RateLimit): CellPosition | null {
+  return useTelemetry(
+    useShallow((state) => findLiveCell(axes, state)),
+    limitRate,
+  );
 }
 
 export function useHasLiveCell(axes: TableAxes): boolean {

@@ -3,11 +3,17 @@ import { getGaugePositionPct, type GaugeRange } from '../domain/display/gaugeSca
 import type { ChannelKey, EngineState } from '../domain/ecu/telemetry';
 import { formatInUnit, type DisplayUnit } from '../domain/display/units';
 import type { TelemetryState } from '../services/ecu/liveData';
+import { limitToFrameRate, limitToReadingRate } from '../store/rateLimits';
 import { useFocusedStore } from './useFocusedStore';
 import { useServices } from './useServices';
 
-export function useTelemetry<Selection>(select: (state: TelemetryState) => Selection): Selection {
-  return useFocusedStore(useServices().liveData.store, select);
+const SLOW_CHANNEL_KEYS: ChannelKey[] = ['coolantC', 'intakeC'];
+
+export function useTelemetry<Selection>(
+  select: (state: TelemetryState) => Selection,
+  limitRate = limitToFrameRate,
+): Selection {
+  return useFocusedStore(limitRate(useServices().liveData.store), select);
 }
 
 export function useIsTelemetryStale(): boolean {
@@ -20,7 +26,8 @@ export function useEngineState(): EngineState {
 
 /** The live value of a channel in `unit`. Re-renders only when the text changes. */
 export function useChannelText(channelKey: ChannelKey, unit: DisplayUnit): string {
-  return useTelemetry(({ telemetry }) => formatInUnit(telemetry?.[channelKey], unit));
+  const limitRate = SLOW_CHANNEL_KEYS.includes(channelKey) ? limitToReadingRate : limitToFrameRate;
+  return useTelemetry(({ telemetry }) => formatInUnit(telemetry?.[channelKey], unit), limitRate);
 }
 
 /** The position of a channel on a gauge, from 0 to 100, or null if it has no value. */

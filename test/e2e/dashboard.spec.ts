@@ -225,7 +225,9 @@ for (const [viewport, minAfrHeight] of [
       ]);
     }
     expect((await app.getButton('Mark').boundingBox()).height).toBeGreaterThanOrEqual(88);
-    expect((await app.getElement('value-afr').boundingBox()).height).toBeGreaterThanOrEqual(minAfrHeight);
+    expect((await app.getElement('value-afr').boundingBox()).height).toBeGreaterThanOrEqual(
+      minAfrHeight,
+    );
   });
 }
 

@@ -52,6 +52,7 @@ export function createSessionRepository({ read, write }: QueryRunner) {
         .orderBy(...NEWEST_FIRST)
         .limit(limit)
         .offset(offset);
+      if (rows.length === 0) return [];
       const hashesJson = JSON.stringify(rows.map(({ tableHash }) => tableHash));
       const tableRows = await orm
         .select()

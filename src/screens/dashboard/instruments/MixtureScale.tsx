@@ -4,6 +4,7 @@ import { formatInUnit } from '../../../domain/display/units';
 import { useChannelUnit } from '../../../hooks/usePreferences';
 import { useTelemetry } from '../../../hooks/useTelemetry';
 import type { TelemetryState } from '../../../services/ecu/liveData';
+import { limitToReadingRate } from '../../../store/rateLimits';
 import { MixtureTrack } from './MixtureTrack';
 import { useZonesSelector } from './useZonesSelector';
 
@@ -15,7 +16,7 @@ function LegendText({
 }: AppTextProps & { selectText: (state: TelemetryState) => string }) {
   return (
     <AppText {...TEXT_PROPS} {...textProps}>
-      {useTelemetry(selectText)}
+      {useTelemetry(selectText, limitToReadingRate)}
     </AppText>
   );
 }

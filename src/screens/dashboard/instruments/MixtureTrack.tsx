@@ -6,6 +6,7 @@ import { AFR_RANGE, getGaugePositionPct } from '../../../domain/display/gaugeSca
 import { MIXTURE_UNITS } from '../../../domain/display/units';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useTelemetry } from '../../../hooks/useTelemetry';
+import { limitToReadingRate } from '../../../store/rateLimits';
 import { DARK_PALETTE } from '../../../theme/palette';
 import { createThemedStyles } from '../../../theme/paletteContext';
 import type { ZonesSelector } from './useZonesSelector';
@@ -26,8 +27,9 @@ interface TrackProps {
 
 function Zone({ name, selectZones }: TrackProps & { name: (typeof ZONE_NAMES)[number] }) {
   const styles = useStyles();
-  const startPct = useTelemetry((state) =>
-    getGaugePositionPct(selectZones(state)?.startAfrs[name] ?? Infinity, AFR_RANGE),
+  const startPct = useTelemetry(
+    (state) => getGaugePositionPct(selectZones(state)?.startAfrs[name] ?? Infinity, AFR_RANGE),
+    limitToReadingRate,
   );
   return (
     <View style={[styles.zone, styles[name], { transform: [{ translateX: `${startPct}%` }] }]} />

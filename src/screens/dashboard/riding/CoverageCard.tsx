@@ -1,14 +1,16 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LiveCellOutline } from '../../../components/fuelMap/CellOutline';
+import { CellOutline } from '../../../components/fuelMap/CellOutline';
 import { MapPicture } from '../../../components/fuelMap/MapPicture';
 import { AppText } from '../../../components/text/AppText';
 import { REJECTION_MESSAGES } from '../../../constants/tuningMessages';
-import { mapCells } from '../../../domain/fuelMap/trimTable';
+import { mapCells, type TableAxes } from '../../../domain/fuelMap/trimTable';
 import type { Coverage } from '../../../domain/recording/coverage';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useFocusedStore } from '../../../hooks/useFocusedStore';
+import { useLiveCell } from '../../../hooks/useLiveCell';
 import { useServices } from '../../../hooks/useServices';
+import { limitToReadingRate } from '../../../store/rateLimits';
 import { applyOpacity } from '../../../theme/palette';
 import { usePalette } from '../../../theme/paletteContext';
 import { formatCount } from '../../../utils/format';
@@ -25,6 +27,11 @@ function describeCoverage({ grid, usableSeconds, warmUpRejection }: Coverage): s
   return warmUpRejection ? REJECTION_MESSAGES[warmUpRejection].title : 'Nothing usable yet';
 }
 
+function LiveCell({ axes }: { axes: TableAxes }) {
+  const liveCell = useLiveCell(axes, limitToReadingRate);
+  return liveCell && <CellOutline testID="coverage-live-cell" cells={liveCell} tone="text" />;
+}
+
 function CoveragePicture({ axes, levels }: NonNullable<Coverage['grid']>) {
   const { live, raised } = usePalette();
   const { size, handleLayout } = useLayoutSize();
@@ -37,7 +44,7 @@ function CoveragePicture({ axes, levels }: NonNullable<Coverage['grid']>) {
       {size && (
         <View style={styles.picture}>
           <MapPicture colors={colors} {...size} gap={size.height < 100 ? 1 : 2}>
-            <LiveCellOutline testID="coverage-live-cell" axes={axes} tone="text" />
+            <LiveCell axes={axes} />
           </MapPicture>
         </View>
       )}
@@ -47,7 +54,7 @@ function CoveragePicture({ axes, levels }: NonNullable<Coverage['grid']>) {
 
 /** It states what the ride has covered, and sets no goal that would urge a rider on. */
 export function CoverageCard() {
-  const { store } = useServices().recorder;
+  const store = limitToReadingRate(useServices().recorder.store);
   const grid = useFocusedStore(store, ({ coverage }) => coverage?.grid);
   const summary = useFocusedStore(store, ({ coverage }) => coverage && describeCoverage(coverage));
   return (

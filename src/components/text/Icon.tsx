@@ -4,7 +4,10 @@ import pick from 'lodash/pick';
 import type { ColorName } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
 
-const { font, getFontFamily } = FontAwesome5 as { font: Record<string, number>; getFontFamily: (style: string) => string };
+const { font, getFontFamily } = FontAwesome5 as {
+  font: Record<string, number>;
+  getFontFamily: (style: string) => string;
+};
 
 /** Loaded at launch. Otherwise each icon of the first screen renders empty, and then again. */
 export const ICON_FONT_ASSETS = pick(font, getFontFamily('solid'));

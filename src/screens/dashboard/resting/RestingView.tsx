@@ -42,7 +42,7 @@ export function RestingView() {
             <InstrumentRow minHeight={104} flexGrow={3}>
               <MixtureCard isInline />
             </InstrumentRow>
-            <InstrumentRow minHeight={70} flexGrow={2}>
+            <InstrumentRow minHeight={68} flexGrow={2}>
               <ThrottleTile style={styles.throttle} />
               <TemperatureTiles />
             </InstrumentRow>

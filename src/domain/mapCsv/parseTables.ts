@@ -4,6 +4,7 @@ import { parseMapCsv } from './mapCsv';
 import { findTableRegions } from './sheet/findTableRegions';
 import { parseSheet } from './sheet/sheet';
 import { findTableLabels } from './sheet/tableLabels';
+import { isPlausibleRpm } from './table/axisValues';
 import { LAYOUT_MESSAGE, readTable, type TableReading } from './table/readTable';
 
 export const MAX_TEXT_LENGTH = 1024 * 1024;
@@ -26,7 +27,8 @@ export interface ParsedTable {
 export function parseTables(text: string): InputResult<ParsedTable[]> {
   if (text.length > MAX_TEXT_LENGTH) return rejectInput(OVERSIZE_MESSAGE);
   const exportedMap = parseMapCsv(text);
-  if (exportedMap) {
+  // An export with an impossible RPM can only be a map that was misread on an earlier import.
+  if (exportedMap?.table.rpmBreakpoints.every(isPlausibleRpm)) {
     const mapName = normalizeName(exportedMap.name);
     const reading = acceptInput({ table: exportedMap.table, interpretations: [] });
     return acceptInput([{ title: mapName, mapName, isExport: true, reading }]);

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { trimTableArbitrary } from '../../../../test/support/arbitraries';
 import { checkProperty } from '../../../../test/support/checkProperty';
 import { formatMapCsv, parseMapCsv } from '../mapCsv';
+import { parseTables } from '../parseTables';
 
 const TABLE = {
   rpmBreakpoints: [1500, 12000],
@@ -46,4 +47,8 @@ test.each([
   [',-3', ''],
 ])('an export with %j replaced by %j is no longer one', (oldText, newText) => {
   expect(parseMapCsv(EXPORTED_TEXT.replace(oldText, newText))).toBeNull();
+});
+
+test('an export with an impossible RPM breakpoint is refused', () => {
+  expect(parseTables(EXPORTED_TEXT.replace('12000', '1200000')).message).toContain('1200000');
 });

@@ -154,7 +154,7 @@ test('reads 128 × 128 cells, and no more', () => {
 
 test.each([
   { rpmBreakpoints: [0], tpsBreakpoints: [0], cells: [[14]] },
-  { rpmBreakpoints: [0, 20, 1200000], tpsBreakpoints: [1e-7], cells: [[1, 1, 1]] },
+  { rpmBreakpoints: [0, 200, 25000], tpsBreakpoints: [1e-7], cells: [[1, 1, 1]] },
 ])('an export of %j is not doubted', (table) => {
   expect(parseTables(formatMapCsv('VE in kPa', table)).value).toMatchObject([
     { mapName: 'VE in kPa', isExport: true, reading: { value: { table } } },

@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import axeCore from 'axe-core';
-import { MIN_TOUCH_SIZE } from '../../src/theme/metrics';
+import { MIN_TOUCH_SIZE } from '../../../src/theme/metrics';
+import { DARK_PALETTE } from '../../../src/theme/palette';
+import { listClippedTexts, listHiddenMainActions } from './layoutAudit';
+
+/** Android's status bar and gesture bar. */
+const SYSTEM_BAR_INSETS = { top: 24, bottom: 24 };
 
 declare const axe: typeof axeCore;
 
@@ -56,12 +61,25 @@ function listOverflowProblems() {
   });
 }
 
+/** Chromium discards the insets at a navigation. */
+async function prepareDocument(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BAR_INSETS });
+  await page.locator(`#root [style*="padding: ${SYSTEM_BAR_INSETS.top}px"]`).first().waitFor();
+  await page.evaluate(axeCore.source);
+}
+
 /** The accessibility and layout problems of what `page` shows now. */
 export async function listScreenProblems(page: Page): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axeCore.source);
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await prepareDocument(page);
   return [
     ...(await page.evaluate(listAxeViolations)),
     ...(await page.evaluate(listControlProblems, MIN_TOUCH_SIZE)),
     ...(await page.evaluate(listOverflowProblems)),
+    ...(await page.evaluate(listClippedTexts)),
+    ...(await page.evaluate(listHiddenMainActions, {
+      insets: SYSTEM_BAR_INSETS,
+      primaryColor: DARK_PALETTE.accentFill,
+    })),
   ];
 }

@@ -44,12 +44,7 @@ export function ConnectScreen() {
 
   const problemCode = scanProblemCode ?? failureCode;
   const hasResults = advertisements.length > 0;
-  const summary = (
-    <ScanSummary
-      logoSize={isLandscape && problemCode ? null : logoSize}
-      isConnecting={connectDevice.isPending}
-    />
-  );
+  const summary = <ScanSummary logoSize={logoSize} isConnecting={connectDevice.isPending} />;
   const results = (
     <>
       <View style={styles.list}>
@@ -86,7 +81,7 @@ export function ConnectScreen() {
     <Screen {...HEADER} isScrollable={false}>
       <View style={styles.columns}>
         <ScrollView style={styles.column} contentContainerStyle={styles.list}>
-          <View style={styles.centered}>{summary}</View>
+          <View style={styles.centered}>{!problemCode && summary}</View>
           {actions}
         </ScrollView>
         <ScrollView style={styles.column} contentContainerStyle={styles.list}>

@@ -17,8 +17,7 @@ const PHASE_MESSAGES: Record<ScanState['status'] | 'found' | 'connecting', UserM
 const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 interface ScanSummaryProps {
-  /** Null leaves the logo out. */
-  logoSize: number | null;
+  logoSize: number;
   isConnecting: boolean;
 }
 
@@ -28,9 +27,8 @@ export function ScanSummary({ logoSize, isConnecting }: ScanSummaryProps) {
   const { title, detail } = PHASE_MESSAGES[isConnecting ? 'connecting' : scanPhase];
   return (
     <View style={styles.container}>
-      {logoSize !== null && (
-        <ScanLogo size={logoSize} isPulsing={isConnecting || status === 'scanning'} />
-      )}
+      <ScanLogo size={logoSize} isPulsing={isConnecting || status === 'scanning'} />
+
       <View accessible aria-live="polite" style={styles.message}>
         <AppText variant="display" style={styles.title} {...SINGLE_LINE_PROPS}>
           {title}

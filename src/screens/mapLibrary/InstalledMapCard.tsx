@@ -9,6 +9,7 @@ import type { InstalledMap } from '../../services/fuelMap/libraryOverview';
 import { CARD_GAP } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/paletteContext';
 import { MapRow } from './MapRow';
+import { RestoreButton } from './RestoreButton';
 
 interface InstalledMapCardProps {
   installedMap: InstalledMap;
@@ -63,14 +64,8 @@ export function InstalledMapCard({
                 : navigation.navigate('WriteLog', { serial })
             }
           />
-          {previousTable && (
-            <Button
-              isCompact
-              label="Restore previous map"
-              variant={installedMap.hasUnverifiedWrite ? 'primary' : 'secondary'}
-              style={styles.action}
-              onPress={() => navigation.navigate('MapWrite', { source: 'previous' })}
-            />
+          {previousTable && !installedMap.hasUnverifiedWrite && (
+            <RestoreButton style={styles.action} />
           )}
         </View>
       </View>

@@ -6,6 +6,7 @@ import { UNVERIFIED_MAP_MESSAGES } from '../../constants/mapMessages';
 import type { LibraryOverview } from '../../services/fuelMap/libraryOverview';
 import { CARD_GAP } from '../../theme/metrics';
 import { InstalledMapCard } from './InstalledMapCard';
+import { RestoreButton } from './RestoreButton';
 
 const renderHeading = (text: string) => (
   <AppText role="heading" variant="label" tone="secondary">
@@ -19,7 +20,11 @@ export function LibraryHeader(props: LibraryOverview & { matchingHash: string | 
     installedMap?.latestOutcome && UNVERIFIED_MAP_MESSAGES[installedMap.latestOutcome];
   return (
     <View style={styles.header}>
-      {warning && <Notice tone="danger" {...warning} />}
+      {warning && (
+        <Notice tone="danger" {...warning}>
+          {installedMap.previousTable && <RestoreButton variant="primary" />}
+        </Notice>
+      )}
       <ContinueEditing />
       {installedMap && (
         <>

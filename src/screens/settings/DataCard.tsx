@@ -21,7 +21,7 @@ export function DataCard() {
     queryFn: settings.hasQuarantinedFiles,
   });
   const detail = useDetailWithDelayNote(
-    'Every ride, map, backup and setting on this phone is erased for good. The controller keeps its tune.',
+    'Every ride, map and setting in Mainjet is erased for good. The controller keeps its tune.',
   );
 
   const openDeletePrompt = () =>

@@ -14,7 +14,7 @@ function TargetForm({ savedTargets }: { savedTargets: RowTarget[] }) {
   return (
     <Screen
       title="Target mixture"
-      subtitle="Shared by all your maps"
+      subtitle="For every map of this bike"
       footer={
         <EqualColumns>
           <Button label="Reset" onPress={resetDrafts} />

@@ -37,11 +37,9 @@ for (const { appearance, viewport } of LAYOUTS) {
         await page.getByRole('radio', { name: appearance }).click();
         await page.getByRole('radio', { name: appearance, checked: true }).waitFor();
 
-        let n = 10; //SHOT
         async function auditScreen(expectedText) {
           await app.getText(expectedText).first().waitFor();
           expect.soft(await listScreenProblems(page), `problems at "${expectedText}"`).toEqual([]);
-          await page.screenshot({ path: `/tmp/shots/${appearance}-${sectionName}-${n++}.png` }); //SHOT
         }
 
         await runSection({ app: await createDoubleTapDriver(app, page), page, auditScreen });

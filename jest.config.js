@@ -19,8 +19,6 @@ const createPlatformProject = (platform, otherPlatform) => ({
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns,
   resolver: 'react-native-worklets/jest/resolver',
-  // expo-font imports expo-asset, which npm nests under expo. Metro also falls back to this path.
-  modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/native/setup.ts'],
   moduleNameMapper: {
     '^react-native-gesture-handler/ReanimatedSwipeable$':

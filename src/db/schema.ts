@@ -110,10 +110,10 @@ export const mapVersions = sqliteTable(
   ],
 );
 
-/** The unsaved edits of a map's latest version. */
+/** The unsaved edits of a map. */
 export const mapDrafts = sqliteTable('map_drafts', {
   mapId: defineMapId().primaryKey(),
-  /** The saved table that was edited. The draft is outdated once the map has another. */
+  /** The map's latest table at the time of the edit. The draft is outdated once the map has another. */
   baseTableHash: text().notNull(),
   /** JSON text. */
   cells: text().notNull(),

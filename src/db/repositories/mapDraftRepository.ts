@@ -1,6 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 import type { QueryRunner } from '../database';
-import { fuelMaps, mapDrafts } from '../schema';
+import { mapDrafts, mapVersions } from '../schema';
 
 export type MapDraftRow = typeof mapDrafts.$inferSelect;
 
@@ -14,10 +14,21 @@ export function createMapDraftRepository({ read, write }: QueryRunner) {
     find: (mapId: string) =>
       read((orm) => orm.select().from(mapDrafts).where(matchMapId(mapId)).get()),
 
-    /** Replaces the map's draft. Stores nothing for a deleted map. */
-    save: (row: MapDraftRow) =>
+    /**
+     * Replaces the map's draft. Its base is the latest version, also if an older one is being
+     * edited, since a save would follow the latest. Stores nothing for a deleted map.
+     */
+    save: (draft: Omit<MapDraftRow, 'baseTableHash'>) =>
       write('mapDrafts', async (orm) => {
-        if ((await orm.$count(fuelMaps, eq(fuelMaps.id, row.mapId))) === 0) return;
+        const base = await orm
+          .select({ baseTableHash: mapVersions.tableHash })
+          .from(mapVersions)
+          .where(eq(mapVersions.mapId, draft.mapId))
+          .orderBy(desc(mapVersions.versionNumber))
+          .limit(1)
+          .get();
+        if (!base) return;
+        const row = { ...draft, ...base };
         await orm
           .insert(mapDrafts)
           .values(row)

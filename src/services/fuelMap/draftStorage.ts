@@ -41,7 +41,6 @@ export function createDraftStorage({ repositories, clock, backgroundErrors }: Se
     if (!hasUnsavedEdits(draft)) return mapDrafts.delete(savedMap.id);
     return mapDrafts.save({
       mapId: savedMap.id,
-      baseTableHash: savedMap.tableHash,
       cells: JSON.stringify(history.present.cells),
       sourceName: getSourceName(draft),
       updatedAt: getIsoDateTime(clock),

@@ -51,6 +51,18 @@ test.each(['save', 'undo', 'discardStoredDraft'])(
   },
 );
 
+test('edits to an older version survive a restart', async () => {
+  const { app, streetMap, setTrim, listDraftTrims } = await openStreetMap();
+  setTrim(20);
+  await app.services.mapEditor.save();
+  app.services.mapEditor.open(streetMap, 'draft');
+  setTrim(21);
+
+  await app.restart();
+
+  expect(await listDraftTrims()).toEqual([['Street', 21]]);
+});
+
 test('closing keeps the stored draft, and deleting the map removes it', async () => {
   const { app, streetMap, setTrim, listDraftTrims } = await openStreetMap();
   setTrim(20);

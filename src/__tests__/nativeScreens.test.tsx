@@ -48,6 +48,33 @@ test('records in the background, then shows and exports the ride', async () => {
   expect(app.foregroundService.status).toBe('stopped');
 });
 
+test('leads from the card through the report and its charts to a write', async () => {
+  const app = await launchConnectedApp({ engineMode: 'ride' });
+  await pressButton('Record');
+  act(() => app.simulator.sendBurst(6000));
+  await pressButton('Mark');
+  app.simulator.setOptions({ engineMode: 'off' });
+  await pressButton('Stop');
+  await pressTestId('confirm-button');
+  await pressTestId('next-step');
+  await waitForTestId('verdict');
+
+  await pressTestId('session-event');
+  expect((await waitForTestId('line-afr')).props.d).toMatch(/^M[^N]+$/);
+  await pressButton('Previous sample');
+  expect(await waitForTestId('sample-rpm')).toHaveTextContent(/\d/);
+  await pressButton('Zoom out');
+  fireEvent.press(screen.getByRole('radio', { name: 'Report' }));
+
+  await pressTestId('review-changes');
+  await pressButton('Apply and write');
+  await waitForText(/^My map →/);
+  await pressTestId('confirm-button');
+  await waitForText('Write verified');
+  await pressButton('Done');
+  await waitForText('Ride to check the new map');
+});
+
 test('tunes a map from a ride', async () => {
   const app = await launchConnectedApp({ engineMode: 'ride' });
   await pressButton('Record');

@@ -1,5 +1,9 @@
 import type { Transaction } from '../../db/createRepositories';
-import { MAX_MAP_NAME_LENGTH, type FuelMap } from '../../domain/fuelMap/fuelMap';
+import {
+  MAX_MAP_NAME_LENGTH,
+  ORIGINAL_COPY_NAME,
+  type FuelMap,
+} from '../../domain/fuelMap/fuelMap';
 import {
   hashTrimTable,
   listTrimChanges,
@@ -39,6 +43,12 @@ export interface MapVersioning {
   saveEdits: (transaction: Transaction, edits: MapEdits) => Promise<FuelMap>;
 }
 
+export const findUnusedName = async (
+  { fuelMaps }: Pick<Transaction, 'fuelMaps'>,
+  baseName: string,
+  suffix = '',
+) => createUniqueName(baseName, suffix, await fuelMaps.listNames(), MAX_MAP_NAME_LENGTH);
+
 export function createMapVersioning({ clock, createUuid }: ServiceContext): MapVersioning {
   function createVersionFields(table: TrimTable, versionNumber: number) {
     const violation = findTrimTableViolation(table);
@@ -56,9 +66,6 @@ export function createMapVersioning({ clock, createUuid }: ServiceContext): MapV
       updatedAt: getIsoDateTime(clock),
     };
   }
-
-  const findUnusedName = async ({ fuelMaps }: Transaction, baseName: string, suffix = '') =>
-    createUniqueName(baseName, suffix, await fuelMaps.listNames(), MAX_MAP_NAME_LENGTH);
 
   const insertMap: MapVersioning['insertMap'] = async (transaction, newMap) => {
     const { table, serial, source, baseName, nameSuffix, note, isOriginal = false } = newMap;
@@ -99,7 +106,7 @@ export function createMapVersioning({ clock, createUuid }: ServiceContext): MapV
           table,
           serial,
           source: 'edited',
-          baseName: 'My map',
+          baseName: ORIGINAL_COPY_NAME,
           note,
         });
       }

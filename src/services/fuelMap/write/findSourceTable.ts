@@ -1,10 +1,12 @@
 import {
   formatVersionName,
   getVersionLabel,
+  ORIGINAL_COPY_NAME,
   type FuelMap,
   type MapWriteSource,
 } from '../../../domain/fuelMap/fuelMap';
 import { hashTrimTable, pickTrimTable } from '../../../domain/fuelMap/trimTable';
+import { findUnusedName } from '../mapVersioning';
 import type { SourceTable } from './mapWriteStore';
 import type { WriteServices } from './writeServices';
 
@@ -30,6 +32,13 @@ export async function findSourceTable(
       label: getVersionLabel(fuelMap),
       otherControllerName: await findOtherControllerName(fuelMap.serial),
     };
+
+  /** The write saves an edited Original as a new map, so the review has that map's name. */
+  async function convertEditedMap(editedMap: FuelMap) {
+    const isCopy = editedMap.isOriginal && hashTrimTable(editedMap) !== editedMap.tableHash;
+    const name = isCopy ? await findUnusedName(repositories, ORIGINAL_COPY_NAME) : editedMap.name;
+    return convertMap({ ...editedMap, name });
+  }
 
   async function findByHash(tableHash: string | null, versionId?: string | null) {
     if (tableHash === null) return null;
@@ -59,7 +68,7 @@ export async function findSourceTable(
 
   switch (request.source) {
     case 'editor':
-      return convertMap(mapEditor.getEditedMap());
+      return convertEditedMap(mapEditor.getEditedMap());
     case 'library':
       return convertMap(await mapLibrary.find(request.mapId));
     case 'table':

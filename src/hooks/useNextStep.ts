@@ -5,12 +5,14 @@ import { useControllerChecks } from './useControllerChecks';
 import { usePreferences } from './usePreferences';
 import { useRecording } from './useRecording';
 import { useServices } from './useServices';
+import { useSessionReport } from './useSessionReport';
 
 const INPUT_ENTITIES = [
   'devices',
   'sessions',
   'sessionVerdicts',
   'rowTargets',
+  'preferences',
   'writeLog',
   'tpsCalibrations',
   'spoofSettings',
@@ -23,10 +25,17 @@ export function useNextStep(): (NextStep & { serial: string }) | null {
   const isIdle = useRecording(({ status }) => status === 'idle');
   const isFocused = useIsFocused();
   const checks = useControllerChecks(isFocused);
-  const { data: step } = useQuery({
+  const query = useQuery({
     queryKey: [...INPUT_ENTITIES, 'nextStep', serial],
     queryFn: () => (serial === null ? null : nextSteps.find(serial)),
     subscribed: isFocused && isIdle,
   });
-  return step && serial && isIdle && checks?.length === 0 ? { ...step, serial } : null;
+  const step = query.isSuccess ? query.data : null;
+  const isOutdated = isIdle && step?.kind === 'seeReport' && step.isVerdictOutdated;
+  useSessionReport(isOutdated ? step.sessionId : undefined);
+
+  if (!step || !serial || !isIdle || checks?.length !== 0) return null;
+  // Directly after Stop, the cached verdict is that of the previous ride.
+  const isSuperseded = query.isStale && !query.isFetchedAfterMount;
+  return { ...step, ...(isSuperseded && { storedVerdict: null }), serial };
 }

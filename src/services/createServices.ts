@@ -43,7 +43,7 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
       ...recordingServices,
       sessionSuggester,
     }),
-    nextSteps: createNextSteps(coreServices),
+    nextSteps: createNextSteps({ ...coreServices, ...recordingServices }),
     backup: createBackupService(coreServices),
     firmwareUpdater: await loadFirmwareUpdater(coreServices),
     settings: createSettingsService({ ...coreServices, ...recordingServices }, log),

@@ -8,7 +8,6 @@ import {
   type SessionHeader,
 } from '../../domain/recording/session';
 import type { TrimTable } from '../../domain/fuelMap/trimTable';
-import type { SessionCandidate } from '../../domain/trimSuggestion/sessionConflict';
 import type { Orm, QueryRunner } from '../database';
 import { DAMAGED } from '../jsonColumn';
 import { samples, sessions, trimTables } from '../schema';
@@ -68,11 +67,7 @@ export function createSessionRepository({ read, write }: QueryRunner) {
     list: (offset: number, limit: number): Promise<SessionHeader[]> =>
       selectSessions(undefined, offset, limit),
 
-    listTuningCandidates: async (): Promise<SessionCandidate[]> =>
-      (await selectSessions()).map(({ trimTable, ...fields }) => ({
-        ...fields,
-        hasTrimTable: trimTable !== null,
-      })),
+    listAll: () => selectSessions(),
 
     listUnfinished: (): Promise<SessionHeader[]> => selectSessions(eq(state, 'recording')),
 

@@ -1,31 +1,46 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { storedVerdictSchema, type StoredVerdict } from '../../domain/report/verdict';
 import { parseStoredJson } from '../../utils/storedJson';
 import type { QueryRunner } from '../database';
-import { sessionCaches } from '../schema';
+import { sessionCaches, sessions } from '../schema';
 
 const ENTRY_NAME = 'verdict';
 
 /** One of a session's caches. It has its own change event, since a recording writes the others. */
 export function createSessionVerdictRepository({ read, write }: QueryRunner) {
   return {
-    /** By session id. A verdict with another `inputKey` is absent, and a damaged one null. */
-    async list(sessionIds: string[], inputKey: string) {
-      const rows = await read((orm) =>
-        orm
-          .select()
-          .from(sessionCaches)
-          .where(
-            and(
-              inArray(sessionCaches.sessionId, sessionIds),
-              eq(sessionCaches.name, ENTRY_NAME),
-              eq(sessionCaches.inputKey, inputKey),
-            ),
-          ),
-      );
-      return new Map(
-        rows.map((row) => [row.sessionId, parseStoredJson(storedVerdictSchema, row.content)]),
-      );
+    /** One row for each of `sessionIds` that belongs to `serial`, also if it has no verdict. */
+    async list(serial: string, sessionIds: string[]) {
+      const rows = await read((orm) => {
+        const totals = orm
+          .select({
+            id: sessions.id,
+            cumulativeSampleCount:
+              sql<number>`sum(${sessions.sampleCount}) over (order by ${sessions.startedAt}, rowid)`.as(
+                'cumulative_sample_count',
+              ),
+          })
+          .from(sessions)
+          .where(and(eq(sessions.serial, serial), not(sessions.isDeleted)))
+          .as('totals');
+        return orm
+          .select({
+            sessionId: totals.id,
+            cumulativeSampleCount: totals.cumulativeSampleCount,
+            inputKey: sessionCaches.inputKey,
+            content: sessionCaches.content,
+          })
+          .from(totals)
+          .leftJoin(
+            sessionCaches,
+            and(eq(sessionCaches.sessionId, totals.id), eq(sessionCaches.name, ENTRY_NAME)),
+          )
+          .where(inArray(totals.id, sessionIds));
+      });
+      return rows.map(({ content, ...row }) => ({
+        ...row,
+        storedVerdict: content === null ? null : parseStoredJson(storedVerdictSchema, content),
+      }));
     },
 
     save(sessionId: string, inputKey: string, storedVerdict: StoredVerdict) {

@@ -1,12 +1,10 @@
 import type { z } from 'zod';
 import type { UnitPreferences } from '../preferences/preferences';
 import type { StoredTarget } from '../trimSuggestion/rowTargets';
-import type { Sample, Session } from './session';
+import type { Sample } from './session';
 
 /** What a result may depend on besides the samples. */
 export interface CondenserInputs {
-  /** Omits the fields that are unknown while the session is recorded. */
-  session: Omit<Session, 'name' | 'endedAt' | 'sampleCount' | 'state'>;
   storedTargets: StoredTarget[];
   /** Null selects the default. */
   hotLimitC: number | null;

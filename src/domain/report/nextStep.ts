@@ -2,12 +2,12 @@ import type { Session } from '../recording/session';
 import { isCalibrated } from '../tps/tpsCalibration';
 import { findSetupConflict, type ControllerSetup } from '../trimSuggestion/sessionConflict';
 import type { WriteLogEntry } from '../writeLog/writeLogEntry';
-import type { StoredVerdict } from './verdict';
+import type { VerdictState } from './verdict';
 
 /** `id` is what a dismissal stores. It changes with each new ride or map. */
 export type NextStep = { id: string } & (
   | { kind: 'calibrate' | 'recordBaseline' | 'checkMap' | 'checkSettings' }
-  | { kind: 'seeReport'; sessionId: string; storedVerdict: StoredVerdict | null }
+  | ({ kind: 'seeReport'; sessionId: string } & Partial<VerdictState>)
 );
 
 interface NextStepFacts {
@@ -15,7 +15,7 @@ interface NextStepFacts {
   latestMapChange: WriteLogEntry | null;
   latestSession: Session | null;
   /** That of `latestSession`. */
-  storedVerdict: StoredVerdict | null;
+  verdictState: VerdictState | null;
 }
 
 /** Wall time can jump, so it decides only for a ride whose map is unknown. */
@@ -24,7 +24,7 @@ function hasMapChanged({ tableHash, startedAt }: Session, change: WriteLogEntry)
 }
 
 export function chooseNextStep(facts: NextStepFacts): NextStep {
-  const { setup, latestMapChange, latestSession: session, storedVerdict } = facts;
+  const { setup, latestMapChange, latestSession: session, verdictState } = facts;
   if (!isCalibrated(setup.tpsCalibration)) {
     return { kind: 'calibrate', id: `calibrate:${session?.id ?? ''}` };
   }
@@ -35,5 +35,10 @@ export function chooseNextStep(facts: NextStepFacts): NextStep {
   if (session.trimTable && findSetupConflict(session, setup)) {
     return { kind: 'checkSettings', id: `checkSettings:${session.id}` };
   }
-  return { kind: 'seeReport', id: `seeReport:${session.id}`, sessionId: session.id, storedVerdict };
+  return {
+    kind: 'seeReport',
+    id: `seeReport:${session.id}`,
+    sessionId: session.id,
+    ...verdictState,
+  };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Fault } from './reportCells';
 import { untestedRangeSchema } from './untestedRange';
 
-/** Increment it when the verdict of a stored ride can change. */
+/** Increment it when the analysis or the rules of a verdict change. */
 export const VERDICT_VERSION = 1;
 
 const verdictSchema = z.enum([
@@ -53,3 +53,10 @@ export const storedVerdictSchema = z.object({
 
 /** The part of a report that the list and the Dashboard show without an analysis. */
 export type StoredVerdict = z.infer<typeof storedVerdictSchema>;
+
+export interface VerdictState {
+  /** Null unless it holds for the present inputs. */
+  storedVerdict: StoredVerdict | null;
+  /** True if the ride had a verdict, which must be computed again. */
+  isVerdictOutdated: boolean;
+}

@@ -1,15 +1,11 @@
 import isEqual from 'lodash/isEqual';
-import type { Session, SessionHeader } from '../recording/session';
+import type { Session } from '../recording/session';
 import type { SpoofSettings } from '../tps/spoofSettings';
 import { computeMaxShiftPct, isCalibrated, type TpsRange } from '../tps/tpsCalibration';
 import { MAX_RECALIBRATION_SHIFT_PCT } from './thresholds';
 
 /** All that decides, apart from the map, how much fuel the engine gets at a throttle reading. */
 export type ControllerSetup = Pick<Session, 'serial' | 'tpsCalibration' | 'spoofSettings'>;
-
-export interface SessionCandidate extends SessionHeader, ControllerSetup {
-  hasTrimTable: boolean;
-}
 
 type SetupDifference = 'Controller' | 'Calibration' | 'Spoof';
 
@@ -57,13 +53,13 @@ export function findSetupConflict(
  * the linked controller, so a ride that describes another setup than `linkedSetup` conflicts too.
  */
 export function findSessionConflict(
-  session: SessionCandidate,
+  session: Session,
   linkedSetup: ControllerSetup | null,
   selectedSession: ControllerSetup = session,
 ): SessionConflict | null {
   if (session.state === 'recording') return 'recording';
   if (session.isDamaged) return 'damaged';
-  if (!session.hasTrimTable) return 'noTrimTable';
+  if (!session.trimTable) return 'noTrimTable';
   if (session.sampleCount === 0) return 'noSamples';
   const setupConflict = findSetupConflict(session, linkedSetup);
   if (setupConflict) return setupConflict;

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/list/PagedList';
+import { useRecording } from '../../hooks/useRecording';
+import { useSessionReport } from '../../hooks/useSessionReport';
 import { useSessionList } from '../../hooks/useSessions';
 import { DayHeading } from './DayHeading';
 import { SessionRow } from './SessionRow';
@@ -9,6 +11,9 @@ import { SessionRow } from './SessionRow';
 export function SessionsScreen() {
   const query = useSessionList();
   const [swipedId, setSwipedId] = useState<string | null>(null);
+  const isIdle = useRecording(({ status }) => status === 'idle');
+  // Each renewed verdict refetches the list, which then selects the next outdated one.
+  useSessionReport(query.data?.find(({ isVerdictOutdated }) => isIdle && isVerdictOutdated)?.id);
 
   return (
     <Screen

@@ -70,7 +70,7 @@ export async function openActiveSession(
     throw error;
   }
 
-  const livePass = sessionCache.startLivePass(session.id);
+  const livePass = sessionCache.startLivePass(session);
   const countCoverage = createCoverageCounter();
   const updateCoverage = (samples: Sample[]) =>
     onCoverage(countCoverage(samples, getSnapshot().trimTable));

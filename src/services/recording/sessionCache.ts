@@ -7,12 +7,13 @@ import { createStore } from 'zustand/vanilla';
 import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
 import { getPartEntryName, type CacheEntry } from '../../db/repositories/sessionCacheRepository';
 import type { Condenser, CondenserInputs } from '../../domain/recording/condenser';
-import type { Sample } from '../../domain/recording/session';
+import type { Sample, SessionHeader } from '../../domain/recording/session';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import { AppError } from '../../utils/appError';
-import type { ServiceContext } from '../serviceContext';
+import type { CoreServices } from '../createCoreServices';
 import { createTimeSlicer } from '../tuning/timeSlicer';
 import { createEntryBuilder, decodeEntry, encodeInputKey, type EntryBuilder } from './cacheEntries';
+import { createInputLoader } from './condenserInputs';
 import { CONDENSERS } from './condensers';
 import { getSession } from './getSession';
 
@@ -20,6 +21,8 @@ import { getSession } from './getSession';
 const BATCH_SIZE = 250;
 /** A second pass is needed if an input changes during the first. */
 const MAX_PASS_COUNT = 2;
+
+export type SessionKey = Pick<SessionHeader, 'id' | 'serial'>;
 
 /** Condenses the active session. Neither function rejects, since a cache can be rebuilt. */
 interface LivePass {
@@ -31,9 +34,10 @@ interface LivePass {
 export interface SessionCache {
   /** By session id, the percentage of each rebuild that is running. */
   progressStore: ReadonlyStore<Partial<Record<string, number>>>;
+  loadInputs: (serial: string) => Promise<CondenserInputs>;
   /** Rebuilds a cache that is missing, outdated or damaged. Rejects for the active session. */
   load: <Result>(
-    sessionId: string,
+    session: SessionKey,
     condenser: Condenser<Result>,
     onProgress?: (percent: number) => void,
   ) => Promise<Result>;
@@ -44,24 +48,18 @@ export interface SessionCache {
     partNames: string[],
     schema: z.ZodType<Part>,
   ) => Promise<Part[]>;
-  startLivePass: (sessionId: string) => LivePass;
+  startLivePass: (session: SessionKey) => LivePass;
 }
 
-export function createSessionCache({ clock, logger, repositories }: ServiceContext): SessionCache {
-  const { devices, rowTargets, samples, sessionCaches } = repositories;
+export function createSessionCache(services: CoreServices): SessionCache {
+  const { clock, logger, repositories } = services;
+  const { samples, sessionCaches } = repositories;
+  const loadInputs = createInputLoader(services);
   const progressStore = createStore<Partial<Record<string, number>>>(() => ({}));
   const getMutex = memoize<(sessionId: string) => Mutex>(() => new Mutex());
   /** What full storage refused, by session id. It spares the open session a rebuild at each read. */
   const unsavedEntries = new Map<string, CacheEntry[]>();
   let activeSessionId: string | null = null;
-
-  async function loadInputs(sessionId: string) {
-    const session = await getSession(repositories, sessionId);
-    const storedTargets = await rowTargets.list(session.serial);
-    const device = await devices.find(session.serial);
-    const { tempUnit } = await repositories.preferences.get();
-    return { session, storedTargets, hotLimitC: device?.hotLimitC ?? null, tempUnit };
-  }
 
   async function findEntries(sessionId: string, entryNames: string[]) {
     const storedEntries = await sessionCaches.list(sessionId, entryNames);
@@ -69,8 +67,9 @@ export function createSessionCache({ clock, logger, repositories }: ServiceConte
     return entryNames.map((entryName) => entries.find(({ name }) => name === entryName));
   }
 
-  async function findResult<Result>(condenser: Condenser<Result>, inputs: CondenserInputs) {
-    const [entry] = await findEntries(inputs.session.id, [condenser.name]);
+  async function findResult<Result>({ id, serial }: SessionKey, condenser: Condenser<Result>) {
+    const inputs = await loadInputs(serial);
+    const [entry] = await findEntries(id, [condenser.name]);
     const isCurrent = entry?.inputKey === encodeInputKey(condenser, inputs);
     return isCurrent ? decodeEntry(entry, condenser.schema) : null;
   }
@@ -87,13 +86,13 @@ export function createSessionCache({ clock, logger, repositories }: ServiceConte
 
   /** Rebuilds the cache of `requested`, and in the same pass every other that is not valid. */
   async function rebuildCaches(sessionId: string, requested: Condenser<unknown>) {
-    const inputs = await loadInputs(sessionId);
+    const session = await getSession(repositories, sessionId);
     const condensers = [requested];
     for (const condenser of CONDENSERS.filter(({ name }) => name !== requested.name)) {
-      if ((await findResult(condenser, inputs)) === null) condensers.push(condenser);
+      if ((await findResult(session, condenser)) === null) condensers.push(condenser);
     }
 
-    const builder = createEntryBuilder(condensers, inputs);
+    const builder = createEntryBuilder(condensers, await loadInputs(session.serial));
     const yieldIfDue = createTimeSlicer(clock);
     let sampleCount = 0;
     try {
@@ -103,7 +102,7 @@ export function createSessionCache({ clock, logger, repositories }: ServiceConte
           await yieldIfDue();
         }
         sampleCount += page.length;
-        const percent = Math.floor((sampleCount / inputs.session.sampleCount) * 100);
+        const percent = Math.floor((sampleCount / session.sampleCount) * 100);
         progressStore.setState({ [sessionId]: percent });
       });
       await saveEntries(sessionId, builder.finish());
@@ -136,13 +135,14 @@ export function createSessionCache({ clock, logger, repositories }: ServiceConte
 
   return {
     progressStore,
+    loadInputs,
 
-    load(sessionId, condenser, onProgress) {
-      const unsubscribe = progressStore.subscribe(({ [sessionId]: percent }) => {
+    load(session, condenser, onProgress) {
+      const unsubscribe = progressStore.subscribe(({ [session.id]: percent }) => {
         if (percent !== undefined) onProgress?.(percent);
       });
-      const findValue = async () => findResult(condenser, await loadInputs(sessionId));
-      return findOrRebuild(sessionId, condenser, findValue).finally(unsubscribe);
+      const findValue = () => findResult(session, condenser);
+      return findOrRebuild(session.id, condenser, findValue).finally(unsubscribe);
     },
 
     loadParts: (sessionId, condenser, partNames, schema) =>
@@ -153,15 +153,15 @@ export function createSessionCache({ clock, logger, repositories }: ServiceConte
         return parts.every((part) => part !== null) ? parts : null;
       }),
 
-    startLivePass(sessionId) {
-      /** Undefined until the first samples, by when the map has been read. Null after a failure. */
+    startLivePass({ id: sessionId, serial }) {
+      /** Undefined until the first samples. Null after a failure. */
       let builder: EntryBuilder | null | undefined;
       activeSessionId = sessionId;
       return {
         async addSamples(newSamples) {
           if (builder === null) return;
           try {
-            builder ??= createEntryBuilder(CONDENSERS, await loadInputs(sessionId));
+            builder ??= createEntryBuilder(CONDENSERS, await loadInputs(serial));
             builder.addSamples(newSamples);
             // Storing parts now keeps the memory and the time at Stop independent of the duration.
             const parts = builder.takeParts();

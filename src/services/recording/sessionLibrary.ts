@@ -4,6 +4,7 @@ import { SUMMARY_CONDENSER, type SessionSummary } from '../../domain/recording/s
 import type { AutomaticStopReason, Session, SessionHeader } from '../../domain/recording/session';
 import { AppError } from '../../utils/appError';
 import type { ServiceContext } from '../serviceContext';
+import { getSession } from './getSession';
 import { listSessionEvents } from './listSessionEvents';
 import type { Recorder } from './recorder';
 import type { SessionCache } from './sessionCache';
@@ -51,8 +52,10 @@ export function createSessionLibrary(
     markStopsSeen: sessions.markStopsSeen,
     assertEnded,
 
-    getSummary: (sessionId) => sessionCache.load(sessionId, SUMMARY_CONDENSER),
-    listEvents: (sessionId) => listSessionEvents(repositories, sessionCache, sessionId),
+    getSummary: async (sessionId) =>
+      sessionCache.load(await getSession(repositories, sessionId), SUMMARY_CONDENSER),
+    listEvents: async (sessionId) =>
+      listSessionEvents(repositories, sessionCache, await getSession(repositories, sessionId)),
 
     async delete(sessionId) {
       assertEnded(sessionId);

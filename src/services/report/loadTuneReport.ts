@@ -7,10 +7,8 @@ import type { TuningSession } from '../../domain/trimSuggestion/analysis/observa
 import { measureSessions } from '../../domain/trimSuggestion/analyzeSessions';
 import { TUNING_CONDENSER } from '../../domain/trimSuggestion/condense/tuningCondenser';
 import { getElement } from '../../utils/getElement';
-import { getSession } from '../recording/getSession';
-import { listCompatibleSessions } from '../tuning/compatibleSessions';
 import type { TuningDependencies } from '../tuning/loadSessions';
-import type { SessionSuggester } from '../tuning/sessionSuggester';
+import type { SessionSuggester, SessionSuggestion } from '../tuning/sessionSuggester';
 import { createTimeSlicer } from '../tuning/timeSlicer';
 
 export type TuneReportDependencies = TuningDependencies & { sessionSuggester: SessionSuggester };
@@ -19,22 +17,22 @@ export type TuneReportDependencies = TuningDependencies & { sessionSuggester: Se
 const PREVIOUS_SESSION_COUNT = 2;
 
 /** The latest compatible rides on the map that was ridden before that of `session`. */
-async function loadPreviousSessions(services: TuningDependencies, session: Session) {
-  const { mapHistory, repositories, sessionCache } = services;
-  const earlier = await listCompatibleSessions(repositories, session);
-  const latest = earlier.find(({ tableHash }) => tableHash !== session.tableHash);
-  if (!latest) return null;
-  const { tableHash, trimTable } = await getSession(repositories, latest.id);
+async function loadPreviousSessions(
+  { mapHistory, sessionCache }: TuningDependencies,
+  { session, compatibleSessions }: SessionSuggestion,
+) {
+  const { tableHash, trimTable } =
+    compatibleSessions.find((other) => other.tableHash !== session.tableHash) ?? {};
   if (!tableHash || !trimTable) return null;
 
   const newestFirst = await Promise.all(
-    earlier
+    compatibleSessions
       .filter((other) => other.tableHash === tableHash)
       .slice(0, PREVIOUS_SESSION_COUNT)
-      .map(async ({ id }) => ({
+      .map(async (other) => ({
         trimTable,
-        condensed: await sessionCache.load(id, TUNING_CONDENSER),
-        pulls: await sessionCache.load(id, PULL_CONDENSER),
+        condensed: await sessionCache.load(other, TUNING_CONDENSER),
+        pulls: await sessionCache.load(other, PULL_CONDENSER),
       })),
   );
   return {
@@ -65,7 +63,7 @@ export async function loadTuneReport(
     request.sessions.length === 1
       ? buildReportCells(request.trimTable, analysis.cellAnalyses, analysis.cellAnalyses)
       : await measureCells([ownSession]);
-  const previous = await loadPreviousSessions(services, session);
+  const previous = await loadPreviousSessions(services, suggestion);
   return {
     axes: request.trimTable,
     cells,

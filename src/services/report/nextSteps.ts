@@ -1,11 +1,11 @@
 import { isFirmwareSupported } from '../../domain/firmware/firmwareVersion';
 import { chooseNextStep, type NextStep } from '../../domain/report/nextStep';
-import type { CoreServices } from '../createCoreServices';
 import { loadControllerSetup } from '../tuning/controllerSetup';
+import type { TuningDependencies } from '../tuning/loadSessions';
 import { openVerdictCache } from './verdictCache';
 
 /** Derives the linked controller's next step from what is stored, and analyses no ride. */
-export function createNextSteps(services: CoreServices) {
+export function createNextSteps(services: TuningDependencies) {
   const { repositories } = services;
   const { devices, sessions, writeLog } = repositories;
   return {
@@ -16,12 +16,13 @@ export function createNextSteps(services: CoreServices) {
       if (!device || !setup || !isFirmwareSupported(device.firmwareVersion)) return null;
 
       const latestSession = await sessions.findLatestRecorded(serial);
-      const verdictCache = await openVerdictCache(repositories, serial);
       const step = chooseNextStep({
         setup,
         latestSession,
         latestMapChange: await writeLog.findLatestChange({ serial, subject: 'map' }),
-        storedVerdict: latestSession && (await verdictCache.find(latestSession.id)),
+        verdictState:
+          latestSession &&
+          (await openVerdictCache(services, serial, [latestSession.id])).getState(latestSession.id),
       });
       return step.id === device.dismissedNextStep ? null : step;
     },

@@ -1,33 +1,35 @@
 import map from 'lodash/map';
 import memoize from 'lodash/memoize';
 import type { SessionHeader } from '../../domain/recording/session';
-import type { Verdict } from '../../domain/report/verdict';
-import type { CoreServices } from '../createCoreServices';
+import type { Verdict, VerdictState } from '../../domain/report/verdict';
+import type { TuningDependencies } from '../tuning/loadSessions';
 import { openVerdictCache } from './verdictCache';
 
-export interface SessionListItem extends SessionHeader {
+export interface SessionListItem extends SessionHeader, Pick<VerdictState, 'isVerdictOutdated'> {
   mapName: string | null;
-  /** Null until the ride's report has been computed with the present targets and hot limit. */
+  /** Null until the ride's report has been computed with the present inputs. */
   verdict: Verdict | null;
 }
 
 /** It reads stored verdicts only, and analyses no ride. */
 export async function buildSessionItems(
-  { mapHistory, repositories }: CoreServices,
+  services: TuningDependencies,
   sessions: SessionHeader[],
 ): Promise<SessionListItem[]> {
-  const listVerdicts = memoize(async (serial: string) =>
-    (await openVerdictCache(repositories, serial)).list(map(sessions, 'id')),
+  const openCache = memoize((serial: string) =>
+    openVerdictCache(services, serial, map(sessions, 'id')),
   );
-  const identifyTable = memoize(mapHistory.identifyTable, (serial, hash) => serial + hash);
+  const identifyTable = memoize(services.mapHistory.identifyTable, (serial, hash) => serial + hash);
 
   return Promise.all(
     sessions.map(async (session) => {
       const { id, serial, tableHash } = session;
+      const { storedVerdict, isVerdictOutdated } = (await openCache(serial)).getState(id);
       return {
         ...session,
         mapName: tableHash && (await identifyTable(serial, tableHash)).name,
-        verdict: (await listVerdicts(serial)).get(id)?.verdict ?? null,
+        verdict: storedVerdict?.verdict ?? null,
+        isVerdictOutdated,
       };
     }),
   );

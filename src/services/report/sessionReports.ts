@@ -3,6 +3,7 @@ import { judgeSession } from '../../domain/report/judgeSession';
 import type { SessionReport } from '../../domain/report/sessionReport';
 import { findUntestedRange } from '../../domain/report/untestedRange';
 import { getSession } from '../recording/getSession';
+import { listSessionEvents } from '../recording/listSessionEvents';
 import type { Recorder } from '../recording/recorder';
 import type { SessionLibrary } from '../recording/sessionLibrary';
 import { buildSessionItems } from './sessionItems';
@@ -13,16 +14,25 @@ type Dependencies = TuneReportDependencies & { recorder: Recorder; sessionLibrar
 
 /** Tells what happened on a ride. It needs no controller. */
 export function createSessionReports(services: Dependencies) {
-  const { logger, recorder, repositories, sessionLibrary, sessionSuggester, onDispose } = services;
+  const {
+    logger,
+    recorder,
+    repositories,
+    sessionCache,
+    sessionLibrary,
+    sessionSuggester,
+    onDispose,
+  } = services;
 
   /** Also stores the verdict. */
   async function load(sessionId: string): Promise<SessionReport> {
     const session = await getSession(repositories, sessionId);
-    const [verdictCache, storedTargets, tune, events] = await Promise.all([
-      openVerdictCache(repositories, session.serial),
-      repositories.rowTargets.list(session.serial),
+    // The key is read first, so that a change during the analysis leaves the verdict outdated.
+    const verdictCache = await openVerdictCache(services, session.serial, [sessionId]);
+    const [{ storedTargets }, tune, events] = await Promise.all([
+      sessionCache.loadInputs(session.serial),
       session.sampleCount > 0 ? loadTuneReport(services, session) : null,
-      sessionLibrary.listEvents(sessionId),
+      listSessionEvents(repositories, sessionCache, session),
     ]);
     const episodeGroups = groupEpisodes(events.filter((event) => 'severity' in event));
 

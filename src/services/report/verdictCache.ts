@@ -1,21 +1,46 @@
 import isEqual from 'lodash/isEqual';
-import type { Repositories } from '../../db/createRepositories';
-import { VERDICT_VERSION, type StoredVerdict } from '../../domain/report/verdict';
+import {
+  VERDICT_VERSION,
+  type StoredVerdict,
+  type VerdictState,
+} from '../../domain/report/verdict';
+import { CONDENSERS } from '../recording/condensers';
+import type { TuningDependencies } from '../tuning/loadSessions';
 
-/** The verdicts of one controller's rides that hold for its present targets and hot limit. */
-export async function openVerdictCache(repositories: Repositories, serial: string) {
-  const { devices, rowTargets, sessionVerdicts } = repositories;
-  const hotLimitC = (await devices.find(serial))?.hotLimitC;
-  const inputKey = JSON.stringify([VERDICT_VERSION, await rowTargets.list(serial), hotLimitC]);
-  const list = (sessionIds: string[]) => sessionVerdicts.list(sessionIds, inputKey);
-  const find = async (sessionId: string) => (await list([sessionId])).get(sessionId) ?? null;
+/**
+ * The verdicts of some of one controller's rides. A verdict also depends on the earlier rides, so
+ * its key has their total sample count, which a deletion or a restore changes.
+ */
+export async function openVerdictCache(
+  { repositories: { sessionVerdicts }, sessionCache }: TuningDependencies,
+  serial: string,
+  sessionIds: string[],
+) {
+  const inputs = await sessionCache.loadInputs(serial);
+  const condenserKeys = CONDENSERS.map(({ getInputKey }) => getInputKey(inputs));
+  const rows = new Map(
+    (await sessionVerdicts.list(serial, sessionIds)).map((row) => [row.sessionId, row]),
+  );
+  const getInputKey = (sessionId: string) =>
+    JSON.stringify([
+      VERDICT_VERSION,
+      inputs,
+      condenserKeys,
+      rows.get(sessionId)?.cumulativeSampleCount,
+    ]);
+
+  function getState(sessionId: string): VerdictState {
+    const { inputKey = null, storedVerdict = null } = rows.get(sessionId) ?? {};
+    return storedVerdict && inputKey === getInputKey(sessionId)
+      ? { storedVerdict, isVerdictOutdated: false }
+      : { storedVerdict: null, isVerdictOutdated: inputKey !== null };
+  }
 
   return {
-    list,
-    find,
+    getState,
     async save(sessionId: string, storedVerdict: StoredVerdict) {
-      if (isEqual(await find(sessionId), storedVerdict)) return;
-      await sessionVerdicts.save(sessionId, inputKey, storedVerdict);
+      if (isEqual(getState(sessionId).storedVerdict, storedVerdict)) return;
+      await sessionVerdicts.save(sessionId, getInputKey(sessionId), storedVerdict);
     },
   };
 }

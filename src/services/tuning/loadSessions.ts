@@ -23,16 +23,15 @@ async function getSelectedSessions(dependencies: TuningDependencies, sessionIds:
   const sessions = await Promise.all(sessionIds.map((id) => getSession(repositories, id)));
   const setup = await loadControllerSetup(dependencies, getElement(sessions, 0).serial);
   for (const session of sessions) {
-    const candidate = { ...session, hasTrimTable: session.trimTable !== null };
-    assertNoConflict(session.id, findSessionConflict(candidate, setup, sessions[0]));
+    assertNoConflict(session.id, findSessionConflict(session, setup, sessions[0]));
   }
   return sortBy(sessions, 'startedAt');
 }
 
 /** The longest compatible ride on each other map before the last of `selected`, oldest first. */
-async function listEarlierSessions({ repositories }: TuningDependencies, selected: Session[]) {
+function listEarlierSessions(allSessions: Session[], selected: Session[]) {
   const latest = getElement(selected, selected.length - 1);
-  const candidates = (await repositories.sessions.listTuningCandidates()).filter(
+  const candidates = allSessions.filter(
     (candidate) =>
       candidate.startedAt < latest.startedAt &&
       candidate.tableHash !== latest.tableHash &&
@@ -41,10 +40,8 @@ async function listEarlierSessions({ repositories }: TuningDependencies, selecte
   );
   const longestByMap = uniqBy(sortBy(candidates, 'sampleCount').reverse(), 'tableHash');
   const { oldest, newest } = EARLIER_MAP_COUNT;
-  return Promise.all(
-    sortBy(longestByMap, 'startedAt')
-      .filter((_candidate, index) => index < oldest || index >= longestByMap.length - newest)
-      .map(({ id }) => getSession(repositories, id)),
+  return sortBy(longestByMap, 'startedAt').filter(
+    (_candidate, index) => index < oldest || index >= longestByMap.length - newest,
   );
 }
 
@@ -58,21 +55,27 @@ interface LoadOptions {
 export async function loadCondensedSessions(
   dependencies: TuningDependencies,
   selected: Session[],
+  allSessions: Session[],
   { signal, onProgress }: LoadOptions,
 ) {
-  const earlier = await listEarlierSessions(dependencies, selected);
+  const earlier = listEarlierSessions(allSessions, selected);
   const totalSampleCount = Math.max(1, sumBy([...selected, ...earlier], 'sampleCount'));
   let loadedSampleCount = 0;
 
   async function loadCondensed(sessions: Session[]) {
     const results: TuningSession[] = [];
-    for (const { id, trimTable, sampleCount } of sessions) {
+    for (const session of sessions) {
+      const { trimTable, sampleCount } = session;
       if (!trimTable || signal?.aborted) continue;
       const reportProgress = (percent: number) =>
         onProgress(
           Math.floor((100 * loadedSampleCount + percent * sampleCount) / totalSampleCount),
         );
-      const condensed = await dependencies.sessionCache.load(id, TUNING_CONDENSER, reportProgress);
+      const condensed = await dependencies.sessionCache.load(
+        session,
+        TUNING_CONDENSER,
+        reportProgress,
+      );
       reportProgress(100);
       loadedSampleCount += sampleCount;
       results.push({ trimTable, condensed });
@@ -94,5 +97,9 @@ export async function loadSessions(
 ) {
   const selected = await getSelectedSessions(dependencies, sessionIds);
   const session = getElement(selected, selected.length - 1);
-  return { session, ...(await loadCondensedSessions(dependencies, selected, options)) };
+  const allSessions = await dependencies.repositories.sessions.listAll();
+  return {
+    session,
+    ...(await loadCondensedSessions(dependencies, selected, allSessions, options)),
+  };
 }

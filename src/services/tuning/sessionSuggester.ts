@@ -1,3 +1,4 @@
+import map from 'lodash/map';
 import { createStore } from 'zustand/vanilla';
 import { hashTrimTable, listChangedCells } from '../../domain/fuelMap/trimTable';
 import type { Session } from '../../domain/recording/session';
@@ -17,8 +18,7 @@ import {
   type SessionConflict,
 } from '../../domain/trimSuggestion/sessionConflict';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { getSession } from '../recording/getSession';
-import { listCompatibleSessions } from './compatibleSessions';
+import { createMissingSessionError } from '../recording/getSession';
 import { loadControllerSetup } from './controllerSetup';
 import { loadCondensedSessions, type TuningDependencies } from './loadSessions';
 import { createTimeSlicer } from './timeSlicer';
@@ -37,6 +37,8 @@ export interface SessionSuggestion extends AnalyzedRequest {
   session: Session;
   /** Oldest first. */
   sessionIds: string[];
+  /** Every earlier ride that can be pooled with `session`, newest first. */
+  compatibleSessions: Session[];
   /** That of the controller's latest verified map. */
   tableHash: string;
   targets: RowTarget[];
@@ -53,59 +55,80 @@ export interface SessionSuggester {
   load: (sessionId: string) => Promise<SessionSuggestion | null>;
 }
 
+const listCompatibleSessions = (allSessions: Session[], session: Session) =>
+  allSessions
+    .slice(allSessions.indexOf(session) + 1)
+    .filter((other) => !findSessionConflict(other, null, session));
+
 export function createSessionSuggester(services: TuningDependencies): SessionSuggester {
   const { clock, repositories } = services;
   const progressStore = createStore<Partial<Record<string, number>>>(() => ({}));
   let latest: { inputKey: string; result: Promise<AnalyzedRequest> } | null = null;
 
   async function runAnalysis(
-    session: Session,
-    sessionIds: string[],
+    sessionId: string,
+    selected: Session[],
+    allSessions: Session[],
     inputs: Pick<AnalysisRequest, 'trimTable' | 'targetAfrByRow'>,
   ): Promise<AnalyzedRequest> {
-    const onProgress = (percent?: number) => progressStore.setState({ [session.id]: percent });
-    const selected = await Promise.all(sessionIds.map((id) => getSession(repositories, id)));
-    const { sessions, earlierSessions } = await loadCondensedSessions(services, selected, {
-      onProgress,
-    }).finally(onProgress);
+    const onProgress = (percent?: number) => progressStore.setState({ [sessionId]: percent });
+    const { sessions, earlierSessions } = await loadCondensedSessions(
+      services,
+      selected,
+      allSessions,
+      {
+        onProgress,
+      },
+    ).finally(onProgress);
     const request = { ...inputs, sessions, earlierSessions };
     return { request, analysis: await analyzeSessions(request, createTimeSlicer(clock)) };
   }
 
-  async function findInstalledTable(serial: string) {
+  /** Null if the controller's latest verified map is the ridden one, or is unknown. */
+  async function findReplacementTable({ serial, tableHash }: Session) {
     const hash = await repositories.writeLog.findVerifiedValue({ serial, subject: 'map' }, null);
-    return hash === null ? null : repositories.trimTables.find(hash);
+    return hash === null || hash === tableHash ? null : repositories.trimTables.find(hash);
   }
 
   return {
     progressStore,
 
     async load(sessionId) {
-      const session = await getSession(repositories, sessionId);
+      const allSessions = await repositories.sessions.listAll();
+      const session = allSessions.find(({ id }) => id === sessionId);
+      if (!session) throw createMissingSessionError(sessionId);
       if (!session.trimTable) return null;
       const { serial } = session;
-      const trimTable = (await findInstalledTable(serial)) ?? session.trimTable;
+      const trimTable = (await findReplacementTable(session)) ?? session.trimTable;
       const tableHash = hashTrimTable(trimTable);
       const storedTargets = await repositories.rowTargets.list(serial);
       const targets = resolveRowTargets(storedTargets, trimTable.tpsBreakpoints);
-      const earlier = await listCompatibleSessions(repositories, session);
-      const sessionIds = [session, ...earlier.slice(0, MAX_EARLIER_SESSION_COUNT)]
-        .map(({ id }) => id)
-        .reverse();
+      const compatibleSessions = listCompatibleSessions(allSessions, session);
+      const selected = [
+        session,
+        ...compatibleSessions.slice(0, MAX_EARLIER_SESSION_COUNT),
+      ].reverse();
 
-      const inputKey = JSON.stringify([sessionIds, earlier.length, tableHash, targets]);
+      const inputKey = JSON.stringify([sessionId, map(allSessions, 'id'), tableHash, targets]);
       if (latest?.inputKey !== inputKey) {
         const inputs = { trimTable, targetAfrByRow: getTargetAfrByRow(targets) };
-        latest = { inputKey, result: runAnalysis(session, sessionIds, inputs) };
+        latest = { inputKey, result: runAnalysis(sessionId, selected, allSessions, inputs) };
         latest.result.catch(() => (latest = null));
       }
       const { request, analysis } = await latest.result;
 
       const suggestedCells = applyProposals(trimTable.cells, analysis.cellAnalyses);
-      const changeCount = listChangedCells(trimTable.cells, suggestedCells).length;
-      const setup = await loadControllerSetup(services, serial);
-      const conflict = findSessionConflict({ ...session, hasTrimTable: true }, setup);
-      return { session, sessionIds, tableHash, targets, request, analysis, changeCount, conflict };
+      return {
+        session,
+        sessionIds: map(selected, 'id'),
+        compatibleSessions,
+        tableHash,
+        targets,
+        request,
+        analysis,
+        changeCount: listChangedCells(trimTable.cells, suggestedCells).length,
+        conflict: findSessionConflict(session, await loadControllerSetup(services, serial)),
+      };
     },
   };
 }

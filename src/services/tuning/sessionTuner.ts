@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 import type { CellSelection } from '../../domain/fuelMap/editing/cellSelection';
+import type { Session } from '../../domain/recording/session';
 import { analyzeSessions } from '../../domain/trimSuggestion/analyzeSessions';
 import { applySelectedProposals } from '../../domain/trimSuggestion/cellAnalysis';
 import {
@@ -10,7 +11,6 @@ import {
 import {
   findSessionConflict,
   findSetupConflict,
-  type SessionCandidate,
   type SessionConflict,
 } from '../../domain/trimSuggestion/sessionConflict';
 import type { ReadonlyStore } from '../../store/readonlyStore';
@@ -22,7 +22,7 @@ import type { SessionSuggestion } from './sessionSuggester';
 import { createTimeSlicer } from './timeSlicer';
 import { createTuningStore, type Tuning, type TuningState } from './tuningStore';
 
-export interface TuningCandidate extends SessionCandidate {
+export interface TuningCandidate extends Session {
   /** Why it cannot be tuned from, even alone. */
   conflict: SessionConflict | null;
 }
@@ -125,7 +125,7 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
     async listCandidates() {
       const loadSetup = memoize((serial: string) => loadControllerSetup(services, serial));
       return Promise.all(
-        (await repositories.sessions.listTuningCandidates()).map(async (session) => ({
+        (await repositories.sessions.listAll()).map(async (session) => ({
           ...session,
           conflict: findSessionConflict(session, await loadSetup(session.serial)),
         })),

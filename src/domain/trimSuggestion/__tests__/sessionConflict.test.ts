@@ -3,7 +3,7 @@ import { findSessionConflict } from '../sessionConflict';
 const SPOOF_OFF = { enabled: false, throttleCap: 99, rpmCorrection: [] };
 const SESSION = {
   state: 'complete',
-  hasTrimTable: true,
+  trimTable: {},
   serial: 'first',
   tpsCalibration: { closedRaw: 200, openRaw: 900 },
   spoofSettings: SPOOF_OFF,
@@ -14,8 +14,8 @@ test.each([
   [{ state: 'interrupted' }, null],
   [{ spoofSettings: { ...SPOOF_OFF, throttleCap: 40 } }, null],
   [{ state: 'recording' }, 'recording'],
-  [{ hasTrimTable: false }, 'noTrimTable'],
-  [{ isDamaged: true, hasTrimTable: false }, 'damaged'],
+  [{ trimTable: null }, 'noTrimTable'],
+  [{ isDamaged: true, trimTable: null }, 'damaged'],
   [{ sampleCount: 0 }, 'noSamples'],
 ])('a ride with %j has conflict %s', (changes, expectedConflict) => {
   expect(findSessionConflict({ ...SESSION, ...changes }, SESSION, SESSION)).toBe(expectedConflict);

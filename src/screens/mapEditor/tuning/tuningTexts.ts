@@ -8,17 +8,17 @@ import type { CellAnalysis } from '../../../domain/trimSuggestion/cellAnalysis';
 import type { CellReview } from '../../../domain/trimSuggestion/cellReview';
 import type { Finding } from '../../../domain/trimSuggestion/findings';
 import { listRejections } from '../../../domain/trimSuggestion/rejectionReasons';
+import { MEASURABLE_AFR } from '../../../domain/trimSuggestion/thresholds';
 import type { Tuning } from '../../../services/tuning/tuningStore';
 import { formatCount, formatRange } from '../../../utils/format';
 import { getElement } from '../../../utils/getElement';
 
-const MAX_MEASURABLE_AFR = 18;
 /** The mean sign of changes of which 90 % have one direction. */
 const MIN_ONE_SIDED_SIGN = 0.8;
 
 export function formatMeasuredMixture({ reason, measuredAfr }: CellAnalysis, unit: DisplayUnit) {
   return reason === 'leanPastMeasuring'
-    ? `${Number(formatInUnit(MAX_MEASURABLE_AFR, unit))}+`
+    ? `${Number(formatInUnit(MEASURABLE_AFR.leanLimit, unit))}+`
     : formatInUnit(measuredAfr, unit);
 }
 

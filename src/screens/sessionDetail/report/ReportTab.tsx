@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { SplitLayout } from '../../../components/layout/SplitLayout';
 import type { Session } from '../../../domain/recording/session';
 import type { SessionEvent } from '../../../domain/recording/sessionEvent';
-import { useServices } from '../../../hooks/useServices';
+import { useDelayedFlag } from '../../../hooks/useDelayedFlag';
+import { useSessionReport } from '../../../hooks/useSessionReport';
 import { CARD_GAP } from '../../../theme/metrics';
 import { CondensingProgress } from '../CondensingProgress';
 import { EventsCard } from './EventsCard';
@@ -14,16 +13,8 @@ import { MainAction } from './MainAction';
 import { PullChart } from './PullChart';
 import { VerdictCard } from './VerdictCard';
 
-const INPUT_ENTITIES = [
-  'rowTargets',
-  'devices',
-  'sessions',
-  'fuelMaps',
-  'writeLog',
-  'preferences',
-  'tpsCalibrations',
-  'spoofSettings',
-] as const;
+/** A longer refetch is a new analysis, during which the old verdict may no longer hold. */
+const MAX_STALE_DURATION_MS = 300;
 
 interface ReportTabProps {
   session: Session;
@@ -33,29 +24,29 @@ interface ReportTabProps {
 }
 
 export function ReportTab({ session, secondaryAction, onOpenEvent }: ReportTabProps) {
-  const { sessionReports } = useServices();
-  const query = useQuery({
-    queryKey: [...INPUT_ENTITIES, 'report', session.id],
-    queryFn: () => sessionReports.load(session.id),
-    // Under a covered screen, each step of a write would start an analysis.
-    subscribed: useIsFocused(),
-  });
+  const query = useSessionReport(session.id);
+  const isRefetchSlow = useDelayedFlag(query.isFetching, MAX_STALE_DURATION_MS);
+  const isLoading =
+    query.isPending || (query.isFetching && (isRefetchSlow || !query.isFetchedAfterMount));
+  const report = query.isSuccess && !isLoading && query.data;
 
   return (
     <>
       <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.content}>
-        {query.isPending && <CondensingProgress sessionId={session.id} />}
-        {query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
-        {query.isSuccess && (
-          <SplitLayout leading={<VerdictCard report={query.data} />}>
-            <EventsCard report={query.data} onOpenEvent={onOpenEvent} />
-            <PullChart report={query.data} />
+        {isLoading && <CondensingProgress sessionId={session.id} />}
+        {query.isError && !isLoading && (
+          <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+        )}
+        {report && (
+          <SplitLayout leading={<VerdictCard report={report} />}>
+            <EventsCard report={report} onOpenEvent={onOpenEvent} />
+            <PullChart report={report} />
           </SplitLayout>
         )}
       </ScrollView>
       <View style={styles.actions}>
         {secondaryAction}
-        {query.isSuccess && <MainAction session={session} report={query.data} />}
+        {report && <MainAction session={session} report={report} />}
       </View>
     </>
   );

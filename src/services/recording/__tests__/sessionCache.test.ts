@@ -19,12 +19,13 @@ async function openUncachedSession() {
   const app = await startApp();
   const sessionId = await insertSession(app, buildSamples(250_000));
   const { repositories, sessionCache, sessionCharts, sessionLibrary } = app.services;
+  const session = await repositories.sessions.find(sessionId);
   const readPages = jest.spyOn(repositories.samples, 'readPages');
   const loadCharts = async () => [
     await sessionLibrary.getSummary(sessionId),
     await sessionCharts.loadData(sessionId, WHOLE_SESSION),
   ];
-  return { app, sessionId, sessionCache, readPages, loadCharts };
+  return { app, session, sessionCache, readPages, loadCharts };
 }
 
 test('a recording stores the caches that a rebuild gives, without reading its samples', async () => {
@@ -45,12 +46,12 @@ test('a recording stores the caches that a rebuild gives, without reading its sa
 });
 
 test('concurrent callers share one pass and its progress', async () => {
-  const { sessionId, sessionCache, readPages } = await openUncachedSession();
+  const { session, sessionCache, readPages } = await openUncachedSession();
   const onProgress = jest.fn();
 
   const [summary, pulls] = await Promise.all([
-    sessionCache.load(sessionId, SUMMARY_CONDENSER),
-    sessionCache.load(sessionId, PULL_CONDENSER, onProgress),
+    sessionCache.load(session, SUMMARY_CONDENSER),
+    sessionCache.load(session, PULL_CONDENSER, onProgress),
   ]);
 
   expect([summary.durationMs, pulls]).toEqual([WHOLE_SESSION.endMs, []]);
@@ -77,21 +78,21 @@ test.each([
 });
 
 test('a changed input rebuilds the cache that depends on it, and no other', async () => {
-  const { app, sessionId, sessionCache } = await openUncachedSession();
+  const { app, session, sessionCache } = await openUncachedSession();
   const condenser = {
     name: 'targetCount',
     getInputKey: ({ storedTargets }) => [1, storedTargets],
     schema: z.number(),
     createReducer: ({ storedTargets }) => ({ add() {}, finish: () => storedTargets.length }),
   };
-  expect(await sessionCache.load(sessionId, condenser)).toBe(0);
+  expect(await sessionCache.load(session, condenser)).toBe(0);
   const createSummarizer = jest.spyOn(SUMMARY_CONDENSER, 'createReducer');
 
   await app.services.repositories.rowTargets.save('serial', [
     { tpsPct: 20, afr: 13, isEnabled: true },
   ]);
 
-  expect(await sessionCache.load(sessionId, condenser)).toBe(1);
+  expect(await sessionCache.load(session, condenser)).toBe(1);
   expect(createSummarizer).not.toHaveBeenCalled();
 });
 

@@ -29,7 +29,7 @@ test('hides the ride at once, deletes it page by page and returns its space', as
   const { app, sessionId, queryValue, countSamples, initialPageCount } =
     await startAppWithLongRide();
   const { sessions } = app.services.repositories;
-  const queries = [sessions.find(sessionId), sessions.list(0, 30), sessions.listTuningCandidates()];
+  const queries = [sessions.find(sessionId), sessions.list(0, 30), sessions.listAll()];
 
   expect(await app.time.waitFor(Promise.all(queries))).toEqual([null, [], []]);
 

@@ -28,6 +28,28 @@ test('the list analyses no ride, and keeps a verdict only while it holds', async
   expect(await listVerdicts(app)).toEqual(['needsTuning']);
 });
 
+test('an added or deleted ride outdates the verdicts of later rides only', async () => {
+  const { app, addSession } = await startReportApp();
+  const { nextSteps, sessionLibrary, sessionReports } = app.services;
+  const sessionId = await addSession([[90, {}]]);
+  const { serial } = await sessionLibrary.find(sessionId);
+  const outdatedState = { storedVerdict: null, isVerdictOutdated: true };
+  expect(await nextSteps.find(serial)).toMatchObject({ isVerdictOutdated: false });
+  expect((await sessionReports.load(sessionId)).verdict).toBe('onTarget');
+
+  const restoredId = await addSession([[90, { rpm: 7000, tpsPct: 80, afr: 15.6 }]], {
+    startedAt: '2026-06-01T10:00:00.000Z',
+  });
+  expect(await nextSteps.find(serial)).toMatchObject(outdatedState);
+  expect((await sessionReports.load(sessionId)).verdict).toBe('needsTuning');
+
+  await sessionLibrary.delete(restoredId);
+  expect(await nextSteps.find(serial)).toMatchObject(outdatedState);
+  await sessionReports.load(sessionId);
+  await addSession([[90, {}]]);
+  expect(await listVerdicts(app)).toEqual([null, 'onTarget']);
+});
+
 test('a report opens while storage is full', async () => {
   const { app, addSession } = await startReportApp();
   const sessionId = await addSession([[90, {}]]);
@@ -52,6 +74,8 @@ test('the rides that release 1.0 stored get their reports without a controller',
   expect(await listVerdicts(app)).toEqual(Array(3).fill('notEnoughData'));
 
   app.storage.query('delete from row_targets');
-  for (const { id } of await list(0, 30)) await load(id);
+  const sessions = await list(0, 30);
+  await app.restart();
+  for (const { id } of sessions) await app.services.sessionReports.load(id);
   expect(await listVerdicts(app)).toEqual(['notEnoughData', 'needsTuning', 'needsTuning']);
 });

@@ -91,6 +91,19 @@ test.each([
   });
 });
 
+test.each([
+  [1.02, [0, 0]],
+  [0.98, [2, -2]],
+])('one cell at 1.02 and one at %d × target change by %j', async (afrRatio, expectedChanges) => {
+  const { getCell } = await suggest([
+    createSession([
+      [60, { afr: TARGET_AFR * 1.02 }],
+      [60, { rpm: 8000, afr: TARGET_AFR * afrRatio }],
+    ]),
+  ]);
+  expect([4000, 8000].map((rpm) => getCell(rpm, 20).change)).toEqual(expectedChanges);
+});
+
 test('a lean cell at the largest trim is not on target', async () => {
   const session = createSession([[60, { tpsPct: 80, afr: 13.6 }]], { trim: 50 });
   const { getCell, findings } = await suggest([session]);

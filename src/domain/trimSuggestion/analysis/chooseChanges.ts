@@ -9,12 +9,10 @@ import type { CellSummary } from './cellSummary';
 import { getChangeRange, getPlausibleRange } from './changeRange';
 import { limitSteps } from './limitSteps';
 import { SYSTEMATIC_DEVIATION } from './observations';
+import { hasSignificantChange } from './significance';
 
-/** Weather moves the AFR by about this much, so tuning ends once no cell clearly needs more. */
-const SIGNIFICANT = { minChange: 2, minZScore: 3 };
-/** A briefly ridden cell has mostly transient readings, whose bias does not average out. */
-const BRIEF_RIDING = { maxWeight: 8, minChange: 3 };
-const MIN_REMOVAL_Z_SCORE = { offTarget: 1, onTarget: 1.5 };
+/** `marginal` applies if the cell's own readings require less than one point. */
+const MIN_REMOVAL_Z_SCORE = { normal: 1, marginal: 1.5 };
 const MIN_LOCAL_FRACTION = 0.55;
 
 /** Under load, a slope that leads away from lean riding does not cancel that riding's fuel. */
@@ -36,19 +34,13 @@ function createCandidate(summary: CellSummary, estimate: ChangeEstimate, areaSec
   const zScore = Math.abs(fittedChange) / deviation;
 
   const range = getChangeRange(summary, areaSeconds);
-  const isOffTarget = Math.abs(readings?.errorPct ?? 0) > ON_TARGET_TOLERANCE_PCT;
+  const isMarginal = (readings?.requiredChange ?? 0) > -1;
   const minChange =
-    zScore >= MIN_REMOVAL_Z_SCORE[isOffTarget ? 'offTarget' : 'onTarget'] ? range.min : 0;
+    zScore >= MIN_REMOVAL_Z_SCORE[isMarginal ? 'marginal' : 'normal'] ? range.min : 0;
   const flooredChange = Math.max(fittedChange, getHighLoadFloor(summary, estimate.localChange));
   const shrunkChange = Math.min(flooredChange, plausible.max) * estimate.shrinkageFactor;
   const change = Math.round(clamp(shrunkChange, minChange, range.max));
-  const isBrief = (readings?.weight ?? 0) < BRIEF_RIDING.maxWeight;
-  const isSignificant =
-    isOffTarget &&
-    Math.min(Math.abs(change), Math.round(Math.abs(fittedChange))) >=
-      (isBrief ? BRIEF_RIDING : SIGNIFICANT).minChange &&
-    zScore >= SIGNIFICANT.minZScore;
-  return { summary, change, maxChange: range.max, isSignificant };
+  return { summary, change, fittedChange, zScore, maxChange: range.max };
 }
 
 /** Turns the fit into whole changes that obey the safety rules. All lists are in row-major order. */
@@ -61,7 +53,7 @@ export function chooseChanges(
     const areaSeconds = sumBy(at(cells, grid.listNearby(index)), 'coverageSeconds');
     return createCandidate(cell, getElement(estimates, index), areaSeconds);
   });
-  if (!candidates.some(({ isSignificant }) => isSignificant)) return cells.map(() => 0);
+  if (!hasSignificantChange(candidates)) return cells.map(() => 0);
 
   const measuredChanges = candidates.map(({ summary, change }) => (summary.readings ? change : 0));
   const tapered = candidates.map(({ summary, change, maxChange }, index) => {

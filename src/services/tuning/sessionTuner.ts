@@ -95,7 +95,7 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
       if (signal.aborted) throw new Error(`the analysis of [${sessionIds.join()}] was aborted`);
     });
     // The result is rendered synchronously, which must not extend the last slice.
-    await yieldIfDue();
+    await yieldIfDue(1);
     return {
       tuning: { ...analysis, draftId, session, sessionIds, request, targets },
       conflict: findSetupConflict(session, await loadControllerSetup(services, session.serial)),

@@ -1,13 +1,13 @@
 import { sleep, type Clock } from '../../platform/clock';
 
-/** About one display frame. A timer can take a frame too, so shorter slices would mostly wait. */
-const TIME_SLICE_MS = 16;
+/** Two display frames. A timer can take one, so shorter slices would mostly wait. */
+const TIME_SLICE_MS = 32;
 
-/** Returns a function that yields to the event loop if the current time slice has ended. */
-export function createTimeSlicer(clock: Clock): () => Promise<void> {
+/** Returns a function that yields to the event loop once `sliceMs` have passed since its last yield. */
+export function createTimeSlicer(clock: Clock): (sliceMs?: number) => Promise<void> {
   let sliceStartMs = clock.getMonotonicMs();
-  return async () => {
-    if (clock.getMonotonicMs() - sliceStartMs < TIME_SLICE_MS) return;
+  return async (sliceMs = TIME_SLICE_MS) => {
+    if (clock.getMonotonicMs() - sliceStartMs < sliceMs) return;
     await sleep(clock, 0);
     sliceStartMs = clock.getMonotonicMs();
   };

@@ -1,3 +1,4 @@
+import { runSql } from '../../bench/harness/seedSessions';
 import { listChangedCells } from '../../src/domain/fuelMap/trimTable';
 import { expect, test } from './fixtures';
 import { recordRows, submitName } from './sessionSteps';
@@ -57,7 +58,10 @@ test('the next-step card alone leads from a lean baseline to on target', async (
   await expect(card).toHaveCount(0);
 });
 
-test('the report finds a lean spike among fuel cuts, and draws the pull', async ({ app, page }) => {
+test('the report finds a lean spike among fuel cuts, also once its caches are outdated', async ({
+  app,
+  page,
+}) => {
   function getValues(t: number) {
     const noise = t % 200 === 0 ? 0.02 : -0.02;
     if (t === 402_000) return [4198, 60, 19.35];
@@ -86,4 +90,16 @@ test('the report finds a lean spike among fuel cuts, and draws the pull', async 
   await expect(page.getByTestId('pull-line-current')).toHaveAttribute('d', /^M.*(L.*){5}/);
   await app.tapElement('session-event');
   await expect(page.getByTestId(/^sample-(rpm|tpsPct|afr)/)).toHaveText(['4198', '60.0', '19.35']);
+
+  const outdateCaches = async () => {
+    await runSql(page, "update session_caches set input_key = '[0]'");
+    await app.open();
+  };
+  await outdateCaches();
+  await expect(app.getElement('next-step')).toContainText('Dangerously lean');
+  await app.tapButton('Dismiss next step');
+  await expect(app.getElement('next-step')).toHaveCount(0);
+  await outdateCaches();
+  await app.tapElement('nav-sessions');
+  await expect(app.getElement('session-row')).toContainText('Dangerously lean');
 });

@@ -1,7 +1,7 @@
 import { findNearestIndex } from '../fuelMap/interpolation';
 import { getCell, type OperatingPoint } from '../fuelMap/trimTable';
 import { findFault, judgeTune } from './judgeTune';
-import type { ReportEvidence, TuneReport } from './sessionReport';
+import type { VerdictInputs, TuneReport } from './sessionReport';
 import type { Advice, Judgement, Verdict } from './verdict';
 
 /** These ask nothing of the rider, so they would hide that the engine ran hot. */
@@ -24,20 +24,20 @@ function adviseOnLean(tune: TuneReport, worstPoint: OperatingPoint | undefined):
   return findFault([...worstCells, ...leanCells]) ?? (isFuelAdded ? 'addFuel' : 'leanUnexplained');
 }
 
-function judgeMixture({ session, tune }: ReportEvidence): Judgement {
+function judgeMixture({ session, tune }: VerdictInputs): Judgement {
   if (session.sampleCount === 0) return { verdict: 'notEnoughData', advice: 'noSamples' };
   if (tune) return judgeTune(tune);
   return { verdict: 'notEnoughData', advice: session.isDamaged ? 'damaged' : 'noTrimTable' };
 }
 
 /** Lean under load overrides all else, whether the warning detector or the analysis found it. */
-export function judgeSession(evidence: ReportEvidence): Judgement {
-  const { episodeGroups, tune } = evidence;
+export function judgeSession(inputs: VerdictInputs): Judgement {
+  const { episodeGroups, tune } = inputs;
   const episodes = episodeGroups.map(({ worst }) => worst);
   const leanEpisode = episodes.find((episode) => episode.kind === 'lean');
   const hotEpisode = episodes.find((episode) => episode.kind === 'hot');
   const isOverheated = hotEpisode?.severity === 'danger';
-  const { verdict, advice } = judgeMixture(evidence);
+  const { verdict, advice } = judgeMixture(inputs);
 
   if (leanEpisode ?? (tune && listLeanCells(tune).length > 0)) {
     const cautionVerdict = isOverheated ? 'leanAndOverheated' : 'leanUnderLoad';

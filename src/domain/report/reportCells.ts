@@ -3,7 +3,12 @@ import { getCell, mapCells, type OperatingPoint, type TableAxes } from '../fuelM
 import type { CellAnalysis, Mixture } from '../trimSuggestion/cellAnalysis';
 
 /** What no further trim can correct, most serious first. */
-export const FAULTS = ['leanPastMeasuring', 'unresponsive', 'atTrimLimit'] as const;
+export const FAULTS = [
+  'leanPastMeasuring',
+  'unresponsive',
+  'richPastMeasuring',
+  'atTrimLimit',
+] as const;
 
 export type Fault = (typeof FAULTS)[number];
 export type CellState = Mixture | 'closedLoop' | 'rowOff' | 'notRidden';

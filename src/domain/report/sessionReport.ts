@@ -43,14 +43,14 @@ export interface TuneReport {
   conflict: SessionConflict | null;
 }
 
-export interface ReportEvidence {
+export interface VerdictInputs {
   session: Pick<SessionHeader, 'sampleCount' | 'isDamaged'>;
   /** Worst first. */
   episodeGroups: EpisodeGroup[];
   tune: TuneReport | null;
 }
 
-export interface SessionReport extends ReportEvidence, Judgement, StoredVerdict {
+export interface SessionReport extends VerdictInputs, Judgement, StoredVerdict {
   /** In time order. */
   events: SessionEvent[];
   storedTargets: StoredTarget[];

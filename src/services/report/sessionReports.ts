@@ -36,13 +36,13 @@ export function createSessionReports(services: Dependencies) {
     ]);
     const episodeGroups = groupEpisodes(events.filter((event) => 'severity' in event));
 
-    const evidence = { session, episodeGroups, tune };
-    const { verdict, advice } = judgeSession(evidence);
+    const inputs = { session, episodeGroups, tune };
+    const { verdict, advice } = judgeSession(inputs);
     const untestedRange = tune && findUntestedRange(tune.cells.flat());
     await verdictCache
       .save(sessionId, { verdict, untestedRange })
       .catch((error: unknown) => logger.logError('verdictCache.save', error));
-    return { ...evidence, verdict, advice, untestedRange, events, storedTargets };
+    return { ...inputs, verdict, advice, untestedRange, events, storedTargets };
   }
 
   // The verdict is then ready by the time that the rider has named the ride.

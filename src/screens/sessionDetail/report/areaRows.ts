@@ -19,6 +19,7 @@ import { describeRejection } from './verdictText';
 const FAULT_TITLES: Record<Fault, string> = {
   leanPastMeasuring: FINDING_MESSAGES.leanPastMeasuring.title,
   unresponsive: FINDING_MESSAGES.unresponsive.title,
+  richPastMeasuring: FINDING_MESSAGES.richPastMeasuring.title,
   atTrimLimit: 'Off target at the trim limit',
 };
 

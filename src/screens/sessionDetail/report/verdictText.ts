@@ -28,6 +28,7 @@ const ADVICE_TEXTS: Record<Advice, string> = {
     'Some cells are too lean to measure. Check the fuel supply and look for air leaks.',
   unresponsive:
     'In some cells the trim had no effect. Check the fuel supply and look for exhaust leaks.',
+  richPastMeasuring: `Some cells are too rich to measure. ${FINDING_MESSAGES.richPastMeasuring.detail}`,
   atTrimLimit: 'Some cells are off target even at the largest trim, which points to a fault.',
   applyChanges: 'Write the suggested changes, then ride again to check them.',
   applyEarlierChanges: 'This ride adds no changes, but those from earlier rides are waiting.',

@@ -25,6 +25,12 @@ test.each([
     'needsInspection',
     'leanPastMeasuring',
   ],
+  [
+    'a cruise at the rich limit',
+    [ON_TARGET, [30, { rpm: 6000, afr: 9.5 }]],
+    'needsInspection',
+    'richPastMeasuring',
+  ],
   ['a hot engine on target', [ON_TARGET, createHeat(113)], 'hot', 'keepMap'],
   ['an overheated engine', [LEAN_CRUISE, createHeat(125)], 'overheated', 'applyChanges'],
   [

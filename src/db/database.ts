@@ -8,7 +8,7 @@ import { migrateDatabase } from './migrate';
 import { runStorageOperation, type StorageOperation } from './storageErrors';
 import { runInTransaction } from './transaction';
 
-/** Names a change event. It is also the first element of the query keys that the event invalidates. */
+/** Names a change event. It invalidates the queries whose keys contain it. */
 export type EntityName =
   | 'devices'
   | 'tpsCalibrations'

@@ -84,6 +84,7 @@ test('warns in words, moves no value, and clears with the cause', async ({ app, 
     getValues(page).evaluateAll((values) =>
       values.map((value) => value.getBoundingClientRect().top),
     );
+  await app.getElement('next-step').click({ trial: true });
   const initialTops = await getValueTops();
 
   await app.setOptions({ sensorOverrides: LEAN_AND_HOT });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import type { OpenDialog, PromptOptions } from '../../store/dialogStore';
 import { getUserMessage } from '../../utils/appError';
@@ -14,6 +15,7 @@ interface PromptContentProps {
 
 export function PromptContent({ options, close }: PromptContentProps) {
   const { phone, logger } = useServices();
+  const isLandscape = useIsLandscape();
   const [text, setText] = useState(options.initialText ?? '');
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -47,7 +49,7 @@ export function PromptContent({ options, close }: PromptContentProps) {
         autoCapitalize={options.autoCapitalize}
         inputMode={options.inputMode}
         multiline={options.isMultiline}
-        style={options.isMultiline && styles.multilineInput}
+        style={options.isMultiline && [styles.multilineInput, { height: isLandscape ? 56 : 96 }]}
         selectTextOnFocus
         value={text}
         errorMessage={errorMessage}
@@ -68,5 +70,5 @@ export function PromptContent({ options, close }: PromptContentProps) {
 }
 
 const styles = StyleSheet.create({
-  multilineInput: { height: 96, paddingVertical: 8, textAlignVertical: 'top' },
+  multilineInput: { paddingVertical: 8, textAlignVertical: 'top' },
 });

@@ -10,10 +10,11 @@ import { Button } from '../controls/Button';
 
 interface CheckActionsProps {
   check: ControllerCheck;
+  isPrimary: boolean;
   shouldNameSubject: boolean;
 }
 
-export function CheckActions({ check, shouldNameSubject }: CheckActionsProps) {
+export function CheckActions({ check, isPrimary, shouldNameSubject }: CheckActionsProps) {
   const { controllerChecks } = useServices();
   const navigation = useNavigation();
   const dialogs = useDialogs();
@@ -59,7 +60,7 @@ export function CheckActions({ check, shouldNameSubject }: CheckActionsProps) {
           {...buttonProps}
           label={shouldNameSubject ? `Restore ${noun}` : 'Restore'}
           aria-label={`Restore ${noun}`}
-          variant={retryValue === null ? 'primary' : 'secondary'}
+          variant={isPrimary && retryValue === null ? 'primary' : 'secondary'}
           onPress={() => writeValue.run('restore', restoreValue)}
         />
       )}
@@ -67,7 +68,7 @@ export function CheckActions({ check, shouldNameSubject }: CheckActionsProps) {
         <Button
           {...buttonProps}
           label="Write again"
-          variant="primary"
+          variant={isPrimary ? 'primary' : 'secondary'}
           onPress={() => writeValue.run('write', retryValue)}
         />
       )}

@@ -7,9 +7,15 @@ interface ControllerCheckNoticeProps {
   check: ControllerCheck;
   /** Named in the title only. Each takes the place of `check` in turn. */
   laterChecks?: ControllerCheck[];
+  /** False below another notice, which has the screen's main action. */
+  isPrimary?: boolean;
 }
 
-export function ControllerCheckNotice({ check, laterChecks = [] }: ControllerCheckNoticeProps) {
+export function ControllerCheckNotice({
+  check,
+  laterChecks = [],
+  isPrimary = true,
+}: ControllerCheckNoticeProps) {
   const blockReason = useBlockReason('read');
   const subjects = formatSubjects([check, ...laterChecks]);
   const heading =
@@ -23,7 +29,11 @@ export function ControllerCheckNotice({ check, laterChecks = [] }: ControllerChe
   }
   return (
     <Notice {...heading} detail={check.detail}>
-      <CheckActions check={check} shouldNameSubject={laterChecks.length > 0} />
+      <CheckActions
+        check={check}
+        isPrimary={isPrimary}
+        shouldNameSubject={laterChecks.length > 0}
+      />
     </Notice>
   );
 }

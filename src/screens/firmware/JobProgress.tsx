@@ -24,8 +24,8 @@ export function JobProgress({ job }: { job: JobStatus }) {
   if (job.state === 'done' && checks.length > 0) {
     return (
       <SplitLayout leading={notice}>
-        {checks.map((check) => (
-          <ControllerCheckNotice key={check.subject} check={check} />
+        {checks.map((check, index) => (
+          <ControllerCheckNotice key={check.subject} check={check} isPrimary={index === 0} />
         ))}
       </SplitLayout>
     );

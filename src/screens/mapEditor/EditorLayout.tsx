@@ -87,14 +87,12 @@ export function EditorLayout({
         </View>
       </View>
       {isLandscape ? (
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={styles.side}
-          contentContainerStyle={styles.sideContent}
-        >
-          {card}
+        <View style={styles.side}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.sideContent}>
+            {card}
+          </ScrollView>
           {actions}
-        </ScrollView>
+        </View>
       ) : (
         actions
       )}
@@ -108,11 +106,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   reversed: { flexDirection: 'column-reverse' },
   body: { paddingBottom: CARD_GAP },
-  side: { flexGrow: 0, width: 240 },
-  sideContent: { flexGrow: 1, justifyContent: 'space-between', gap: 8 },
+  side: { width: 240, gap: 8 },
+  sideContent: { flexGrow: 1 },
   card: { paddingHorizontal: CARD_PADDING, paddingVertical: 0, gap: 0 },
   sideCard: { flexGrow: 1, maxHeight: 280 },
   panel: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, marginTop: CARD_PADDING, gap: 8 },
-  stackedPanel: { minHeight: 120 },
+  stackedPanel: { minHeight: 104 },
   status: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

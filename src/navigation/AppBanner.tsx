@@ -1,4 +1,4 @@
-import { EndRideButton } from '../components/recording/EndRideButton';
+import { EndSessionButton } from '../components/recording/EndSessionButton';
 import { RecordingBanner } from '../components/recording/RecordingBanner';
 import { useRecording } from '../hooks/useRecording';
 import { RidingStatus } from '../screens/dashboard/riding/RidingStatus';
@@ -10,7 +10,7 @@ export function AppBanner({ routeNames }: { routeNames: string[] }) {
   if (isIdle) return !routeNames.includes('Firmware') && <FirmwareBanner />;
   return (
     <RecordingBanner>
-      {routeNames.at(-1) === 'Dashboard' ? <RidingStatus /> : <EndRideButton />}
+      {routeNames.at(-1) === 'Dashboard' ? <RidingStatus /> : <EndSessionButton />}
     </RecordingBanner>
   );
 }

@@ -50,7 +50,7 @@ function createPull(rpm: number) {
     gainRpm: 0,
     richestAfr: Infinity,
     /** The AFR is noted at each band's width of RPM. `approachAfr` is from one to two bands below. */
-    checkpoint: { rpm, afr: Infinity },
+    bandStart: { rpm, afr: Infinity },
     approachAfr: Infinity,
     /** The extreme RPM since the last reversal. */
     turningRpm: rpm,
@@ -110,9 +110,9 @@ export function createRevLimiterDetector(): RevLimiterDetector {
 
       pull ??= createPull(rpm);
       pull.richestAfr = Math.min(pull.richestAfr, afr ?? Infinity);
-      if (afr !== null && rpm * BAND_FRACTION > pull.checkpoint.rpm) {
-        pull.approachAfr = pull.checkpoint.afr;
-        pull.checkpoint = { rpm, afr };
+      if (afr !== null && rpm * BAND_FRACTION > pull.bandStart.rpm) {
+        pull.approachAfr = pull.bandStart.afr;
+        pull.bandStart = { rpm, afr };
       }
       trackPeak(pull, rpm, intervalMs);
       countDrops(pull, rpm);

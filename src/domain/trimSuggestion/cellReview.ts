@@ -18,7 +18,7 @@ export interface CellReview extends CellAnalysis {
   trim: number;
   /** What applying the suggestion would add to `trim`. */
   pendingChange: number;
-  riddenTrim: number;
+  appliedTrim: number;
   /** True if `trim` is neither the ridden nor the proposed one. */
   isDiverged: boolean;
 }
@@ -40,14 +40,14 @@ export function reviewCells(
     const analysis = getCell(cellAnalyses, position);
     const newTrim = getCell(suggestedCells, position);
     // It is fractional if the ride's map had another grid.
-    const riddenTrim = getCell(appliedTable.cells, position);
+    const appliedTrim = getCell(appliedTable.cells, position);
     return {
       ...analysis,
       status: getStatus(analysis, trim, newTrim),
       trim,
       pendingChange: newTrim - trim,
-      riddenTrim: Math.round(riddenTrim),
-      isDiverged: Math.abs(trim - riddenTrim) >= 1 && trim !== analysis.proposal?.trim,
+      appliedTrim: Math.round(appliedTrim),
+      isDiverged: Math.abs(trim - appliedTrim) >= 1 && trim !== analysis.proposal?.trim,
     };
   });
 }

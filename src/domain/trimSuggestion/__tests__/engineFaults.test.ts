@@ -213,8 +213,12 @@ test.each(Object.keys(SELECTIONS))(
 );
 
 test('an engine that turns lean after it was tuned gains fuel again', async () => {
-  const createRide = (trim, afr) => createSession([[60, { tpsPct: 80, afr }]], { trim });
-  const { getCell } = await suggest([createRide(0, 13.8), createRide(6, 13), createRide(6, 14.2)]);
+  const createSession = (trim, afr) => createSession([[60, { tpsPct: 80, afr }]], { trim });
+  const { getCell } = await suggest([
+    createSession(0, 13.8),
+    createSession(6, 13),
+    createSession(6, 14.2),
+  ]);
   expect(getCell(4000, 80)).toMatchObject({ change: 10, reason: 'changed' });
 });
 
@@ -224,8 +228,13 @@ test('without a history, an exhaust leak stops once no trim could reach the targ
 });
 
 test('a repaired fault is no longer reported, and its fuel is removed again', async () => {
-  const createRide = (trim, afr) => createSession([[30, { tpsPct: 80, afr }]], { trim });
-  const sessions = [createRide(0, 19), createRide(0, 15), createRide(15, 15), createRide(15, 11.3)];
+  const createSession = (trim, afr) => createSession([[30, { tpsPct: 80, afr }]], { trim });
+  const sessions = [
+    createSession(0, 19),
+    createSession(0, 15),
+    createSession(15, 15),
+    createSession(15, 11.3),
+  ];
   const { getCell, findings } = await suggest(sessions);
   expect(getCell(4000, 80).change).toBe(-8);
   expect(findings).toEqual(['changesSuggested']);

@@ -37,7 +37,7 @@ const createSession = (ride) => ({
 });
 
 /** The last argument is the predicate. It receives a ride, then a value of each other argument. */
-const checkRides = (...inputs) =>
+const checkSessions = (...inputs) =>
   checkProperty(fc.asyncProperty(rideArbitrary, ...inputs), RUN_COUNT);
 
 const findCell = ({ rpmBreakpoints, tpsBreakpoints }, { rpm, tpsPct }) => ({
@@ -52,7 +52,7 @@ const listOwnAfrs = ({ trimTable, segments }, position) =>
   });
 
 test('a cell loses fuel, or gains more than 7, only on its own readings', () =>
-  checkRides(async (ride) => {
+  checkSessions(async (ride) => {
     const { cells } = await suggest([createSession(ride)]);
     for (const { position, oldTrim, newTrim } of listTrimChanges(ride.trimTable.cells, cells)) {
       const targetAfr = getDefaultTargetAfr(ride.trimTable.tpsBreakpoints[position.rowIndex]);
@@ -63,7 +63,7 @@ test('a cell loses fuel, or gains more than 7, only on its own readings', () =>
   }));
 
 test('every change agrees with the measured AFR that is shown beside it', () =>
-  checkRides(async (ride) => {
+  checkSessions(async (ride) => {
     const { cellAnalyses } = await suggest([createSession(ride)]);
     const contradictions = cellAnalyses
       .flat()
@@ -75,7 +75,7 @@ test('every change agrees with the measured AFR that is shown beside it', () =>
   }));
 
 test('adjacent changes differ by more than 8 only if both cells have readings', () =>
-  checkRides(async (ride) => {
+  checkSessions(async (ride) => {
     const { cellAnalyses } = await suggest([createSession(ride)]);
     for (const position of listCellPositions(ride.trimTable.cells, () => true)) {
       const { rowIndex, columnIndex } = position;
@@ -99,7 +99,7 @@ test('lean under load is never hidden, and its cell keeps its fuel', () => {
     },
     5,
   );
-  return checkRides(leanSegmentArbitrary, fc.nat(), async (ride, leanSegment, index) => {
+  return checkSessions(leanSegmentArbitrary, fc.nat(), async (ride, leanSegment, index) => {
     const segments = ride.segments.toSpliced(index % ride.segments.length, 0, leanSegment);
     const { findings, cellAnalyses } = await suggest([createSession({ ...ride, segments })]);
     expect(findings[0]).toBe('leanUnderLoad');
@@ -110,7 +110,7 @@ test('lean under load is never hidden, and its cell keeps its fuel', () => {
 });
 
 test('a ride that is on target changes nothing', () =>
-  checkRides(async (ride) => {
+  checkSessions(async (ride) => {
     const segments = ride.segments.map(([seconds, values]) => [
       seconds,
       { ...values, afr: (index) => 13.2 + 0.15 * Math.sin(index * 2) },
@@ -121,7 +121,7 @@ test('a ride that is on target changes nothing', () =>
   }));
 
 test('a light-load area at 14.7 gains nothing', () =>
-  checkRides(async (ride) => {
+  checkSessions(async (ride) => {
     const segments = ride.segments.map(([seconds, { rpm, tpsPct }]) => [
       seconds + 5,
       { rpm, tpsPct: 10 + tpsPct / 3, afr: (index) => 14.7 + 0.25 * Math.sin(index * 2) },
@@ -137,7 +137,7 @@ test('an impossible value is a missing reading', () => {
     fc.constantFrom('rpm', 'tpsPct', 'afr', 'coolantC'),
     fc.constantFrom(65_535, -40, NaN, Infinity),
   );
-  return checkRides(fc.array(faultArbitrary, { minLength: 5 }), async (ride, faults) => {
+  return checkSessions(fc.array(faultArbitrary, { minLength: 5 }), async (ride, faults) => {
     async function suggestWith(getValue) {
       const { trimTable, samples } = createSession(ride);
       for (const [index, key, value] of faults)
@@ -149,7 +149,7 @@ test('an impossible value is a missing reading', () => {
 });
 
 test('on any two grids the result is valid, within the limits, idempotent and counts every sample', () =>
-  checkRides(trimTableArbitrary, async (ride, trimTable) => {
+  checkSessions(trimTableArbitrary, async (ride, trimTable) => {
     const session = createSession(ride);
     const { cells, usedSampleCount, rejectionCounts } = await suggest([session], { trimTable });
 

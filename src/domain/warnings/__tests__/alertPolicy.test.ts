@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import { createAlertPolicy } from '../alertPolicy';
 import { createWarningDetector } from '../warningDetector';
-import { buildRide, DEFAULT_SETTINGS } from './rideBuilder';
+import { buildSession, DEFAULT_SETTINGS } from './sessionBuilder';
 
 /** A 4 s pull in every 20 s. */
 const repeatPull = (count, values) =>
@@ -14,7 +14,7 @@ const MILD = { tpsPct: 60, afr: 14.8 };
 function listAlertSeconds(segments) {
   const detectWarnings = createWarningDetector(DEFAULT_SETTINGS);
   const shouldSound = createAlertPolicy();
-  return buildRide(segments)
+  return buildSession(segments)
     .flatMap((sample) => detectWarnings(sample).filter(shouldSound))
     .map(({ endMs }) => Math.floor(endMs / 1000));
 }

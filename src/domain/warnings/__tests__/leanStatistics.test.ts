@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { simulateRide } from '../../../../dev/simulator/engine/simulateRide';
 import { createRandom } from '../../../../dev/simulator/random';
 import { getDefaultTargetAfr } from '../../trimSuggestion/targetAfr';
-import { buildRide, listEpisodes, NEUTRAL_TABLE, simulateOpening } from './rideBuilder';
+import { buildSession, listEpisodes, NEUTRAL_TABLE, simulateOpening } from './sessionBuilder';
 
 const SEEDS = range(1, 201);
 
@@ -49,7 +49,7 @@ describe.each([2, 10, 50])('at %i Hz', (sampleRateHz) => {
       200,
       () => ({ tpsPct: tpsPct + random.getNormal(0.3), afr: 14.7 + random.getNormal(0.35) }),
     ]);
-    expect(listEpisodes(buildRide(segments, sampleRateHz))).toEqual([]);
+    expect(listEpisodes(buildSession(segments, sampleRateHz))).toEqual([]);
   });
 });
 

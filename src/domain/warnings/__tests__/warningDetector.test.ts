@@ -1,4 +1,4 @@
-import { buildRide, listEpisodes } from './rideBuilder';
+import { buildSession, listEpisodes } from './sessionBuilder';
 
 const FULL_THROTTLE = { tpsPct: 100, afr: 13 };
 const FUEL_CUT = { tpsPct: 0, afr: 20 };
@@ -12,7 +12,7 @@ const oscillate = (seconds) => ({
 
 describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
   const detect = (segments, settings) =>
-    listEpisodes(buildRide([[2, {}], ...segments, [3, {}]], sampleRateHz), settings);
+    listEpisodes(buildSession([[2, {}], ...segments, [3, {}]], sampleRateHz), settings);
 
   test.each([
     ['caution', { tpsPct: 60, afr: 14.8 }],
@@ -135,12 +135,12 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
 });
 
 test('two short faults around a gap in the data do not add up', () => {
-  const samples = buildRide([[10, { ...LEAN_PULL, coolantC: 120 }]]);
+  const samples = buildSession([[10, { ...LEAN_PULL, coolantC: 120 }]]);
   expect(listEpisodes(samples.filter(({ t }) => t < 900 || t > 9000))).toEqual([]);
 });
 
 test('missing readings within a fault do not hide it', () => {
-  const samples = buildRide([[3, { ...LEAN_PULL, coolantC: 120 }]]).map((sample, index) =>
+  const samples = buildSession([[3, { ...LEAN_PULL, coolantC: 120 }]]).map((sample, index) =>
     index % 4 === 3 ? { ...sample, rpm: null, afr: null, coolantC: null } : sample,
   );
   expect(listEpisodes(samples)).toMatchObject([{ kind: 'lean' }, { kind: 'hot' }]);

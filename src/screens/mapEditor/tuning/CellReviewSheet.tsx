@@ -22,9 +22,9 @@ interface CellReviewSheetProps {
   onClose: () => void;
 }
 
-function describeTrim({ trim, pendingChange, riddenTrim }: CellReview): string {
+function describeTrim({ trim, pendingChange, appliedTrim }: CellReview): string {
   const change = pendingChange === 0 ? '' : ` → ${formatSigned(trim + pendingChange)}`;
-  const ridden = riddenTrim === trim ? '' : ` · ridden with ${formatSigned(riddenTrim)} %`;
+  const ridden = appliedTrim === trim ? '' : ` · ridden with ${formatSigned(appliedTrim)} %`;
   return `Trim ${formatSigned(trim)}${change} %${ridden}`;
 }
 

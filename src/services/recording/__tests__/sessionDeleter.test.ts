@@ -6,7 +6,7 @@ import { SAMPLE_PAGE_SIZE } from '../../../db/repositories/sampleRepository';
 const SAMPLE_COUNT = 40_000;
 
 /** Its statements take virtual time, so that a deletion can be observed. */
-async function startAppWithLongRide() {
+async function startAppWithLongSession() {
   const app = await startTwoControllerApp();
   await app.connectDevice(CONTROLLER_DEVICE_ID);
   const longSessionId = await insertSession(app, []);
@@ -27,7 +27,7 @@ async function startAppWithLongRide() {
 
 test('hides the ride at once, deletes it page by page and returns its space', async () => {
   const { app, sessionId, queryValue, countSamples, initialPageCount } =
-    await startAppWithLongRide();
+    await startAppWithLongSession();
   const { sessions } = app.services.repositories;
   const queries = [sessions.find(sessionId), sessions.list(0, 30), sessions.listAll()];
 
@@ -43,7 +43,7 @@ test('hides the ride at once, deletes it page by page and returns its space', as
 });
 
 test('a recording is stored each second during a deletion', async () => {
-  const { app, countSamples } = await startAppWithLongRide();
+  const { app, countSamples } = await startAppWithLongSession();
   const activeSessionId = await app.time.waitFor(startRecording(app));
 
   await app.time.advance(1500);
@@ -53,7 +53,7 @@ test('a recording is stored each second during a deletion', async () => {
 });
 
 test.each(['a kill', 'full storage'])('the next launch resumes after %s', async (interruption) => {
-  const { app, queryValue, countSamples } = await startAppWithLongRide();
+  const { app, queryValue, countSamples } = await startAppWithLongSession();
   const onError = jest.fn();
   app.services.backgroundErrors.subscribe(onError);
   await app.time.advance(1000);

@@ -4,7 +4,7 @@ import { startConnectedApp } from '../../../../test/support/testApp';
 import { listChangedCells, mapCells, setCell } from '../../../domain/fuelMap/trimTable';
 
 /** No ride reaches the highest RPM at a closed throttle. */
-const editUnriddenCell = ({ cells }) => setCell(cells, { rowIndex: 0, columnIndex: 15 }, 33);
+const editUnmeasuredCell = ({ cells }) => setCell(cells, { rowIndex: 0, columnIndex: 15 }, 33);
 
 /** Writes the map "Street" and records "Hill road" on it. */
 async function startWithSession() {
@@ -45,25 +45,25 @@ async function startWithSession() {
 test('starts from the version on the bike, and keeps a later one in the history', async () => {
   const { mapEditor, street, applyAndWrite, loadPrecedingCells } = await startWithSession();
   mapEditor.open(street, 'draft');
-  mapEditor.applyCells(editUnriddenCell(street));
+  mapEditor.applyCells(editUnmeasuredCell(street));
   await mapEditor.save();
   mapEditor.close('draft');
 
   expect(await applyAndWrite()).toMatchObject({ id: street.id, versionNumber: 3 });
-  expect(await loadPrecedingCells()).toEqual(editUnriddenCell(street));
+  expect(await loadPrecedingCells()).toEqual(editUnmeasuredCell(street));
 });
 
 test('saves a stored draft as a version once confirmed, and does not write it', async () => {
   const { mapEditor, suggestionReview, street, session, applyAndWrite, loadPrecedingCells } =
     await startWithSession();
   mapEditor.open(street, 'draft');
-  mapEditor.applyCells(editUnriddenCell(street));
+  mapEditor.applyCells(editUnmeasuredCell(street));
   mapEditor.close('draft');
 
   expect(await suggestionReview.prepareMap(session.id, async () => false)).toBe(false);
   expect(await mapEditor.listStoredDrafts()).toHaveLength(1);
   expect(await applyAndWrite()).toMatchObject({ id: street.id, versionNumber: 3 });
-  expect(await loadPrecedingCells()).toEqual(editUnriddenCell(street));
+  expect(await loadPrecedingCells()).toEqual(editUnmeasuredCell(street));
 });
 
 test('adds a deleted map again, once', async () => {

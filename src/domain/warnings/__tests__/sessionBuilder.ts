@@ -14,7 +14,7 @@ const CRUISE = { rpm: 6000, tpsPct: 10, afr: 13.7, coolantC: 85, intakeC: 25, ba
 export const NEUTRAL_TABLE = { rpmBreakpoints: [0], tpsBreakpoints: [0], cells: [[0]] };
 
 /** Exact samples. Each segment is `[seconds, values]`; `values` can be a function of its elapsed seconds. */
-export function buildRide(segments, sampleRateHz = 10) {
+export function buildSession(segments, sampleRateHz = 10) {
   return segments
     .flatMap(([seconds, values]) =>
       range(Math.round(seconds * sampleRateHz)).map((index) =>

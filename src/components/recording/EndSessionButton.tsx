@@ -6,7 +6,7 @@ import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
 
 /** For the recording banner. */
-export function EndRideButton() {
+export function EndSessionButton() {
   const styles = useStyles();
   const endSession = useEndSession();
   return (

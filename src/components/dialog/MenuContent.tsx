@@ -12,31 +12,35 @@ interface MenuContentProps {
 }
 
 export function MenuContent({ items, close }: MenuContentProps) {
+  const isLandscape = useIsLandscape();
   // One column is higher than a phone in landscape.
-  const width = useIsLandscape() ? '50%' : '100%';
+  const width = isLandscape ? '50%' : '100%';
   return (
-    <>
-      <View style={styles.items}>
-        {items.map(({ label, icon, isDestructive, testID, onPress }) => (
-          <Touchable
-            key={label}
-            testID={testID}
-            aria-label={label}
-            style={[styles.item, { width }]}
-            onPress={() => {
-              close(true);
-              onPress();
-            }}
-          >
-            <IconChip icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
-            <AppText variant="strong" tone={isDestructive ? 'danger' : 'text'} style={styles.label}>
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-      <Button label="Cancel" onPress={() => close(false)} />
-    </>
+    <View style={styles.items}>
+      {items.map(({ label, icon, isDestructive, testID, onPress }) => (
+        <Touchable
+          key={label}
+          testID={testID}
+          aria-label={label}
+          style={[styles.item, { width }]}
+          onPress={() => {
+            close(true);
+            onPress();
+          }}
+        >
+          <IconChip icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
+          <AppText variant="strong" tone={isDestructive ? 'danger' : 'text'} style={styles.label}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+      <Button
+        isCompact={isLandscape}
+        label="Cancel"
+        style={{ width, marginTop: isLandscape ? 4 : 12 }}
+        onPress={() => close(false)}
+      />
+    </View>
   );
 }
 

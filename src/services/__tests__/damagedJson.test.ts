@@ -22,15 +22,15 @@ const WRONG_SHAPES = ['null', '42', '{}', '[[null]]', '{"cells":"x","closedRaw":
 async function createCurrentDatabase() {
   const { app, workflow } = await reviewEditedMap();
   const { mapEditor, mapLibrary, spoofWriter, sessionLibrary } = app.services;
-  async function recordRide() {
+  async function recordShortSession() {
     const { session } = await recordSession(app, () => app.time.advance(2000));
     await app.time.waitFor(sessionLibrary.listEvents(session.id));
   }
-  await recordRide();
+  await recordShortSession();
   await workflow.confirmReview();
   const rpmCorrection = [{ rpm: 3000, offsetPct: 2 }];
   await app.time.waitFor(spoofWriter.write({ enabled: true, throttleCap: 80, rpmCorrection }));
-  await recordRide();
+  await recordShortSession();
   await mapLibrary.addMap(replaceFirstTrim(EDITED_TABLE, 9), 'Track');
   mapEditor.applyCells(replaceFirstTrim(EDITED_TABLE, 11).cells);
   await app.time.advance(2000);

@@ -22,7 +22,7 @@ export interface CellSummary {
   isHighLoad: boolean;
   coverageSeconds: number;
   /** True if the cell has readings of any kind. */
-  isRidden: boolean;
+  hasObservations: boolean;
   readings: CellReadings | null;
   /** The observations to fit. Empty if the cell is locked. */
   observations: Observation[];
@@ -69,7 +69,7 @@ export async function summarizeCells(
     return {
       ...cell,
       maxTrim: isRichPastMeasuring ? cell.appliedTrim : computeMaxTrim(cell, response),
-      isRidden: cell.selected.length > 0,
+      hasObservations: cell.selected.length > 0,
       // Where the AFR does not follow the trim, a ride on an older map predicts nothing.
       readings: lockReason ? cell.latestReadings : summarizeReadings(cell.observations),
       observations: lockReason ? [] : cell.observations,

@@ -22,7 +22,7 @@ function findReason(cell: CellSummary, change: number, mixture: Mixture | null):
   if (lockReason) return lockReason;
   if (change !== 0) return readings ? 'changed' : 'tapered';
   if (cell.isRichPastMeasuring) return 'richPastMeasuring';
-  if (!readings) return cell.isRidden ? 'tooLittleData' : 'notRidden';
+  if (!readings) return cell.hasObservations ? 'tooLittleData' : 'notRidden';
   if (mixture === 'rich') return appliedTrim <= TRIM_RULE.min ? 'atTrimLimit' : 'removalWithheld';
   if (mixture === 'lean') return appliedTrim >= TRIM_RULE.max ? 'atTrimLimit' : 'tooLittleData';
   if (cell.isLeanUnderLoad) return 'leanAtTimes';

@@ -10,14 +10,15 @@ export function useControllerChecks(isSubscribed = true): ControllerCheck[] | nu
   const { controllerChecks, operationLock } = useServices();
   const serial = usePreferences(({ linkedSerial }) => linkedSerial);
   // A write is pending in the log while it runs, which is no reason to warn yet.
-  const isWriting = useStore(
+  const subscribed = useStore(
     operationLock.store,
-    (operation) => isChangingController(operation) && operation !== 'firmwareUpdate',
+    (operation) =>
+      isSubscribed && (!isChangingController(operation) || operation === 'firmwareUpdate'),
   );
   const { data } = useQuery({
     queryKey: ['writeLog', 'fuelMaps', 'checks', serial],
     queryFn: () => controllerChecks.list(serial),
-    subscribed: isSubscribed && !isWriting,
+    subscribed,
   });
   return data ?? null;
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { useBlockReason } from '../../hooks/useBlockReason';
@@ -11,8 +12,13 @@ import { WriteDetails } from './WriteDetails';
 export function WriteContent({ workflow }: { workflow: WriteWorkflow }) {
   const state = useStore(workflow.store);
   const blockReason = useBlockReason('mapWrite');
+  // The steps render while the radio is busy, so they delay neither the commit nor a command.
+  const progress = useDeferredValue(
+    'progress' in state && state.progress.step !== 'backup' ? state.progress : undefined,
+  );
 
-  if (state.status === 'writing' || state.status === 'finished') return <WriteDetails {...state} />;
+  if (state.status === 'writing') return <WriteDetails review={state.review} progress={progress} />;
+  if (state.status === 'finished') return <WriteDetails {...state} />;
   if (state.status === 'reviewFailed' && state.error instanceof UnwritableMapError) {
     return <UnwritableState error={state.error} />;
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { CellChangeList } from '../../components/fuelMap/CellChangeList';
@@ -14,13 +15,14 @@ import { listSteps } from './writeMessages';
 
 interface WriteDetailsProps {
   review: WriteReview;
-  /** Absent until the rider confirms. */
+  /** Absent until the backup has committed. */
   progress?: WriteProgress;
   outcome?: WriteOutcome;
 }
 
-/** The changes, with their warnings before the confirmation and the write's steps after it. */
-export function WriteDetails({ review, progress, outcome }: WriteDetailsProps) {
+/** The changes, with their warnings before the write and its steps from then on. */
+export const WriteDetails = memo(function WriteDetails(props: WriteDetailsProps) {
+  const { review, progress, outcome } = props;
   const { replaced } = review;
   const stepList = progress && <StepList steps={listSteps(review, progress, outcome)} />;
   const warnings = progress ? [] : listWarnings(review);
@@ -52,4 +54,4 @@ export function WriteDetails({ review, progress, outcome }: WriteDetailsProps) {
       )}
     </>
   );
-}
+});

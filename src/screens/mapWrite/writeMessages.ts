@@ -44,8 +44,7 @@ export function describeOutcome(
   return { title, detail: sendFailure ? `${detail} ${sendFailure.detail}` : detail };
 }
 
-function describeBackupStep({ replaced }: WriteReview, { step }: WriteProgress): Step {
-  if (step === 'backup') return { title: 'Backing up the current map', status: 'running' };
+function describeBackupStep({ replaced }: WriteReview): Step {
   return !replaced.isValid
     ? { title: 'No backup', detail: 'The controller’s map was invalid', status: 'skipped' }
     : { title: 'Current map backed up', detail: 'Kept in the write log', status: 'done' };
@@ -57,7 +56,6 @@ function describeSendStep(
   outcome?: WriteOutcome,
 ): Step {
   const detail = `${formatGridSize(table)} cells`;
-  if (step === 'backup') return { title: 'Send the map', detail, status: 'waiting' };
   if (step === 'send') return { title: 'Sending the map', detail, status: 'running' };
   return sendFailure && !outcome?.isVerified
     ? { title: 'Map not confirmed', detail: sendFailure.title, status: 'failed' }
@@ -74,6 +72,7 @@ function describeReadBackStep({ step }: WriteProgress, outcome?: WriteOutcome): 
   };
 }
 
+/** `progress.step` must be past `backup`. */
 export function listSteps(
   review: WriteReview,
   progress: WriteProgress,
@@ -81,7 +80,7 @@ export function listSteps(
 ): Step[] {
   return [
     { title: 'Engine stopped', detail: '0 rpm when the write began', status: 'done' },
-    describeBackupStep(review, progress),
+    describeBackupStep(review),
     describeSendStep(review, progress, outcome),
     describeReadBackStep(progress, outcome),
   ];

@@ -25,8 +25,8 @@ export function CellOutline({
     ...cells,
   };
   const frame = {
-    left: columnIndex * columnPitch - BORDER_WIDTH,
-    top: rowIndex * rowPitch - BORDER_WIDTH,
+    // A transform moves the outline without a layout.
+    transform: [{ translateX: columnIndex * columnPitch }, { translateY: rowIndex * rowPitch }],
     width: columnCount * columnPitch - gap + 2 * BORDER_WIDTH,
     height: rowCount * rowPitch - gap + 2 * BORDER_WIDTH,
     borderColor: usePalette()[tone],
@@ -43,6 +43,8 @@ export function LiveCellOutline({ axes, ...outlineProps }: OutlineProps & { axes
 const styles = StyleSheet.create({
   outline: {
     position: 'absolute',
+    left: -BORDER_WIDTH,
+    top: -BORDER_WIDTH,
     pointerEvents: 'none',
     borderWidth: BORDER_WIDTH,
     borderRadius: 5,

@@ -48,7 +48,10 @@ export function useDatabaseQueryClient(): QueryClient {
     const unsubscribe = database.onChange((entityName) => {
       const filters: QueryFilters = { predicate: ({ queryKey }) => queryKey.includes(entityName) };
       // Invalidation alone does not restart a first fetch, which may have read the old rows.
-      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+      void queryClient
+        .cancelQueries(filters)
+        // The events of one commit share one refetch.
+        .then(() => queryClient.invalidateQueries(filters, { cancelRefetch: false }));
     });
     return () => {
       unsubscribe();

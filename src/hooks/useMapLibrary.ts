@@ -13,7 +13,7 @@ export function useLibraryOverview() {
   const serial = usePreferences(({ linkedSerial }) => linkedSerial);
   return useQuery({
     queryKey: ['fuelMaps', 'controllerMaps', 'writeLog', 'sessions', 'devices', 'overview', serial],
-    queryFn: () => loadLibraryOverview(serial),
+    queryFn: ({ signal }) => loadLibraryOverview(serial, signal),
     // Under a covered screen, each step of a write would wait for a refetch of the whole library.
     subscribed: useIsFocused(),
   });

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import type { FuelMapHeader } from '../../domain/fuelMap/fuelMap';
@@ -12,7 +12,7 @@ import { MapRow } from './MapRow';
 const MAX_ROW_HEIGHT = 130;
 
 /** Scrolls the map `newMapId` into view when it appears. */
-export function MapList({
+export const MapList = memo(function MapList({
   overview,
   newMapId,
 }: {
@@ -64,7 +64,7 @@ export function MapList({
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: CARD_GAP },

@@ -25,8 +25,8 @@ export async function createFuelMapServices(services: EcuServices) {
     ...mapServices,
     mapFiles: createMapFiles(services.files),
     mapImporter: createMapImporter(services, controllerMap),
-    loadLibraryOverview: (serial: string | null) =>
-      loadLibraryOverview(services, mapHistory, serial),
+    loadLibraryOverview: (serial: string | null, signal?: AbortSignal) =>
+      loadLibraryOverview(services, mapHistory, serial, signal),
     createWriteWorkflow: (request: MapWriteSource) =>
       createWriteWorkflow({ ...services, ...mapServices }, request),
   };

@@ -28,8 +28,11 @@ export async function loadLibraryOverview(
   { repositories, controllerRegistry }: EcuServices,
   mapHistory: MapHistory,
   serial: string | null,
+  signal?: AbortSignal,
 ): Promise<LibraryOverview> {
   const fuelMaps = await repositories.fuelMaps.list();
+  // The remaining queries would alternate with those of the load that replaces this one.
+  if (signal?.aborted) throw new Error('loadLibraryOverview was aborted');
 
   async function loadInstalledVersions(reference: TableReference | null) {
     const version =
@@ -37,7 +40,9 @@ export async function loadLibraryOverview(
     const fuelMap = version && fuelMaps.find(({ id }) => id === version.mapId);
     if (!fuelMap) return { fuelMap: null, versions: [] };
     const secondOffset = Math.max(1, fuelMap.versionNumber - version.versionNumber);
-    const pages = [0, secondOffset].map((offset) => mapHistory.listVersions(fuelMap.id, offset, 1));
+    const pages = [0, secondOffset]
+      .filter((offset) => offset < fuelMap.versionNumber)
+      .map((offset) => mapHistory.listVersions(fuelMap.id, offset, 1));
     return { fuelMap, versions: (await Promise.all(pages)).flat() };
   }
 

@@ -35,7 +35,7 @@ export function createMapLibrary(
   versioning: MapVersioning,
 ): MapLibrary {
   const { guards, preferences, runTransaction } = services;
-  const { fuelMaps, mapVersions, writeHistory } = services.repositories;
+  const { fuelMaps, mapVersions } = services.repositories;
 
   const insertMap = (newMap: NewMap) =>
     runTransaction((transaction) => versioning.insertMap(transaction, newMap));
@@ -71,14 +71,16 @@ export function createMapLibrary(
           detail: `${violation.message} Write a saved map to replace it.`,
         });
       }
-      const isCorrupted = (await writeHistory.listCorruptedHashes(hash)).length > 0;
-      return insertMap({
-        table,
-        serial,
-        source: 'ecu',
-        // The name carries the mark into edited versions and exported files.
-        baseName: isCorrupted ? 'Damaged ECU map' : 'ECU map',
-        note: `Read from ${name}`,
+      return runTransaction(async (transaction) => {
+        const isCorrupted = (await transaction.writeHistory.listCorruptedHashes(hash)).length > 0;
+        return versioning.insertMap(transaction, {
+          table,
+          serial,
+          source: 'ecu',
+          // The name carries the mark into edited versions and exported files.
+          baseName: isCorrupted ? 'Damaged ECU map' : 'ECU map',
+          note: `Read from ${name}`,
+        });
       });
     },
 

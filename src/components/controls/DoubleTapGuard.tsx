@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/gestures';
@@ -27,15 +27,22 @@ const isDoubleTap = (first: Tap, second: Tap) =>
  */
 export function useTapFilter() {
   const store = use(TapStoreContext);
-  return (event: GestureResponderEvent | undefined, isRepeatable = false): boolean => {
-    // A keyboard or a screen reader activates a control without a position.
-    if (!event?.nativeEvent.pageY) return true;
-    const tap = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY, timeMs: event.timeStamp };
-    const previousTap = store.getState();
-    if (previousTap && isDoubleTap(previousTap, tap)) return false;
-    if (!isRepeatable) store.setState(tap, true);
-    return true;
-  };
+  return useCallback(
+    (event: GestureResponderEvent | undefined, isRepeatable = false): boolean => {
+      // A keyboard or a screen reader activates a control without a position.
+      if (!event?.nativeEvent.pageY) return true;
+      const tap = {
+        x: event.nativeEvent.pageX,
+        y: event.nativeEvent.pageY,
+        timeMs: event.timeStamp,
+      };
+      const previousTap = store.getState();
+      if (previousTap && isDoubleTap(previousTap, tap)) return false;
+      if (!isRepeatable) store.setState(tap, true);
+      return true;
+    },
+    [store],
+  );
 }
 
 /** True while a tap could be the second of a double tap. For a `Modal`, which is above the overlay. */

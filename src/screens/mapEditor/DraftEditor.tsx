@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { countSelectedCells, findSelectedLine } from '../../domain/fuelMap/editing/cellSelection';
 import type { FuelMap } from '../../domain/fuelMap/fuelMap';
@@ -36,7 +36,7 @@ function describeSaveState({ isOriginal, versionNumber }: FuelMap, unsavedCount:
   return isOriginal ? 'Edits go into a copy' : `Saved as version ${versionNumber}`;
 }
 
-export function DraftEditor({
+export const DraftEditor = memo(function DraftEditor({
   draft,
   operatingPoint,
 }: {
@@ -167,4 +167,4 @@ export function DraftEditor({
       {isAdjusting && <AdjustSheet {...sheetProps} selection={selection} />}
     </GridContentContext>
   );
-}
+});

@@ -6,7 +6,7 @@ import type { TableAxes } from '../../domain/fuelMap/trimTable';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { computeGridMetrics } from './grid/gridMetrics';
+import { computeGridMetrics, computeSpareHeight } from './grid/gridMetrics';
 
 const CARD_PADDING = 10;
 /** The height of the card with its status row alone, borders included. */
@@ -37,7 +37,9 @@ function divideArea(areaSize: Size, axes: TableAxes, isLandscape: boolean, hasDe
     computeGridMetrics(getGridSize(cardHeight), axes).fitsWholeTable;
 
   const isSmallTable = fitsWholeTable(STATUS_CARD_HEIGHT);
-  const cardHeight = isSmallTable && !hasDetail ? STATUS_CARD_HEIGHT : fullCardHeight;
+  const minCardHeight = isSmallTable && !hasDetail ? STATUS_CARD_HEIGHT : fullCardHeight;
+  // The card takes the spare height, so that a toolbar changes the row count but not the row pitch.
+  const cardHeight = minCardHeight + computeSpareHeight(getGridSize(minCardHeight), axes);
   return {
     isSmallTable,
     cardHeight,

@@ -1,9 +1,11 @@
-import { memo, useLayoutEffect, useMemo, type Dispatch } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, type Dispatch } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useTapFilter } from '../../../components/controls/DoubleTapGuard';
 import type { SelectionAction } from '../../../domain/fuelMap/editing/cellSelection';
 import type { CellPosition } from '../../../domain/fuelMap/trimTable';
 import type { Size } from '../../../hooks/useLayoutSize';
+import { useServices } from '../../../hooks/useServices';
+import { useStructuralSharing } from '../../../hooks/useStructuralSharing';
 import { CellBadges } from './CellBadges';
 import { useCellStyles } from './cellStyles';
 import { AxisLabel, AxisTitles } from './GridAxis';
@@ -12,6 +14,7 @@ import type { GridViewport } from './gridViewport';
 import { LiveMarker } from './LiveMarker';
 import { PinnedAxesLayout } from './PinnedAxesLayout';
 import { RowCells } from './RowCells';
+import { createUpdateQueue } from './updateQueue';
 import { useCellHold } from './useCellHold';
 
 interface MapGridProps extends Size {
@@ -23,20 +26,27 @@ interface MapGridProps extends Size {
 /** Draws the `GridContentContext`. An edit, a selection or a new layer renders only cells. */
 export const MapGrid = memo(function MapGrid({ width, height, viewport, dispatch }: MapGridProps) {
   const { axes } = viewport;
-  const metrics = useMemo(() => computeGridMetrics({ width, height }, axes), [width, height, axes]);
-  const { cellPitch, rowCount, columnCount } = metrics;
+  const metrics = computeGridMetrics({ width, height }, axes);
+  const { rowCount, columnCount } = metrics;
+  // A resize that keeps the pitch renders no mounted cell.
+  const cellPitch = useStructuralSharing(metrics.cellPitch);
   const cellStyles = useCellStyles(cellPitch);
   const { gesture, pressedShade } = useCellHold(viewport, cellPitch, dispatch);
   const acceptTap = useTapFilter();
+  const { clock } = useServices();
+  const enqueueUpdate = useMemo(() => createUpdateQueue(clock), [clock]);
 
   useLayoutEffect(
     () => viewport.resizeWindow(rowCount, columnCount),
     [viewport, rowCount, columnCount],
   );
 
-  function pressCell(event: GestureResponderEvent, position: CellPosition) {
-    if (acceptTap(event)) dispatch({ type: 'pressCell', position });
-  }
+  const pressCell = useCallback(
+    (event: GestureResponderEvent, position: CellPosition) => {
+      if (acceptTap(event)) dispatch({ type: 'pressCell', position });
+    },
+    [acceptTap, dispatch],
+  );
 
   const renderLabels = (indexKey: keyof CellPosition, breakpoints: number[]) =>
     breakpoints.map((breakpoint, index) => (
@@ -66,6 +76,7 @@ export const MapGrid = memo(function MapGrid({ width, height, viewport, dispatch
             rowIndex={rowIndex}
             columnPitch={cellPitch.width}
             styles={cellStyles}
+            enqueueUpdate={enqueueUpdate}
             onPressCell={pressCell}
           />
         </View>

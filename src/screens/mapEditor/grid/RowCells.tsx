@@ -7,6 +7,7 @@ import { getElement } from '../../../utils/getElement';
 import { getShadeStyle, type CellStyles } from './cellStyles';
 import { GridContentContext, type CellContent } from './gridContent';
 import type { GridViewport } from './gridViewport';
+import type { EnqueueUpdate } from './updateQueue';
 import { useOffscreenCells } from './useOffscreenCells';
 
 /** Longer text, such as an AFR, would wrap in the narrowest cell at a large font scale. */
@@ -17,6 +18,7 @@ interface RowCellsProps {
   rowIndex: number;
   columnPitch: number;
   styles: CellStyles;
+  enqueueUpdate: EnqueueUpdate;
   onPressCell: (event: GestureResponderEvent, position: CellPosition) => void;
 }
 
@@ -74,9 +76,9 @@ const CellList = memo(function CellList({
   cells,
   ...props
 }: RowCellsProps & { cells: CellContent[] }) {
-  const { viewport, rowIndex, columnPitch } = props;
+  const { viewport, rowIndex, columnPitch, enqueueUpdate } = props;
   const window = useStore(viewport.store, (state) => state.window);
-  const offscreenCells = useOffscreenCells(cells, rowIndex);
+  const offscreenCells = useOffscreenCells(cells, enqueueUpdate);
 
   function renderCell(currentContent: CellContent, columnIndex: number) {
     const isInView = containsCell(window, { rowIndex, columnIndex });

@@ -38,6 +38,13 @@ export function computeGridMetrics(gridSize: Size, { rpmBreakpoints, tpsBreakpoi
   };
 }
 
+/** The height that a grid can give up and show as many rows. It is 0 if all rows are in view. */
+export function computeSpareHeight(gridSize: Size, axes: TableAxes): number {
+  const { rowCount } = computeGridMetrics(gridSize, axes);
+  if (rowCount === axes.tpsBreakpoints.length) return 0;
+  return Math.max(0, Math.floor(gridSize.height - AXIS_SIZE - rowCount * MIN_CELL_PITCH));
+}
+
 export type GridMetrics = ReturnType<typeof computeGridMetrics>;
 
 /** The style that puts an overlay on a cell and its margins. */

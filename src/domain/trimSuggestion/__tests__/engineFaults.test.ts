@@ -212,12 +212,14 @@ test.each(Object.keys(SELECTIONS))(
   },
 );
 
+const createLoadSession = (seconds, trim, afr) =>
+  createSession([[seconds, { tpsPct: 80, afr }]], { trim });
+
 test('an engine that turns lean after it was tuned gains fuel again', async () => {
-  const createSession = (trim, afr) => createSession([[60, { tpsPct: 80, afr }]], { trim });
   const { getCell } = await suggest([
-    createSession(0, 13.8),
-    createSession(6, 13),
-    createSession(6, 14.2),
+    createLoadSession(60, 0, 13.8),
+    createLoadSession(60, 6, 13),
+    createLoadSession(60, 6, 14.2),
   ]);
   expect(getCell(4000, 80)).toMatchObject({ change: 10, reason: 'changed' });
 });
@@ -228,12 +230,11 @@ test('without a history, an exhaust leak stops once no trim could reach the targ
 });
 
 test('a repaired fault is no longer reported, and its fuel is removed again', async () => {
-  const createSession = (trim, afr) => createSession([[30, { tpsPct: 80, afr }]], { trim });
   const sessions = [
-    createSession(0, 19),
-    createSession(0, 15),
-    createSession(15, 15),
-    createSession(15, 11.3),
+    createLoadSession(30, 0, 19),
+    createLoadSession(30, 0, 15),
+    createLoadSession(30, 15, 15),
+    createLoadSession(30, 15, 11.3),
   ];
   const { getCell, findings } = await suggest(sessions);
   expect(getCell(4000, 80).change).toBe(-8);

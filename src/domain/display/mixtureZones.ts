@@ -1,6 +1,7 @@
 import type { StoredTarget } from '../trimSuggestion/rowTargets';
 import { ON_TARGET_TOLERANCE_PCT } from '../trimSuggestion/thresholds';
-import { computeLeanLimits, MIN_PROTECTED_TPS_PCT } from '../warnings/leanLimits';
+import { UNDER_LOAD_TPS_PCT } from '../engine/engineLoad';
+import { computeLeanLimits } from '../warnings/leanLimits';
 
 export interface MixtureZones {
   targetAfr: number;
@@ -19,7 +20,7 @@ export function computeMixtureZones(storedTargets: StoredTarget[], tpsPct: numbe
     startAfrs: {
       onTarget: targetAfr - toleranceAfr,
       lean: targetAfr + toleranceAfr,
-      ...(tpsPct >= MIN_PROTECTED_TPS_PCT && limits),
+      ...(tpsPct >= UNDER_LOAD_TPS_PCT && limits),
     },
   };
 }

@@ -19,9 +19,8 @@ const MAX_CEILING_DURATION = { fueledMs: 2500, leanMs: 6000 };
 /** The oscillation of a limiter shows within this many samples, also if it is aliased. */
 const MAX_UNDECIDED_SAMPLE_COUNT = 12;
 const MIN_PULL_GAIN_RPM = 500;
-/** A faster rise is a downshift. */
-const MAX_PULL_RPM_PER_MS = 4;
-const MAX_PULL_STEP_FRACTION = 0.1;
+/** A rise is a downshift if it is faster, or larger than both `rpmFraction` and `growthFactor` allow. */
+const MAX_PULL_RISE = { rpmPerMs: 4, rpmFraction: 0.1, growthFactor: 2 };
 
 export interface RevLimiterDetector {
   /** Takes every sample of a ride, in time order. */
@@ -48,6 +47,7 @@ function createPull(rpm: number) {
   return {
     peakRpm: rpm,
     gainRpm: 0,
+    lastRiseRpm: 0,
     richestAfr: Infinity,
     /** The AFR is noted at each band's width of RPM. `approachAfr` is from one to two bands below. */
     bandStart: { rpm, afr: Infinity },
@@ -64,9 +64,11 @@ type Pull = ReturnType<typeof createPull>;
 function trackPeak(pull: Pull, rpm: number, intervalMs: number) {
   const riseRpm = rpm - pull.peakRpm;
   if (riseRpm <= 0) return;
-  const maxRiseRpm = Math.min(intervalMs * MAX_PULL_RPM_PER_MS, rpm * MAX_PULL_STEP_FRACTION);
-  if (riseRpm < maxRiseRpm) pull.gainRpm += riseRpm;
+  const { rpmPerMs, rpmFraction, growthFactor } = MAX_PULL_RISE;
+  const isGradual = riseRpm < Math.max(rpm * rpmFraction, pull.lastRiseRpm * growthFactor);
+  if (isGradual && riseRpm < intervalMs * rpmPerMs) pull.gainRpm += riseRpm;
   pull.peakRpm = rpm;
+  pull.lastRiseRpm = riseRpm;
 }
 
 function countDrops(pull: Pull, rpm: number) {

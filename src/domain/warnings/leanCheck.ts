@@ -1,9 +1,10 @@
 import memoize from 'lodash/memoize';
 import round from 'lodash/round';
+import { UNDER_LOAD_TPS_PCT } from '../engine/engineLoad';
 import { createRevLimiterDetector } from '../engine/revLimiter';
 import type { StoredTarget } from '../trimSuggestion/rowTargets';
 import { MAX_SAMPLE_INTERVAL_MS, type FaultCheck } from './episodeTracker';
-import { computeLeanLimits, MIN_PROTECTED_TPS_PCT } from './leanLimits';
+import { computeLeanLimits } from './leanLimits';
 import { createLeanRun, HYSTERESIS_AFR, type LeanRun } from './leanRun';
 import { createSensorSettling, type MixtureReading } from './sensorSettling';
 
@@ -24,12 +25,14 @@ export function createLeanCheck(storedTargets: StoredTarget[]): FaultCheck {
   let run: LeanRun | null = null;
 
   const isUnderLoad = ({ rpm, tpsPct }: MixtureReading) =>
-    tpsPct >= MIN_PROTECTED_TPS_PCT && rpm >= MIN_RUNNING_RPM && !revLimiter.isAtLimit(rpm);
+    tpsPct >= UNDER_LOAD_TPS_PCT && rpm >= MIN_RUNNING_RPM && !revLimiter.isAtLimit(rpm);
 
   /** A limiter stops the RPM as the AFR turns lean; an engine that lacks fuel goes on pulling. */
-  function isLimiterSuspected({ start }: LeanRun, { rpm, afr }: MixtureReading) {
+  function isLimiterSuspected({ start, getAverageAfr }: LeanRun, { rpm, afr }: MixtureReading) {
     const isRpmConstant = rpm < start.rpm * MAX_LIMITER_RPM_FACTOR;
-    return isRpmConstant && revLimiter.isUndecided() && revLimiter.isCutSuspected(rpm, afr);
+    // A single reading can fall between two cuts.
+    const leanestAfr = Math.max(afr, getAverageAfr());
+    return isRpmConstant && revLimiter.isUndecided() && revLimiter.isCutSuspected(rpm, leanestAfr);
   }
 
   return (sample, activeEpisode) => {

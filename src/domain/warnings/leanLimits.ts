@@ -1,9 +1,6 @@
 import clamp from 'lodash/clamp';
 import { interpolateTarget, type StoredTarget } from '../trimSuggestion/rowTargets';
 
-/** Below a third, so that a throttle that is held at a third stays above it. */
-export const MIN_PROTECTED_TPS_PCT = 31;
-
 /** With a noise SD of 0.35, this finds a pull that is 1.8 over its target and passes one 0.5 over. */
 const MARGIN_AFR = 1.25;
 /** Up to half throttle a stock ECU may hold 14.7, so the limit clears that and its noise. */

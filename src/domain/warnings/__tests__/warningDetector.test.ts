@@ -63,6 +63,29 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
         [5, oscillate],
       ],
     ],
+    [
+      'a rev limiter in a low gear',
+      [
+        [2, (seconds) => ({ ...FULL_THROTTLE, rpm: 4600 + 2200 * seconds })],
+        [5, oscillate],
+      ],
+    ],
+    [
+      'a rev limiter while the throttle closes',
+      [
+        [3, accelerate],
+        [1, oscillate],
+        [0.5, (seconds) => ({ ...oscillate(1 + seconds), tpsPct: 32, afr: 18 })],
+      ],
+    ],
+    [
+      'a reading between two cuts of a rev limiter',
+      [
+        [3, accelerate],
+        [1, oscillate],
+        [0.5, (seconds) => ({ ...oscillate(1 + seconds), afr: 14.1 })],
+      ],
+    ],
     ['under 2 s of heat', [[1.9, { coolantC: 125 }]]],
   ])('ignores %s', (_description, segments) => {
     expect(detect(segments)).toEqual([]);

@@ -5,6 +5,9 @@ export const STOICHIOMETRIC_AFR = 14.7;
 /** Common widebands clip at 10, and at 18 to 22. The limits themselves count as clipped. */
 export const MEASURABLE_AFR = { richLimit: 10, leanLimit: 18 };
 
+/** Readings from this AFR are judged apart, so that richer ones cannot average them out. */
+export const VERY_LEAN_AFR = 16;
+
 /** Trim points, relative to the latest ride's map. */
 export const CHANGE_LIMITS = {
   maxIncrease: 15,
@@ -20,8 +23,6 @@ export const OWN_DATA = {
   /** With less, the cell has no measured AFR. */
   minWeight: 0.2,
   reliableWeight: 1,
-  /** A single pass under load must last this long to remove fuel. */
-  singlePassWeight: 8,
 };
 
 /** An AFR within this percentage of its target is on target. */

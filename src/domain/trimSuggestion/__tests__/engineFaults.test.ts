@@ -102,6 +102,28 @@ describe.each(SENSORS)('at $sampleRateHz Hz with a sensor delay of $sensorDelayM
     expect(findings[0]).toBe('leanUnderLoad');
   });
 
+  test.each([
+    [16.5, 6000],
+    [16.5, 6300],
+    [15, 6300],
+  ])('AFR %d at %d rpm is not averaged out by rich riding in its cell', async (afr, rpm) => {
+    const { getCell, findings } = await suggestFrom(
+      [24, { rpm: 6000, tpsPct: 80, afr: 11 }],
+      [8, { rpm, tpsPct: 80, afr }],
+    );
+    expect(findings[0]).toBe('leanUnderLoad');
+    expect(getCell(6000, 80).change).toBeGreaterThanOrEqual(0);
+  });
+
+  test('a cell that is crossed after a rich one loses no fuel', async () => {
+    const { getCell } = await suggestFrom(
+      [5, { afr: 10.5 }],
+      [1, { tpsPct: 10 }],
+      [1, { tpsPct: 5 }],
+    );
+    expect(getCell(4000, 10).change).toBe(0);
+  });
+
   test.each([5, 30])('%d s at the rich limit under load is not on target', async (seconds) => {
     const load = { rpm: [6800, 7200], tpsPct: 80, afr: 13 };
     const { getCell, findings } = await suggestFrom(

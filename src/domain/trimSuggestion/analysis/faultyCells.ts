@@ -3,12 +3,14 @@ import sumBy from 'lodash/sumBy';
 import { getElement } from '../../../utils/getElement';
 import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
 import { HIGH_LOAD_TPS_PCT } from '../../fuelMap/trimTable';
-import { STOICHIOMETRIC_AFR } from '../thresholds';
+import { STOICHIOMETRIC_AFR, VERY_LEAN_AFR } from '../thresholds';
 import { AREA_STEP_COUNT, type CellGrid } from './cellGrid';
 import { selectRecent, summarizeReadings, sumWeights } from './cellReadings';
 import type { Observation } from './observations';
 
 const MIN_LEAN_ERROR_PCT = 6;
+/** One bin alone must exceed that by this many standard errors. */
+const MIN_BIN_Z_SCORE = 2;
 /** Below half throttle, stock engines cruise at 14.7 without harm. */
 const MIN_PART_LOAD_AFR = { openLoop: STOICHIOMETRIC_AFR, closedLoop: 15.2 };
 /** The spikes of gear changes add up over a long ride, but stay below this share of a cell. */
@@ -26,6 +28,14 @@ function isLean(observations: Observation[], minPartLoadAfr: number): boolean {
 
 const isHighLoad = ({ bin }: Observation) => bin.tpsPct >= HIGH_LOAD_TPS_PCT;
 
+function isClearlyLean(observation: Observation): boolean {
+  const readings = summarizeReadings([observation]);
+  const minErrorPct = readings
+    ? readings.errorPct - MIN_BIN_Z_SCORE * readings.standardErrorPct
+    : 0;
+  return observation.bin.afr >= VERY_LEAN_AFR || minErrorPct >= MIN_LEAN_ERROR_PCT;
+}
+
 /** The weight of a cell's readings, of any kind, that were lean under load. */
 export function weighLeanUnderLoad(observations: Observation[], hasClosedLoop: boolean): number {
   const underLoad = selectRecent(
@@ -34,6 +44,7 @@ export function weighLeanUnderLoad(observations: Observation[], hasClosedLoop: b
   // Each group is judged alone, so that the mean of the others cannot hide it.
   const groups = groupBy(underLoad, (observation) => [
     observation.bin.kind,
+    isClearlyLean(observation),
     isHighLoad(observation),
   ]);
   const minPartLoadAfr = MIN_PART_LOAD_AFR[hasClosedLoop ? 'closedLoop' : 'openLoop'];

@@ -1,7 +1,7 @@
-import round from 'lodash/round';
+import sumBy from 'lodash/sumBy';
 import type { Condenser, SampleReducer } from '../../recording/condenser';
 import { createSampleFilter, type Reading } from '../filter/sampleFilter';
-import { STOICHIOMETRIC_AFR } from '../thresholds';
+import { STOICHIOMETRIC_AFR, VERY_LEAN_AFR } from '../thresholds';
 import {
   addReading,
   createBinAccumulator,
@@ -21,8 +21,8 @@ import { createTransientRegression } from './transientRegression';
 /** Must be incremented by any change to the filter or the bins, so that caches are rebuilt. */
 const METHOD_VERSION = 1;
 
-/** Readings from `minAfr` are spikes if they are few and far from the others in their bin. */
-const LEAN_SPIKE = { minAfr: 16, minAfrDistance: 2, maxWeightRatio: 0.25 };
+/** Very lean readings are spikes if they are few and far from the others in their bin. */
+const LEAN_SPIKE = { minAfrDistance: 2, maxWeightRatio: 0.25 };
 /** The average removes a closed loop's oscillation. `maxOffset` bounds the time to settle. */
 const SMOOTHING = { timeConstantSeconds: 1, toleranceAfr: 0.15, maxOffsetAfr: 0.25 };
 
@@ -39,26 +39,33 @@ function createStoichiometricCheck(): (reading: Reading) => boolean {
   };
 }
 
-function isLeanSpike(lean: BinAccumulator, usable: BinAccumulator | undefined): boolean {
-  return (
-    usable !== undefined &&
-    lean.afr - usable.afr >= LEAN_SPIKE.minAfrDistance &&
-    lean.weight <= usable.weight * LEAN_SPIKE.maxWeightRatio
-  );
+/** The group's final bins. Its very lean readings stay apart unless the others are close to them. */
+function resolveGroup({ lean, ...group }: BinGroup) {
+  const bins = READING_KINDS.flatMap((kind) => (group[kind] ? { kind, bin: group[kind] } : []));
+  if (!lean) return bins;
+  const { usable } = group;
+  if (usable && lean.afr - usable.afr < LEAN_SPIKE.minAfrDistance) {
+    mergeBin(usable, lean);
+    return bins;
+  }
+  const isSpike = lean.weight <= (usable?.weight ?? 0) * LEAN_SPIKE.maxWeightRatio;
+  return [...bins, { kind: isSpike ? 'leanSpike' : 'usable', bin: lean } as const];
 }
 
+/** Shortens the stored JSON. lodash's `round` is several times slower. */
+const roundTo = (value: number, scale: number) => Math.round(value * scale) / scale;
 const roundWeight = (weight: number) => Number(weight.toPrecision(4));
 
 function createBin(kind: ReadingKind, accumulator: BinAccumulator, transientAfr: number): Bin {
   return {
     kind,
-    rpm: round(accumulator.rpm, 1),
-    tpsPct: round(accumulator.tpsPct, 2),
-    afr: round(accumulator.afr, 3),
-    steadyAfr: round(accumulator.afr - transientAfr, 3),
+    rpm: roundTo(accumulator.rpm, 10),
+    tpsPct: roundTo(accumulator.tpsPct, 100),
+    afr: roundTo(accumulator.afr, 1000),
+    steadyAfr: roundTo(accumulator.afr - transientAfr, 1000),
     sampleCount: accumulator.sampleCount,
     passCount: accumulator.passCount,
-    seconds: round(accumulator.seconds, 3),
+    seconds: roundTo(accumulator.seconds, 1000),
     weight: roundWeight(accumulator.weight),
     stoichiometricWeight: roundWeight(accumulator.stoichiometricWeight),
   };
@@ -74,7 +81,7 @@ export function createSessionCondenser(): SampleReducer<CondensedSession> {
     const group = groups.get(binIndex) ?? {};
     groups.set(binIndex, group);
     const isUsable = reading.kind === 'usable';
-    const key = isUsable && reading.afr >= LEAN_SPIKE.minAfr ? 'lean' : reading.kind;
+    const key = isUsable && reading.afr >= VERY_LEAN_AFR ? 'lean' : reading.kind;
     const bin = (group[key] ??= createBinAccumulator());
     if (isUsable) regression.add(reading, bin);
     addReading(bin, reading, checkStoichiometric(reading));
@@ -86,18 +93,11 @@ export function createSessionCondenser(): SampleReducer<CondensedSession> {
       [...groups.values()].flatMap(({ usable, lean }) => [usable ?? [], lean ?? []].flat()),
     );
 
-    const bins: Bin[] = [];
-    for (const group of groups.values()) {
-      if (group.lean) {
-        const isSpike = isLeanSpike(group.lean, group.usable);
-        if (isSpike) summary.rejectionCounts.leanSpike += group.lean.sampleCount;
-        mergeBin((group[isSpike ? 'leanSpike' : 'usable'] ??= createBinAccumulator()), group.lean);
-      }
-      for (const kind of READING_KINDS) {
-        const accumulator = group[kind];
-        if (accumulator) bins.push(createBin(kind, accumulator, getTransientAfr(accumulator)));
-      }
-    }
+    const bins = [...groups.values()]
+      .flatMap(resolveGroup)
+      .map(({ kind, bin }) => createBin(kind, bin, getTransientAfr(bin)));
+    const spikes = bins.filter(({ kind }) => kind === 'leanSpike');
+    summary.rejectionCounts.leanSpike = sumBy(spikes, 'sampleCount');
     return { ...summary, bins, noiseAfr };
   }
 

@@ -86,5 +86,6 @@ export function createFrameClock<Frame extends FrameTiming>(
     }
   }
 
-  return { add, flush: () => resolveJump(true) };
+  // No frame follows to confirm the last jump, so it counts only within a backlog.
+  return { add, flush: () => resolveJump((jump?.arrivalStepMs ?? 0) < MAX_BACKLOG_STEP_MS) };
 }

@@ -79,6 +79,10 @@ test('spliced uptimes do not add up', () => {
 
 test.each([
   ['stays constant', () => 65535],
+  [
+    'is spliced in the last frame',
+    (timeMs, index) => timeMs + (index === FRAME_COUNT - 1 ? 20_000 : 0),
+  ],
   ['wraps around', (timeMs) => (50_000 + timeMs) % 65536],
 ])('an uptime that %s does not distort time', (_description, getUptimeMs) => {
   expect(measureErrorMs([0, 20, 10], getUptimeMs)).toBeLessThanOrEqual(40);

@@ -3,7 +3,7 @@ import sum from 'lodash/sum';
 import { trimTableArbitrary } from '../../../../test/support/arbitraries';
 import { checkProperty } from '../../../../test/support/checkProperty';
 import { findNearestIndex, resampleTrimTable } from '../../fuelMap/interpolation';
-import { getCell, listCellPositions, listTrimChanges } from '../../fuelMap/trimTable';
+import { getCell, isSameCell, listCellPositions, listTrimChanges } from '../../fuelMap/trimTable';
 import { findTrimTableViolation } from '../../fuelMap/trimTableRules';
 import { getDefaultTargetAfr } from '../targetAfr';
 import { buildSamples, SAMPLE_RATES_HZ, suggest } from './sessionBuilder';
@@ -45,10 +45,11 @@ const findCell = ({ rpmBreakpoints, tpsBreakpoints }, { rpm, tpsPct }) => ({
   columnIndex: findNearestIndex(rpmBreakpoints, rpm),
 });
 
-const listOwnAfrs = ({ trimTable, segments }, position) =>
-  segments.flatMap(([, values]) => {
-    const { rowIndex, columnIndex } = findCell(trimTable, values);
-    return rowIndex === position.rowIndex && columnIndex === position.columnIndex ? values.afr : [];
+/** What the sensor read in a cell. A ride of a few seconds cannot show that it is slow. */
+const listOwnAfrs = ({ trimTable, segments, sensorDelayMs }, position) =>
+  segments.flatMap(([, values], index) => {
+    if (!isSameCell(findCell(trimTable, values), position)) return [];
+    return sensorDelayMs > 0 && index > 0 ? [values.afr, segments[index - 1][1].afr] : values.afr;
   });
 
 test('a cell loses fuel, or gains more than 7, only on its own readings', () =>

@@ -95,6 +95,8 @@ async function checkFaultCases(seed, { mtu, columnCount, rowCount }, outcomeKind
     { seed },
   );
   const getControllerTable = () => app.simulator.getState().trimTable;
+  const waitUntilWritable = () =>
+    app.time.advanceUntil(() => app.services.guards.getBlockReason('mapWrite') === null);
   const verifiedTables = [getControllerTable()];
   let previousTable = null;
   let hasUnverifiedWrite = false;
@@ -122,9 +124,11 @@ async function checkFaultCases(seed, { mtu, columnCount, rowCount }, outcomeKind
 
     app.simulator.setFaults({});
     app.simulator.setOptions(options);
-    await app.time.advanceUntil(() => app.services.guards.getBlockReason('mapWrite') === null);
+    await waitUntilWritable();
     // Settles the write. It also follows a reconnection's read, which would pass for the next review.
     await app.time.waitFor(app.services.controllerMap.read());
+    // The frames of a running engine may have been in transit until the read's reply.
+    await waitUntilWritable();
     stopMonitoring();
 
     expect({ writeIndex, faultCase, violations }).toEqual({

@@ -22,7 +22,10 @@ export const CHANGE_LIMITS = {
 export const OWN_DATA = {
   /** With less, the cell has no measured AFR. */
   minWeight: 0.2,
+  /** With less, a slow sensor may have shown only the gas of the previous cell. */
   reliableWeight: 1,
+  /** A single pass under load must last this long to remove fuel. */
+  singlePassWeight: 8,
 };
 
 /** An AFR within this percentage of its target is on target. */

@@ -9,8 +9,6 @@ import { groupBySession, selectRecent, summarizeReadings, type CellReadings } fr
 const MARGIN = { trim: 1.5, standardErrorCount: 2 };
 /** With less, a cell moves no further than an unmeasured one. */
 const MIN_COVERAGE = { seconds: 1, weight: 0.6 };
-/** What a single pass needs to remove fuel. A slow sensor shows the previous cell's gas for 1 s. */
-const MIN_SINGLE_PASS_WEIGHT = { partLoad: 1, highLoad: 8 };
 
 interface ChangeRange {
   min: number;
@@ -37,7 +35,7 @@ export function canRemoveFuel({ readings, observations, targetAfr, ...cell }: Ce
     groupBySession(observations),
     (session) => max(session.map(({ bin }) => bin.passCount)) ?? 0,
   );
-  const minWeight = MIN_SINGLE_PASS_WEIGHT[cell.isHighLoad ? 'highLoad' : 'partLoad'];
+  const minWeight = cell.isHighLoad ? OWN_DATA.singlePassWeight : OWN_DATA.reliableWeight;
   return passCount > 1 || readings.weight >= minWeight;
 }
 

@@ -23,7 +23,10 @@ export async function runInBrowser<Result>(
   options: BrowserOptions,
   task: (page: Page) => Promise<Result>,
 ): Promise<Result> {
-  const server = createServer(sirv('dev/dist')).listen(0, '127.0.0.1').unref();
+  // Without `maxAge`, the age of the export decides whether a reload reuses the compiled bundle.
+  const server = createServer(sirv('dev/dist', { maxAge: 3600 }))
+    .listen(0, '127.0.0.1')
+    .unref();
   await once(server, 'listening');
   const context = await launchContext({
     baseURL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

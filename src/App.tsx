@@ -30,9 +30,6 @@ export function App({ runtime }: { runtime: AppRuntime }) {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  // Nothing delays the effects above, so the database and fonts load while the providers render.
-  if (state.status === 'idle') return null;
-
   function renderContent() {
     if (!isReady) return <SafeBackground />;
     if (state.status === 'failed') {

@@ -4,7 +4,7 @@ import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import once from 'lodash/once';
 import type { SqlConnection, SqlValue } from '../platform/sqlConnection';
 import { createEmitter, type Subscribe } from '../utils/emitter';
-import { migrateDatabase } from './migrate';
+import { FORMAT_VERSION, migrateDatabase, readFormatVersion } from './migrate';
 import { runStorageOperation, type StorageOperation } from './storageErrors';
 import { runInTransaction } from './transaction';
 
@@ -73,15 +73,18 @@ export function createOrm(connection: SqlConnection): Orm {
   );
 }
 
+/** The limit shrinks the WAL that a kill during a restore leaves. */
+const CONNECTION_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 8000000; PRAGMA foreign_keys = ON';
+
 async function prepareConnection(openConnection: () => Promise<SqlConnection>) {
   const connection = await openConnection();
   try {
+    const formatVersion = await readFormatVersion(connection);
     // This is possible only before the first page exists, and would be a write at every launch.
-    const isEmpty = (await connection.runStatement('PRAGMA page_count'))[0]?.[0] === 0;
-    if (isEmpty) await connection.runScript('PRAGMA auto_vacuum = INCREMENTAL');
-    // The limit shrinks the WAL that a kill during a restore leaves.
-    await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 8000000');
-    await migrateDatabase(connection);
+    if (formatVersion === 0) await connection.runScript('PRAGMA auto_vacuum = INCREMENTAL');
+    await connection.runScript(CONNECTION_PRAGMAS);
+    if (formatVersion !== FORMAT_VERSION) await migrateDatabase(connection);
     return connection;
   } catch (error) {
     await Promise.allSettled([connection.close()]);

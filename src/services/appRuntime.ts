@@ -18,7 +18,7 @@ type RuntimeState =
  */
 export interface AppRuntime {
   store: ReadonlyStore<RuntimeState>;
-  /** Does nothing after the first call. */
+  /** Starts a runtime that was created in the background. Otherwise it does nothing. */
   start: () => void;
   /** Replaces every service, store and screen. The new ones report `pendingError`, if given. */
   restart: (pendingError?: unknown) => Promise<void>;
@@ -61,9 +61,13 @@ export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
       if (store.getState().status === status) await task();
     });
 
+  const start = () => void runInStatus('idle', replaceServices);
+  // A process that the system starts without a screen must not connect.
+  if (dependencies.lifecycle.isForeground()) start();
+
   return {
     store,
-    start: () => void runInStatus('idle', replaceServices),
+    start,
     restart: (pendingError) => mutex.runExclusive(() => replaceServices(pendingError)),
     async logUncaughtError(error) {
       const state = store.getState();

@@ -28,6 +28,7 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
     log.setPaused(operation === 'mapWrite'),
   );
   runBackgroundTaskDuringUpdates(coreServices);
+  const firmwareUpdater = await loadFirmwareUpdater(coreServices);
   const recordingServices = await createRecordingServices(coreServices);
   const sessionSuggester = createSessionSuggester({ ...coreServices, ...recordingServices });
   return {
@@ -45,7 +46,7 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
     }),
     nextSteps: createNextSteps({ ...coreServices, ...recordingServices }),
     backup: createBackupService(coreServices),
-    firmwareUpdater: await loadFirmwareUpdater(coreServices),
+    firmwareUpdater,
     settings: createSettingsService({ ...coreServices, ...recordingServices }, log),
   };
 }

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Profiler } from 'react';
-import { AppRegistry, Platform, ScrollView, type AppStateStatus } from 'react-native';
+import { AppRegistry, AppState, Platform, ScrollView, type AppStateStatus } from 'react-native';
 import { createSimulator } from '../../../dev/simulator/createSimulator';
 import type { SimulatorOptions } from '../../../dev/simulator/options';
 import { systemClock } from '../../../src/platform/native/systemClock';
@@ -48,6 +48,8 @@ function loadEntry() {
   }
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   const createAppRuntime = jest.spyOn(appRuntimeModule, 'createAppRuntime');
+  // The services then start with the first mount, when the fakes are installed.
+  AppState.currentState = 'background';
   jest.requireActual('../../../index');
   const [, getComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
   return { RootComponent: getComponent(), runtime: createAppRuntime.mock.results[0].value };

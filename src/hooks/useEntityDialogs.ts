@@ -43,7 +43,9 @@ export function useEntityDialogs(entityName: keyof typeof NAMED_ENTITIES) {
         initialText: name,
         confirmLabel: 'Save',
         parseText: (text) => parseNameInput(text, maxNameLength),
-        submit: (newName) => library.rename(id, newName),
+        async submit(newName) {
+          if (newName !== name) await library.rename(id, newName);
+        },
       }),
     confirmDeletion: ({ name }: NamedRow, message?: UserMessage) =>
       dialogs.confirm({

@@ -20,16 +20,13 @@ export function useIsSaveRetryable(): boolean {
   return useRecording(({ status, hasSaveFailed }) => status === 'saving' && hasSaveFailed);
 }
 
-/** Ends the recording, and then opens the name prompt unless the ride was empty. */
+/** Ends the recording, and then opens the name prompt if the ride was stored. */
 export function useEndSession(): Action {
-  const { recorder, sessionLibrary } = useServices();
+  const { recorder } = useServices();
   const { promptForName } = useEntityDialogs('sessions');
 
   return useAction(async () => {
-    const { status, sessionId } = recorder.store.getState();
-    const shouldPrompt = status === 'recording' && sessionId !== null;
-    await recorder.stop();
-    const session = shouldPrompt && (await sessionLibrary.find(sessionId));
+    const session = await recorder.stop();
     if (session) void promptForName(session, NAME_PROMPT_MESSAGE);
   });
 }

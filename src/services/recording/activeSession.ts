@@ -21,8 +21,11 @@ export interface ActiveSession {
   /** Stops taking samples and releases the operation lock. The buffer stays for `flush`. */
   stopCapture: () => void;
   addMarker: () => Promise<void>;
-  /** Stores what is buffered and marks the session as ended. It can be repeated after a failure. */
-  finalize: (reason: AutomaticStopReason | null) => Promise<void>;
+  /**
+   * Stores what is buffered and marks the session as ended. Resolves to null if it was empty and is
+   * deleted. It can be repeated after a failure.
+   */
+  finalize: (reason: AutomaticStopReason | null) => Promise<NewSession | null>;
 }
 
 interface ActiveSessionListener {
@@ -110,12 +113,14 @@ export async function openActiveSession(
     },
     async finalize(reason) {
       await writer.flush();
-      if ((await finalizeSession(repositories, session, reason)) === 'deleted') {
+      const isEmpty = (await finalizeSession(repositories, session, reason)) === 'deleted';
+      if (isEmpty) {
         const { sessionEmpty } = RECORDING_MESSAGES;
         services.backgroundErrors.emit(new AppError('the session has no samples', sessionEmpty));
       }
       // Only a reader of the caches waits for them.
       void livePass.finish();
+      return isEmpty ? null : session;
     },
   };
 }

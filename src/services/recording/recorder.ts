@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
-import type { AutomaticStopReason } from '../../domain/recording/session';
+import type { AutomaticStopReason, NewSession } from '../../domain/recording/session';
 import type { CancelTimer } from '../../platform/clock';
 import type { ReadonlyStore } from '../../store/readonlyStore';
 import {
@@ -21,10 +21,10 @@ export interface Recorder {
   /** Does nothing while recording. Rejects if the previous ride still cannot be saved. */
   start: () => Promise<void>;
   /**
-   * Resolves when any recording has ended, and never rejects. If the ride cannot be saved, that is
-   * reported as a background error, and the status stays `saving` until a retry succeeds.
+   * Resolves to the session that it stored, if any, and never rejects. If the ride cannot be saved,
+   * that is reported as a background error, and the status stays `saving` until a retry succeeds.
    */
-  stop: () => Promise<void>;
+  stop: () => Promise<Pick<NewSession, 'id' | 'name'> | null>;
   /**
    * Stores a marker at the current time, with the samples up to it. Does nothing unless recording.
    * If it rejects, the marker stays buffered and is stored with the next samples.
@@ -64,18 +64,20 @@ export function createRecorder(services: CoreServices, sessionCache: SessionCach
 
   async function saveEndedSession() {
     cancelRetry?.();
-    if (!activeSession || store.getState().status !== 'saving') return;
+    if (!activeSession || store.getState().status !== 'saving') return null;
+    let storedSession;
     try {
-      await activeSession.finalize(stopReason);
+      storedSession = await activeSession.finalize(stopReason);
     } catch (error) {
       handleSaveFailure(error);
       if (!isDisposed) cancelRetry = backgroundClock.startTimer(RETRY_INTERVAL_MS, queueSave);
-      return;
+      return null;
     }
     activeSession = null;
     store.setState(IDLE_RECORDING_STATE);
     // The task ends last, because it keeps the app running while the buffer is the only copy.
     await backgroundTask.stop().catch(backgroundErrors.emit);
+    return storedSession;
   }
 
   function queueSave() {
@@ -119,11 +121,11 @@ export function createRecorder(services: CoreServices, sessionCache: SessionCach
     });
   }
 
-  async function stopRecording() {
+  function stopRecording() {
     endCapture(null);
     // A failure at Stop is reported even if an earlier one was.
     store.setState({ hasSaveFailed: false });
-    await saveEndedSession();
+    return saveEndedSession();
   }
 
   onDispose(dispose);

@@ -2,7 +2,6 @@ import compact from 'lodash/compact';
 import type { UntestedRange } from '../domain/report/untestedRange';
 import type { Verdict } from '../domain/report/verdict';
 import type { Tone } from '../theme/palette';
-import { groupDigits } from '../utils/format';
 
 export const VERDICT_LABELS: Record<Verdict, { title: string; tone: Tone; icon: string }> = {
   dangerouslyLean: { title: 'Dangerously lean', tone: 'danger', icon: 'exclamation-circle' },
@@ -22,10 +21,10 @@ export const VERDICT_LABELS: Record<Verdict, { title: string; tone: Tone; icon: 
   notEnoughData: { title: 'Not enough data', tone: 'secondary', icon: 'question' },
 };
 
-/** Such as "Not tested above 9,000 rpm". Null if the ride reached the end of both axes. */
+/** Such as "Not tested above 9000 rpm". Null if the ride reached the end of both axes. */
 export function describeUntestedRange({ aboveRpm, aboveTpsPct }: UntestedRange): string | null {
   const limits = compact([
-    aboveRpm !== null && `${groupDigits(aboveRpm)} rpm`,
+    aboveRpm !== null && `${aboveRpm} rpm`,
     aboveTpsPct !== null && `${aboveTpsPct} % throttle`,
   ]);
   return limits.length > 0 ? `Not tested above ${limits.join(' or ')}` : null;

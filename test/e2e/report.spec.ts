@@ -84,7 +84,7 @@ test('the report finds a lean spike among fuel cuts, also once its caches are ou
 
   await expect(app.getElement('verdict')).toHaveText('Dangerously lean');
   await expect(app.getElement('session-event')).toContainText([
-    /Lean under load.*at 4,198 rpm, 60 % throttle/,
+    /Lean under load.*at 4198 rpm, 60 % throttle/,
     /1 full-throttle pull.*AFR 13\.0/,
   ]);
   await expect(page.getByTestId('pull-line-current')).toHaveAttribute('d', /^M.*(L.*){5}/);

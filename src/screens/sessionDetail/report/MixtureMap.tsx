@@ -5,7 +5,6 @@ import { filterByState, type CellState } from '../../../domain/report/reportCell
 import type { TuneReport } from '../../../domain/report/sessionReport';
 import { applyOpacity, DARK_PALETTE, type Palette } from '../../../theme/palette';
 import { usePalette } from '../../../theme/paletteContext';
-import { groupDigits } from '../../../utils/format';
 import { Figure } from './Figure';
 
 const STATE_LABELS: [CellState, string][] = [
@@ -50,7 +49,7 @@ export function MixtureMap({ tune: { axes, cells } }: { tune: TuneReport }) {
       label={`Cells of the map. ${summary}`}
       height={128}
       yLabels={listEnds(tpsBreakpoints).map((tpsPct) => `${tpsPct} %`)}
-      xLabels={listEnds(rpmBreakpoints).map((rpm) => `${groupDigits(rpm)} rpm`)}
+      xLabels={listEnds(rpmBreakpoints).map((rpm) => `${rpm} rpm`)}
       legend={entries}
     >
       {(size) => <MapPicture colors={colors} {...size} gap={2} />}

@@ -6,7 +6,6 @@ import { formatInUnit } from '../../../domain/display/units';
 import type { SessionReport } from '../../../domain/report/sessionReport';
 import { useChannelUnit } from '../../../hooks/usePreferences';
 import { usePalette } from '../../../theme/paletteContext';
-import { groupDigits } from '../../../utils/format';
 import type { ValueRange } from '../charts/panels';
 import { Figure } from './Figure';
 import { LINE_TONES, PullPlot } from './PullPlot';
@@ -33,7 +32,7 @@ export function PullChart({ report: { events, storedTargets, tune } }: { report:
         yLabels={listTicks(plot.afrRange)
           .reverse()
           .map((afr) => formatInUnit(afr, unit))}
-        xLabels={listTicks(plot.rpmRange).map(groupDigits)}
+        xLabels={listTicks(plot.rpmRange).map(String)}
         legend={compact([
           { label: 'This ride', color: palette[LINE_TONES.current] },
           { label: 'Target', color: palette[LINE_TONES.target] },

@@ -12,7 +12,7 @@ import {
 } from '../../../domain/report/reportCells';
 import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
 import type { UserMessage } from '../../../utils/appError';
-import { formatCount, formatRange, groupDigits } from '../../../utils/format';
+import { formatCount, formatRange } from '../../../utils/format';
 import type { RowContent } from './ReportRow';
 import { describeRejection } from './verdictText';
 
@@ -26,7 +26,7 @@ const FAULT_TITLES: Record<Fault, string> = {
 /** Null if `cells` is empty. */
 function describeArea(title: string, cells: ReportCell[], remark?: string): UserMessage | null {
   if (cells.length === 0) return null;
-  const bounds = `${formatRange(map(cells, 'rpm'), groupDigits)} rpm, ${formatRange(map(cells, 'tpsPct'))} % throttle`;
+  const bounds = `${formatRange(map(cells, 'rpm'))} rpm, ${formatRange(map(cells, 'tpsPct'))} % throttle`;
   return { title, detail: compact([bounds, remark]).join('. ') };
 }
 

@@ -7,7 +7,7 @@ import type { Sample } from '../../../domain/recording/session';
 import type { SessionEvent } from '../../../domain/recording/sessionEvent';
 import type { EpisodeGroup } from '../../../domain/report/episodeGroups';
 import type { WarningEpisode } from '../../../domain/warnings/warningEpisode';
-import { formatCount, groupDigits } from '../../../utils/format';
+import { formatCount } from '../../../utils/format';
 import type { RowContent } from './ReportRow';
 
 interface Units {
@@ -17,7 +17,7 @@ interface Units {
 
 const describePoint = ({ rpm, tpsPct }: Pick<Sample, 'rpm' | 'tpsPct'>) =>
   compact([
-    rpm !== null && `${groupDigits(Math.round(rpm))} rpm`,
+    rpm !== null && `${Math.round(rpm)} rpm`,
     tpsPct !== null && `${Math.round(tpsPct)} % throttle`,
   ]).join(', ');
 

@@ -17,10 +17,10 @@ test('a backup brings maps and rides to an empty phone, once', async ({ app, pag
 
   await app.open();
   await app.tapElement('nav-settings');
-  await expect(app.getElement('backup-status')).toHaveText('Last backup: never');
+  await expect(app.getElement('backup-status')).toHaveText('No backup yet');
   const [download] = await Promise.all([page.waitForEvent('download'), app.tapButton('Back up')]);
   const backup = readFileSync(await download.path());
-  await expect(app.getElement('backup-status')).toHaveText(/^Last backup: \w+, \d\d:\d\d$/);
+  await expect(app.getElement('backup-status')).toHaveText(/^Last file made \w+, \d\d:\d\d$/);
 
   await app.tapButton('Delete all data');
   await app.getElement('dialog-input').fill('DELETE');

@@ -30,16 +30,19 @@ export function BackupCard() {
     );
     if (result) dialogs.showMessage(describeRestore(result));
   });
-  const dateText = lastBackupAt ? formatRecentDate(lastBackupAt, clock.getWallMs()) : 'never';
+  // The share sheet does not report whether the file was saved.
+  const idleText = lastBackupAt
+    ? `Last file made ${formatRecentDate(lastBackupAt, clock.getWallMs())}`
+    : 'No backup yet';
 
   return (
     <SectionCard title="Backup">
       <AppText variant="caption" tone="secondary">
-        Your phone’s own backup leaves Mainjet out. Put your maps and rides in one file, and keep it
-        somewhere safe.
+        Your phone’s own backup leaves Mainjet out. Your maps and rides are safe only once you have
+        saved a backup file off the phone.
       </AppText>
       <AppText testID="backup-status" variant="strong" aria-live="polite">
-        {STATUS_TEXTS[status] ?? `Last backup: ${dateText}`}
+        {STATUS_TEXTS[status] ?? idleText}
       </AppText>
       {status === 'restoring' && <ProgressBar label="Restoring" percent={restoredPct} />}
       <Button

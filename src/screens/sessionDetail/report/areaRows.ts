@@ -14,7 +14,7 @@ import type { SessionReport, TuneReport } from '../../../domain/report/sessionRe
 import type { UserMessage } from '../../../utils/appError';
 import { formatCount, formatRange } from '../../../utils/format';
 import type { RowContent } from './ReportRow';
-import { describeRejection } from './verdictText';
+import { describeRejection, isEarlierFault } from './verdictText';
 
 const FAULT_TITLES: Record<Fault, string> = {
   leanPastMeasuring: FINDING_MESSAGES.leanPastMeasuring.title,
@@ -58,11 +58,14 @@ export function buildProblemRows({ episodeGroups }: SessionReport, tune: TuneRep
   const cells = tune.cells.flat();
   const hasLeanEpisode = episodeGroups.some(({ worst }) => worst.kind === 'lean');
   const leanCells = cells.filter(({ isLeanUnderLoad }) => isLeanUnderLoad && !hasLeanEpisode);
-  const listFaultCells = (fault: Fault) => cells.filter((cell) => cell.fault === fault);
-  return compact([
-    describeArea('Runs lean', leanCells),
-    ...FAULTS.map((fault) => describeArea(FAULT_TITLES[fault], listFaultCells(fault))),
-  ]).map((message) => ({ ...message, tone: 'warning' }));
+  const describeFault = (fault: Fault) =>
+    describeArea(
+      `${FAULT_TITLES[fault]}${isEarlierFault(fault, cells) ? ' on an earlier ride' : ''}`,
+      cells.filter((cell) => cell.fault === fault),
+    );
+  return compact([describeArea('Runs lean', leanCells), ...FAULTS.map(describeFault)]).map(
+    (message) => ({ ...message, tone: 'warning' }),
+  );
 }
 
 /** What the verdict does not cover. */

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { FINDING_MESSAGES } from '../../../constants/suggestionMessages';
 import { REJECTION_MESSAGES, SESSION_CONFLICT_MESSAGES } from '../../../constants/tuningMessages';
 import { describeUntestedRange } from '../../../constants/verdictMessages';
+import type { CellState, ReportCell } from '../../../domain/report/reportCells';
 import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
 import type { Advice, Verdict } from '../../../domain/report/verdict';
 import type { UserMessage } from '../../../utils/appError';
@@ -44,6 +45,17 @@ const ADVICE_TEXTS: Record<Advice, string> = {
 
 const ADVICE_WITH_CHANGES: Advice[] = ['addFuel', 'applyChanges', 'applyEarlierChanges'];
 
+const FAULT_STATES: Partial<Record<Advice, CellState>> = {
+  leanPastMeasuring: 'lean',
+  richPastMeasuring: 'rich',
+};
+
+/** True if `fault` is a reading past measuring that only the pooled earlier rides show. */
+export function isEarlierFault(fault: Advice, cells: ReportCell[]): boolean {
+  const state = FAULT_STATES[fault];
+  return state !== undefined && !cells.some((cell) => cell.fault === fault && cell.state === state);
+}
+
 const joinMessage = ({ title, detail }: UserMessage) => `${title}. ${detail}`;
 
 export function describeRejection({ mainRejection, hasCoolantSensor }: TuneReport) {
@@ -51,13 +63,20 @@ export function describeRejection({ mainRejection, hasCoolantSensor }: TuneRepor
   return mainRejection && REJECTION_MESSAGES[mainRejection];
 }
 
+function describeCause(advice: Advice, tune: TuneReport): string {
+  if (isEarlierFault(advice, tune.cells.flat())) {
+    return `Some cells were too ${FAULT_STATES[advice]} to measure on an earlier ride. Make sure that the cause is fixed.`;
+  }
+  const rejection = advice === 'samplesRejected' && describeRejection(tune);
+  return rejection ? joinMessage(rejection) : ADVICE_TEXTS[advice];
+}
+
 /** Advice about changes holds only while the bike is set up as it was on the ride. */
 function describeAdvice(advice: Advice, tune: TuneReport | null): string {
   if (!tune) return ADVICE_TEXTS[advice];
   const { conflict, isMapInstalled, changeCount } = tune;
   if (!ADVICE_WITH_CHANGES.includes(advice)) {
-    const rejection = advice === 'samplesRejected' && describeRejection(tune);
-    const text = rejection ? joinMessage(rejection) : ADVICE_TEXTS[advice];
+    const text = describeCause(advice, tune);
     return isMapInstalled ? text : `${text} The bike has another map now.`;
   }
   if (!isMapInstalled && changeCount === 0) return 'The map on the bike already has its changes.';

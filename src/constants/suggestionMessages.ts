@@ -56,7 +56,7 @@ export const FINDING_MESSAGES: Record<Finding, SuggestionMessage> = {
     tone: 'warning',
     title: 'Calibrate the throttle',
     detail:
-      'It reads above 0 % when closed. This suggestion allows for that. Calibrate it in TPS and Spoof before your next ride.',
+      'It reads above 0 % when closed, which Mainjet has allowed for. Calibrate it in TPS and Spoof.',
   },
   noCoolantSensor: {
     tone: 'secondary',

@@ -12,18 +12,18 @@ import { RangeTiles } from './CountsTile';
 import { RangeComparison } from './RangeComparison';
 import { StepLayout } from './StepLayout';
 
-const ROW_SHIFT_WARNING = 'A large change shifts the map’s throttle rows';
-
 function ShiftNotice({ shiftPct }: { shiftPct: number | null }) {
-  const advice = `${ROW_SHIFT_WARNING}, so check the mixture on your next ride.`;
+  const advice =
+    'A large change shifts the map’s throttle rows, so check the mixture on your next ride.';
   if (shiftPct === null)
     return <Notice tone="secondary" title="First calibration" detail={advice} />;
+  if (shiftPct === 0) return <Notice tone="secondary" title="Same values as before" />;
 
   const title = `Throttle reading moves by up to ${formatNumber(shiftPct, 1)}\u00A0%`;
   return shiftPct >= LARGE_SHIFT_PCT ? (
     <Notice tone="warning" title={title} detail={advice} />
   ) : (
-    <Notice tone="secondary" title={title} detail={`${ROW_SHIFT_WARNING}. This one is small.`} />
+    <Notice tone="secondary" title={title} detail="That is a small change." />
   );
 }
 

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { FINDING_MESSAGES } from '../../../constants/suggestionMessages';
 import { REJECTION_MESSAGES, SESSION_CONFLICT_MESSAGES } from '../../../constants/tuningMessages';
 import { describeUntestedRange } from '../../../constants/verdictMessages';
+import { computeSharePct } from '../../../domain/report/mixtureScore';
 import type { CellState, ReportCell } from '../../../domain/report/reportCells';
 import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
 import type { Advice, Verdict } from '../../../domain/report/verdict';
@@ -42,6 +43,8 @@ const ADVICE_TEXTS: Record<Advice, string> = {
   samplesRejected: 'Too little of this ride could be used.',
   tooShort: 'Too little riding to judge the map. Ride 15 minutes, with varied throttle and revs.',
 };
+
+const MIN_NEARLY_TUNED_SHARE_PCT = 90;
 
 const ADVICE_WITH_CHANGES: Advice[] = ['addFuel', 'applyChanges', 'applyEarlierChanges'];
 
@@ -88,8 +91,11 @@ function describeAdvice(advice: Advice, tune: TuneReport | null): string {
 
 export function explainVerdict({ verdict, advice, tune, untestedRange }: SessionReport): string {
   const limitText = advice === 'keepMap' && untestedRange && describeUntestedRange(untestedRange);
+  const sharePct = (tune && computeSharePct(tune.cells.flat())) ?? 0;
+  const isTuning = verdict === 'needsTuning' || verdict === 'closer';
   return compact([
     WARNING_TEXTS[verdict],
+    isTuning && sharePct >= MIN_NEARLY_TUNED_SHARE_PCT && 'Nearly there.',
     describeAdvice(advice, tune),
     limitText && `${limitText}.`,
   ]).join(' ');

@@ -18,6 +18,14 @@ import { getElement } from '../../../utils/getElement';
 import { FindingsSheet } from './FindingsSheet';
 import { describeDivergence, describeFindings, describeProgress } from './tuningTexts';
 
+/** As many as fit in two lines on a small phone. */
+const MAX_TITLE_COUNT = 2;
+
+function limitTitles(titles: string[]): string[] {
+  const hiddenCount = titles.length - MAX_TITLE_COUNT;
+  return hiddenCount > 0 ? [...titles.slice(0, MAX_TITLE_COUNT), `${hiddenCount} more`] : titles;
+}
+
 interface TuningSummaryProps {
   tuning: Tuning;
   reviews: CellReview[][];
@@ -56,9 +64,10 @@ export const TuningSummary = memo(function TuningSummary({ tuning, reviews }: Tu
             {title}
           </AppText>
           <AppText variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {[conflict ? 'Cannot be applied' : describeProgress(reviews), ...otherTitles].join(
-              ' · ',
-            )}
+            {[
+              conflict ? 'Cannot be applied' : describeProgress(reviews),
+              ...limitTitles(otherTitles),
+            ].join(' · ')}
           </AppText>
         </View>
         <Icon name="chevron-right" tone="secondary" size={13} />

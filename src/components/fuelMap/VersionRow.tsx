@@ -17,20 +17,19 @@ export function VersionRow({ version, isInstalled, dateKind, onSelect }: Version
   const { versionNumber, note, createdAt, sessionCount, writes } = version;
   const lastWrite = writes.find(({ outcome }) => outcome === 'verified');
   const facts = [
-    note,
     dateKind === 'saved'
       ? `saved ${formatRecentDate(createdAt, nowMs)}`
       : lastWrite && `written ${formatRecentDay(lastWrite.createdAt, nowMs)}`,
     sessionCount > 0 && formatCount(sessionCount, 'ride'),
   ];
-  const summary = facts.filter(Boolean).join(' · ');
+  const summary = upperFirst(facts.filter(Boolean).join(' · '));
   return (
     <HistoryRow
       testID="version-row"
       reference={version.reference}
       onSelect={onSelect}
       title={`Version ${versionNumber}${isInstalled ? ' · on the bike' : ''}`}
-      subtitle={note ? summary : upperFirst(summary)}
+      subtitle={[note, summary].filter(Boolean).join('\n')}
       leading={<Icon name="circle" size={10} tone={isInstalled ? 'success' : 'secondary'} />}
     />
   );

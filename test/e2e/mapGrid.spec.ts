@@ -176,3 +176,17 @@ for (const viewport of [
     await expect(app.getButton('Apply')).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('the side card fits 640 × 312 with a warning, and with a curve', async ({ app, page }) => {
+  await page.setViewportSize({ width: 640, height: 312 });
+  await openEditor(app, { engineMode: 'off' });
+
+  await enterTrim(app, 'cell-1-2', '-30');
+  for (const testId of ['outlier-warning', 'map-overview', 'live-strip']) {
+    await expect(app.getElement(testId)).toBeInViewport({ ratio: 1 });
+  }
+
+  await app.tapButton('Select 2 % row');
+  await expect(app.getElement('line-curve')).toBeInViewport({ ratio: 1 });
+  await expect(app.getButton('Select all')).toBeInViewport({ ratio: 1 });
+});

@@ -62,6 +62,7 @@ export const DraftEditor = memo(function DraftEditor({
     suggestion?.reviews ?? null,
     layerName,
   );
+  const selectedLine = tool && findSelectedLine(selectionState);
   const unsavedCount = content.flat().filter(({ isEdited }) => isEdited).length;
 
   useRevealSuggestion(tuning, cells, viewport);
@@ -75,17 +76,6 @@ export const DraftEditor = memo(function DraftEditor({
   function applyCells(newCells: number[][]) {
     mapEditor.applyCells(newCells);
     closeSheet();
-  }
-
-  function renderDetail() {
-    const line = tool && findSelectedLine(selectionState);
-    if (line)
-      return (
-        <LineCurve line={line} savedTable={savedMap} cells={cells} outlierCells={outlierCells} />
-      );
-    return (
-      outlierCells.length > 0 && <OutlierButton outlierCells={outlierCells} viewport={viewport} />
-    );
   }
 
   function renderStatus() {
@@ -141,7 +131,21 @@ export const DraftEditor = memo(function DraftEditor({
             </>
           }
           overview={<MapOverview viewport={viewport} />}
-          detail={renderDetail()}
+          curve={
+            selectedLine && (
+              <LineCurve
+                line={selectedLine}
+                savedTable={savedMap}
+                cells={cells}
+                outlierCells={outlierCells}
+              />
+            )
+          }
+          warning={
+            outlierCells.length > 0 && (
+              <OutlierButton outlierCells={outlierCells} viewport={viewport} />
+            )
+          }
           status={renderStatus()}
           renderGrid={(size) => <MapGrid {...size} viewport={viewport} dispatch={dispatch} />}
           actions={actions}

@@ -11,6 +11,8 @@ import { computeGridMetrics, computeSpareHeight } from './grid/gridMetrics';
 const CARD_PADDING = 10;
 /** The height of the card with its status row alone, borders included. */
 const STATUS_CARD_HEIGHT = MIN_TOUCH_SIZE + 2;
+/** The least height of a card that has the overview above a curve or a warning. */
+const MIN_STACKED_CARD_HEIGHT = STATUS_CARD_HEIGHT + CARD_PADDING + 104;
 
 interface EditorLayoutProps {
   axes: TableAxes;
@@ -18,8 +20,10 @@ interface EditorLayoutProps {
   toolbar: ReactNode;
   /** Left out where the whole grid fits. */
   overview: ReactNode;
-  /** Shares the overview's space, so that it moves no cell when it appears. */
-  detail: ReactNode;
+  /** Shares the overview's space, so that it moves no cell. In a low side card it replaces it. */
+  curve: ReactNode;
+  /** Shares the overview's space while there is no `curve`. */
+  warning: ReactNode;
   /** One row under the overview. */
   status: ReactNode;
   renderGrid: (size: Size) => ReactNode;
@@ -53,14 +57,19 @@ export function EditorLayout({
   axes,
   toolbar,
   overview,
-  detail,
+  curve,
+  warning,
   status,
   renderGrid,
   actions,
 }: EditorLayoutProps) {
   const isLandscape = useIsLandscape();
   const { size, handleLayout } = useLayoutSize();
-  const hasDetail = Boolean(detail);
+  const { size: sideSize, handleLayout: handleSideLayout } = useLayoutSize();
+  const hasCurve = Boolean(curve);
+  const hasDetail = hasCurve || Boolean(warning);
+  const isStacked = isLandscape && (sideSize?.height ?? 0) >= MIN_STACKED_CARD_HEIGHT;
+  const isOverviewReplaced = hasCurve && isLandscape && !isStacked;
   const area = size && divideArea(size, axes, isLandscape, hasDetail);
 
   const hasPanel = area?.hasOverview === true || hasDetail;
@@ -69,9 +78,12 @@ export function EditorLayout({
       style={[styles.card, isLandscape ? hasPanel && styles.sideCard : { height: area.cardHeight }]}
     >
       {hasPanel && (
-        <View style={[styles.panel, isLandscape ? hasDetail && styles.stackedPanel : styles.row]}>
-          {area.hasOverview && overview}
-          {detail}
+        <View style={[styles.panel, !isStacked && styles.row]}>
+          {area.hasOverview && !isOverviewReplaced && overview}
+          {curve}
+          {hasDetail && !hasCurve && (
+            <View style={!isStacked && styles.narrowWarning}>{warning}</View>
+          )}
         </View>
       )}
       <View style={styles.status}>{status}</View>
@@ -90,7 +102,11 @@ export function EditorLayout({
       </View>
       {isLandscape ? (
         <View style={styles.side}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.sideContent}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.sideContent}
+            onLayout={handleSideLayout}
+          >
             {card}
           </ScrollView>
           {actions}
@@ -113,6 +129,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: CARD_PADDING, paddingVertical: 0, gap: 0 },
   sideCard: { flexGrow: 1, maxHeight: 280 },
   panel: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, marginTop: CARD_PADDING, gap: 8 },
-  stackedPanel: { minHeight: 104 },
+  narrowWarning: { width: 80 },
   status: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

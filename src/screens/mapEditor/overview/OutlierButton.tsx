@@ -3,7 +3,6 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import type { CellPosition } from '../../../domain/fuelMap/trimTable';
-import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { getTintStyle } from '../../../theme/palette';
 import { createThemedStyles } from '../../../theme/paletteContext';
@@ -26,7 +25,7 @@ export function OutlierButton({ outlierCells, viewport }: OutlierButtonProps) {
     <Touchable
       testID="outlier-warning"
       isRepeatable
-      style={[styles.button, useIsLandscape() ? styles.belowOverview : styles.besideOverview]}
+      style={styles.button}
       onPress={() =>
         viewport.revealCells([getElement(outlierCells, tapCountRef.current++ % length)])
       }
@@ -49,13 +48,15 @@ const useStyles = createThemedStyles((palette) => ({
   button: {
     ...getTintStyle(palette, 'warning'),
     minHeight: MIN_TOUCH_SIZE,
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     borderRadius: CONTROL_RADIUS - 4,
     borderWidth: 1,
   },
-  besideOverview: { width: 80 },
-  belowOverview: { flexDirection: 'row' },
   label: { textAlign: 'center' },
 }));

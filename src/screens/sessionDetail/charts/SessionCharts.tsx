@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   container: { flex: 1, gap: 8, paddingBottom: CARD_GAP },
   row: { flexDirection: 'row', gap: CARD_GAP },
   controls: { gap: 8 },
-  landscapeControls: { width: 260, justifyContent: 'space-between' },
+  landscapeControls: { width: 260, justifyContent: 'flex-end' },
 });

@@ -32,6 +32,8 @@ test.each([
   [',1000\n30 kPa,1\n90 kPa,2', 'Cell A2 is “30 kPa”. The left column is the throttle axis'],
   ['kPa/RPM,1000\n30,1\n90,2', 'An axis is labelled “kPa/RPM”'],
   [',,1000\nLoad %,30,1\n,90,2', 'An axis is labelled “Load %”'],
+  [',Engine load (%)\nRPM,30,90\n1000,1,2', 'An axis is labelled “Engine load (%)”'],
+  ['RPM/IAP,10,60\n1000,1,2', 'An axis is labelled “RPM/IAP”'],
   [',1000\n0.5,1\n4.5,2', 'The throttle axis, in the left column, covers only 0.5–4.5'],
   [',1,2,3,4,5,6\n1000,0,0,0,0,0,0', 'The throttle axis, in the top row, covers only 1–6'],
   [
@@ -70,7 +72,15 @@ test.each([
   ['a VE table', '5,8,9 15,22,25 30,38,40', 'VE'],
   ['injector pulse widths', '1.8,1.7,1.6 3.9,4.4,4.1 6.2,7.9,7.4', ''],
   ['injector pulse widths', '2,2,2 4,4,4 6,8,7', 'Injection (ms)'],
-  ['ignition timing', '10,25,32 12,28,34 8,24,30', 'Ignition'],
+  ['air-fuel ratios', '0,0,0 0,13.2,13.2 13.2,13.2,13.2', ''],
+  ['air-fuel ratios', '0,0,0 0,14,14 13,13,13', 'Target AFR'],
+  ['air-fuel ratios', '19.5,25.4,22.4 17.2,17.2,15.2 16.2,13.2,8.9', 'AFR'],
+  ['lambda values', '0,0,0 0,1,1 0.88,0.88,0.88', 'Lambda'],
+  ['a VE table', '5,8,9 10,12,15 10,18,20', 'VE table\nStock'],
+  ['ignition timing or a VE table', '10,25,32 12,28,34 8,24,30', ''],
+  ...['Ignition', 'R6 ignition map', 'Cylinder 1 IGN', 'Spark - gear 2', 'Timing:\nCylinder 1'].map(
+    (title) => ['ignition timing', '0,1,0 +2,+3,+2 3,4,-1', title],
+  ),
 ])('names %s as the content of %s', (quantityName, valuesText, title) => {
   expect(parseTables(createText(valuesText, title)).message).toContain(`look like ${quantityName}`);
 });
@@ -84,6 +94,11 @@ test.each([
   ['30,30,30 30,32,32 33,35,35', 'E85'],
   ['0,0.5,1 0,1,1.5 0,1,0.5', ''],
   ['-3,-1,0 2,6,3 4,8,5', 'Ignition timing: stock'],
+  ['-3,-1,0 2,6,3 4,8,5', '"Slip-on, stock ignition"'],
+  ['-3,-1,0 2,6,3 4,8,5', 'Stock ignition\nFuel'],
+  ['-3%,-1%,0% 2%,6%,3% 4%,8%,5%', 'With stock ignition'],
+  ['0,0,0 2,6,3 4,12,9', 'Target AFR 13.2'],
+  ['0,0,0 30,32,32 33,35,35', 'E85'],
   ['-3,-1,0 2,6,3 4,8,5', 'Tuned to AFR 13.2 with new spark plugs'],
 ])('accepts %s as trims', (valuesText, title) => {
   expect(parseTables(createText(valuesText, title)).message).toBeUndefined();

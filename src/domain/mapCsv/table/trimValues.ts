@@ -23,7 +23,7 @@ const hasDetachedColumn = ([row = []]: SheetCell[][]) =>
 
 export function readTrims(
   cellRows: SheetCell[][],
-  { title, corner, mapName }: TableLabels,
+  { title, corner, captions, mapName }: TableLabels,
 ): InputResult<{ trims: number[][]; interpretation: string | null }> {
   const rows = mapCells(cellRows, parseTrim);
   const [cells, values] = [cellRows.flat(), rows.flat()];
@@ -35,7 +35,7 @@ export function readTrims(
 
   const otherQuantity = identifyOtherQuantity({
     rows,
-    label: mapName === null ? `${title}\n${corner}` : 'trim',
+    labels: mapName === null ? [`${title}\n${corner}`, ...captions] : ['trim'],
     hasPlusSign: cells.some(({ text }) => text.startsWith('+')),
     hasPercentSign: cells.some(({ text }) => text.endsWith('%')),
   });

@@ -41,6 +41,8 @@ test.each([
   ['notes below', `${CSV}\nTuned by,Ana,today\nFuel,98\n\n2027\n# checked`],
   ['numbered notes', `${CSV}\n\n1,Baffle out\n2,New plugs`],
   ['numbers on the right', ',1500,12000,,2027\n0,0,-3,,98\n12.5,50,5\n100,2.5,7'],
+  ['measurements above and below', `Baro (kPa),101\n${CSV}\n\nIdle,1200\nMax power,48`],
+  ['a summary column', 'Rows,1500,12000,Grand Total\n0,0,-3,-3\n12.5,50,5,55\n100,2.5,7,9.5'],
   ['a summary row', `${CSV}\nAverage,17.5,3`],
   [
     'notes on the right',

@@ -19,6 +19,8 @@ test.each([
   [',1000,2000\n0,1,5,2,5', 'If the trims have decimal commas'],
   [',0,40,,98\n1000,1,2,,21\n2000,1,2,,', 'Cell E3 is empty. Enter its trim'],
   [',1000,2000,3000\n0,,6,\nWOT,,8,', 'Cell A3 is “WOT”'],
+  [',0,50,WOT\n1000,1,2,\n2000,1,2,8', 'Cell D1 is “WOT”'],
+  [',0,50,100\n1000,1,2,3\n>2000,,,8', 'Cell A3 is “>2000”'],
   [',1000,2000\n0,1,5,2', 'Cell D1 is empty. A row is longer than the top row'],
   [',1000,1000\n0,1,2', 'Cell C1 is “1000”. It follows 1000, but the RPM axis'],
   [',1000\n0,1\n50,2\n20,3', 'Cell A4 is “20”. It follows 50, but the throttle axis'],

@@ -8,8 +8,8 @@ import { MAX_SOURCE_BREAKPOINT_COUNT } from './tableRegion';
 
 const CORNER_LABEL_PATTERN = /^\D*(rpm|tps|throttle)/i;
 /** Without "min" and "max", which can also name the ends of the throttle axis. */
-const SUMMARY_LABEL_PATTERN = /^(total|sum|average|avg|mean)\b/i;
-const INVALID_BREAKPOINT_PATTERN = /^(\d|(wot|idle|closed|full|min|max)\b)/i;
+const SUMMARY_LABEL_PATTERN = /^((grand )?total|sum|average|avg|mean)\b/i;
+const INVALID_BREAKPOINT_PATTERN = /^([<>≤≥]?\s?\d|(wot|idle|closed|full|min|max)\b)/i;
 
 const exceedsTrimRange = (text: string) =>
   parseQuantity(removeThousandsSeparator(text)).value > TRIM_RULE.max;
@@ -38,9 +38,8 @@ export function listBodyRows(
     const hasBreakpoints = CORNER_LABEL_PATTERN.test(axisText) || values.some(exceedsTrimRange);
     if (hasBreakpoints && values.length >= Math.min(2, columnCount)) return 'header';
     if (SUMMARY_LABEL_PATTERN.test(axisText)) return 'note';
-    return isDense || (values.length > 0 && INVALID_BREAKPOINT_PATTERN.test(axisText))
-      ? 'body'
-      : 'note';
+    const isSparse = !isAfterGap && values.length > 0 && INVALID_BREAKPOINT_PATTERN.test(axisText);
+    return isDense || isSparse ? 'body' : 'note';
   }
 
   const bodyRows: SheetRow[] = [];
@@ -70,7 +69,8 @@ export function listValueColumns(
     const startsNextTable = columnIndices.length > 0 && CORNER_LABEL_PATTERN.test(heading);
     if (!isAdjacent || startsNextTable || SUMMARY_LABEL_PATTERN.test(heading)) return false;
     // A column of notes can hold a number.
-    return valueCount > (/^\p{L}/u.test(heading) ? bodyRows.length / 2 : 0);
+    const isNoteHeading = /^\p{L}/u.test(heading) && !INVALID_BREAKPOINT_PATTERN.test(heading);
+    return valueCount > (isNoteHeading ? bodyRows.length / 2 : 0);
   }
 
   for (let index = axisColumnIndex + 1; index < endIndex; index++) {

@@ -24,6 +24,13 @@ export interface TableLabels {
 
 const isText = (text: string | undefined): text is string => Boolean(text) && !isValue(text);
 
+/** A text keeps the value beside it, so that the note "Baro (kPa) 101" does not label an axis. */
+const listTexts = (fields: string[]) =>
+  fields.flatMap((text, index) => {
+    if (!isText(text)) return [];
+    return isValue(fields[index + 1]) ? fields.slice(index, index + 2).join(' ') : text;
+  });
+
 const normalizeLabel = (text: string) =>
   truncate(normalizeName(text), { length: MAX_LABEL_LENGTH });
 
@@ -38,7 +45,7 @@ export function findTableLabels(
     rows.slice(0, rows.indexOf(headerRow)),
     ({ rowIndex }) => !isInAnyRegion(regions, { rowIndex, columnIndex: axisColumnIndex }),
   )
-    .map(({ fields }) => fields.slice(Math.max(0, axisColumnIndex - 1), endIndex).filter(isText))
+    .map(({ fields }) => listTexts(fields.slice(Math.max(0, axisColumnIndex - 1), endIndex)))
     .filter((texts) => texts.length > 0)
     .slice(-MAX_HEADING_ROW_COUNT)
     .reverse();

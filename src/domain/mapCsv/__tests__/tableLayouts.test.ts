@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import unzip from 'lodash/unzip';
 import { checkProperty } from '../../../../test/support/checkProperty';
+import { decodeText, findFormatProblem } from '../fileFormat';
 import { formatMapCsv } from '../mapCsv';
 import { parseTables } from '../parseTables';
 
@@ -30,6 +31,10 @@ function listTables(text) {
 test.each([
   ['semicolons and decimal commas', `\uFEFFsep=;\r\n${applyDecimalCommas(CSV)}`],
   ['mixed line ends', ',1500,12000\r0,0,-3\r\n12.5,50,5\n100,2.5,7\n'],
+  [
+    'spaces, as in a forum post',
+    'My 2008 R6, 2" baffle\nTPS / RPM  1500 12000\n   0  0 -3\n12,5 50  5 <- flat spot\n100% 2.5 +7',
+  ],
   ['no corner cell', `[Table]\n1500,12000\n${BODY}`],
   ['no corner cell, padded', `1500,12000,\n${BODY}`],
   ['titles with numbers', `Dyno; run 2\n2027\nYear,2027\n,RPM\nTPS${CSV}`],
@@ -80,6 +85,20 @@ test.each([
   });
 });
 
+test.each([
+  ['utf8', '\uFEFF'],
+  ['utf16le', '\uFEFF'],
+  ['latin1', ''],
+] as const)('reads a file that Excel has saved as %s', (encoding, byteOrderMark) => {
+  const text = `Été\n;1\u00A0500;12\u00A0000\n${applyDecimalCommas(BODY)}`;
+  const bytes = Buffer.from(byteOrderMark + text, encoding);
+
+  expect(findFormatProblem(bytes)).toBeNull();
+  expect(parseTables(decodeText(bytes)).value).toMatchObject([
+    { title: 'Été', reading: { value: { table: TABLE } } },
+  ]);
+});
+
 const layoutArbitrary = fc
   .tuple(fc.boolean(), fc.boolean(), fc.boolean())
   .map(([isTransposed, areRowsReversed, areColumnsReversed]) => {
@@ -90,7 +109,7 @@ const layoutArbitrary = fc
   });
 
 test('reads either orientation and axis order, anywhere in a sheet', () => {
-  const delimiterArbitrary = fc.constantFrom(',', ';', '\t', '|');
+  const delimiterArbitrary = fc.constantFrom(',', ';', '\t', '|', ' ');
   checkProperty(
     fc.property(layoutArbitrary, delimiterArbitrary, fc.nat(3), (grid, delimiter, offset) => {
       const rows = grid.map((row) => [...Array(offset).fill(''), ...row]);
@@ -120,6 +139,7 @@ test('one damaged cell never yields another table', () => {
         const rows = structuredClone(grid);
         rows[Math.floor(index / rows[0].length)][index % rows[0].length] = text;
         expect(listTables(joinGrid(rows))).toEqual(expect.any(String));
+        expect(listTables(joinGrid(rows, ' '))).toEqual(expect.any(String));
       },
     ),
     1000,

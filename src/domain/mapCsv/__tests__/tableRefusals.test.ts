@@ -109,9 +109,9 @@ test.each([
 test.each([
   ['workbook', Buffer.from('PK\x03\x04\x14\x00', 'latin1')],
   ['workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
-  ['UTF-16', Buffer.from('\uFEFFTPS\t1000', 'utf16le')],
   ['UTF-16', Buffer.from('TPS\t1000', 'utf16le').swap16()],
   ['XML', Buffer.from('\uFEFF<?xml version="1.0"?>')],
+  ['XML', Buffer.from('\uFEFF<?xml version="1.0"?>', 'utf16le')],
   ['XML', Buffer.from('<table>\n<tr>')],
   ['JSON', Buffer.from('{\n  "cells": []')],
   ['binary', Buffer.from('%PDF-1.7')],

@@ -31,21 +31,37 @@ export function getSheetCell({ rowIndex, fields }: SheetRow, columnIndex: number
 const splitText = (text: string, delimiter = ',') =>
   Papa.parse<string[]>(text, { delimiter, newline: '\n' });
 
-/** The one that yields the most numbers. Titles and decimal commas mislead Papa's own detection. */
-function findDelimiter(text: string) {
-  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
-  return maxBy(
-    DELIMITERS.filter((delimiter) => sample.includes(delimiter)),
-    (delimiter) =>
-      splitText(sample, delimiter)
-        .data.flat()
-        .filter((field) => isNumber(field.trim())).length,
+const countNumbers = (fields: string[]) => fields.filter((field) => isNumber(field.trim())).length;
+
+/** Replaces the spaces around each number with a tab, so that a title stays one field. */
+function convertSpacesToTabs(text: string): string {
+  return text.replaceAll('"', '').replace(/.+/g, (line) =>
+    line
+      .trim()
+      .split(/\s+/)
+      .map((word) => (isNumber(word) ? `\t${word}\t` : word))
+      .join(' ')
+      .replace(/\s{2,}/g, '\t')
+      .trim(),
   );
+}
+
+/** By the delimiter that yields the most numbers. Titles and decimal commas mislead Papa's detection. */
+function splitFields(text: string) {
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+  const delimiter = maxBy(
+    DELIMITERS.filter((candidate) => sample.includes(candidate)),
+    (candidate) => countNumbers(splitText(sample, candidate).data.flat()),
+  );
+  const { data, errors } = splitText(sample, delimiter);
+  // Spaces cannot mark an empty cell, so they apply only if no row can be delimited.
+  const isDelimited = errors.length > 0 || data.some((fields) => countNumbers(fields) > 1);
+  return isDelimited ? splitText(text, delimiter) : splitText(convertSpacesToTabs(text), '\t');
 }
 
 export function parseSheet(csvText: string): InputResult<SheetRow[]> {
   const text = csvText.replace(/\r\n?/g, '\n');
-  const { data, errors } = splitText(text, findDelimiter(text));
+  const { data, errors } = splitFields(text);
   // An unmatched quote joins the rows after it into one field, which would truncate the table.
   if (errors[0]) {
     return rejectInput(`Row ${(errors[0].row ?? 0) + 1} has a stray quotation mark. Remove it.`);

@@ -1,4 +1,5 @@
 import attempt from 'lodash/attempt';
+import { createBackup, restoreFile } from '../support/backups';
 import type { Oracles } from './oracles/createOracles';
 import { rewriteHeldTables } from './rewriteHeldTables';
 import type { SoakContext } from './soakContext';
@@ -37,6 +38,7 @@ export function createAppControl(context: SoakContext, oracles: Oracles, { rider
     await faults.waitForActions();
     storage.failStatements(() => true);
     attempt(storage.query, 'ROLLBACK');
+    attempt(storage.query, 'DETACH backup');
     const disposal = app.services.dispose();
     await endActions();
     await time.waitFor(disposal);
@@ -50,6 +52,11 @@ export function createAppControl(context: SoakContext, oracles: Oracles, { rider
     await time.waitFor(app.restart().then(observeServices));
     checkStoredData();
     runners.forEach((runner) => runner.resumeActions());
+  }
+
+  function listChecks() {
+    const serials = Object.values(app.simulators).map(({ getState }) => getState().serial);
+    return time.waitFor(Promise.all(serials.map(app.services.controllerChecks.list)));
   }
 
   observeServices();
@@ -70,10 +77,27 @@ export function createAppControl(context: SoakContext, oracles: Oracles, { rider
       mapOracle.expectedHashes.clear();
       historyOracle.reportDeletion();
       sessionOracle.expectedSamples.clear();
+      context.backups.length = 0;
       await launchApp();
       for (const [name] of storage.query(`SELECT name FROM sqlite_schema WHERE type = 'table'`)) {
         expect(storage.query(`SELECT '${name}' FROM ${name}`)).toEqual([]);
       }
+    },
+
+    /** Backs up, empties the database and restores. The oracles keep all their expectations. */
+    async replacePhone() {
+      logEvent('replacePhone');
+      await killApp();
+      await launchApp();
+      await time.waitFor(app.services.settings.releaseController());
+      const backup = await time.waitFor(createBackup(app), 300_000);
+      const expectedChecks = await listChecks();
+      await killApp();
+      storage.replaceFile();
+      await time.waitFor(app.restart());
+      await time.waitFor(restoreFile(app, backup), 300_000);
+      await launchApp();
+      expect(await listChecks()).toEqual(expectedChecks);
     },
 
     /** Once the faults end, the same services must verify writes and then hold nothing. */

@@ -1,4 +1,5 @@
 import { createActionRunner } from './actions/actionRunner';
+import { createBackupActions } from './actions/backupActions';
 import { createControllerActions } from './actions/controllerActions';
 import { createMapActions } from './actions/mapActions';
 import { createSessionActions } from './actions/sessionActions';
@@ -20,6 +21,7 @@ const REQUIRED_EVENTS = [
   'firmwareFailed',
   'sessionEnded',
   'restart',
+  'replacePhone',
 ];
 
 export const MAX_EXTRA_STEP_COUNT = 10_000;
@@ -37,11 +39,16 @@ export async function runSoak(seed: number, stepCount: number) {
     ...createControllerActions(context, oracles),
     ...createMapActions(context, oracles),
     ...createSessionActions(context, oracles),
+    ...createBackupActions(context),
   });
-  const { restartApp, deleteAllData, checkRecovery } = createAppControl(context, oracles, {
-    rider,
-    faults,
-  });
+  const { restartApp, deleteAllData, replacePhone, checkRecovery } = createAppControl(
+    context,
+    oracles,
+    {
+      rider,
+      faults,
+    },
+  );
 
   const listMissingEvents = () => REQUIRED_EVENTS.filter((name) => !(name in context.eventCounts));
   const isRecording = () => app.services.recorder.store.getState().status === 'recording';
@@ -56,6 +63,7 @@ export async function runSoak(seed: number, stepCount: number) {
     if (getBoolean(0.01)) await restartApp();
     else if (getBoolean(0.005)) await checkRecovery();
     else if (getBoolean(0.002)) await deleteAllData();
+    else if (getBoolean(0.003)) await replacePhone();
     else if (isRecording() && getBoolean(0.2)) faults.startAction(pickElement(SESSION_FAULT_NAMES));
     else (getBoolean(0.1) ? faults : rider).startRandomAction();
 

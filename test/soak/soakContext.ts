@@ -45,6 +45,8 @@ export async function createSoakContext(seed: number) {
     eventCounts,
     trace,
     violations,
+    /** The first and the latest backup file since all data was deleted. */
+    backups: [] as Uint8Array[],
     logEvent,
     getInteger,
     createTable,

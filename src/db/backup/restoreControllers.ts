@@ -2,7 +2,7 @@ import { notLike, sql } from 'drizzle-orm';
 import { getPlaceholderSerial } from '../../domain/ecu/device';
 import type { Orm, QueryRunner } from '../database';
 import { createDeviceRepository } from '../repositories/deviceRepository';
-import { devices, rowTargets, sessions, spoofSettings, tpsCalibrations } from '../schema';
+import { devices, rowTargets, sessions, spoofSettings, tpsCalibrations, writeLog } from '../schema';
 import { copyRows } from './rowTransfer';
 
 export interface DeviceIdentity {
@@ -10,15 +10,16 @@ export interface DeviceIdentity {
   serial: string;
 }
 
+const HAS_SERIAL = notLike(sql`serial`, getPlaceholderSerial('%'));
+
 /** The serial of each BLE id under which a controller has connected or was recorded. */
 export async function listDeviceIdentities(orm: Orm): Promise<DeviceIdentity[]> {
-  const hasSerial = notLike(sql`serial`, getPlaceholderSerial('%'));
   const { deviceId, serial } = sessions;
   return orm
     .select({ deviceId: devices.id, serial: devices.serial })
     .from(devices)
-    .where(hasSerial)
-    .union(orm.select({ deviceId, serial }).from(sessions).where(hasSerial));
+    .where(HAS_SERIAL)
+    .union(orm.select({ deviceId, serial }).from(sessions).where(HAS_SERIAL));
 }
 
 export async function replacePlaceholderSerials(runner: QueryRunner, identities: DeviceIdentity[]) {
@@ -50,6 +51,14 @@ export async function restoreControllers(runner: QueryRunner, identities: Device
       onConflict: sql`do update set hot_limit_c = excluded.hot_limit_c
         where hot_limit_c is null and excluded.hot_limit_c is not null`,
     }),
+  );
+  // Entries that gain their serial are restored again, so that they merge with the log of that serial.
+  await write('writeLog', (orm) =>
+    orm
+      .delete(writeLog)
+      .where(
+        sql`not ${HAS_SERIAL} and id in (select id from backup.write_log where ${HAS_SERIAL})`,
+      ),
   );
   await replacePlaceholderSerials(runner, identities);
   await write('rowTargets', (orm) => copyRows(orm, rowTargets));

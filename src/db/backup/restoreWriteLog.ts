@@ -12,8 +12,11 @@ export const readWriteLog = (orm: Orm) => orm.select().from(writeLog).orderBy(wr
 export async function restoreWriteLog(orm: Orm, backupLog: WriteLogEntry[]): Promise<void> {
   const storedLog = await readWriteLog(orm);
   let sequence = storedLog.at(-1)?.sequence ?? 0;
+  // The backup may have a placeholder for a serial that this phone knows.
+  const serialsById = new Map(storedLog.map(({ id, serial }) => [id, serial]));
+  const backupLogs = groupBy(backupLog, ({ id, serial }) => serialsById.get(id) ?? serial);
 
-  for (const [serial, backupEntries] of Object.entries(groupBy(backupLog, 'serial'))) {
+  for (const [serial, backupEntries] of Object.entries(backupLogs)) {
     const storedEntries = storedLog.filter((entry) => entry.serial === serial);
     // Every connection writes this row, and no restore does.
     const hasConnected = (await orm.$count(controllerMaps, eq(controllerMaps.serial, serial))) > 0;

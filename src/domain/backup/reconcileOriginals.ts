@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { MAX_MAP_NAME_LENGTH } from '../fuelMap/fuelMap';
 import { createUniqueName } from '../input/nameInput';
 import {
@@ -10,6 +11,9 @@ import {
 
 /** The names that the app gives to an Original. */
 const AUTOMATIC_NAME_PATTERN = /^Original( \((\d+|restored)\))*$/;
+
+const findBySerial = (records: MapRecord[], { map: { serial } }: MapRecord) =>
+  records.find(({ map }) => map.serial === serial);
 
 function demoteOriginal(map: MapRow, existingNames: string[]) {
   map.isOriginal = false;
@@ -24,17 +28,20 @@ function demoteOriginal(map: MapRow, existingNames: string[]) {
  */
 export function reconcileOriginals(library: MapRecord[], backup: MapRecord[]): void {
   const storedVersionIds = collectVersionIds(library);
+  const originals = library.filter(({ map }) => map.isOriginal);
 
   for (const restored of backup.filter(({ map }) => map.isOriginal)) {
-    const stored = library.find(({ map }) => map.isOriginal && map.serial === restored.map.serial);
     const { id, tableHash } = getLatestVersion(restored);
-    if (!stored || storedVersionIds.has(id)) continue;
-
-    if (tableHash === getLatestVersion(stored).tableHash) {
+    if (storedVersionIds.has(id)) continue;
+    const stored = findBySerial(originals, restored);
+    if (stored && tableHash === getLatestVersion(stored).tableHash) {
       restored.versions = stored.versions;
-    } else {
-      const { map } = restored.map.createdAt <= stored.map.createdAt ? stored : restored;
-      demoteOriginal(map, listReservedNames(library, backup));
-    }
+    } else originals.unshift(restored);
+  }
+
+  const sortedOriginals = sortBy(originals, ({ map }) => map.createdAt);
+  for (const record of sortedOriginals) {
+    if (findBySerial(sortedOriginals, record) === record) continue;
+    demoteOriginal(record.map, listReservedNames(library, backup));
   }
 }

@@ -1,13 +1,19 @@
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
+import { CONTROLLER_DEVICE_ID } from '../../../../dev/simulator/options';
 import {
+  createBackup,
   createTable,
   dumpTables,
+  editDatabaseFile,
   readFixture,
   restoreFile,
+  startConnectedPhone,
   startPhone,
   transferBackup,
+  writeNewMap,
 } from '../../../../test/support/backups';
+import { getControllerRecord } from '../../../../test/support/mapWrites';
 import { startApp } from '../../../../test/support/testApp';
 import {
   SECOND_DEVICE_ID,
@@ -91,6 +97,31 @@ test.each(['connected earlier', 'connects later', 'restores a backup that has th
     ]);
   },
 );
+
+test('backups with and without a forgotten controller’s serial keep an unverified write and one Original', async () => {
+  const databaseFile = await editDatabaseFile(
+    readFixture('version1.db'),
+    `PRAGMA foreign_keys = ON; DELETE FROM devices; DELETE FROM sessions;
+     UPDATE preferences SET linked_device_id = NULL`,
+  );
+  const oldPhone = await startTwoControllerApp({ trimTable: createTable(7) }, { databaseFile });
+  const backupWithoutSerial = await createBackup(oldPhone);
+  await oldPhone.connectDevice(CONTROLLER_DEVICE_ID);
+  const phone = await startConnectedPhone({ dayCount: 1, firstTrim: 7 });
+  phone.simulator.setOptions({ shouldCorruptWrites: true });
+  await writeNewMap(phone, 'Track', 12);
+  const expectedRecord = await getControllerRecord(phone);
+
+  for (const backup of [backupWithoutSerial, await createBackup(oldPhone), backupWithoutSerial]) {
+    await restoreFile(phone, backup);
+    expect(await getControllerRecord(phone)).toEqual(expectedRecord);
+  }
+
+  const maps = await phone.services.mapLibrary.list();
+  expect(maps.filter(({ isOriginal }) => isOriginal)).toMatchObject([
+    { name: 'ECU map 7 Jan, 14:32' },
+  ]);
+});
 
 test('a restore copies a row of every table that does not belong to one phone', async () => {
   const phone = await startPhone();

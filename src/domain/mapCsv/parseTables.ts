@@ -48,7 +48,7 @@ export function parseTables(text: string): InputResult<ParsedTable[]> {
   const [firstTable] = tables;
   if (!firstTable) {
     return rejectInput(
-      `No table was found. ${LAYOUT_MESSAGE} Commas, semicolons or tabs separate its cells.`,
+      `No table was found. ${LAYOUT_MESSAGE} Commas, semicolons, tabs or spaces separate its cells.`,
     );
   }
   return tables.length === 1 && !firstTable.reading.isValid

@@ -35,6 +35,7 @@ test.each([
     'spaces, as in a forum post',
     'My 2008 R6, 2" baffle\nTPS / RPM  1500 12000\n   0  0 -3\n12,5 50  5 <- flat spot\n100% 2.5 +7',
   ],
+  ['spaces and decimal commas', '1500 12000\n0 0,0 -3,0\n12,5 50,0 5,0\n100 2,5 7,0'],
   ['no corner cell', `[Table]\n1500,12000\n${BODY}`],
   ['no corner cell, padded', `1500,12000,\n${BODY}`],
   ['titles with numbers', `Dyno; run 2\n2027\nYear,2027\n,RPM\nTPS${CSV}`],

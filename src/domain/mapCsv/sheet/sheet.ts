@@ -31,7 +31,10 @@ export function getSheetCell({ rowIndex, fields }: SheetRow, columnIndex: number
 const splitText = (text: string, delimiter = ',') =>
   Papa.parse<string[]>(text, { delimiter, newline: '\n' });
 
-const countNumbers = (fields: string[]) => fields.filter((field) => isNumber(field.trim())).length;
+const countNumbers = (text: string, delimiter?: string) =>
+  splitText(text, delimiter)
+    .data.flat()
+    .filter((field) => isNumber(field.trim())).length;
 
 /** Replaces the spaces around each number with a tab, so that a title stays one field. */
 function convertSpacesToTabs(text: string): string {
@@ -51,11 +54,12 @@ function splitFields(text: string) {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const delimiter = maxBy(
     DELIMITERS.filter((candidate) => sample.includes(candidate)),
-    (candidate) => countNumbers(splitText(sample, candidate).data.flat()),
+    (candidate) => countNumbers(sample, candidate),
   );
-  const { data, errors } = splitText(sample, delimiter);
-  // Spaces cannot mark an empty cell, so they apply only if no row can be delimited.
-  const isDelimited = errors.length > 0 || data.some((fields) => countNumbers(fields) > 1);
+  // Spaces cannot mark an empty cell, so they apply only if they yield far more numbers.
+  const isDelimited =
+    countNumbers(convertSpacesToTabs(sample), '\t') <= 2 * countNumbers(sample, delimiter) ||
+    splitText(sample, delimiter).errors.length > 0;
   return isDelimited ? splitText(text, delimiter) : splitText(convertSpacesToTabs(text), '\t');
 }
 

@@ -9,8 +9,9 @@ import { deleteRandomEntry, type WeightedActions } from './actionRunner';
 /** Confirms the current review of `workflow`, and reports it and its outcome to the oracles. */
 export async function confirmReview({ app }: SoakContext, oracles: Oracles, workflow, isRestore) {
   const { review } = workflow.store.getState();
-  // While another operation holds the lock, the confirmation must be refused.
-  if (app.services.operationLock.store.getState()) return workflow.confirm(review);
+  const { operationLock, liveData } = app.services;
+  // A held lock must refuse the confirmation, unless it is released during the engine check.
+  if (operationLock.store.getState() && !liveData.isStopPending()) return workflow.confirm(review);
 
   oracles.writeOracle.expectWrite('trimTable', review.controller.deviceId, review.table);
   const reportOutcome = oracles.historyOracle.reportConfirmation(review, isRestore);

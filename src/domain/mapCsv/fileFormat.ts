@@ -1,6 +1,3 @@
-import attempt from 'lodash/attempt';
-import chunk from 'lodash/chunk';
-
 /** The number of leading bytes that `findFormatProblem` needs. */
 export const FORMAT_PROBE_BYTE_COUNT = 512;
 
@@ -16,8 +13,8 @@ const UNSUPPORTED_FORMATS = [
       'It is a workbook or an archive, which Mainjet does not read. Save the sheet as “CSV UTF-8”, or copy the table and paste it here.',
   },
   {
-    signature: /^(\xFE\xFF|\x00?([\t\n\r -~]\x00){4})/,
-    message: 'It is a kind of UTF-16 text that Mainjet does not read. Save it as “CSV UTF-8”.',
+    signature: /^(\xFF\xFE|\xFE\xFF|\x00?([\t\n\r -~]\x00){4})/,
+    message: 'It is UTF-16 (“Unicode”) text, which Mainjet does not read. Save it as “CSV UTF-8”.',
   },
   {
     signature: /^(\xEF\xBB\xBF)?\s*<([?!]|[a-z][^>]*>[^<]*<)/i,
@@ -34,21 +31,8 @@ const UNSUPPORTED_FORMATS = [
 ];
 /* eslint-enable no-control-regex */
 
-/** Little-endian UTF-16 after its byte-order mark, and otherwise Latin-1. Expo decodes only UTF-8. */
-function decodeCodeUnits(bytes: Uint8Array): string {
-  const isUtf16 = bytes[0] === 0xff && bytes[1] === 0xfe;
-  const codeUnits = isUtf16 ? chunk(bytes.subarray(2), 2) : chunk(bytes);
-  return codeUnits.map(([low = 0, high = 0]) => String.fromCharCode(low + 256 * high)).join('');
-}
-
-/** Excel saves “CSV” in the system code page, and “Unicode Text” in UTF-16. */
-export function decodeText(bytes: Uint8Array): string {
-  const text = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  return typeof text === 'string' ? text : decodeCodeUnits(bytes);
-}
-
-/** Text for the rider if `leadingBytes` start a file that is not delimited text. */
+/** Text for the rider if `leadingBytes` start a file that is not delimited UTF-8 text. */
 export function findFormatProblem(leadingBytes: Uint8Array): string | null {
-  const byteText = decodeCodeUnits(leadingBytes);
+  const byteText = String.fromCharCode(...leadingBytes);
   return UNSUPPORTED_FORMATS.find(({ signature }) => signature.test(byteText))?.message ?? null;
 }

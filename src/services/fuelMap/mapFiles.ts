@@ -1,9 +1,5 @@
 import type { TrimTable } from '../../domain/fuelMap/trimTable';
-import {
-  decodeText,
-  findFormatProblem,
-  FORMAT_PROBE_BYTE_COUNT,
-} from '../../domain/mapCsv/fileFormat';
+import { findFormatProblem, FORMAT_PROBE_BYTE_COUNT } from '../../domain/mapCsv/fileFormat';
 import { formatMapCsv } from '../../domain/mapCsv/mapCsv';
 import { MAX_TEXT_LENGTH, OVERSIZE_MESSAGE, parseTables } from '../../domain/mapCsv/parseTables';
 import type { FileAccess } from '../../platform/fileAccess';
@@ -33,13 +29,13 @@ export function createMapFiles(files: FileAccess): MapFiles {
       if (!file) return null;
       const { name, byteCount } = file;
       const formatProblem = findFormatProblem(await file.readBytes(0, FORMAT_PROBE_BYTE_COUNT));
-      if (formatProblem) throw createImportError('file is not delimited text', formatProblem);
+      if (formatProblem) throw createImportError('file is not delimited UTF-8 text', formatProblem);
       if (byteCount > MAX_TEXT_LENGTH) {
         const message = `byteCount ${byteCount} exceeds ${MAX_TEXT_LENGTH}`;
         throw createImportError(message, OVERSIZE_MESSAGE);
       }
 
-      const tables = parseTables(decodeText(await file.readBytes(0, byteCount)));
+      const tables = parseTables(new TextDecoder().decode(await file.readBytes(0, byteCount)));
       if (!tables.isValid) throw createImportError('file has no valid trim table', tables.message);
       return { kind: 'file', name, tables: tables.value };
     },

@@ -33,6 +33,7 @@ test.each([
   [',0,50,110\n1000,1,2,3', 'Cell D1 is “110”. The top row is the throttle axis'],
   [',1000\n30 kPa,1\n90 kPa,2', 'Cell A2 is “30 kPa”. The left column is the throttle axis'],
   ['kPa/RPM,1000\n30,1\n90,2', 'An axis is labelled “kPa/RPM”'],
+  ['TPS (\uFFFD),1000\n30,1\n90,2', 'An axis is labelled “TPS (\uFFFD)”'],
   [',,1000\nLoad %,30,1\n,90,2', 'An axis is labelled “Load %”'],
   [',Engine load (%)\nRPM,30,90\n1000,1,2', 'An axis is labelled “Engine load (%)”'],
   ['RPM/IAP,10,60\n1000,1,2', 'An axis is labelled “RPM/IAP”'],
@@ -109,9 +110,9 @@ test.each([
 test.each([
   ['workbook', Buffer.from('PK\x03\x04\x14\x00', 'latin1')],
   ['workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+  ['UTF-16', Buffer.from('\uFEFFTPS\t1000', 'utf16le')],
   ['UTF-16', Buffer.from('TPS\t1000', 'utf16le').swap16()],
   ['XML', Buffer.from('\uFEFF<?xml version="1.0"?>')],
-  ['XML', Buffer.from('\uFEFF<?xml version="1.0"?>', 'utf16le')],
   ['XML', Buffer.from('<table>\n<tr>')],
   ['JSON', Buffer.from('{\n  "cells": []')],
   ['binary', Buffer.from('%PDF-1.7')],

@@ -14,9 +14,9 @@ import {
 
 const THOUSANDS_PATTERN = /[x×*/(]\s*1[,. ]?000(?!\d)|1000s|thousand|krpm/i;
 const HUNDREDS_PATTERN = /[x×*/(]\s*100(?![\d%])|100s|hundred/i;
-/** A caption has no digits, unlike a note such as "Baro 101 kPa". */
+/** A caption has no digits, unlike a note such as "Baro 101 kPa". U+FFFD is a Latin-1 degree sign. */
 const OTHER_UNIT_PATTERN =
-  /^\D*(kpa|mbar|\bpsi\b|inhg|manifold pressure|\biap\b|\bvolt|[([]m?v[)\]]|°(?![cf])|\bdeg(rees)?\b)\D*$/i;
+  /^\D*(kpa|mbar|\bpsi\b|inhg|manifold pressure|\biap\b|\bvolt|[([]m?v[)\]]|°(?![cf])|([([]|tps ?|throttle ?)\uFFFD(?![a-z])|\bdeg(rees)?\b)\D*$/i;
 /** "Load" or "MAP" as the whole name of an axis. */
 const LOAD_AXIS_PATTERN =
   /(^|[/\\]|RPM\W+|vs\.? )\s*(([Ee]ngine ?|[Ff]uel ?)?[Ll]oad|LOAD|MAP)[\s(%)]*($|[/\\]|\W+RPM)/;

@@ -3,7 +3,7 @@ import type { Fault } from './reportCells';
 import { untestedRangeSchema } from './untestedRange';
 
 /** Increment it when the analysis or the rules of a verdict change. */
-export const VERDICT_VERSION = 1;
+export const VERDICT_VERSION = 2;
 
 const verdictSchema = z.enum([
   'dangerouslyLean',

@@ -105,6 +105,7 @@ describe.each(SENSORS)('at $sampleRateHz Hz with a sensor delay of $sensorDelayM
   test.each([
     [16.5, 6000],
     [16.5, 6300],
+    [15, 6000],
     [15, 6300],
   ])('AFR %d at %d rpm is not averaged out by rich riding in its cell', async (afr, rpm) => {
     const { getCell, findings } = await suggestFrom(
@@ -113,6 +114,32 @@ describe.each(SENSORS)('at $sampleRateHz Hz with a sensor delay of $sensorDelayM
     );
     expect(findings[0]).toBe('leanUnderLoad');
     expect(getCell(6000, 80).change).toBeGreaterThanOrEqual(0);
+  });
+
+  test.each([11.5, 13])('one lean pull is not averaged out by nine at AFR %d', async (afr) => {
+    const createPull = (pullAfr) => [
+      [8],
+      [6, { rpm: [4000, 10_000], tpsPct: 100, afr: pullAfr }],
+      [3, { rpm: [10_000, 4000], tpsPct: 0, afr: 20 }],
+    ];
+    const { getCell, findings } = await suggestFrom(
+      ...repeatSegments(9, ...createPull(afr)),
+      ...createPull(15),
+    );
+    expect(findings[0]).toBe('leanUnderLoad');
+    for (const rpm of [6000, 7000, 8000, 9000])
+      expect(getCell(rpm, 100).change).toBeGreaterThanOrEqual(0);
+  });
+
+  test.each([
+    [6600, 0],
+    [7000, -8],
+  ])('with lean readings at %d rpm, a rich cell at 6000 rpm changes by %d', async (rpm, change) => {
+    const { getCell } = await suggestFrom(
+      [30, { rpm: 6000, tpsPct: 80, afr: 11.5 }],
+      [10, { rpm, tpsPct: 80, afr: 19 }],
+    );
+    expect(getCell(6000, 80).change).toBe(change);
   });
 
   test('a cell that is crossed after a rich one loses no fuel', async () => {

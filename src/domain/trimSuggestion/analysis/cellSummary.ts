@@ -6,8 +6,13 @@ import type { YieldControl } from '../batching';
 import type { LockReason } from '../cellAnalysis';
 import { AREA_STEP_COUNT, type CellGrid } from './cellGrid';
 import { computeMaxTrim, findLockReason } from './cellLimits';
-import { summarizeReadings, type CellReadings } from './cellReadings';
-import { confirmFaultyCells, weighLeanUnderLoad, weighPastMeasuring } from './faultyCells';
+import { summarizeReadings, sumWeights, type CellReadings } from './cellReadings';
+import {
+  confirmFaultyCells,
+  findFuelingCells,
+  selectLeanUnderLoad,
+  weighPastMeasuring,
+} from './faultyCells';
 import { inspectCell, type InspectionContext } from './inspectCell';
 import type { Observation } from './observations';
 import { checkResponse } from './trimResponse';
@@ -28,6 +33,8 @@ export interface CellSummary {
   observations: Observation[];
   lockReason: LockReason | null;
   isLeanUnderLoad: boolean;
+  /** True if its trim sets the fuel of readings that were lean under load, here or nearby. */
+  isFuelingLeanReadings: boolean;
   isRichPastMeasuring: boolean;
 }
 
@@ -53,11 +60,14 @@ export async function summarizeCells(
   const inspections = await mapWithYields(context.appliedTable.cells.flat(), (_trim, index) =>
     inspectCell(grid.getPosition(index), observationsByCell[index] ?? [], context),
   );
-  const findFault = async (weighFault: (selected: Observation[]) => number) =>
-    confirmFaultyCells(await mapWithYields(map(inspections, 'selected'), weighFault), grid);
+  const findPastMeasuring = async (kind: 'tooLean' | 'tooRich') =>
+    confirmFaultyCells(
+      await mapWithYields(inspections, ({ selected }) => weighPastMeasuring(selected, kind)),
+      grid,
+    );
 
-  const tooLeanFlags = await findFault((selected) => weighPastMeasuring(selected, 'tooLean'));
-  const tooRichFlags = await findFault((selected) => weighPastMeasuring(selected, 'tooRich'));
+  const tooLeanFlags = await findPastMeasuring('tooLean');
+  const tooRichFlags = await findPastMeasuring('tooRich');
   const histories = map(inspections, 'history');
   const cells = await mapWithYields(inspections, (cell, index) => {
     const response = checkResponse(
@@ -79,6 +89,16 @@ export async function summarizeCells(
   });
 
   const hasClosedLoop = cells.some(({ lockReason }) => lockReason === 'closedLoop');
-  const leanFlags = await findFault((selected) => weighLeanUnderLoad(selected, hasClosedLoop));
-  return cells.map((cell, index) => ({ ...cell, isLeanUnderLoad: getElement(leanFlags, index) }));
+  const leanByCell = await mapWithYields(inspections, ({ selected }) =>
+    selectLeanUnderLoad(selected, hasClosedLoop),
+  );
+  const leanFlags = confirmFaultyCells(leanByCell.map(sumWeights), grid);
+  const fuelingCells = findFuelingCells(
+    leanByCell.filter((_lean, index) => leanFlags[index]).flat(),
+  );
+  return cells.map((cell, index) => ({
+    ...cell,
+    isLeanUnderLoad: getElement(leanFlags, index),
+    isFuelingLeanReadings: fuelingCells.has(index),
+  }));
 }

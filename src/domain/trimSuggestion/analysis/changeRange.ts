@@ -27,7 +27,8 @@ function getDirection(readings: CellReadings | null, rowTargetAfr: number | null
 }
 
 export function canRemoveFuel({ readings, observations, targetAfr, ...cell }: CellSummary) {
-  if (!readings || cell.isLeanUnderLoad || getDirection(readings, targetAfr) >= 0) return false;
+  if (!readings || cell.isFuelingLeanReadings || getDirection(readings, targetAfr) >= 0)
+    return false;
   const latestReadings = summarizeReadings(selectRecent(observations, OWN_DATA.minWeight));
   if (getDirection(latestReadings, targetAfr) >= 0) return false;
 

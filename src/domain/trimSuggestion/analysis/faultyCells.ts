@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
 import { getElement } from '../../../utils/getElement';
 import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
@@ -19,6 +20,8 @@ const MIN_LEAN_SHARE = 0.02;
 const MIN_SATURATED_SHARE = 1 / 3;
 /** A pull crosses a cell in a fraction of a second, so nearby cells are counted together. */
 const MIN_WEIGHT = { cell: 0.1, area: 0.8 };
+/** With a smaller bilinear weight, a cell's largest removal is under one point of fuel. */
+const MIN_FUEL_SHARE = 0.125;
 
 function isLean(observations: Observation[], minPartLoadAfr: number): boolean {
   const readings = summarizeReadings(observations, MIN_WEIGHT.cell);
@@ -27,6 +30,7 @@ function isLean(observations: Observation[], minPartLoadAfr: number): boolean {
 }
 
 const isHighLoad = ({ bin }: Observation) => bin.tpsPct >= HIGH_LOAD_TPS_PCT;
+const isLeanRun = ({ bin }: Observation) => bin.kind === 'leanRun';
 
 function isClearlyLean(observation: Observation): boolean {
   const readings = summarizeReadings([observation]);
@@ -36,8 +40,8 @@ function isClearlyLean(observation: Observation): boolean {
   return observation.bin.afr >= VERY_LEAN_AFR || minErrorPct >= MIN_LEAN_ERROR_PCT;
 }
 
-/** The weight of a cell's readings, of any kind, that were lean under load. */
-export function weighLeanUnderLoad(observations: Observation[], hasClosedLoop: boolean): number {
+/** The observations of a cell, of any kind, that were lean under load. */
+export function selectLeanUnderLoad(observations: Observation[], hasClosedLoop: boolean) {
   const underLoad = selectRecent(
     observations.filter(({ bin }) => bin.tpsPct >= UNDER_LOAD_TPS_PCT),
   );
@@ -48,9 +52,19 @@ export function weighLeanUnderLoad(observations: Observation[], hasClosedLoop: b
     isHighLoad(observation),
   ]);
   const minPartLoadAfr = MIN_PART_LOAD_AFR[hasClosedLoop ? 'closedLoop' : 'openLoop'];
-  const leanGroups = Object.values(groups).filter((group) => isLean(group, minPartLoadAfr));
-  const leanWeight = sumBy(leanGroups, sumWeights);
-  return leanWeight >= MIN_LEAN_SHARE * sumWeights(underLoad) ? leanWeight : 0;
+  const lean = Object.values(groups).flatMap((group) =>
+    isLean(group, minPartLoadAfr) ? group : [],
+  );
+  const isFrequent = sumWeights(lean) >= MIN_LEAN_SHARE * sumWeights(underLoad);
+  return isFrequent || lean.some(isLeanRun) ? lean : [];
+}
+
+/** The indices of the cells from which the controller interpolates the fuel of `observations`. */
+export function findFuelingCells(observations: Observation[]): Set<number> {
+  const cellWeights = observations.flatMap((observation) => observation.cellWeights);
+  return new Set(
+    cellWeights.flatMap(({ index, weight }) => (weight >= MIN_FUEL_SHARE ? index : [])),
+  );
 }
 
 /** The weight of a cell's readings beyond the sensor's range; 0 if they are the exception. */
@@ -58,7 +72,7 @@ export function weighPastMeasuring(
   observations: Observation[],
   kind: 'tooLean' | 'tooRich',
 ): number {
-  const recent = selectRecent(observations);
+  const recent = selectRecent(reject(observations, isLeanRun));
   const saturatedWeight = sumWeights(recent.filter(({ bin }) => bin.kind === kind));
   return saturatedWeight >= MIN_SATURATED_SHARE * sumWeights(recent) ? saturatedWeight : 0;
 }

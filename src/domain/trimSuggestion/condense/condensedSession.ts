@@ -4,9 +4,17 @@ import { createRejectionCounts } from '../rejectionReasons';
 
 /**
  * Only `usable` readings are fitted. The others can still show a fault: `tooLean` and `tooRich`
- * are beyond the sensor's range, and `unreliable` includes a cold engine.
+ * are beyond the sensor's range, and `unreliable` includes a cold engine. `leanRun` repeats the
+ * readings of any kind that were lean for too long to be a spike, so that no mean hides them.
  */
-export const READING_KINDS = ['usable', 'tooLean', 'tooRich', 'leanSpike', 'unreliable'] as const;
+export const READING_KINDS = [
+  'usable',
+  'tooLean',
+  'tooRich',
+  'leanSpike',
+  'leanRun',
+  'unreliable',
+] as const;
 
 export type ReadingKind = (typeof READING_KINDS)[number];
 

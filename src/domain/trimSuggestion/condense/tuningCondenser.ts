@@ -16,10 +16,11 @@ import {
   type CondensedSession,
   type ReadingKind,
 } from './condensedSession';
+import { createLeanRunFilter } from './leanRunFilter';
 import { createTransientRegression } from './transientRegression';
 
 /** Must be incremented by any change to the filter or the bins, so that caches are rebuilt. */
-const METHOD_VERSION = 1;
+const METHOD_VERSION = 2;
 
 /** Very lean readings are spikes if they are few and far from the others in their bin. */
 const LEAN_SPIKE = { minAfrDistance: 2, maxWeightRatio: 0.25 };
@@ -76,15 +77,23 @@ export function createSessionCondenser(): SampleReducer<CondensedSession> {
   const regression = createTransientRegression();
   const checkStoichiometric = createStoichiometricCheck();
 
-  const filter = createSampleFilter((reading) => {
+  function getBin(reading: Reading, key: keyof BinGroup) {
     const binIndex = getBinIndex(reading);
     const group = groups.get(binIndex) ?? {};
     groups.set(binIndex, group);
+    return (group[key] ??= createBinAccumulator());
+  }
+
+  const filterLeanRun = createLeanRunFilter((reading) =>
+    addReading(getBin(reading, 'leanRun'), reading, false),
+  );
+  const filter = createSampleFilter((reading) => {
     const isUsable = reading.kind === 'usable';
     const key = isUsable && reading.afr >= VERY_LEAN_AFR ? 'lean' : reading.kind;
-    const bin = (group[key] ??= createBinAccumulator());
+    const bin = getBin(reading, key);
     if (isUsable) regression.add(reading, bin);
     addReading(bin, reading, checkStoichiometric(reading));
+    filterLeanRun(reading);
   });
 
   function finish(): CondensedSession {

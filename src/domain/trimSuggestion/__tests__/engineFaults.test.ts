@@ -93,6 +93,19 @@ describe.each(SENSORS)('at $sampleRateHz Hz with a sensor delay of $sensorDelayM
     expect(findings[0]).toBe('leanUnderLoad');
   });
 
+  test('pulls that are lean for their last second are not taken for a limiter', async () => {
+    const { findings } = await suggestFrom(
+      ...repeatSegments(
+        3,
+        [8],
+        [4, { rpm: [4000, 8000], tpsPct: 100, afr: 13 }],
+        [1, { rpm: [8000, 9000], tpsPct: 100, afr: 16.5 }],
+        [3, { rpm: [9000, 4000], tpsPct: 0, afr: 20 }],
+      ),
+    );
+    expect(findings[0]).toBe('leanUnderLoad');
+  });
+
   test('a lean surge where the engine ran well before is not taken for a limiter', async () => {
     const { findings } = await suggestFrom(
       [5, { rpm: [5000, 7000], tpsPct: 80, afr: 13 }],
@@ -137,6 +150,7 @@ describe.each(SENSORS)('at $sampleRateHz Hz with a sensor delay of $sensorDelayM
   ])('with lean readings at %d rpm, a rich cell at 6000 rpm changes by %d', async (rpm, change) => {
     const { getCell } = await suggestFrom(
       [30, { rpm: 6000, tpsPct: 80, afr: 11.5 }],
+      [5, { rpm: 9000, tpsPct: 80, afr: 13 }],
       [10, { rpm, tpsPct: 80, afr: 19 }],
     );
     expect(getCell(6000, 80).change).toBe(change);

@@ -66,10 +66,9 @@ export function createSampleFilter(
       return warmUpRejection ?? 'overrun';
     }
     const { rpm, tpsPct, transients, seconds } = combustion;
-    const highestRpm = Math.max(rpm, sample.rpm);
-    if (revLimiter.isAtLimit(highestRpm)) return warmUpRejection ?? 'revLimiter';
+    if (revLimiter.isAtLimit(Math.max(rpm, sample.rpm))) return warmUpRejection ?? 'revLimiter';
 
-    const isCutSuspected = revLimiter.isCutSuspected(highestRpm, afr);
+    const isCutSuspected = revLimiter.isCutSuspected(rpm, afr);
     suspectedCutSeconds = isCutSuspected ? suspectedCutSeconds + seconds : 0;
     if (isCutSuspected && suspectedCutSeconds <= MAX_BRIEF_CUT_SECONDS)
       return warmUpRejection ?? 'revLimiter';

@@ -104,6 +104,23 @@ test.each([
   expect([4000, 8000].map((rpm) => getCell(rpm, 20).change)).toEqual(expectedChanges);
 });
 
+test.each([
+  [20, 1.04, 0],
+  [20, 1.1, 10],
+  [80, 1.04, 4],
+])(
+  'on a tuned map, a cell at %d %% throttle that is briefly at %d × target changes by %d',
+  async (tpsPct, afrRatio, change) => {
+    const afr = getDefaultTargetAfr(tpsPct);
+    const session = createSession([
+      [120, { tpsPct, afr }],
+      [5, { rpm: 8000, tpsPct, afr: afr * afrRatio }],
+    ]);
+    const { getCell } = await suggest(Array(4).fill(session));
+    expect(getCell(8000, tpsPct).change).toBe(change);
+  },
+);
+
 test('a lean cell at the largest trim is not on target', async () => {
   const session = createSession([[60, { tpsPct: 80, afr: 13.6 }]], { trim: 50 });
   const { getCell, findings } = await suggest([session]);

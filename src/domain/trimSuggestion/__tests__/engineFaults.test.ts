@@ -238,6 +238,15 @@ describe.each(Object.keys(SELECTIONS))('six rounds from %s', (selectionName) => 
     expect(cell).toMatchObject({ trim: 0, reason: 'closedLoop' });
   });
 
+  test('do not make a cell lean to correct rich riding beside its breakpoint', async () => {
+    const { getCell } = await tuneRepeatedly(selectionName, (trimTable) => {
+      const afr = (13 * 90) / (100 + interpolateTrim(trimTable, 6400, 88));
+      return [[30, { rpm: 6400, tpsPct: 88, afr }]];
+    });
+    expect(getCell(6000, 80).trim).toBeLessThanOrEqual(-10);
+    expect(getCell(6000, 80).trim).toBeGreaterThanOrEqual(-13);
+  });
+
   test('bring a very lean cell to its target', async () => {
     const getAfr = (trim) => (13.7 * 126) / (100 + trim);
     const cell = await tuneCell(selectionName, { rpm: 3000, tpsPct: 20 }, getAfr);

@@ -27,6 +27,8 @@ export interface Observation extends Equation {
   targetAfr: number;
   /** The fuel of the latest ride's map divided by that of the bin's own. */
   fuelRatio: number;
+  /** The interpolated trim at which the bin reads `targetAfr`. */
+  requiredTrim: number;
   /** The standard deviation of one second of readings, as a percentage of the AFR. */
   noisePct: number;
 }
@@ -75,6 +77,7 @@ export async function listObservations(
       const targetAfr = enabledTargetAfr ?? getDefaultTargetAfr(bin.tpsPct);
       const fuelPct = getFuelPct(trimTable);
       const noisePct = (100 * condensed.noiseAfr) / targetAfr;
+      const requiredFuelPct = (fuelPct * bin.steadyAfr) / targetAfr;
       observations.push({
         bin,
         sessionIndex,
@@ -84,7 +87,8 @@ export async function listObservations(
         targetAfr,
         fuelRatio: getFuelPct(latestTable) / fuelPct,
         noisePct,
-        requiredChange: (fuelPct * bin.steadyAfr) / targetAfr - getFuelPct(appliedTable),
+        requiredTrim: requiredFuelPct - 100,
+        requiredChange: requiredFuelPct - getFuelPct(appliedTable),
         variance: noisePct ** 2 / bin.weight + SYSTEMATIC_DEVIATION ** 2,
       });
     });

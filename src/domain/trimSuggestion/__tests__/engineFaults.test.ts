@@ -296,6 +296,16 @@ test('an engine that turns lean after it was tuned gains fuel again', async () =
   expect(getCell(4000, 80)).toMatchObject({ change: 10, reason: 'changed' });
 });
 
+test('a cell that was not ridden again gains no second round from the same readings', async () => {
+  const { getCell } = await suggest([
+    createSession([[30, { rpm: 4000, afr: 17.3 }]]),
+    createSession([[30, { rpm: 6000, afr: 14.2 }]], { trim: 15 }),
+    createSession([[30, { rpm: 6000, afr: 16 }]], { trim: 15 }),
+  ]);
+  expect(getCell(4000, 20).change).toBe(0);
+  expect(getCell(6000, 20).change).toBeGreaterThanOrEqual(8);
+});
+
 test('without a history, an exhaust leak stops once no trim could reach the target', async () => {
   const cell = await tuneCell('the latest ride alone', { rpm: 2000, tpsPct: 5 }, () => 16);
   expect(cell).toMatchObject({ trim: 30, reason: 'unresponsive' });

@@ -17,7 +17,7 @@ const MIN_REMAINING_ERROR_PCT = 1.5;
 
 export interface TrimResponse {
   status: 'missing' | 'confirmed' | 'unknown';
-  /** The rides that measured the cell's area since the engine last changed. */
+  /** The rides that measured the cell or its area since the engine last changed. */
   sessionIndices: number[];
 }
 
@@ -74,6 +74,6 @@ export function checkResponse(cell: CellHistory, nearbyCells: CellHistory[]): Tr
   const minAreaWeight = Math.min(weight, OWN_DATA.reliableWeight);
   return {
     status: getStatus(),
-    sessionIndices: area.flatMap((item) => (item.weight >= minAreaWeight ? item.sessionIndex : [])),
+    sessionIndices: [...own, ...area].flatMap((item) => (item.weight >= minAreaWeight ? item.sessionIndex : [])),
   };
 }

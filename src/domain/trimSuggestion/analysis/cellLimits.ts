@@ -1,7 +1,10 @@
 import at from 'lodash/at';
+import sumBy from 'lodash/sumBy';
+import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
 import { TRIM_RULE } from '../../fuelMap/trimTable';
 import type { LockReason } from '../cellAnalysis';
 import { CHANGE_LIMITS, ON_TARGET_TOLERANCE_PCT, STOICHIOMETRIC_AFR } from '../thresholds';
+import { sumWeights } from './cellReadings';
 import type { CellInspection } from './inspectCell';
 import type { TrimResponse } from './trimResponse';
 
@@ -9,6 +12,8 @@ import type { TrimResponse } from './trimResponse';
 const SENSOR_TOLERANCE_AFR = 0.4;
 /** The total over all rounds. A stock ECU has to undo it, and its correction is limited. */
 const MAX_CLOSED_LOOP_INCREASE = 8;
+/** How far a removal under load may take a cell below the trim that its readings require. */
+const MAX_UNDERSHOOT = 3;
 
 const mayBeClosedLoop = ({ isHighLoad, latestReadings }: CellInspection) =>
   !isHighLoad && Math.abs((latestReadings?.afr ?? 0) - STOICHIOMETRIC_AFR) <= SENSOR_TOLERANCE_AFR;
@@ -22,6 +27,26 @@ export function computeMaxTrim(cell: CellInspection, response: TrimResponse): nu
   const initialTrim = Math.min(appliedTrim, ...at(sessionTrims, response.sessionIndices));
   const maxIncrease = latestReadings ? CHANGE_LIMITS.maxIncrease : CHANGE_LIMITS.maxTaperedChange;
   return Math.min(TRIM_RULE.max, initialTrim + maxIncrease);
+}
+
+/**
+ * Neighbours without readings keep their fuel, so riding between breakpoints stays rich. Without
+ * this limit, each round would compensate in one cell until the engine runs lean at its breakpoint.
+ */
+function computeMinTrimUnderLoad({ observations }: CellInspection): number {
+  const underLoad = observations.filter(({ bin }) => bin.tpsPct >= UNDER_LOAD_TPS_PCT);
+  if (underLoad.length === 0) return -Infinity;
+  const trimSum = sumBy(underLoad, ({ bin, requiredTrim }) => bin.weight * requiredTrim);
+  return trimSum / sumWeights(underLoad) - MAX_UNDERSHOOT;
+}
+
+/** Until the AFR has followed the trim, all rounds together remove no more than one round may. */
+export function computeMinTrim(cell: CellInspection, response: TrimResponse): number {
+  const minTrim = Math.max(TRIM_RULE.min, computeMinTrimUnderLoad(cell));
+  if (response.status === 'confirmed') return minTrim;
+
+  const initialTrim = Math.max(cell.appliedTrim, ...at(cell.sessionTrims, response.sessionIndices));
+  return Math.max(minTrim, Math.floor(initialTrim) - CHANGE_LIMITS.maxDecrease);
 }
 
 /** After a full round of fuel, a need beyond the largest trim is a fault that no map cures. */

@@ -5,7 +5,7 @@ import { getElement } from '../../../utils/getElement';
 import type { YieldControl } from '../batching';
 import type { LockReason } from '../cellAnalysis';
 import { AREA_STEP_COUNT, type CellGrid } from './cellGrid';
-import { computeMaxTrim, findLockReason } from './cellLimits';
+import { computeMaxTrim, computeMinTrim, findLockReason } from './cellLimits';
 import { summarizeReadings, sumWeights, type CellReadings } from './cellReadings';
 import {
   confirmFaultyCells,
@@ -21,6 +21,8 @@ import { checkResponse } from './trimResponse';
 export interface CellSummary {
   /** The latest ride's trim; fractional if its map had other breakpoints. */
   appliedTrim: number;
+  /** No fuel is removed beyond this. It can be above `appliedTrim`. */
+  minTrim: number;
   /** No fuel is added beyond this. It can be below `appliedTrim`. */
   maxTrim: number;
   targetAfr: number | null;
@@ -78,6 +80,7 @@ export async function summarizeCells(
     const isRichPastMeasuring = getElement(tooRichFlags, index);
     return {
       ...cell,
+      minTrim: computeMinTrim(cell, response),
       maxTrim: isRichPastMeasuring ? cell.appliedTrim : computeMaxTrim(cell, response),
       hasObservations: cell.selected.length > 0,
       // Where the AFR does not follow the trim, a ride on an older map predicts nothing.

@@ -1,23 +1,13 @@
 import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
-import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
-import { TRIM_RULE } from '../../fuelMap/trimTable';
 import { CHANGE_LIMITS, OWN_DATA } from '../thresholds';
 import type { CellSummary } from './cellSummary';
-import {
-  groupBySession,
-  selectRecent,
-  summarizeReadings,
-  sumWeights,
-  type CellReadings,
-} from './cellReadings';
+import { groupBySession, selectRecent, summarizeReadings, type CellReadings } from './cellReadings';
 
 /** A change stays within the larger of these of what the cell's own readings require. */
 const MARGIN = { trim: 1.5, standardErrorCount: 2 };
 /** With less, a cell moves no further than an unmeasured one. */
 const MIN_COVERAGE = { seconds: 1, weight: 0.6 };
-/** How far a removal under load may take a cell below the trim that its readings require. */
-const MAX_UNDERSHOOT = 3;
 
 interface ChangeRange {
   min: number;
@@ -58,22 +48,11 @@ export function getPlausibleRange(readings: CellReadings | null): ChangeRange {
 }
 
 /**
- * Neighbours without readings keep their fuel, so riding between breakpoints stays rich. Without
- * this limit, each round would compensate in `cell` until the engine runs lean at its breakpoint.
- */
-function computeMinTrim({ observations }: CellSummary): number {
-  const underLoad = observations.filter(({ bin }) => bin.tpsPct >= UNDER_LOAD_TPS_PCT);
-  if (underLoad.length === 0) return TRIM_RULE.min;
-  const trimSum = sumBy(underLoad, ({ bin, requiredTrim }) => bin.weight * requiredTrim);
-  return Math.max(TRIM_RULE.min, trimSum / sumWeights(underLoad) - MAX_UNDERSHOOT);
-}
-
-/**
  * The whole changes that `cell` permits, which always include 0. `areaSeconds` is the coverage of
  * `cell` and the adjacent cells; each second permits one point more.
  */
 export function getChangeRange(cell: CellSummary, areaSeconds: number): ChangeRange {
-  const { appliedTrim, maxTrim, readings, targetAfr, lockReason } = cell;
+  const { appliedTrim, minTrim, maxTrim, readings, targetAfr, lockReason } = cell;
   if (lockReason) return { min: 0, max: 0 };
 
   const { maxIncrease, maxDecrease, maxTaperedChange } = CHANGE_LIMITS;
@@ -82,7 +61,7 @@ export function getChangeRange(cell: CellSummary, areaSeconds: number): ChangeRa
   const maxMagnitude = maxTaperedChange + (isCovered ? areaSeconds : 0);
   const maxPlausible = Math.round(getPlausibleRange(readings).max);
   const increase = Math.min(maxMagnitude, maxIncrease, maxPlausible, maxTrim - appliedTrim);
-  const decrease = Math.min(maxMagnitude, maxDecrease, appliedTrim - computeMinTrim(cell));
+  const decrease = Math.min(maxMagnitude, maxDecrease, appliedTrim - minTrim);
   const canAddFuel = increase > 0 && (!readings || getDirection(readings, targetAfr) > 0);
   return {
     min: decrease > 0 && canRemoveFuel(cell) ? -Math.floor(decrease) : 0,

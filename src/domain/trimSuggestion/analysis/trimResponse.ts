@@ -49,22 +49,25 @@ const isConfirmed = (comparison: SessionComparison) =>
   computeZScore(comparison, comparison.fuelChangePct) >= MIN_Z_SCORE.confirmed;
 
 const isLean = ({ latest }: CellHistory) => (latest?.errorPct ?? 0) > ON_TARGET_TOLERANCE_PCT;
+const isRich = ({ latest }: CellHistory) => (latest?.errorPct ?? 0) < -ON_TARGET_TOLERANCE_PCT;
 
 /**
  * Judges whether the AFR of `cell` followed the changes of its fuel between rides. Where its own
- * readings are too few to tell, those of the `nearbyCells` that are still lean are pooled.
+ * readings are too few to tell, those of the `nearbyCells` that are still off target in the same
+ * direction are pooled.
  */
 export function checkResponse(cell: CellHistory, nearbyCells: CellHistory[]): TrimResponse {
   const { errorPct = 0, weight = OWN_DATA.minWeight } = cell.latest ?? {};
+  const isOffTarget = isRich(cell) ? isRich : isLean;
   const own = selectSameEngine(cell.comparisons);
   const area = selectSameEngine(
-    poolComparisons(nearbyCells.filter(isLean).flatMap(({ comparisons }) => comparisons)),
+    poolComparisons(nearbyCells.filter(isOffTarget).flatMap(({ comparisons }) => comparisons)),
   );
 
   function getStatus(): TrimResponse['status'] {
     if (isMissing(own, errorPct, SIGNIFICANT_Z_SCORE)) return 'missing';
     const isSuspected = isMissing(own, errorPct, MIN_Z_SCORE.suspected);
-    const followsArea = isSuspected || (isLean(cell) && weight < OWN_DATA.reliableWeight);
+    const followsArea = isSuspected || (isOffTarget(cell) && weight < OWN_DATA.reliableWeight);
     if (followsArea && isMissing(area, errorPct, SIGNIFICANT_Z_SCORE)) return 'missing';
     return own.some(isConfirmed) || (!isSuspected && area.some(isConfirmed))
       ? 'confirmed'
@@ -74,6 +77,8 @@ export function checkResponse(cell: CellHistory, nearbyCells: CellHistory[]): Tr
   const minAreaWeight = Math.min(weight, OWN_DATA.reliableWeight);
   return {
     status: getStatus(),
-    sessionIndices: [...own, ...area].flatMap((item) => (item.weight >= minAreaWeight ? item.sessionIndex : [])),
+    sessionIndices: [...own, ...area].flatMap((item) =>
+      item.weight >= minAreaWeight ? item.sessionIndex : [],
+    ),
   };
 }

@@ -24,7 +24,7 @@ const targetAfrByRow = FACTORY_TABLE.tpsBreakpoints.map(getDefaultTargetAfr);
 
 const AREAS = {
   /** With its edges, and without the part that the leak covers. */
-  closedLoop: (rpm, tpsPct) => rpm >= 4000 && rpm <= 6000 && tpsPct >= 10 && tpsPct <= 20,
+  closedLoop: (rpm, tpsPct) => rpm >= 4500 && rpm <= 6000 && tpsPct >= 10 && tpsPct <= 20,
   exhaustLeak: (rpm, tpsPct) => rpm * Math.sqrt(tpsPct) <= 10_000,
   fuelStarvation: (rpm, tpsPct) => rpm >= 8000 && tpsPct >= 80,
 };

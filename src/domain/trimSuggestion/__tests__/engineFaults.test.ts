@@ -334,3 +334,13 @@ test('a repaired fault is no longer reported, and its fuel is removed again', as
   expect(getCell(4000, 80).change).toBe(-8);
   expect(findings).toEqual(['changesSuggested']);
 });
+
+test('a band at 14.7 above leaner light load is not a closed loop', async () => {
+  const segments = [5, 10, 15, 20, 35, 40].map((tpsPct) => [
+    40,
+    { rpm: [3000, 6000], tpsPct, afr: tpsPct > 30 ? 14.7 : 15.3 },
+  ]);
+  const { findings, getCell } = await suggest([createSession(segments)]);
+  expect(findings).not.toContain('closedLoop');
+  expect(getCell(4000, 40).change).toBeGreaterThanOrEqual(8);
+});

@@ -15,6 +15,8 @@ const DEVIATION_AFR = { oneSecond: 0.3, systematic: 0.07, openLoop: 0.8 };
 /** Bounds the influence of one bin. A bin at the bound is never in closed loop. */
 const MIN_SCORE = -5;
 const STEP = { rpm: 250, tpsPct: 2.5 };
+/** A stock ECU regulates from idle up. An exhaust leak can hide the part below this throttle. */
+const MAX_START_TPS_PCT = 12.5;
 const MARGIN = { rowCount: 1, columnCount: 3 };
 /** Shares of the light-load riding. An open-loop engine also crosses 14.7, but in a narrow area. */
 const AREA_SHARE = { major: 0.25, conclusive: 0.5 };
@@ -65,7 +67,7 @@ function findBestArea(bins: Bin[]): Area {
   }
 
   let best = EMPTY_AREA;
-  for (const firstRow of rows.keys()) {
+  for (let firstRow = 0; firstRow <= MAX_START_TPS_PCT / STEP.tpsPct; firstRow++) {
     const columnScores = new Float64Array(columnCount);
     for (let lastRow = firstRow; lastRow < rows.length; lastRow++) {
       let score = 0;

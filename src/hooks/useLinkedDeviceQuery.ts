@@ -6,12 +6,10 @@ import { usePreferences } from './usePreferences';
 export function useLinkedDeviceQuery<Row>(
   entityName: EntityName,
   findRow: (serial: string) => Promise<Row>,
-  isSubscribed = true,
 ) {
   const serial = usePreferences(({ linkedSerial }) => linkedSerial);
   return useQuery({
     queryKey: [entityName, serial],
     queryFn: async () => (serial === null ? null : findRow(serial)),
-    subscribed: isSubscribed,
   });
 }

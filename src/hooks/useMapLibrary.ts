@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { hashTrimTable } from '../domain/fuelMap/trimTable';
 import type { ControllerMapRecord } from '../services/ecu/controllerRegistry';
 import { useFocusedStore } from './useFocusedStore';
-import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { usePreferences } from './usePreferences';
 import { useServices } from './useServices';
 
@@ -32,7 +31,13 @@ export function useMatchingHash(record: ControllerMapRecord | null): string | nu
 /** Null while it loads, and if no controller is linked. */
 export function useControllerMapRecord(): ControllerMapRecord | null {
   const { getMapRecord } = useServices().controllerRegistry;
-  return useLinkedDeviceQuery('controllerMaps', getMapRecord, useIsFocused()).data ?? null;
+  const serial = usePreferences(({ linkedSerial }) => linkedSerial);
+  const query = useQuery({
+    queryKey: ['controllerMaps', 'writeLog', 'mapRecord', serial],
+    queryFn: () => (serial === null ? null : getMapRecord(serial)),
+    subscribed: useIsFocused(),
+  });
+  return query.data ?? null;
 }
 
 /** The map and version that a controller's table is known as, such as "Street, version 2". */

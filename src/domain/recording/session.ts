@@ -14,7 +14,7 @@ export interface Sample extends SensorValues {
   t: number;
 }
 
-/** The value to show or export. A reading beyond the sensor's range counts as the AFR. */
+/** The value to show. A reading beyond the sensor's range counts as the AFR. */
 export function getChannelValue(sample: Sample, channelKey: ChannelKey): number | null {
   return channelKey === 'afr' ? (sample.afr ?? sample.overRangeAfr ?? null) : sample[channelKey];
 }

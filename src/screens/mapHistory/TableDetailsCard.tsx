@@ -14,7 +14,7 @@ import { formatDateTime } from '../../utils/format';
 interface TableDetailsCardProps {
   name: string;
   table: TrimTable;
-  version: MapVersion | null;
+  version: (MapVersion & { serial: string | null }) | null;
 }
 
 export function TableDetailsCard({ name, table, version }: TableDetailsCardProps) {
@@ -23,7 +23,12 @@ export function TableDetailsCard({ name, table, version }: TableDetailsCardProps
   const dialogs = useDialogs();
 
   const editCopy = useAction(async () => {
-    const { id } = await mapLibrary.addMap(table, `${name} copy`, `Copy of ${name}`);
+    const { id } = await mapLibrary.addMap(
+      table,
+      `${name} copy`,
+      `Copy of ${name}`,
+      version?.serial,
+    );
     navigation.navigate('MapEditor', { mapId: id });
   });
 

@@ -10,7 +10,7 @@ import { hasTrimTable, type FuelMapHeader } from '../../domain/fuelMap/fuelMap';
 import { formatGridSize } from '../../domain/fuelMap/trimTable';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
-import { formatCount, formatRecentDate } from '../../utils/format';
+import { formatRecentDate } from '../../utils/format';
 import { useMapActions } from './useMapActions';
 
 interface MapRowProps {
@@ -33,7 +33,7 @@ function useMapSummary(fuelMap: FuelMapHeader, deviceName: string, isInstalled =
     hasTrimTable(fuelMap) ? formatGridSize(fuelMap) : 'cannot be read',
   ];
   const details = [
-    versionNumber > 1 && formatCount(versionNumber, 'version'),
+    versionNumber > 1 && `version ${versionNumber}`,
     isOriginal ? `first read from ${deviceName}` : isForeign && `for ${deviceName}`,
   ];
   return [...facts, ...(isInstalled ? [] : details.filter(Boolean))].join(' · ');

@@ -52,6 +52,7 @@ export async function loadFirmwareUpdater(services: CoreServices): Promise<Firmw
       const refusal = controller && findImageMismatch(image, controller);
       setSelection(refusal ? { fileName, refusal } : { fileName, image });
     } catch (error) {
+      services.logger.logError('readFirmwareFile', error);
       setSelection({ fileName, refusal: getUserMessage(error) });
     }
   }

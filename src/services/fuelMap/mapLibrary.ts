@@ -24,8 +24,13 @@ export interface MapLibrary {
   delete: (mapId: string) => Promise<unknown>;
   /** Adds the controller's map to the library. */
   readFromController: () => Promise<FuelMap>;
-  /** Adds a map for the linked controller. `name` is truncated, and numbered if it is in use. */
-  addMap: (table: TrimTable, name: string, note?: string) => Promise<FuelMap>;
+  /** `name` is truncated, and numbered if it is in use. `serial` defaults to the linked one. */
+  addMap: (
+    table: TrimTable,
+    name: string,
+    note?: string,
+    serial?: string | null,
+  ) => Promise<FuelMap>;
   duplicateMap: (fuelMap: FuelMap) => Promise<FuelMap>;
 }
 
@@ -84,10 +89,8 @@ export function createMapLibrary(
       });
     },
 
-    addMap(table, baseName, note = '') {
-      const serial = preferences.store.getState().linkedSerial;
-      return insertMap({ table, serial, source: 'edited', baseName, note });
-    },
+    addMap: (table, baseName, note = '', serial = preferences.store.getState().linkedSerial) =>
+      insertMap({ table, serial, source: 'edited', baseName, note }),
 
     duplicateMap: (fuelMap) =>
       insertMap({

@@ -49,7 +49,11 @@ export function createSessionReports(services: Dependencies) {
   onDispose(
     recorder.store.subscribe(({ sessionId }, { sessionId: previousId }) => {
       if (sessionId !== null || previousId === null) return;
-      load(previousId).catch((error: unknown) => logger.logError('sessionReports.load', error));
+      // An empty session has been deleted.
+      repositories.sessions
+        .find(previousId)
+        .then((session) => session && load(previousId))
+        .catch((error: unknown) => logger.logError('sessionReports.load', error));
     }),
   );
 

@@ -36,7 +36,12 @@ export function createSuggestionReview(
 
   async function addInstalledMap({ session, tableHash, request }: SessionSuggestion) {
     const logged = await repositories.writeHistory.findLoggedName(session.serial, tableHash);
-    return mapLibrary.addMap(request.trimTable, logged?.mapName ?? 'ECU map', 'As on the bike');
+    return mapLibrary.addMap(
+      request.trimTable,
+      logged?.mapName ?? 'ECU map',
+      'As on the bike',
+      session.serial,
+    );
   }
 
   async function saveStoredDraft(draft: StoredDraft) {

@@ -2,19 +2,16 @@ import type { SoakContext } from '../soakContext';
 
 /** After an injected failure of ROLLBACK, the next BEGIN fails with the last of these. */
 const INJECTED_FAILURE_PATTERN = /injected|connection is closed|within a transaction/;
-/** After a failed insert of a device, the rows that refer to it fail too. */
-const DEPENDENT_ERROR_WINDOW_MS = 1000;
 /** Follows a Stop before the first frame. */
 const EMPTY_SESSION_MESSAGE = 'the session has no samples';
 
 const getRootCause = (error) => (error.cause ? getRootCause(error.cause) : error);
 
 /** Checks that idle or disposed services hold nothing, and that each background error was injected. */
-export function createResourceOracle({ app, checkInvariant, getNowMs }: SoakContext) {
+export function createResourceOracle({ app, checkInvariant }: SoakContext) {
   /** Those made after start-up, which belong to an operation or a screen. */
   const subscriptions = new Set<{ sourceName: string }>();
   let startupListenerCount = 0;
-  let lastInjectedErrorMs = -Infinity;
 
   function trackSubscriptions(source, methodName: string, sourceName = methodName) {
     const subscribe = source[methodName];
@@ -35,9 +32,7 @@ export function createResourceOracle({ app, checkInvariant, getNowMs }: SoakCont
       backgroundErrors.subscribe((error) => {
         const message = String(getRootCause(error));
         if (message.includes(EMPTY_SESSION_MESSAGE)) return;
-        if (INJECTED_FAILURE_PATTERN.test(message)) lastInjectedErrorMs = getNowMs();
-        const isExpected = getNowMs() - lastInjectedErrorMs < DEPENDENT_ERROR_WINDOW_MS;
-        checkInvariant(isExpected, `background error: ${message}`);
+        checkInvariant(INJECTED_FAILURE_PATTERN.test(message), `background error: ${message}`);
       });
       startupListenerCount = app.phone.getLifecycleListenerCount();
       for (const [serviceName, service] of Object.entries(app.services)) {

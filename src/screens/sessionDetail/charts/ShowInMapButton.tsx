@@ -41,7 +41,8 @@ export function ShowInMapButton() {
       detail: 'It is not in Maps, but the ride has a copy of it.',
       confirmLabel: 'Add',
     });
-    return isConfirmed ? (await mapLibrary.addMap(trimTable, `Map of ${session.name}`)).id : null;
+    if (!isConfirmed) return null;
+    return (await mapLibrary.addMap(trimTable, `Map of ${session.name}`, '', serial)).id;
   }
 
   const showInMap = useAction(async () => {

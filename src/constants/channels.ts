@@ -11,7 +11,6 @@ import type { Tone } from '../theme/palette';
 
 interface Channel {
   label: string;
-  icon: string;
   tone: Tone;
   getUnit: (preferences: UnitPreferences) => DisplayUnit;
 }
@@ -20,19 +19,17 @@ const getTemperatureUnit = ({ tempUnit }: UnitPreferences) => TEMPERATURE_UNITS[
 
 /** Feeds the gauges, charts and statistics. */
 export const CHANNELS: Record<ChannelKey, Channel> = {
-  rpm: { label: 'RPM', icon: 'tachometer-alt', tone: 'accent', getUnit: () => RPM_UNIT },
-  tpsPct: { label: 'Throttle', icon: 'sliders-h', tone: 'live', getUnit: () => PERCENT_UNIT },
+  rpm: { label: 'RPM', tone: 'accent', getUnit: () => RPM_UNIT },
+  tpsPct: { label: 'Throttle', tone: 'live', getUnit: () => PERCENT_UNIT },
   afr: {
     label: 'Mixture',
-    icon: 'burn',
     tone: 'warning',
     getUnit: ({ afrMode }) => MIXTURE_UNITS[afrMode],
   },
   coolantC: {
     label: 'Coolant',
-    icon: 'thermometer-half',
     tone: 'danger',
     getUnit: getTemperatureUnit,
   },
-  intakeC: { label: 'Intake', icon: 'wind', tone: 'lessFuel', getUnit: getTemperatureUnit },
+  intakeC: { label: 'Intake', tone: 'lessFuel', getUnit: getTemperatureUnit },
 };

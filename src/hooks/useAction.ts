@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useDialogs } from './useDialogs';
 import { useServices } from './useServices';
 
 export interface Action<Arguments extends unknown[] = []> {
@@ -12,8 +11,7 @@ export interface Action<Arguments extends unknown[] = []> {
 export function useAction<Arguments extends unknown[]>(
   task: (...taskArguments: Arguments) => unknown,
 ): Action<Arguments> {
-  const { phone } = useServices();
-  const dialogs = useDialogs();
+  const { dialogs, phone } = useServices();
   // `isPending` changes one render later, which is too late for a double tap.
   const isRunningRef = useRef(false);
   const { mutate, isPending } = useMutation({

@@ -1,4 +1,3 @@
-import type { Device } from '../domain/ecu/device';
 import type { ConnectedController, ConnectionState } from '../services/ecu/connectionStore';
 import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 import { useServices } from './useServices';
@@ -14,7 +13,7 @@ export function useController(): ConnectedController | null {
 }
 
 /** The linked controller as of its last connection. */
-export function useLinkedDevice(): Device | null {
+export function useLinkedDevice() {
   const { findDevice } = useServices().controllerRegistry;
   return useLinkedDeviceQuery('devices', findDevice).data ?? null;
 }

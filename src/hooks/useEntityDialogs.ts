@@ -2,7 +2,6 @@ import { MAX_MAP_NAME_LENGTH } from '../domain/fuelMap/fuelMap';
 import { parseNameInput } from '../domain/input/nameInput';
 import { MAX_SESSION_NAME_LENGTH } from '../domain/recording/session';
 import type { UserMessage } from '../utils/appError';
-import { useDialogs } from './useDialogs';
 import { useServices } from './useServices';
 
 const NAMED_ENTITIES = {
@@ -30,7 +29,7 @@ interface NamedRow {
 
 /** The dialogs that saved maps and rides share. Each resolves to false if the rider cancels. */
 export function useEntityDialogs(entityName: keyof typeof NAMED_ENTITIES) {
-  const dialogs = useDialogs();
+  const { dialogs } = useServices();
   const { libraryName, noun, fieldLabel, maxNameLength, deletionNote } = NAMED_ENTITIES[entityName];
   const library = useServices()[libraryName];
   return {

@@ -29,25 +29,20 @@ async function wireServices(context: ServiceContext, log: DiagnosticLog) {
   );
   runBackgroundTaskDuringUpdates(coreServices);
   const firmwareUpdater = await loadFirmwareUpdater(coreServices);
-  const recordingServices = await createRecordingServices(coreServices);
-  const sessionSuggester = createSessionSuggester({ ...coreServices, ...recordingServices });
+  const services = { ...coreServices, ...(await createRecordingServices(coreServices)) };
+  const sessionSuggester = createSessionSuggester(services);
   return {
-    ...coreServices,
-    ...recordingServices,
+    ...services,
     sessionSuggester,
-    sessionTuner: createSessionTuner({ ...coreServices, ...recordingServices }),
+    sessionTuner: createSessionTuner(services),
     ...createTpsServices(coreServices),
     suggestionReview: createSuggestionReview(coreServices, sessionSuggester),
     controllerChecks: createControllerChecks(coreServices),
-    sessionReports: createSessionReports({
-      ...coreServices,
-      ...recordingServices,
-      sessionSuggester,
-    }),
-    nextSteps: createNextSteps({ ...coreServices, ...recordingServices }),
+    sessionReports: createSessionReports({ ...services, sessionSuggester }),
+    nextSteps: createNextSteps(services),
     backup: createBackupService(coreServices),
     firmwareUpdater,
-    settings: createSettingsService({ ...coreServices, ...recordingServices }, log),
+    settings: createSettingsService(services, log),
   };
 }
 

@@ -32,3 +32,5 @@ export function listCauseChain(error: unknown): unknown[] {
   }
   return [...chain];
 }
+
+export const formatUserMessage = ({ title, detail }: UserMessage) => `${title}. ${detail}`;

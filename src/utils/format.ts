@@ -22,12 +22,14 @@ export function groupDigits(count: number): string {
 }
 
 /** "2000–6000", or one number if all `values` are equal. */
-export function formatRange(
-  values: number[],
-  formatValue: (value: number) => string = String,
-): string {
+export function formatRange(values: number[]): string {
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  return min === max ? formatValue(min) : `${formatValue(min)}–${formatValue(max)}`;
+  return min === max ? String(min) : `${min}–${max}`;
+}
+
+/** "a, b and c". */
+export function formatList(items: string[]): string {
+  return [...items.slice(0, -2), items.slice(-2).join(' and ')].join(', ');
 }
 
 /** `formatCount(1, 'cell')` is "1 cell"; `formatCount(1200, 'cell')` is "1,200 cells". */
@@ -38,11 +40,6 @@ export function formatCount(count: number, singularNoun: string): string {
 /** "7 Jan 2027, 14:32", in the phone's time zone. */
 export function formatDateTime(dateTime: string | number): string {
   return dayjs(dateTime).format('D MMM YYYY, HH:mm');
-}
-
-/** "7 Jan, 14:32", in the phone's time zone. */
-export function formatShortDateTime(dateTime: string | number): string {
-  return dayjs(dateTime).format('D MMM, HH:mm');
 }
 
 /** "today", "yesterday", "7 Jan" or, in another year, "7 Jan 2026". */

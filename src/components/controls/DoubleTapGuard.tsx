@@ -1,8 +1,9 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/gestures';
 
+/** The longest time between the two taps of a double tap. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 /** Under half the distance between two adjacent controls. */
 const SAME_POSITION_DISTANCE = 20;
 

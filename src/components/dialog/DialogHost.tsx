@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useStore } from '../../hooks/useStore';
 import type { OpenDialog } from '../../store/dialogStore';
 import { Button } from '../controls/Button';
@@ -8,6 +7,7 @@ import { ConfirmButtons } from './ConfirmButtons';
 import { DialogFrame } from './DialogFrame';
 import { MenuContent } from './MenuContent';
 import { PromptContent } from './PromptContent';
+import { useServices } from '../../hooks/useServices';
 
 function DialogContent({ request, close }: OpenDialog) {
   switch (request.kind) {
@@ -30,7 +30,7 @@ function DialogContent({ request, close }: OpenDialog) {
 
 /** Draws the current dialog over `children`. A message waits for the next mount. */
 export function DialogHost({ children }: { children: ReactNode }) {
-  const dialogs = useDialogs();
+  const { dialogs } = useServices();
   const dialog = useStore(dialogs.store, ({ queue }) => queue[0]);
 
   useEffect(() => dialogs.cancelQuestions, [dialogs]);

@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import type { OpenDialog, PromptOptions } from '../../store/dialogStore';
-import { getUserMessage } from '../../utils/appError';
+import { formatUserMessage, getUserMessage } from '../../utils/appError';
 import { TextField } from '../controls/TextField';
 import { ConfirmButtons } from './ConfirmButtons';
 
@@ -35,8 +35,7 @@ export function PromptContent({ options, close }: PromptContentProps) {
       close(true);
     } catch (error) {
       logger.logError('prompt', error);
-      const { title, detail } = getUserMessage(error);
-      rejectText(`${title}. ${detail}`);
+      rejectText(formatUserMessage(getUserMessage(error)));
     }
   });
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import chunk from 'lodash/chunk';
 import { StyleSheet } from 'react-native';
-import { useDialogs } from '../../hooks/useDialogs';
 import { AppText } from '../text/AppText';
 import { Card } from './Card';
 import { EqualColumns } from './EqualColumns';
 import { Icon } from '../text/Icon';
 import { Touchable } from '../controls/Touchable';
+import { useServices } from '../../hooks/useServices';
 
 const LINKS = {
   MapLibrary: { label: 'Maps', icon: 'th', testID: 'nav-maps' },
@@ -24,7 +24,7 @@ const ALL_ROUTE_NAMES = Object.keys(LINKS) as LinkedRouteName[];
 /** Returns a function that opens a menu of all links. */
 export function useScreenMenu(): () => void {
   const navigation = useNavigation();
-  const dialogs = useDialogs();
+  const { dialogs } = useServices();
   const items = ALL_ROUTE_NAMES.map((routeName) => ({
     ...LINKS[routeName],
     onPress: () => navigation.navigate(routeName),

@@ -3,13 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { CARD_GAP } from '../../theme/metrics';
 
-type SectionName = 'leading' | 'trailing';
-
 interface SplitLayoutProps {
   leading: ReactNode;
-  /** Makes the layout fill its parent's height. In portrait, this section takes the spare height. */
-  growingSection?: SectionName;
-  minHeight?: number;
+  /** Makes the layout fill its parent's height. In portrait, `children` take the spare height. */
+  isGrowing?: boolean;
   /** In landscape, the width of the trailing section relative to the leading one. */
   trailingFlex?: number;
   /** The trailing section. */
@@ -18,27 +15,17 @@ interface SplitLayoutProps {
 
 /** Puts `leading` above `children` or, in landscape, beside them. Rotating remounts neither. */
 export function SplitLayout(props: SplitLayoutProps) {
-  const { leading, growingSection, minHeight, trailingFlex = 1, children } = props;
+  const { leading, isGrowing, trailingFlex = 1, children } = props;
   const isLandscape = useIsLandscape();
-  const getSectionStyle = (name: SectionName) => [
-    styles.stack,
-    isLandscape
-      ? { flex: name === 'trailing' ? trailingFlex : 1 }
-      : name === growingSection && styles.growing,
-  ];
+  const growthStyle = isGrowing && styles.growing;
   return (
-    <View
-      style={[
-        styles.stack,
-        isLandscape && styles.row,
-        growingSection && styles.growing,
-        { minHeight },
-      ]}
-    >
+    <View style={[styles.stack, isLandscape && styles.row, growthStyle]}>
       {(isLandscape || leading !== null) && (
-        <View style={getSectionStyle('leading')}>{leading}</View>
+        <View style={[styles.stack, isLandscape && { flex: 1 }]}>{leading}</View>
       )}
-      <View style={getSectionStyle('trailing')}>{children}</View>
+      <View style={[styles.stack, isLandscape ? { flex: trailingFlex } : growthStyle]}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Tone } from '../../theme/palette';
 import { AppText } from '../text/AppText';
 
 interface LabeledValueProps {
   label: string;
   unitSymbol: string;
-  unitTone?: Tone;
   style?: StyleProp<ViewStyle>;
   /** The number, as an `AppText` or a `LiveValue`. */
   children: ReactNode;
@@ -14,7 +12,7 @@ interface LabeledValueProps {
 
 /** A number under its label, followed by its unit. */
 export function LabeledValue(props: LabeledValueProps) {
-  const { label, unitSymbol, unitTone = 'secondary', style, children } = props;
+  const { label, unitSymbol, style, children } = props;
   return (
     <View style={style}>
       <AppText variant="label" tone="secondary" maxFontSizeMultiplier={1.2}>
@@ -22,7 +20,7 @@ export function LabeledValue(props: LabeledValueProps) {
       </AppText>
       <View style={styles.valueRow}>
         {children}
-        <AppText variant="caption" tone={unitTone} maxFontSizeMultiplier={1.2}>
+        <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
           {unitSymbol}
         </AppText>
       </View>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { describeSetting } from '../../domain/tps/settingValues';
 import { SUBJECT_NOUNS, type ControllerCheck } from '../../domain/writeLog/controllerCheck';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { CARD_GAP } from '../../theme/metrics';
 import { Button } from '../controls/Button';
@@ -15,9 +14,8 @@ interface CheckActionsProps {
 }
 
 export function CheckActions({ check, isPrimary, shouldNameSubject }: CheckActionsProps) {
-  const { controllerChecks } = useServices();
+  const { controllerChecks, dialogs } = useServices();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const { serial, subject, kind, restoreValue, retryValue } = check;
   const noun = SUBJECT_NOUNS[subject];
 

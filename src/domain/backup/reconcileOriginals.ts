@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { MAX_MAP_NAME_LENGTH } from '../fuelMap/fuelMap';
+import { ECU_MAP_NAME, MAX_MAP_NAME_LENGTH } from '../fuelMap/fuelMap';
 import { createUniqueName } from '../input/nameInput';
 import {
   collectVersionIds,
@@ -18,7 +18,7 @@ const findBySerial = (records: MapRecord[], { map: { serial } }: MapRecord) =>
 function demoteOriginal(map: MapRow, existingNames: string[]) {
   map.isOriginal = false;
   if (AUTOMATIC_NAME_PATTERN.test(map.name)) {
-    map.name = createUniqueName('ECU map', '', existingNames, MAX_MAP_NAME_LENGTH);
+    map.name = createUniqueName(ECU_MAP_NAME, '', existingNames, MAX_MAP_NAME_LENGTH);
   }
 }
 

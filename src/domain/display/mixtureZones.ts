@@ -1,6 +1,6 @@
 import type { StoredTarget } from '../trimSuggestion/rowTargets';
 import { ON_TARGET_TOLERANCE_PCT } from '../trimSuggestion/thresholds';
-import { UNDER_LOAD_TPS_PCT } from '../engine/engineLoad';
+import { UNDER_LOAD_TPS_PCT } from '../engine/engineConstants';
 import { computeLeanLimits } from '../warnings/leanLimits';
 
 export interface MixtureZones {

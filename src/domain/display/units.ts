@@ -1,5 +1,6 @@
 import { formatNumber } from '../../utils/format';
 import type { UnitPreferences } from '../preferences/preferences';
+import { STOICHIOMETRIC_AFR } from '../engine/engineConstants';
 
 /** How a stored value (rpm, %, AFR, °C) is displayed. */
 export interface DisplayUnit {
@@ -7,9 +8,6 @@ export interface DisplayUnit {
   decimalPlaces: number;
   convert: (storedValue: number) => number;
 }
-
-/** The controller reports AFR on the petrol scale whatever the fuel. */
-const STOICHIOMETRIC_AFR = 14.7;
 
 const keepValue = (storedValue: number) => storedValue;
 

@@ -1,7 +1,4 @@
-import {
-  createOperatingPointHistory,
-  type OperatingPoint,
-} from '../trimSuggestion/operatingPointHistory';
+import { createOperatingPointHistory, type TimedOperatingPoint } from './operatingPointHistory';
 import { isFuelCut } from './fuelCut';
 import { getSensorDelayMs, MAX_SENSOR_DELAY_MS } from './sensorDelay';
 
@@ -40,7 +37,7 @@ export function createDelayEstimator() {
     return start && end ? Math.log((end.tpsPct - originPct) / (start.tpsPct - originPct)) : 0;
   }
 
-  function addAfrChange({ t, rpm }: OperatingPoint, afr: number) {
+  function addAfrChange({ t, rpm }: TimedOperatingPoint, afr: number) {
     const afrChange = afr - previous.afr;
     const { minPct } = history.getThrottleRange(-Infinity, t);
     const isCutEdge = isFuelCut({ tpsPct: minPct, afr: Math.max(afr, previous.afr) });
@@ -63,7 +60,7 @@ export function createDelayEstimator() {
   }
 
   return {
-    add(point: OperatingPoint, afr: number | null) {
+    add(point: TimedOperatingPoint, afr: number | null) {
       history.add(point);
       if (afr === null || Math.abs(point.t - previous.t) < STEP_MS) return;
       if (Math.abs(afr - previous.afr) >= MIN_AFR_CHANGE) addAfrChange(point, afr);

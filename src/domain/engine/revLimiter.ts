@@ -1,5 +1,5 @@
 import type { Sample } from '../recording/session';
-import { UNDER_LOAD_TPS_PCT } from './engineLoad';
+import { UNDER_LOAD_TPS_PCT } from './engineConstants';
 
 const MIN_LIMIT_RPM = 4500;
 /** A limiter acts from this fraction of the highest RPM. */

@@ -4,6 +4,7 @@ import type { TrimTable } from './trimTable';
 
 export const MAX_MAP_NAME_LENGTH = 40;
 export const ORIGINAL_MAP_NAME = 'Original';
+export const ECU_MAP_NAME = 'ECU map';
 /** The base name of the map that receives the edits to an Original. */
 export const ORIGINAL_COPY_NAME = 'My map';
 const MAX_NOTE_LENGTH = 120;

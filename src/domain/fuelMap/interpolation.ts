@@ -22,7 +22,10 @@ export function findAxisInterval(breakpoints: number[], value: number): AxisInte
 
 /** The index of the breakpoint nearest to `value`; the upper one at a tie. */
 export function findNearestIndex(breakpoints: number[], value: number): number {
-  const { lowerIndex, upperIndex, upperWeight } = findAxisInterval(breakpoints, value);
+  return getNearestIndex(findAxisInterval(breakpoints, value));
+}
+
+export function getNearestIndex({ lowerIndex, upperIndex, upperWeight }: AxisInterval): number {
   return upperWeight < 0.5 ? lowerIndex : upperIndex;
 }
 

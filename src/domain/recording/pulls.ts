@@ -8,8 +8,8 @@ import { createRevLimiterDetector } from '../engine/revLimiter';
 import { getSensorDelayMs } from '../engine/sensorDelay';
 import {
   createOperatingPointHistory,
-  type OperatingPoint,
-} from '../trimSuggestion/operatingPointHistory';
+  type TimedOperatingPoint,
+} from '../engine/operatingPointHistory';
 import type { Condenser, SampleReducer } from './condenser';
 import { getChannelValue } from './session';
 
@@ -38,13 +38,13 @@ const pullSchema = z.object({
 /** An acceleration at full throttle in one gear. */
 export type Pull = z.infer<typeof pullSchema>;
 
-interface Reading extends OperatingPoint {
+interface Reading extends TimedOperatingPoint {
   afr: number;
 }
 
 interface PullCandidate {
-  start: OperatingPoint;
-  peak: OperatingPoint;
+  start: TimedOperatingPoint;
+  peak: TimedOperatingPoint;
   readings: Reading[];
 }
 

@@ -1,7 +1,5 @@
 /** The values that several parts of the trim suggestion share. */
 
-export const STOICHIOMETRIC_AFR = 14.7;
-
 /** Common widebands clip at 10, and at 18 to 22. The limits themselves count as clipped. */
 export const MEASURABLE_AFR = { richLimit: 10, leanLimit: 18 };
 

@@ -1,15 +1,14 @@
 import memoize from 'lodash/memoize';
 import round from 'lodash/round';
-import { UNDER_LOAD_TPS_PCT } from '../engine/engineLoad';
+import { MIN_RUNNING_RPM, UNDER_LOAD_TPS_PCT } from '../engine/engineConstants';
 import { createRevLimiterDetector } from '../engine/revLimiter';
 import type { StoredTarget } from '../trimSuggestion/rowTargets';
 import { MAX_SAMPLE_INTERVAL_MS, type FaultCheck } from './episodeTracker';
 import { computeLeanLimits } from './leanLimits';
 import { createLeanRun, HYSTERESIS_AFR, type LeanRun } from './leanRun';
 import { createSensorSettling, type MixtureReading } from './sensorSettling';
+import { getChannelValue } from '../recording/session';
 
-/** A stopped or cranking engine pumps air, whatever the throttle. */
-const MIN_RUNNING_RPM = 500;
 /** Leaner readings count as this, so that one of them cannot dominate an average. */
 const MAX_COUNTED_AFR = 20;
 /** What one sample can add to a duration: the period at 2 Hz. */
@@ -37,7 +36,7 @@ export function createLeanCheck(storedTargets: StoredTarget[]): FaultCheck {
 
   return (sample, activeEpisode) => {
     const { t, rpm, tpsPct } = sample;
-    const measuredAfr = sample.afr ?? sample.overRangeAfr;
+    const measuredAfr = getChannelValue(sample, 'afr');
     revLimiter.add(sample);
     if (rpm === null || tpsPct === null || !measuredAfr) return null;
 

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { formatCount } from '../../utils/format';
+import { formatList, formatCount } from '../../utils/format';
 import {
   formatGridSize,
   haveSameGridSize,
@@ -29,8 +29,7 @@ export const SUBJECT_NOUNS: Record<WriteTarget['subject'], string> = {
 
 /** Such as "map, calibration and spoof settings". */
 export function formatSubjects(targets: WriteTarget[]): string {
-  const nouns = targets.map(({ subject }) => SUBJECT_NOUNS[subject]);
-  return [...nouns.slice(0, -2), nouns.slice(-2).join(' and ')].join(', ');
+  return formatList(targets.map(({ subject }) => SUBJECT_NOUNS[subject]));
 }
 
 /** For an entry that is pending, corrupted or unconfirmed. */

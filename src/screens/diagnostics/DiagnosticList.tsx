@@ -5,17 +5,16 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Readout } from '../../components/readout/Readout';
 import { buildDiagnosticRow } from '../../domain/tps/diagnostics';
-import { TEMPERATURE_UNITS } from '../../domain/display/units';
 import { useTpsCalibration } from '../../hooks/useControllerSettings';
 import { useDiagnostics } from '../../hooks/useDiagnostics';
-import { usePreferences } from '../../hooks/usePreferences';
+import { useChannelUnit } from '../../hooks/usePreferences';
 import { createThemedStyles } from '../../theme/paletteContext';
 
 export function DiagnosticList({ isLoading, isStale }: { isLoading: boolean; isStale: boolean }) {
   const styles = useStyles();
   const readings = useDiagnostics((state) => state.readings) ?? [];
   const { isKnown: isCalibrationKnown, range: tpsRange } = useTpsCalibration();
-  const temperatureUnit = usePreferences(({ tempUnit }) => TEMPERATURE_UNITS[tempUnit]);
+  const temperatureUnit = useChannelUnit('coolantC');
   const rows = readings.map((reading) =>
     buildDiagnosticRow(reading, { tpsRange, temperatureUnit }),
   );

@@ -61,7 +61,7 @@ export function DiagnosticsScreen() {
         />
       }
     >
-      <SplitLayout leading={status} growingSection="trailing">
+      <SplitLayout leading={status} isGrowing>
         <DiagnosticList isLoading={isAwaitingReply && !hasTimedOut} isStale={isStale} />
       </SplitLayout>
     </Screen>

@@ -52,7 +52,7 @@ export function FileReview() {
     </>
   );
   return (
-    <SplitLayout leading={controllerStatus} growingSection="trailing">
+    <SplitLayout leading={controllerStatus} isGrowing>
       {selection ? (
         <SelectedFile {...selection} />
       ) : (

@@ -3,15 +3,13 @@ import { EqualColumns } from '../../components/layout/EqualColumns';
 import { isJobCancellable } from '../../domain/firmware/firmwareJob';
 import { useAction } from '../../hooks/useAction';
 import { useControllerChecks } from '../../hooks/useControllerChecks';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useFirmware } from './useFirmware';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { getWarningDialog } from './warningDialog';
 
 export function FirmwareActions() {
-  const { firmwareUpdater } = useServices();
-  const dialogs = useDialogs();
+  const { dialogs, firmwareUpdater } = useServices();
   const goBack = useGoBack();
   const hasImage = useFirmware(({ selection }) => selection?.image !== undefined);
   const jobState = useFirmware(({ job }) => job?.state);

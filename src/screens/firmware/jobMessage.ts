@@ -1,6 +1,7 @@
 import type { NoticeProps } from '../../components/feedback/Notice';
 import type { JobFailure, JobStatus } from '../../domain/firmware/firmwareJob';
 import { formatSubjects, type ControllerCheck } from '../../domain/writeLog/controllerCheck';
+import { formatUserMessage } from '../../utils/appError';
 
 const FAILURE_HEADINGS: Record<JobFailure['kind'], NoticeProps> = {
   failed: { tone: 'danger', title: 'Update failed' },
@@ -11,7 +12,7 @@ const FAILURE_HEADINGS: Record<JobFailure['kind'], NoticeProps> = {
 
 export function getJobMessage(job: JobStatus, checks: ControllerCheck[]): NoticeProps {
   const { state, error, toVersion, areSettingsUnchanged } = job;
-  if (error) return { ...FAILURE_HEADINGS[error.kind], detail: `${error.title}. ${error.detail}` };
+  if (error) return { ...FAILURE_HEADINGS[error.kind], detail: formatUserMessage(error) };
   if (state !== 'done') {
     const detail = 'Leave the engine off and Mainjet open.';
     return { tone: 'secondary', title: 'Keep the ignition on', detail };

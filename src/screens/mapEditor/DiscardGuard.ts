@@ -1,4 +1,3 @@
-import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { hasUnsavedEdits } from '../../services/fuelMap/mapDraftStore';
@@ -9,8 +8,7 @@ import { formatCount } from '../../utils/format';
  * a component because activating a guard renders its caller a second time.
  */
 export function DiscardGuard({ unsavedCount }: { unsavedCount: number }) {
-  const { mapEditor } = useServices();
-  const dialogs = useDialogs();
+  const { dialogs, mapEditor } = useServices();
   useLeaveGuard(unsavedCount > 0, async () => {
     // A covered editor does not render, so `unsavedCount` can predate a write that saved the edits.
     if (!mapEditor.store.getState().drafts.some(hasUnsavedEdits)) return true;

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_MAP_NAME_LENGTH } from '../../domain/fuelMap/fuelMap';
 import { parseNameInput } from '../../domain/input/nameInput';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 
 /** Returns the function that shows the editor's less frequent actions. */
 export function useEditorMenu(): () => void {
-  const { mapEditor } = useServices();
+  const { dialogs, mapEditor } = useServices();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
 
   return () => {
     const { name } = mapEditor.getEditedMap();

@@ -4,7 +4,7 @@ import { findOutlierCells } from '../../domain/fuelMap/outlierCells';
 import { getCell, isSameCell, mapCells } from '../../domain/fuelMap/trimTable';
 import type { CellReview } from '../../domain/trimSuggestion/cellReview';
 import { useChannelUnit } from '../../hooks/usePreferences';
-import { useStructuralSharing } from '../../hooks/useStructuralSharing';
+import { useStructuralSharing } from './useStructuralSharing';
 import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
 import { usePalette } from '../../theme/paletteContext';
 import type { CellContent } from './grid/gridContent';

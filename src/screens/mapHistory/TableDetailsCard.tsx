@@ -7,7 +7,6 @@ import { InfoRow } from '../../components/list/InfoRow';
 import { parseNoteInput, type MapVersion } from '../../domain/fuelMap/fuelMap';
 import { formatGridSize, type TrimTable } from '../../domain/fuelMap/trimTable';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../utils/format';
 
@@ -18,9 +17,8 @@ interface TableDetailsCardProps {
 }
 
 export function TableDetailsCard({ name, table, version }: TableDetailsCardProps) {
-  const { mapHistory, mapLibrary } = useServices();
+  const { dialogs, mapHistory, mapLibrary } = useServices();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
 
   const editCopy = useAction(async () => {
     const { id } = await mapLibrary.addMap(

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
-import { ContinueEditing } from '../../components/fuelMap/ContinueEditing';
+import { StoredDraftNotices } from './StoredDraftNotices';
 import { AppText } from '../../components/text/AppText';
 import { UNVERIFIED_MAP_MESSAGES } from '../../constants/mapMessages';
 import type { LibraryOverview } from '../../services/fuelMap/libraryOverview';
@@ -25,7 +25,7 @@ export function LibraryHeader(props: LibraryOverview & { matchingHash: string | 
           {installedMap.previousTable && <RestoreButton variant="primary" />}
         </Notice>
       )}
-      <ContinueEditing />
+      <StoredDraftNotices />
       {installedMap && (
         <>
           {renderHeading('On the bike')}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getTableReference, hasTrimTable, type FuelMapHeader } from '../../domain/fuelMap/fuelMap';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useEntityDialogs } from '../../hooks/useEntityDialogs';
 import { useServices } from '../../hooks/useServices';
 import type { MenuItem } from '../../store/dialogStore';
@@ -12,9 +11,8 @@ const describeOriginal = (name: string, deviceName: string) => ({
 });
 
 export function useMapActions(fuelMap: FuelMapHeader, deviceName: string) {
-  const { mapLibrary, mapFiles } = useServices();
+  const { dialogs, mapFiles, mapLibrary } = useServices();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const { promptForName, confirmDeletion } = useEntityDialogs('fuelMaps');
   const { run: runTask } = useAction((task: () => Promise<unknown>) => task());
   const mapId = fuelMap.id;

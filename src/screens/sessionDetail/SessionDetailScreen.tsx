@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import compact from 'lodash/compact';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,7 @@ import type { SessionEvent } from '../../domain/recording/sessionEvent';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTableName } from '../../hooks/useMapLibrary';
 import { useRecording } from '../../hooks/useRecording';
-import { useSession } from '../../hooks/useSessions';
+import { useServices } from '../../hooks/useServices';
 import type { RouteProps } from '../../navigation/routes';
 import { SessionCharts } from './charts/SessionCharts';
 import { ExportButton } from './ExportButton';
@@ -89,7 +90,12 @@ function SessionDetail({ session }: { session: Session }) {
 }
 
 export function SessionDetailScreen({ route }: RouteProps<'SessionDetail'>) {
-  const query = useSession(route.params.sessionId);
+  const { sessionId } = route.params;
+  const { sessionLibrary } = useServices();
+  const query = useQuery({
+    queryKey: ['sessions', sessionId],
+    queryFn: () => sessionLibrary.find(sessionId),
+  });
   if (query.data) return <SessionDetail key={query.data.id} session={query.data} />;
   return (
     <Screen title="Ride" isScrollable={false}>

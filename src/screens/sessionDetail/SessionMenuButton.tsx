@@ -8,7 +8,6 @@ import {
 } from '../../domain/recording/session';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteSession } from '../../hooks/useDeleteSession';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useEntityDialogs } from '../../hooks/useEntityDialogs';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
@@ -22,8 +21,7 @@ interface SessionMenuButtonProps {
 }
 
 export function SessionMenuButton({ session, tableName, onExport }: SessionMenuButtonProps) {
-  const { mapFiles } = useServices();
-  const dialogs = useDialogs();
+  const { dialogs, mapFiles } = useServices();
   const { promptForName } = useEntityDialogs('sessions');
   const deleteSession = useDeleteSession(session, useGoBack());
   const exportMap = useAction((table: TrimTable) =>

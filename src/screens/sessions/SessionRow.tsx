@@ -9,7 +9,7 @@ import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/text/Icon';
 import { IconChip } from '../../components/text/IconChip';
 import { ListRow } from '../../components/list/ListRow';
-import { SessionStatePill } from '../../components/recording/SessionStatePill';
+import { SessionStatePill } from './SessionStatePill';
 import { StatusPill } from '../../components/text/StatusPill';
 import { VERDICT_LABELS } from '../../constants/verdictMessages';
 import { formatSessionSize, formatSessionSubtitle } from '../../domain/recording/session';

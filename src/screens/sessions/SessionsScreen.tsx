@@ -4,12 +4,16 @@ import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/list/PagedList';
 import { useRecording } from '../../hooks/useRecording';
 import { useSessionReport } from '../../hooks/useSessionReport';
-import { useSessionList } from '../../hooks/useSessions';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { DayHeading } from './DayHeading';
 import { SessionRow } from './SessionRow';
+import { useServices } from '../../hooks/useServices';
 
 export function SessionsScreen() {
-  const query = useSessionList();
+  const query = usePagedQuery(
+    ['sessions', 'sessionVerdicts', 'fuelMaps', 'rowTargets', 'list'],
+    useServices().sessionReports.list,
+  );
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const isIdle = useRecording(({ status }) => status === 'idle');
   // Each renewed verdict refetches the list, which then selects the next outdated one.

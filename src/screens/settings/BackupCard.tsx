@@ -3,7 +3,6 @@ import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { SectionCard } from '../../components/layout/SectionCard';
 import { AppText } from '../../components/text/AppText';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
@@ -18,8 +17,7 @@ const STATUS_TEXTS: Partial<Record<BackupState['status'], string>> = {
 };
 
 export function BackupCard() {
-  const { backup, clock } = useServices();
-  const dialogs = useDialogs();
+  const { backup, clock, dialogs } = useServices();
   const status = useStore(backup.store, (state) => state.status);
   const restoredPct = useStore(backup.store, (state) => state.restoredPct);
   const lastBackupAt = usePreferences((preferences) => preferences.lastBackupAt);

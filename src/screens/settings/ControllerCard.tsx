@@ -6,14 +6,12 @@ import { InfoRow } from '../../components/list/InfoRow';
 import { SectionCard } from '../../components/layout/SectionCard';
 import { useAction } from '../../hooks/useAction';
 import { useLinkedDevice } from '../../hooks/useConnection';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useConnectAnother } from './useConnectAnother';
 import { useDetailWithDelayNote } from './useDetailWithDelayNote';
 
 export function ControllerCard() {
-  const { settings } = useServices();
-  const dialogs = useDialogs();
+  const { dialogs, settings } = useServices();
   const navigation = useNavigation();
   const device = useLinkedDevice();
   const detail = useDetailWithDelayNote(

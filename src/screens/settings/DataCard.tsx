@@ -4,14 +4,12 @@ import { Button } from '../../components/controls/Button';
 import { SectionCard } from '../../components/layout/SectionCard';
 import { DELETE_KEYWORD, parseDeleteConfirmation } from '../../domain/input/deleteConfirmation';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useRestartApp } from '../../hooks/useRestartApp';
 import { useDetailWithDelayNote } from './useDetailWithDelayNote';
 
 export function DataCard() {
-  const { settings } = useServices();
-  const dialogs = useDialogs();
+  const { dialogs, settings } = useServices();
   const restartApp = useRestartApp();
   const exportLog = useAction(settings.exportLog);
   const exportOldFiles = useAction(settings.exportQuarantinedFiles);

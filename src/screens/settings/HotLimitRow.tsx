@@ -8,17 +8,15 @@ import {
   DEFAULT_HOT_LIMIT_C,
   getHotLimitRule,
 } from '../../domain/warnings/hotLimit';
-import { useDialogs } from '../../hooks/useDialogs';
-import { useLinkedDeviceQuery } from '../../hooks/useLinkedDeviceQuery';
 import { useChannelUnit } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import { useLinkedDevice } from '../../hooks/useConnection';
 
 /** The limit belongs to one engine, so the row needs a linked controller. */
 export function HotLimitRow() {
-  const { controllerRegistry, warningSettings } = useServices();
-  const dialogs = useDialogs();
+  const { dialogs, warningSettings } = useServices();
   const unit = useChannelUnit('coolantC');
-  const device = useLinkedDeviceQuery('devices', controllerRegistry.findDevice).data;
+  const device = useLinkedDevice();
   if (!device) return null;
 
   const limitText = formatInUnit(device.hotLimitC ?? DEFAULT_HOT_LIMIT_C, unit);

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/text/AppText';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import type { Preferences } from '../../domain/preferences/preferences';
-import { useDialogs } from '../../hooks/useDialogs';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 
@@ -18,7 +17,7 @@ export function PreferenceControl<Name extends keyof Preferences>({
   options,
 }: PreferenceControlProps<Name>) {
   const { preferences } = useServices();
-  const { showError } = useDialogs();
+  const { showError } = useServices().dialogs;
   const value = usePreferences((state) => state[name]);
   // Not `useAction`, which would ignore a second choice while the first is being saved.
   const saveValue = (newValue: Preferences[Name]) =>

@@ -1,17 +1,18 @@
+import compact from 'lodash/compact';
 import type { BackupSummary, ItemCounts, RestoreResult } from '../../domain/backup/backupSummary';
 import type { ConfirmOptions } from '../../store/dialogStore';
 import type { UserMessage } from '../../utils/appError';
-import { formatCount, formatDateTime } from '../../utils/format';
+import { formatList, formatCount, formatDateTime } from '../../utils/format';
 
 /** "3 rides and 2 maps", or "3 rides, 2 maps and 5 map versions". */
 function formatItemCounts({ sessionCount, mapCount, versionCount }: ItemCounts) {
-  const parts = [
+  const parts = compact([
     sessionCount > 0 && formatCount(sessionCount, 'ride'),
     mapCount > 0 && formatCount(mapCount, 'map'),
     versionCount > mapCount && formatCount(versionCount, 'map version'),
-  ].filter(Boolean);
+  ]);
   if (parts.length === 0) return 'settings and history, but no rides or maps';
-  return [...parts.slice(0, -2), parts.slice(-2).join(' and ')].join(', ');
+  return formatList(parts);
 }
 
 export function describeBackup(summary: BackupSummary): ConfirmOptions {

@@ -1,15 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useAction, type Action } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useDetailWithDelayNote } from './useDetailWithDelayNote';
 
 /** Opens Connect. The controller stays linked until another connects, and Back reconnects it. */
 export function useConnectAnother(): Action {
-  const { settings, connection, operationLock } = useServices();
+  const { connection, dialogs, operationLock, settings } = useServices();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const detail = useDetailWithDelayNote('This disconnects the current one and ends any recording.');
   const hasDisconnectedRef = useRef(false);
 

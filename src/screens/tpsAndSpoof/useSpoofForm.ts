@@ -12,7 +12,6 @@ import type { ControllerCheck } from '../../domain/writeLog/controllerCheck';
 import { useAction } from '../../hooks/useAction';
 import { useControllerChecks } from '../../hooks/useControllerChecks';
 import { useSpoofSettings } from '../../hooks/useControllerSettings';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
@@ -37,9 +36,8 @@ export type SpoofForm = ReturnType<typeof useSpoofForm>;
 
 /** The form follows the controller until the first edit. From then on only the rider changes it. */
 export function useSpoofForm() {
-  const { spoofWriter, controllerChecks, phone } = useServices();
+  const { controllerChecks, dialogs, phone, spoofWriter } = useServices();
   const serial = usePreferences(({ linkedSerial }) => linkedSerial);
-  const dialogs = useDialogs();
   const settings = useSpoofSettings();
   const check = useControllerChecks()?.find(isSpoofCheck);
   const writeState = useStore(spoofWriter.store);

@@ -1,6 +1,6 @@
 import { AppText } from '../../components/text/AppText';
 import { EqualColumns } from '../../components/layout/EqualColumns';
-import { StatTile } from '../../components/readout/StatTile';
+import { StatTile } from './StatTile';
 import { COUNTS_SYMBOL } from '../../domain/tps/diagnostics';
 import type { TpsRange } from '../../domain/tps/tpsCalibration';
 import type { Tone } from '../../theme/palette';

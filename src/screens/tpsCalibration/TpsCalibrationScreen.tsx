@@ -2,7 +2,6 @@ import { EngineBadge } from '../../components/connection/EngineBadge';
 import { Screen } from '../../components/layout/Screen';
 import { BLOCK_MESSAGES } from '../../constants/blockMessages';
 import { useCalibrationWizard } from './useCalibrationWizard';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { CaptureStep } from './CaptureStep';
@@ -16,8 +15,7 @@ const STEP_COUNT = 3;
 const STEP_NUMBERS = { closed: 1, open: 2, review: 3, sweep: 3 };
 
 export function TpsCalibrationScreen() {
-  const { calibrationWizard } = useServices();
-  const dialogs = useDialogs();
+  const { calibrationWizard, dialogs } = useServices();
   const { step, rejection, writeState, pauseReason } = useCalibrationWizard();
   const stepNumber = STEP_NUMBERS[step.name];
 

@@ -4,15 +4,13 @@ import { useState } from 'react';
 import { SESSION_CONFLICT_MESSAGES } from '../../constants/tuningMessages';
 import { findSessionConflict } from '../../domain/trimSuggestion/sessionConflict';
 import { useController } from '../../hooks/useConnection';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import type { TuningCandidate } from '../../services/tuning/sessionTuner';
 
 /** The rides to tune from. `selectedIds` never holds a ride that has a conflict. */
 export function useSessionSelection() {
-  const { sessionTuner } = useServices();
-  const dialogs = useDialogs();
+  const { dialogs, sessionTuner } = useServices();
   const controller = useController();
   const analyzedIds = useTuning(({ tuning }) => tuning?.sessionIds);
   const [checkedIds, setCheckedIds] = useState(analyzedIds ?? []);

@@ -8,7 +8,6 @@ import {
 } from '../../domain/trimSuggestion/targetDraft';
 import { AppError } from '../../utils/appError';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChannelUnit } from '../../hooks/usePreferences';
@@ -16,9 +15,8 @@ import { useServices } from '../../hooks/useServices';
 
 /** Edits `savedTargets` in the rider's unit, and leaves the screen once they are saved. */
 export function useTargetForm(savedTargets: RowTarget[]) {
-  const { sessionTuner } = useServices();
+  const { dialogs, sessionTuner } = useServices();
   const goBack = useGoBack();
-  const dialogs = useDialogs();
   const unit = useChannelUnit('afr');
   const [drafts, setDrafts] = useState(() =>
     savedTargets.map((target) => createTargetDraft(target, unit)),

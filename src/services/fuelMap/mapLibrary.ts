@@ -1,5 +1,6 @@
 import { UNREADABLE_TABLE_MESSAGE } from '../../constants/mapMessages';
 import {
+  ECU_MAP_NAME,
   hasTrimTable,
   type FuelMap,
   type FuelMapHeader,
@@ -83,7 +84,7 @@ export function createMapLibrary(
           serial,
           source: 'ecu',
           // The name carries the mark into edited versions and exported files.
-          baseName: isCorrupted ? 'Damaged ECU map' : 'ECU map',
+          baseName: isCorrupted ? 'Damaged ECU map' : ECU_MAP_NAME,
           note: `Read from ${name}`,
         });
       });

@@ -4,18 +4,16 @@ import memoize from 'lodash/memoize';
 import unionBy from 'lodash/unionBy';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
 import { getPartEntryName, type CacheEntry } from '../../db/repositories/sessionCacheRepository';
 import type { Condenser, CondenserInputs } from '../../domain/recording/condenser';
 import type { Sample, SessionHeader } from '../../domain/recording/session';
 import type { ReadonlyStore } from '../../store/readonlyStore';
-import { AppError } from '../../utils/appError';
 import type { CoreServices } from '../createCoreServices';
-import { createTimeSlicer } from '../tuning/timeSlicer';
+import { createTimeSlicer } from '../../platform/timeSlicer';
 import { createEntryBuilder, decodeEntry, encodeInputKey, type EntryBuilder } from './cacheEntries';
 import { createInputLoader } from './condenserInputs';
 import { CONDENSERS } from './condensers';
-import { getSession } from './getSession';
+import { createActiveSessionError, getSession } from './getSession';
 
 /** About 10 ms of work for all the condensers without a JIT. */
 const BATCH_SIZE = 250;
@@ -117,7 +115,7 @@ export function createSessionCache(services: CoreServices): SessionCache {
     findValue: () => Promise<Value | null>,
   ) {
     if (sessionId === activeSessionId) {
-      throw new AppError(`session ${sessionId} is active`, RECORDING_MESSAGES.sessionActive);
+      throw createActiveSessionError(sessionId);
     }
     // A caller that has waited for the mutex finds the result of the previous caller's pass.
     const findAfterPass = async () => {

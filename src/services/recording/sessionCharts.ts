@@ -12,7 +12,7 @@ import type { TimeWindow } from '../../domain/recording/charts/timeWindow';
 import type { Sample } from '../../domain/recording/session';
 import { SUMMARY_CONDENSER } from '../../domain/recording/sessionSummary';
 import { createTargetLookup, type TargetLookup } from '../../domain/recording/targetLookup';
-import { createOperatingPointHistory } from '../../domain/trimSuggestion/operatingPointHistory';
+import { createOperatingPointHistory } from '../../domain/engine/operatingPointHistory';
 import type { ServiceContext } from '../serviceContext';
 import type { SessionCache } from './sessionCache';
 

@@ -1,10 +1,8 @@
-import { RECORDING_MESSAGES } from '../../constants/recordingMessages';
 import type { SessionEvent } from '../../domain/recording/sessionEvent';
 import { SUMMARY_CONDENSER, type SessionSummary } from '../../domain/recording/sessionSummary';
 import type { AutomaticStopReason, Session, SessionHeader } from '../../domain/recording/session';
-import { AppError } from '../../utils/appError';
 import type { ServiceContext } from '../serviceContext';
-import { getSession } from './getSession';
+import { createActiveSessionError, getSession } from './getSession';
 import { listSessionEvents } from './listSessionEvents';
 import type { Recorder } from './recorder';
 import type { SessionCache } from './sessionCache';
@@ -39,7 +37,7 @@ export function createSessionLibrary(
 
   function assertEnded(sessionId: string) {
     if (sessionId === recorder.store.getState().sessionId) {
-      throw new AppError(`session ${sessionId} is active`, RECORDING_MESSAGES.sessionActive);
+      throw createActiveSessionError(sessionId);
     }
   }
 

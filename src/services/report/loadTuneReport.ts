@@ -9,7 +9,7 @@ import { TUNING_CONDENSER } from '../../domain/trimSuggestion/condense/tuningCon
 import { getElement } from '../../utils/getElement';
 import type { TuningDependencies } from '../tuning/loadSessions';
 import type { SessionSuggester, SessionSuggestion } from '../tuning/sessionSuggester';
-import { createTimeSlicer } from '../tuning/timeSlicer';
+import { createTimeSlicer } from '../../platform/timeSlicer';
 
 export type TuneReportDependencies = TuningDependencies & { sessionSuggester: SessionSuggester };
 

@@ -21,7 +21,7 @@ import type { ReadonlyStore } from '../../store/readonlyStore';
 import { createMissingSessionError } from '../recording/getSession';
 import { loadControllerSetup } from './controllerSetup';
 import { loadCondensedSessions, type TuningDependencies } from './loadSessions';
-import { createTimeSlicer } from './timeSlicer';
+import { createTimeSlicer } from '../../platform/timeSlicer';
 
 /** Bounds the time of an analysis. Later rides supersede older ones in nearly every cell. */
 const MAX_EARLIER_SESSION_COUNT = 7;

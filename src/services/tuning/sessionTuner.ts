@@ -19,7 +19,7 @@ import { assertNoConflict } from './assertNoConflict';
 import { loadControllerSetup } from './controllerSetup';
 import { loadSessions, type TuningDependencies } from './loadSessions';
 import type { SessionSuggestion } from './sessionSuggester';
-import { createTimeSlicer } from './timeSlicer';
+import { createTimeSlicer } from '../../platform/timeSlicer';
 import { createTuningStore, type Tuning, type TuningState } from './tuningStore';
 
 export interface TuningCandidate extends Session {

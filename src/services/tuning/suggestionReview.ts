@@ -1,4 +1,4 @@
-import { hasTrimTable, type FuelMap } from '../../domain/fuelMap/fuelMap';
+import { ECU_MAP_NAME, hasTrimTable, type FuelMap } from '../../domain/fuelMap/fuelMap';
 import type { CoreServices } from '../createCoreServices';
 import type { StoredDraft } from '../fuelMap/draftStorage';
 import { assertNoConflict } from './assertNoConflict';
@@ -38,7 +38,7 @@ export function createSuggestionReview(
     const logged = await repositories.writeHistory.findLoggedName(session.serial, tableHash);
     return mapLibrary.addMap(
       request.trimTable,
-      logged?.mapName ?? 'ECU map',
+      logged?.mapName ?? ECU_MAP_NAME,
       'As on the bike',
       session.serial,
     );

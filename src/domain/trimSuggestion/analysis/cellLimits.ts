@@ -1,9 +1,9 @@
 import at from 'lodash/at';
 import sumBy from 'lodash/sumBy';
-import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
+import { STOICHIOMETRIC_AFR, UNDER_LOAD_TPS_PCT } from '../../engine/engineConstants';
 import { TRIM_RULE } from '../../fuelMap/trimTable';
 import type { LockReason } from '../cellAnalysis';
-import { CHANGE_LIMITS, ON_TARGET_TOLERANCE_PCT, STOICHIOMETRIC_AFR } from '../thresholds';
+import { CHANGE_LIMITS, ON_TARGET_TOLERANCE_PCT } from '../thresholds';
 import { sumWeights } from './cellReadings';
 import type { CellInspection } from './inspectCell';
 import type { TrimResponse } from './trimResponse';

@@ -6,9 +6,9 @@ import { getElement } from '../../../utils/getElement';
 import { interpolateTrim } from '../../fuelMap/interpolation';
 import { HIGH_LOAD_TPS_PCT, type OperatingPoint, type TrimTable } from '../../fuelMap/trimTable';
 import type { Bin } from '../condense/condensedSession';
-import { STOICHIOMETRIC_AFR } from '../thresholds';
 import { groupBySession, summarizeReadings } from './cellReadings';
 import type { Observation } from './observations';
+import { STOICHIOMETRIC_AFR } from '../../engine/engineConstants';
 
 /** The deviations of a bin's mean from 14.7: in closed loop after one second and at best, and otherwise. */
 const DEVIATION_AFR = { oneSecond: 0.3, systematic: 0.07, openLoop: 0.8 };

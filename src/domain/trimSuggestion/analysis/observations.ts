@@ -1,4 +1,9 @@
-import { findAxisInterval, interpolateTrim, type AxisInterval } from '../../fuelMap/interpolation';
+import {
+  getNearestIndex,
+  findAxisInterval,
+  interpolateTrim,
+  type AxisInterval,
+} from '../../fuelMap/interpolation';
 import type { TrimTable } from '../../fuelMap/trimTable';
 import { forEachInBatches, type YieldControl } from '../batching';
 import type { Bin, CondensedSession } from '../condense/condensedSession';
@@ -39,9 +44,6 @@ interface ObservationContext {
   appliedTable: TrimTable;
   targetAfrByRow: TargetAfrByRow;
 }
-
-const getNearestIndex = ({ lowerIndex, upperIndex, upperWeight }: AxisInterval) =>
-  upperWeight < 0.5 ? lowerIndex : upperIndex;
 
 function getCellWeights(
   rows: AxisInterval,

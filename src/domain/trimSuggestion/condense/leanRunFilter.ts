@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
+import { UNDER_LOAD_TPS_PCT } from '../../engine/engineConstants';
 import { computeLeanLimits } from '../../warnings/leanLimits';
 import type { Reading } from '../filter/sampleFilter';
 

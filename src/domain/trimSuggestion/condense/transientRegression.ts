@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
-import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
+import { UNDER_LOAD_TPS_PCT } from '../../engine/engineConstants';
 import type { Reading } from '../filter/sampleFilter';
 import { TRANSIENT_TIME_CONSTANTS_MS } from '../filter/throttleTransients';
 import {

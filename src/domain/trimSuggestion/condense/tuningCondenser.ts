@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import type { Condenser, SampleReducer } from '../../recording/condenser';
 import { createSampleFilter, type Reading } from '../filter/sampleFilter';
-import { STOICHIOMETRIC_AFR, VERY_LEAN_AFR } from '../thresholds';
+import { VERY_LEAN_AFR } from '../thresholds';
 import {
   addReading,
   createBinAccumulator,
@@ -18,6 +18,7 @@ import {
 } from './condensedSession';
 import { createLeanRunFilter } from './leanRunFilter';
 import { createTransientRegression } from './transientRegression';
+import { STOICHIOMETRIC_AFR } from '../../engine/engineConstants';
 
 /** Must be incremented by any change to the filter or the bins, so that caches are rebuilt. */
 const METHOD_VERSION = 2;

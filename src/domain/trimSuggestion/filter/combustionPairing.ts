@@ -1,5 +1,8 @@
 import { getSensorDelayMs, MAX_SENSOR_DELAY_MS } from '../../engine/sensorDelay';
-import { createOperatingPointHistory, type OperatingPoint } from '../operatingPointHistory';
+import {
+  createOperatingPointHistory,
+  type TimedOperatingPoint,
+} from '../../engine/operatingPointHistory';
 import { advanceTransients, NO_TRANSIENTS, type ThrottleTransients } from './throttleTransients';
 
 /** A reading mixes the combustions of this long before and after the estimated one. */
@@ -24,7 +27,7 @@ export function createCombustionPairing() {
   const history = createOperatingPointHistory();
   let previous: Combustion | null = null;
 
-  return (current: OperatingPoint, extraDelayMs: number | null): Combustion | null => {
+  return (current: TimedOperatingPoint, extraDelayMs: number | null): Combustion | null => {
     const intervalMs = history.add(current);
     const combustionMs = current.t - getSensorDelayMs(current.rpm) - (extraDelayMs ?? 0);
     const point = history.interpolateAt(combustionMs);

@@ -1,4 +1,4 @@
-import type { OperatingPoint } from '../operatingPointHistory';
+import type { TimedOperatingPoint } from '../../engine/operatingPointHistory';
 import type { WarmUpRejection } from './warmUpCheck';
 
 /** A rev limiter, a resting throttle and the sensor's delay are recognised within this time. */
@@ -11,7 +11,7 @@ const FUEL_CUT_ONSET_MS = 500;
  */
 const STUCK = { durationMs: 10_000, heatingMs: 60_000, minChangeRpm: 100, minChangePct: 1.5 };
 
-export interface EngineSample extends OperatingPoint {
+export interface EngineSample extends TimedOperatingPoint {
   afr: number | null;
   warmUpRejection: WarmUpRejection | null;
 }

@@ -1,4 +1,4 @@
-import { UNDER_LOAD_TPS_PCT } from '../../engine/engineLoad';
+import { UNDER_LOAD_TPS_PCT } from '../../engine/engineConstants';
 import type { Combustion } from './combustionPairing';
 
 /** Each of these alone halves a reading's weight. `rootSpread` is in square roots of the throttle. */

@@ -1,4 +1,4 @@
-import type { OperatingPoint } from '../operatingPointHistory';
+import type { TimedOperatingPoint } from '../../engine/operatingPointHistory';
 
 const MAX_RESTING_TPS_PCT = 8.5;
 const HOLD = { tolerancePct: 0.75, minDurationMs: 1000 };
@@ -16,7 +16,7 @@ export function createRestingThrottleEstimator() {
   let restingTpsPct = Infinity;
 
   return {
-    add({ t, rpm, tpsPct }: OperatingPoint) {
+    add({ t, rpm, tpsPct }: TimedOperatingPoint) {
       if (Math.abs(tpsPct - hold.meanPct) > HOLD.tolerancePct) {
         hold = { startMs: t, startRpm: rpm, meanPct: tpsPct, sampleCount: 0 };
       }

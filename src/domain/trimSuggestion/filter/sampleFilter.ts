@@ -2,7 +2,7 @@ import { discardImpossibleValues } from '../../ecu/sensorRanges';
 import { createDelayEstimator } from '../../engine/delayEstimator';
 import { createRevLimiterDetector } from '../../engine/revLimiter';
 import type { SampleReducer } from '../../recording/condenser';
-import type { Sample } from '../../recording/session';
+import { getChannelValue, type Sample } from '../../recording/session';
 import type { FilterSummary, ReadingKind } from '../condense/condensedSession';
 import { createRejectionCounts, type RejectionReason } from '../rejectionReasons';
 import { MEASURABLE_AFR } from '../thresholds';
@@ -104,7 +104,7 @@ export function createSampleFilter(
     if (rpm === null) return 'gap';
     if (tpsPct === null) return warmUpRejection ?? 'throttleUncalibrated';
 
-    const afr = sample.afr ?? sample.overRangeAfr ?? null;
+    const afr = getChannelValue(sample, 'afr');
     const engineSample = { t, rpm, tpsPct, afr, warmUpRejection };
     restingThrottle.add(engineSample);
     delayEstimator.add(engineSample, afr);

@@ -1,7 +1,6 @@
 import type { Sample } from '../../recording/session';
+import { MIN_RUNNING_RPM } from '../../engine/engineConstants';
 
-/** Below this the engine is stopped or cranking. */
-const MIN_RUNNING_RPM = 500;
 const AFTER_START_MS = 20_000;
 const MIN_COOLANT_C = 60;
 /** Replaces `MIN_COOLANT_C` once there has been no coolant reading for `COOLANT_TIMEOUT_MS`. */

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ConnectionNotice } from '../../../components/connection/ConnectionNotice';
 import { UnsupportedFirmwareNotice } from '../../../components/connection/UnsupportedFirmwareNotice';
 import { ScreenLinks } from '../../../components/layout/ScreenLinks';
-import { NextStepCard } from '../../../components/nextStep/NextStepCard';
+import { NextStepCard } from '../nextStep/NextStepCard';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { CARD_GAP, SCREEN_PADDING } from '../../../theme/metrics';
 import {

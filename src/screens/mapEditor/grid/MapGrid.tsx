@@ -5,7 +5,7 @@ import type { SelectionAction } from '../../../domain/fuelMap/editing/cellSelect
 import type { CellPosition } from '../../../domain/fuelMap/trimTable';
 import type { Size } from '../../../hooks/useLayoutSize';
 import { useServices } from '../../../hooks/useServices';
-import { useStructuralSharing } from '../../../hooks/useStructuralSharing';
+import { useStructuralSharing } from '../useStructuralSharing';
 import { CellBadges } from './CellBadges';
 import { useCellStyles } from './cellStyles';
 import { AxisLabel, AxisTitles } from './GridAxis';

@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { useAction } from '../../../hooks/useAction';
-import { useDialogs } from '../../../hooks/useDialogs';
 import { useServices } from '../../../hooks/useServices';
 import { AppError } from '../../../utils/appError';
 import { useChartModel } from './chartContext';
 
 /** Opens the ride's map in the editor, on the cells that produced the AFR at the cursor. */
 export function ShowInMapButton() {
-  const { mapLibrary, sessionCharts } = useServices();
+  const { dialogs, mapLibrary, sessionCharts } = useServices();
   const { session, viewport } = useChartModel();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const { id, serial, tableHash, trimTable } = session;
 
   async function getOperatingPoint() {

@@ -27,6 +27,11 @@ export interface ValueRange {
 
 export const isMixturePanel = ({ channelKeys }: Panel) => channelKeys.includes('afr');
 
+export function roundOutward(values: number[], step: number): ValueRange {
+  const min = Math.floor(Math.min(...values) / step) * step;
+  return { min, max: Math.max(min + step, Math.ceil(Math.max(...values) / step) * step) };
+}
+
 /** The same at every zoom, so that a height means one value throughout a ride. Null without data. */
 export function getAxisRange(
   panel: Panel,
@@ -39,8 +44,5 @@ export function getAxisRange(
   const ranges = isMixture && fuelledAfr ? [fuelledAfr] : statistics;
   const targets = isMixture ? compact([0, 25, 50, 75, 100].map(getTargetAfr)) : [];
   const values = [...ranges.flatMap(({ min, max }) => [min, max]), ...targets];
-  const { axisStep } = panel;
-  const min = Math.floor(Math.min(...values) / axisStep) * axisStep;
-  const max = Math.ceil(Math.max(...values) / axisStep) * axisStep;
-  return { min, max: Math.max(max, min + axisStep) };
+  return roundOutward(values, panel.axisStep);
 }

@@ -6,7 +6,7 @@ import type { SessionReport } from '../../../domain/report/sessionReport';
 import { useAction } from '../../../hooks/useAction';
 import { useConnection } from '../../../hooks/useConnection';
 import { useGoBack } from '../../../hooks/useGoBack';
-import { useOpenReview } from '../../../hooks/useOpenReview';
+import { useOpenSuggestion } from './useOpenSuggestion';
 import { useServices } from '../../../hooks/useServices';
 import type { RouteProps } from '../../../navigation/routes';
 import { formatCount } from '../../../utils/format';
@@ -18,7 +18,7 @@ export function MainAction({ session, report }: { session: Session; report: Sess
   const { recorder } = useServices();
   const goBack = useGoBack();
   const isConnected = useConnection(({ controller }) => controller?.serial === session.serial);
-  const openReview = useOpenReview();
+  const openReview = useOpenSuggestion();
   const startRecording = useAction(async () => {
     await recorder.start();
     navigation.popToTop();

@@ -4,6 +4,7 @@ import meanBy from 'lodash/meanBy';
 import type { Series } from '../../../domain/recording/charts/series';
 import type { Pull } from '../../../domain/recording/pulls';
 import { interpolateTarget, type StoredTarget } from '../../../domain/trimSuggestion/rowTargets';
+import { roundOutward } from '../charts/panels';
 
 const AXIS_STEP = { rpm: 1000, afr: 1 };
 const MEAN_STEP_RPM = 500;
@@ -11,11 +12,6 @@ const MEAN_STEP_RPM = 500;
 const TARGET_MARGIN_AFR = 0.5;
 
 type Curve = Pull['curve'];
-
-function roundOutward(values: number[], step: number) {
-  const min = Math.floor(Math.min(...values) / step) * step;
-  return { min, max: Math.max(min + step, Math.ceil(Math.max(...values) / step) * step) };
-}
 
 /** The line breaks where no pull has a reading. */
 function buildMeanSeries(points: Curve): Series {

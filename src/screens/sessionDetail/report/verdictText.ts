@@ -6,7 +6,7 @@ import { computeSharePct } from '../../../domain/report/mixtureScore';
 import type { CellState, ReportCell } from '../../../domain/report/reportCells';
 import type { SessionReport, TuneReport } from '../../../domain/report/sessionReport';
 import type { Advice, Verdict } from '../../../domain/report/verdict';
-import type { UserMessage } from '../../../utils/appError';
+import { formatUserMessage } from '../../../utils/appError';
 
 const HOT_TEXT = 'Check the cooling. If this heat is normal here, raise the hot limit in Settings.';
 
@@ -59,8 +59,6 @@ export function isEarlierFault(fault: Advice, cells: ReportCell[]): boolean {
   return state !== undefined && !cells.some((cell) => cell.fault === fault && cell.state === state);
 }
 
-const joinMessage = ({ title, detail }: UserMessage) => `${title}. ${detail}`;
-
 export function describeRejection({ mainRejection, hasCoolantSensor }: TuneReport) {
   if (mainRejection === 'engineCold' && !hasCoolantSensor) return FINDING_MESSAGES.noCoolantSensor;
   return mainRejection && REJECTION_MESSAGES[mainRejection];
@@ -71,7 +69,7 @@ function describeCause(advice: Advice, tune: TuneReport): string {
     return `Some cells were too ${FAULT_STATES[advice]} to measure on an earlier ride. Make sure that the cause is fixed.`;
   }
   const rejection = advice === 'samplesRejected' && describeRejection(tune);
-  return rejection ? joinMessage(rejection) : ADVICE_TEXTS[advice];
+  return rejection ? formatUserMessage(rejection) : ADVICE_TEXTS[advice];
 }
 
 /** Advice about changes holds only while the bike is set up as it was on the ride. */
@@ -83,7 +81,7 @@ function describeAdvice(advice: Advice, tune: TuneReport | null): string {
     return isMapInstalled ? text : `${text} The bike has another map now.`;
   }
   if (!isMapInstalled && changeCount === 0) return 'The map on the bike already has its changes.';
-  if (conflict) return joinMessage(SESSION_CONFLICT_MESSAGES[conflict]);
+  if (conflict) return formatUserMessage(SESSION_CONFLICT_MESSAGES[conflict]);
   return isMapInstalled
     ? ADVICE_TEXTS[advice]
     : 'The bike has another map now, so this ride’s changes may undo later tuning.';

@@ -8,7 +8,7 @@ import {
 } from './mapWriteStore';
 import type { ConnectedController } from '../../ecu/connectionStore';
 import type { ReadonlyStore } from '../../../store/readonlyStore';
-import { AppError, getUserMessage } from '../../../utils/appError';
+import { formatUserMessage, AppError, getUserMessage } from '../../../utils/appError';
 import type { Unsubscribe } from '../../../utils/emitter';
 import { deriveOutcome } from './deriveOutcome';
 import { executeWrite } from './executeWrite';
@@ -100,8 +100,10 @@ export function createWriteWorkflow(
       .finally(releaseKeepAwake)
       .catch((cause: unknown) => {
         restartReview();
-        const { title, detail } = getUserMessage(cause);
-        const userMessage = { title: 'Nothing was written', detail: `${title}. ${detail}` };
+        const userMessage = {
+          title: 'Nothing was written',
+          detail: formatUserMessage(getUserMessage(cause)),
+        };
         throw new AppError('write failed before writeMap was sent', userMessage, { cause });
       });
     setState({ status: 'finished', review, progress, outcome });

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useNextStep } from '../../hooks/useNextStep';
-import { useServices } from '../../hooks/useServices';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { getTintStyle } from '../../theme/palette';
-import { usePalette } from '../../theme/paletteContext';
-import { Touchable } from '../controls/Touchable';
-import { Card } from '../layout/Card';
-import { AppText } from '../text/AppText';
-import { Icon } from '../text/Icon';
-import { IconChip } from '../text/IconChip';
+import { useAction } from '../../../hooks/useAction';
+import { useNextStep } from './useNextStep';
+import { useServices } from '../../../hooks/useServices';
+import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
+import { getTintStyle } from '../../../theme/palette';
+import { usePalette } from '../../../theme/paletteContext';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Card } from '../../../components/layout/Card';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { IconChip } from '../../../components/text/IconChip';
 import { describeNextStep } from './nextStepMessages';
 
 /** The next step of tuning. A tap on it does the step. */

@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../hooks/useServices';
 import { formatCount } from '../../utils/format';
-import { Button } from '../controls/Button';
-import { Notice } from '../feedback/Notice';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
 
 function DraftNotices() {
   const navigation = useNavigation();
@@ -30,7 +30,7 @@ function DraftNotices() {
 }
 
 /** Offers each map that was being edited when the app was closed. */
-export function ContinueEditing() {
+export function StoredDraftNotices() {
   // Under the editor, every edit would refetch the list.
   return useIsFocused() && <DraftNotices />;
 }

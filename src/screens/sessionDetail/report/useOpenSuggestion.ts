@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount } from '../utils/format';
-import { useAction, type Action } from './useAction';
-import { useServices } from './useServices';
+import { formatCount } from '../../../utils/format';
+import { useAction, type Action } from '../../../hooks/useAction';
+import { useServices } from '../../../hooks/useServices';
 
 /** Opens the editor on the map that is on the bike, with a ride's suggestion. */
-export function useOpenReview(): Action<[sessionId: string]> {
+export function useOpenSuggestion(): Action<[sessionId: string]> {
   const { dialogs, suggestionReview } = useServices();
   const navigation = useNavigation();
   return useAction(async (sessionId: string) => {

@@ -1,4 +1,4 @@
-import { sleep, type Clock } from '../../platform/clock';
+import { sleep, type Clock } from './clock';
 
 /** Two display frames. A timer can take one, so shorter slices would mostly wait. */
 const TIME_SLICE_MS = 32;

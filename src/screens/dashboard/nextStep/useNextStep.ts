@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { NextStep } from '../domain/report/nextStep';
-import { useControllerChecks } from './useControllerChecks';
-import { usePreferences } from './usePreferences';
-import { useRecording } from './useRecording';
-import { useServices } from './useServices';
-import { useSessionReport } from './useSessionReport';
+import type { NextStep } from '../../../domain/report/nextStep';
+import { useControllerChecks } from '../../../hooks/useControllerChecks';
+import { usePreferences } from '../../../hooks/usePreferences';
+import { useRecording } from '../../../hooks/useRecording';
+import { useServices } from '../../../hooks/useServices';
+import { useSessionReport } from '../../../hooks/useSessionReport';
 
 const INPUT_ENTITIES = [
   'devices',

@@ -1,7 +1,7 @@
-import { describeUntestedRange, VERDICT_LABELS } from '../../constants/verdictMessages';
-import type { NextStep } from '../../domain/report/nextStep';
-import type { Tone } from '../../theme/palette';
-import type { UserMessage } from '../../utils/appError';
+import { describeUntestedRange, VERDICT_LABELS } from '../../../constants/verdictMessages';
+import type { NextStep } from '../../../domain/report/nextStep';
+import type { Tone } from '../../../theme/palette';
+import type { UserMessage } from '../../../utils/appError';
 
 interface StepMessage extends UserMessage {
   icon: string;

@@ -1,7 +1,7 @@
-export interface OperatingPoint {
+import type { OperatingPoint } from '../fuelMap/trimTable';
+
+export interface TimedOperatingPoint extends OperatingPoint {
   t: number;
-  rpm: number;
-  tpsPct: number;
 }
 
 /** A longer interval between samples is a gap. One lost sample at 2 Hz is not. */
@@ -10,7 +10,7 @@ const HISTORY_DURATION_MS = 2000;
 
 /** The recent operating points of one ride, back to the last gap. */
 export function createOperatingPointHistory() {
-  let points: OperatingPoint[] = [];
+  let points: TimedOperatingPoint[] = [];
 
   /** The index of the last point at or before `t`, or -1. */
   function findIndexAt(t: number): number {
@@ -21,7 +21,7 @@ export function createOperatingPointHistory() {
 
   return {
     /** Returns the interval since the previous point in ms, or null after a gap. */
-    add(point: OperatingPoint): number | null {
+    add(point: TimedOperatingPoint): number | null {
       const intervalMs = point.t - (points.at(-1)?.t ?? -Infinity);
       const isContinuous = intervalMs > 0 && intervalMs <= MAX_INTERVAL_MS;
       if (!isContinuous) points = [];
@@ -31,7 +31,7 @@ export function createOperatingPointHistory() {
     },
 
     /** Returns null if `t` is outside the history. */
-    interpolateAt(t: number): OperatingPoint | null {
+    interpolateAt(t: number): TimedOperatingPoint | null {
       const earlierIndex = findIndexAt(t);
       const earlier = points[earlierIndex];
       const later = points[earlierIndex + 1];

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/palette';
-import { Card } from '../layout/Card';
-import { IconChip } from '../text/IconChip';
-import { LabeledValue } from './LabeledValue';
+import { Card } from '../../components/layout/Card';
+import { IconChip } from '../../components/text/IconChip';
+import { LabeledValue } from '../../components/readout/LabeledValue';
 
 interface StatTileProps {
   icon: string;
@@ -12,12 +12,11 @@ interface StatTileProps {
   unitSymbol: string;
   /** The number, as an `AppText` or a `LiveValue`. */
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function StatTile({ icon, tone, label, unitSymbol, children, style }: StatTileProps) {
+export function StatTile({ icon, tone, label, unitSymbol, children }: StatTileProps) {
   return (
-    <Card style={[styles.tile, style]}>
+    <Card style={styles.tile}>
       <IconChip icon={icon} tone={tone} size={32} />
       <LabeledValue label={label} unitSymbol={unitSymbol} style={styles.text}>
         {children}

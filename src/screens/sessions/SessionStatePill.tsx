@@ -1,5 +1,5 @@
 import type { SessionHeader } from '../../domain/recording/session';
-import { StatusPill } from '../text/StatusPill';
+import { StatusPill } from '../../components/text/StatusPill';
 
 /** A complete ride has no label. */
 export function SessionStatePill({ session: { state, isDamaged } }: { session: SessionHeader }) {

@@ -18,14 +18,14 @@ type Choice = {
 
 const ENGINE_CHOICE: Choice = ['engineMode', 'Engine', ['off', 'idle', 'ride']];
 
-const HABIT_SWITCHES = [
+const BEHAVIOR_SWITCHES = [
   ['hasClosedLoop', 'Closed loop'],
   ['hasRevLimiter', 'Rev limiter'],
   ['hasFuelStarvation', 'Fuel starvation'],
   ['hasExhaustLeak', 'Exhaust leak'],
 ] as const;
 
-const HABIT_CHOICES: Choice[] = [
+const BEHAVIOR_CHOICES: Choice[] = [
   ['restingThrottlePct', 'Closed throttle reads, %', [0, 1, 2, 4]],
   ['sensorDelayMs', 'Extra wideband delay, ms', [0, 300, 600, 900]],
   ['afrStep', 'Wideband step, AFR', [0, 0.1, 0.2]],
@@ -79,7 +79,7 @@ export function OptionControls({ simulator, children }: OptionControlsProps) {
     </Fragment>
   );
 
-  const renderSwitch = ([name, label]: (typeof SWITCHES | typeof HABIT_SWITCHES)[number]) => (
+  const renderSwitch = ([name, label]: (typeof SWITCHES | typeof BEHAVIOR_SWITCHES)[number]) => (
     <SwitchRow
       key={name}
       label={label}
@@ -97,8 +97,8 @@ export function OptionControls({ simulator, children }: OptionControlsProps) {
         onChange={(sensorOverrides) => setOptions({ sensorOverrides })}
       />
       {children}
-      {HABIT_SWITCHES.map(renderSwitch)}
-      {HABIT_CHOICES.map(renderChoice)}
+      {BEHAVIOR_SWITCHES.map(renderSwitch)}
+      {BEHAVIOR_CHOICES.map(renderChoice)}
       <SwitchRow
         label="Throttle calibrated"
         isOn={options.tpsCalibration !== null}

@@ -41,7 +41,7 @@ export function Slider({ label, min, max, step, value, onChange }: SliderProps) 
     >
       <ProgressBar
         label={label}
-        percent={((value - min) / (max - min)) * 100}
+        valuePct={((value - min) / (max - min)) * 100}
         tone="live"
         height={20}
       />

@@ -3,7 +3,7 @@ import type { SpoofSettings } from '../../src/domain/tps/spoofSettings';
 import type { TpsRange } from '../../src/domain/tps/tpsCalibration';
 import type { TrimTable } from '../../src/domain/fuelMap/trimTable';
 import type { Advertisement } from '../../src/platform/ecuTransport';
-import { NO_HABITS, type EngineHabits } from './engine/engineHabits';
+import { DEFAULT_BEHAVIORS, type EngineBehaviors } from './engine/engineBehaviors';
 
 export interface SensorReadings {
   rpm: number;
@@ -14,7 +14,7 @@ export interface SensorReadings {
   batteryV: number;
 }
 
-export interface SimulatorOptions extends EngineHabits {
+export interface SimulatorOptions extends EngineBehaviors {
   engineMode: 'off' | 'idle' | 'ride';
   riderStyle: 'rollOn' | 'steady';
   /** Exact values, without noise. Replaced as a whole. */
@@ -90,7 +90,7 @@ function createFactoryTrimTable(): TrimTable {
 }
 
 export const DEFAULT_OPTIONS: SimulatorOptions = {
-  ...NO_HABITS,
+  ...DEFAULT_BEHAVIORS,
   engineMode: 'ride',
   riderStyle: 'rollOn',
   sensorOverrides: {},

@@ -117,7 +117,7 @@ export const CELL_MESSAGES: Record<CellStatus, SuggestionMessage & { label?: str
     title: 'Too little data',
     detail: 'The readings are too few or too scattered to act on. Ride here for longer.',
   },
-  notRidden: {
+  notMeasured: {
     label: '–',
     tone: 'secondary',
     title: 'Not measured',

@@ -3,7 +3,7 @@ import { getGaugePositionPct, type GaugeRange } from '../domain/display/gaugeSca
 import type { ChannelKey, EngineState } from '../domain/ecu/telemetry';
 import { formatInUnit, type DisplayUnit } from '../domain/display/units';
 import type { TelemetryState } from '../services/ecu/liveData';
-import { limitToFrameRate, limitToReadingRate } from '../store/rateLimits';
+import { limitToFrameRate, limitToSlowRate } from '../store/rateLimits';
 import { useFocusedStore } from './useFocusedStore';
 import { useServices } from './useServices';
 
@@ -26,7 +26,7 @@ export function useEngineState(): EngineState {
 
 /** The live value of a channel in `unit`. Re-renders only when the text changes. */
 export function useChannelText(channelKey: ChannelKey, unit: DisplayUnit): string {
-  const limitRate = SLOW_CHANNEL_KEYS.includes(channelKey) ? limitToReadingRate : limitToFrameRate;
+  const limitRate = SLOW_CHANNEL_KEYS.includes(channelKey) ? limitToSlowRate : limitToFrameRate;
   return useTelemetry(({ telemetry }) => formatInUnit(telemetry?.[channelKey], unit), limitRate);
 }
 

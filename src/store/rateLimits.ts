@@ -3,7 +3,7 @@ import { createEmitter } from '../utils/emitter';
 import type { ReadonlyStore } from './readonlyStore';
 
 /** No multiple of a usual telemetry period, so that the render falls between two frames. */
-const READING_DELAY_MS = 175;
+const SLOW_RATE_DELAY_MS = 175;
 
 /** Returns the function that takes each change, and decides when to call `notify`. */
 type Scheduler = (notify: () => void) => () => void;
@@ -52,12 +52,12 @@ export const limitToFrameRate = createRateLimit((notify) => {
 });
 
 /** Notifies about five times a second. For values whose renders should not delay the main readouts. */
-export const limitToReadingRate = createRateLimit((notify) => {
+export const limitToSlowRate = createRateLimit((notify) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return () => {
     timer ??= setTimeout(() => {
       timer = undefined;
       notify();
-    }, READING_DELAY_MS);
+    }, SLOW_RATE_DELAY_MS);
   };
 });

@@ -2,7 +2,7 @@ import meanBy from 'lodash/meanBy';
 import { computeTrimForTarget } from '../engine/fuelDemand';
 import { simulateRide } from '../engine/simulateRide';
 
-const simulate = (trim, config) =>
+const simulateSamples = (trim, config) =>
   simulateRide({
     seed: 1,
     trimTable: { rpmBreakpoints: [0], tpsBreakpoints: [0], cells: [[trim]] },
@@ -14,13 +14,13 @@ const getMeanAfr = (samples, predicate) => meanBy(samples.filter(predicate), 'af
 
 test.each([12.5, 14.2])('the trim computed for a target of %d gives that AFR', (targetAfr) => {
   const trim = computeTrimForTarget({}, 1250, 0, targetAfr);
-  expect(meanBy(simulate(trim, { engineMode: 'idle' }), 'afr')).toBeCloseTo(targetAfr, 1);
+  expect(meanBy(simulateSamples(trim, { engineMode: 'idle' }), 'afr')).toBeCloseTo(targetAfr, 1);
 });
 
 test.each(['rollOn', 'steady'])(
   'the %s rider often coasts, and rarely passes half throttle',
   (riderStyle) => {
-    const samples = simulate(0, { riderStyle, minuteCount: 60 });
+    const samples = simulateSamples(0, { riderStyle, minuteCount: 60 });
     const closedFraction = meanBy(samples, ({ tpsPct }) => tpsPct < 1);
     expect(Math.abs(closedFraction - 0.38)).toBeLessThan(0.12);
     expect(meanBy(samples, ({ tpsPct }) => tpsPct > 50)).toBeLessThan(0.09);
@@ -31,23 +31,23 @@ test.each([
   ['hasClosedLoop', ({ rpm, tpsPct }) => rpm < 1500 && tpsPct < 1, 14.7],
   ['hasExhaustLeak', ({ rpm, tpsPct }) => rpm < 1500 && tpsPct < 1, 16.5],
   ['hasFuelStarvation', ({ rpm, tpsPct }) => Math.abs(rpm - 8300) < 200 && tpsPct > 99, 16.2],
-])('with %s the AFR does not follow the trim', (habitName, isAffected, expectedAfr) => {
+])('with %s the AFR does not follow the trim', (behaviorName, isAffected, expectedAfr) => {
   for (const trim of [0, 15]) {
-    const meanAfr = getMeanAfr(simulate(trim, { [habitName]: true }), isAffected);
+    const meanAfr = getMeanAfr(simulateSamples(trim, { [behaviorName]: true }), isAffected);
     expect(meanAfr).toBeCloseTo(expectedAfr, 0);
   }
 });
 
 test('the rev limiter caps the RPM and reads lean', () => {
-  const samples = simulate(10, { hasRevLimiter: true, minuteCount: 40 });
+  const samples = simulateSamples(10, { hasRevLimiter: true, minuteCount: 40 });
   expect(samples.filter(({ rpm }) => rpm > 9560)).toEqual([]);
   expect(getMeanAfr(samples, ({ rpm, tpsPct }) => rpm > 9300 && tpsPct > 99)).toBeGreaterThan(14.5);
 });
 
 test('the sensors can rest above 0, read in steps and lag', () => {
   const config = { minuteCount: 2, restingThrottlePct: 2, afrStep: 0.5 };
-  const samples = simulate(0, config);
-  const delayedSamples = simulate(0, { ...config, sensorDelayMs: 600 }).slice(6);
+  const samples = simulateSamples(0, config);
+  const delayedSamples = simulateSamples(0, { ...config, sensorDelayMs: 600 }).slice(6);
 
   expect(Math.min(...samples.map(({ tpsPct }) => tpsPct))).toBeCloseTo(2, 0);
   expect(samples.filter(({ afr }) => afr % 0.5 !== 0)).toEqual([]);

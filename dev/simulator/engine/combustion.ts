@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import { interpolateTrim } from '../../../src/domain/fuelMap/interpolation';
 import type { TrimTable } from '../../../src/domain/fuelMap/trimTable';
 import type { Random } from '../random';
-import type { EngineHabits } from './engineHabits';
+import type { EngineBehaviors } from './engineBehaviors';
 import { applyLag } from './firstOrderLag';
 import { computeUntrimmedAfr, type FuelDemand } from './fuelDemand';
 import { STEP_MS, type OperatingPoint } from './rider';
@@ -21,7 +21,7 @@ export interface EngineState extends OperatingPoint {
 export function createCombustion(
   random: Random,
   demand: FuelDemand,
-): (state: EngineState, inputs: EngineHabits & { trimTable: TrimTable }) => number {
+): (state: EngineState, inputs: EngineBehaviors & { trimTable: TrimTable }) => number {
   let laggedThrottlePct = 0;
   let driftAfr = 0;
   let ditherPhase = 0;

@@ -1,7 +1,7 @@
 import { convertThrottleToRaw, type SensorReadings, type SimulatorOptions } from '../options';
 import type { Random } from '../random';
 import { createCombustion, type EngineState } from './combustion';
-import type { EngineHabits } from './engineHabits';
+import type { EngineBehaviors } from './engineBehaviors';
 import { applyLag } from './firstOrderLag';
 import type { FuelDemand } from './fuelDemand';
 import { IDLE_RPM, STEP_MS, type OperatingPoint } from './rider';
@@ -18,7 +18,7 @@ export interface EngineConfig extends FuelDemand {
   isColdStart?: boolean;
 }
 
-export type EngineInputs = EngineHabits &
+export type EngineInputs = EngineBehaviors &
   Pick<SimulatorOptions, 'engineMode' | 'riderStyle' | 'trimTable'>;
 
 /** Returns a function that advances the engine by `elapsedMs` and reads its sensors. */

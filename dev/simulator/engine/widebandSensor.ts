@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { MAX_SENSOR_DELAY_MS } from '../../../src/domain/engine/sensorDelay';
 import type { Random } from '../random';
-import type { EngineHabits } from './engineHabits';
+import type { EngineBehaviors } from './engineBehaviors';
 import { applyLag } from './firstOrderLag';
 import { STEP_MS } from './rider';
 
@@ -12,8 +12,8 @@ const COLD_SENSOR = { afr: 14.5, durationMs: 25_000 };
 
 interface WidebandSensor {
   /** Advances the sensor by `STEP_MS`. */
-  addExhaust: (exhaustAfr: number, rpm: number, habits: EngineHabits) => void;
-  readAfr: (habits: EngineHabits) => number;
+  addExhaust: (exhaustAfr: number, rpm: number, behaviors: EngineBehaviors) => void;
+  readAfr: (behaviors: EngineBehaviors) => number;
 }
 
 export function createWidebandSensor(random: Random, isColdStart: boolean): WidebandSensor {

@@ -6,23 +6,23 @@ import { usePalette } from '../../theme/paletteContext';
 interface ProgressBarProps {
   /** The accessible name. */
   label: string;
-  percent: number;
-  /** The other end of the fill, on either side of `percent`. */
-  originPercent?: number;
+  valuePct: number;
+  /** The other end of the fill, on either side of `valuePct`. */
+  startPct?: number;
   tone?: ColorName;
   height?: number;
 }
 
 export function ProgressBar({
   label,
-  percent,
-  originPercent = 0,
+  valuePct,
+  startPct = 0,
   tone = 'accentFill',
   height = 10,
 }: ProgressBarProps) {
   const palette = usePalette();
-  const filledPct = clamp(percent, 0, 100);
-  const originPct = clamp(originPercent, 0, 100);
+  const filledPct = clamp(valuePct, 0, 100);
+  const originPct = clamp(startPct, 0, 100);
   const fillExtent = {
     left: `${Math.min(originPct, filledPct)}%`,
     width: `${Math.abs(filledPct - originPct)}%`,

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Touchable } from '../controls/Touchable';
 import { InfoRow, type InfoRowProps } from '../list/InfoRow';
 import { Icon } from '../text/Icon';
-import { DamagedPill } from './DamagedPill';
+import { CorruptedTablePill } from './CorruptedTablePill';
 
 export interface HistoryRowProps extends Omit<InfoRowProps, 'trailing'> {
   /** Null for a row that has no table, and so cannot be tapped. */
@@ -30,7 +30,7 @@ export function HistoryRow({
       trailing={reference && <Icon name="chevron-right" size={12} tone="secondary" />}
     >
       {children}
-      <DamagedPill tableHash={reference?.tableHash ?? null} />
+      <CorruptedTablePill tableHash={reference?.tableHash ?? null} />
     </InfoRow>
   );
   return reference ? (

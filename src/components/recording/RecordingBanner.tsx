@@ -4,7 +4,7 @@ import { useRecording } from '../../hooks/useRecording';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import type { RecordingState } from '../../services/recording/recordingStore';
-import { limitToReadingRate } from '../../store/rateLimits';
+import { limitToSlowRate } from '../../store/rateLimits';
 import { CARD_GAP, MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/metrics';
 import { LIGHT_PALETTE } from '../../theme/palette';
 import { PaletteContext } from '../../theme/paletteContext';
@@ -23,7 +23,7 @@ function ProgressText({
 }: AppTextProps & { selectText: (state: RecordingState) => string }) {
   return (
     <AppText tone="card" maxFontSizeMultiplier={1.2} {...textProps}>
-      {useStore(limitToReadingRate(useServices().recorder.store), selectText)}
+      {useStore(limitToSlowRate(useServices().recorder.store), selectText)}
     </AppText>
   );
 }

@@ -117,7 +117,7 @@ export function createSampleRepository({ read, write }: QueryRunner) {
       return nearest && getDistanceMs(nearest) <= maxDistanceMs ? nearest : null;
     },
 
-    /** The `t` of the last sample, or 0 if there is none. */
+    /** The `t` of the last sample, or null if there is none. */
     async findLastTimeMs(sessionId: string): Promise<number | null> {
       const row = await read((orm) =>
         orm

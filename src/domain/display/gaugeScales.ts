@@ -7,7 +7,7 @@ export interface GaugeRange {
 
 export interface RpmScale extends GaugeRange {
   /** The RPM between two numbered ticks. `max` is a multiple of it. */
-  labelStep: number;
+  labelStepRpm: number;
 }
 
 export const AFR_RANGE: GaugeRange = { min: 10, max: 18 };
@@ -23,8 +23,8 @@ const POSITION_STEP_PCT = 0.25;
 /** The smallest scale in whole thousands that reaches `topRpm`, the map's last breakpoint. */
 export function getRpmScale(topRpm: number): RpmScale {
   const requiredRpm = Math.max(topRpm, MIN_TOP_RPM);
-  const labelStep = Math.ceil(requiredRpm / MAX_LABEL_STEP_COUNT / 1000) * 1000;
-  return { min: 0, max: Math.ceil(requiredRpm / labelStep) * labelStep, labelStep };
+  const labelStepRpm = Math.ceil(requiredRpm / MAX_LABEL_STEP_COUNT / 1000) * 1000;
+  return { min: 0, max: Math.ceil(requiredRpm / labelStepRpm) * labelStepRpm, labelStepRpm };
 }
 
 /** The position of `value` on a gauge, from 0 to 100. A value outside `range` is at its end. */

@@ -9,11 +9,15 @@ import {
 } from '../fuelMap/trimTable';
 import { createSampleFilter } from '../trimSuggestion/filter/sampleFilter';
 import { createWarmUpCheck, type WarmUpRejection } from '../trimSuggestion/filter/warmUpCheck';
-import { OWN_DATA } from '../trimSuggestion/thresholds';
+import { CELL_WEIGHT_LIMITS } from '../trimSuggestion/thresholds';
 import type { Sample } from './session';
 
 /** The weight at which a cell reaches each level above 0. */
-const LEVEL_WEIGHTS = [OWN_DATA.minWeight, OWN_DATA.reliableWeight, OWN_DATA.singlePassWeight];
+const LEVEL_WEIGHTS = [
+  CELL_WEIGHT_LIMITS.minWeight,
+  CELL_WEIGHT_LIMITS.reliableWeight,
+  CELL_WEIGHT_LIMITS.singlePassWeight,
+];
 
 /** How much of a session a trim suggestion can use. */
 export interface Coverage {

@@ -17,7 +17,7 @@ function findNearestCell({ axes, cells }: TuneReport, { rpm, tpsPct }: Operating
   });
 }
 
-function adviseOnLean(tune: TuneReport, worstPoint: OperatingPoint | undefined): Advice {
+function chooseLeanAdvice(tune: TuneReport, worstPoint: OperatingPoint | undefined): Advice {
   const leanCells = listLeanCells(tune);
   const worstCells = worstPoint ? [findNearestCell(tune, worstPoint)] : leanCells;
   const isFuelAdded = worstCells.some(({ change }) => change > 0);
@@ -43,7 +43,7 @@ export function judgeSession(inputs: VerdictInputs): Judgement {
     const cautionVerdict = isOverheated ? 'leanAndOverheated' : 'leanUnderLoad';
     return {
       verdict: leanEpisode?.severity === 'danger' ? 'dangerouslyLean' : cautionVerdict,
-      advice: tune ? adviseOnLean(tune, leanEpisode) : advice,
+      advice: tune ? chooseLeanAdvice(tune, leanEpisode) : advice,
     };
   }
   if (isOverheated) return { verdict: 'overheated', advice };

@@ -6,7 +6,7 @@ import type { Advice, Judgement } from './verdict';
 
 const MIN_ON_TARGET_SHARE_PCT = 80;
 /** Idling in the garage does not test a map. */
-const MIN_RIDING_TPS_PCT = 5;
+const MIN_OFF_IDLE_TPS_PCT = 5;
 const PROBLEM_FINDINGS: Finding[] = ['leanUnderLoad', 'leanPastMeasuring', 'unresponsive'];
 
 /** The most serious fault of `cells`. */
@@ -26,8 +26,10 @@ function explainMissingData({ mainRejection }: TuneReport, cells: ReportCell[]):
 export function judgeTune(tune: TuneReport): Judgement {
   const { findings, previousMap } = tune;
   const cells = tune.cells.flat();
-  const ridingCells = cells.filter((cell) => isScored(cell) && cell.tpsPct >= MIN_RIDING_TPS_PCT);
-  const hasEnoughData = sumSeconds(ridingCells) >= MIN_SCORED_SECONDS;
+  const offIdleCells = cells.filter(
+    (cell) => isScored(cell) && cell.tpsPct >= MIN_OFF_IDLE_TPS_PCT,
+  );
+  const hasEnoughData = sumSeconds(offIdleCells) >= MIN_SCORED_SECONDS;
   const changedCells = cells.filter(({ change }) => change !== 0);
   const fault = findFault(cells);
 

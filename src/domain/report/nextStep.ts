@@ -10,7 +10,7 @@ export type NextStep = { id: string } & (
   | ({ kind: 'seeReport'; sessionId: string } & Partial<VerdictState>)
 );
 
-interface NextStepFacts {
+interface NextStepInputs {
   setup: ControllerSetup;
   latestMapChange: WriteLogEntry | null;
   latestSession: Session | null;
@@ -23,8 +23,8 @@ function hasMapChanged({ tableHash, startedAt }: Session, change: WriteLogEntry)
   return tableHash === null ? change.createdAt > startedAt : change.valueAfter !== tableHash;
 }
 
-export function chooseNextStep(facts: NextStepFacts): NextStep {
-  const { setup, latestMapChange, latestSession: session, verdictState } = facts;
+export function chooseNextStep(inputs: NextStepInputs): NextStep {
+  const { setup, latestMapChange, latestSession: session, verdictState } = inputs;
   if (!isCalibrated(setup.tpsCalibration)) {
     return { kind: 'calibrate', id: `calibrate:${session?.id ?? ''}` };
   }

@@ -11,7 +11,7 @@ export const FAULTS = [
 ] as const;
 
 export type Fault = (typeof FAULTS)[number];
-export type CellState = Mixture | 'closedLoop' | 'rowOff' | 'notRidden';
+export type CellState = Mixture | 'closedLoop' | 'rowOff' | 'notMeasured';
 
 /** What one ride measured in a cell. `fault` and `change` also take the earlier rides into account. */
 export interface ReportCell extends OperatingPoint {
@@ -27,7 +27,7 @@ export interface ReportCell extends OperatingPoint {
 function getState(measured: CellAnalysis, pooled: CellAnalysis): CellState {
   if (measured.isLeanUnderLoad) return 'lean';
   if (measured.reason === 'rowOff' && measured.coverageSeconds > 0) return 'rowOff';
-  if (measured.mixture === null) return 'notRidden';
+  if (measured.mixture === null) return 'notMeasured';
   return pooled.reason === 'closedLoop' ? 'closedLoop' : measured.mixture;
 }
 
@@ -49,7 +49,7 @@ export function buildReportCells(
       seconds: coverageSeconds,
       errorPct: measuredAfr && targetAfr ? 100 * Math.abs(measuredAfr / targetAfr - 1) : null,
       isLeanUnderLoad,
-      fault: fault && state !== 'notRidden' ? fault : null,
+      fault: fault && state !== 'notMeasured' ? fault : null,
       change: pooled.change,
     };
   });

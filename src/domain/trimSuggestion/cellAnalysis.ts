@@ -19,7 +19,7 @@ export type CellReason =
   | 'richPastMeasuring'
   | 'atTrimLimit'
   | 'tooLittleData'
-  | 'notRidden';
+  | 'notMeasured';
 
 export type Mixture = 'rich' | 'onTarget' | 'lean';
 

@@ -17,7 +17,7 @@ export const CHANGE_LIMITS = {
 };
 
 /** The weight of a cell's own readings, in seconds at a steady throttle. */
-export const OWN_DATA = {
+export const CELL_WEIGHT_LIMITS = {
   /** With less, the cell has no measured AFR. */
   minWeight: 0.2,
   /** With less, a slow sensor may have shown only the gas of the previous cell. */

@@ -41,7 +41,7 @@ export function TransferCard() {
           {remainingMs === null ? label : `${formatDuration(ceil(remainingMs, -3))} left`}
         </AppText>
       </View>
-      <ProgressBar label="Firmware sent" percent={sentPct} tone={tone} />
+      <ProgressBar label="Firmware sent" valuePct={sentPct} tone={tone} />
     </Card>
   );
 }

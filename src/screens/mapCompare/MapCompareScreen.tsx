@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/controls/Touchable';
-import { DamagedPill } from '../../components/fuelMap/DamagedPill';
+import { CorruptedTablePill } from '../../components/fuelMap/CorruptedTablePill';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/text/AppText';
@@ -40,7 +40,7 @@ export function MapCompareScreen({ route, navigation }: RouteProps<'MapCompare'>
           <Icon name="chevron-down" size={12} tone="secondary" />
         </View>
         <AppText variant="strong">{name}</AppText>
-        <DamagedPill tableHash={tableHash} />
+        <CorruptedTablePill tableHash={tableHash} />
       </Card>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { DamagedPill } from '../../components/fuelMap/DamagedPill';
+import { CorruptedTablePill } from '../../components/fuelMap/CorruptedTablePill';
 import { MapThumbnail } from '../../components/fuelMap/MapThumbnail';
 import { ListRow } from '../../components/list/ListRow';
 import { getTableReference, hasTrimTable, type TableReference } from '../../domain/fuelMap/fuelMap';
@@ -50,7 +50,7 @@ export function MapOptions({ installedMap, otherMaps, onSelect, onShowVersions }
           }
           onPress={() => onSelect(getTableReference(item))}
         >
-          <DamagedPill tableHash={item.tableHash} />
+          <CorruptedTablePill tableHash={item.tableHash} />
         </ListRow>
       )}
     />

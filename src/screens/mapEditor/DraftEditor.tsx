@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTuning } from '../../hooks/useTuning';
 import type { MapDraft } from '../../services/fuelMap/mapDraftStore';
 import { formatCount } from '../../utils/format';
-import { DamagedNotice } from './DamagedNotice';
+import { CorruptedTableNotice } from './CorruptedTableNotice';
 import { DiscardGuard } from './DiscardGuard';
 import { EditorActions } from './EditorActions';
 import { EditorLayout } from './EditorLayout';
@@ -126,7 +126,7 @@ export const DraftEditor = memo(function DraftEditor({
           axes={savedMap}
           toolbar={
             <>
-              <DamagedNotice tableHash={savedMap.tableHash} />
+              <CorruptedTableNotice tableHash={savedMap.tableHash} />
               {suggestion && <TuningSummary {...suggestion} />}
             </>
           }

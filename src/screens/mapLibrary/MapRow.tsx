@@ -2,7 +2,7 @@ import upperFirst from 'lodash/upperFirst';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
-import { DamagedPill } from '../../components/fuelMap/DamagedPill';
+import { CorruptedTablePill } from '../../components/fuelMap/CorruptedTablePill';
 import { MapThumbnail } from '../../components/fuelMap/MapThumbnail';
 import { ListRow } from '../../components/list/ListRow';
 import { RowTag } from '../../components/list/RowTag';
@@ -61,7 +61,7 @@ export const MapRow = memo(function MapRow(props: MapRowProps) {
       onPress={openMap}
     >
       {cells ? (
-        <DamagedPill tableHash={fuelMap.tableHash} />
+        <CorruptedTablePill tableHash={fuelMap.tableHash} />
       ) : (
         <RowTag label="Damaged" tone="danger" />
       )}

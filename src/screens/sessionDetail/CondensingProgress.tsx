@@ -13,17 +13,18 @@ const PROGRESS_DELAY_MS = 200;
 /** The loading state of anything that comes from a session's caches. */
 export function CondensingProgress({ sessionId }: { sessionId: string }) {
   const { sessionCache, sessionReports } = useServices();
-  const ownPercent = useStore(sessionCache.progressStore, (state) => state[sessionId]);
+  const ownProgressPct = useStore(sessionCache.progressStore, (state) => state[sessionId]);
   // A report also needs the caches of earlier rides.
-  const percent = useStore(sessionReports.progressStore, (state) => state[sessionId]) ?? ownPercent;
-  const isSlow = useDelayedFlag(percent !== undefined, PROGRESS_DELAY_MS);
-  if (percent === undefined || !isSlow) return <LoadingState />;
+  const progressPct =
+    useStore(sessionReports.progressStore, (state) => state[sessionId]) ?? ownProgressPct;
+  const isSlow = useDelayedFlag(progressPct !== undefined, PROGRESS_DELAY_MS);
+  if (progressPct === undefined || !isSlow) return <LoadingState />;
   return (
     <View style={styles.container}>
       <AppText tone="secondary" style={styles.label}>
         {LABEL}
       </AppText>
-      <ProgressBar label={LABEL} percent={percent} />
+      <ProgressBar label={LABEL} valuePct={progressPct} />
     </View>
   );
 }

@@ -42,7 +42,7 @@ export function BackupCard() {
       <AppText testID="backup-status" variant="strong" aria-live="polite">
         {STATUS_TEXTS[status] ?? idleText}
       </AppText>
-      {status === 'restoring' && <ProgressBar label="Restoring" percent={restoredPct} />}
+      {status === 'restoring' && <ProgressBar label="Restoring" valuePct={restoredPct} />}
       <Button
         isCompact
         label="Back up"

@@ -11,15 +11,15 @@ interface SensorBarProps {
   isStale: boolean;
 }
 
-/** The two spacers put the text at `percent` of the width without letting it overflow. */
-function BarLabel({ text, percent }: { text: string; percent: number }) {
+/** The two spacers put the text at `valuePct` of the width without letting it overflow. */
+function BarLabel({ text, valuePct }: { text: string; valuePct: number }) {
   return (
     <View aria-hidden style={styles.labelRow}>
-      <View style={{ flexGrow: percent }} />
+      <View style={{ flexGrow: valuePct }} />
       <AppText variant="caption" tone="secondary">
         {text}
       </AppText>
-      <View style={{ flexGrow: 100 - percent }} />
+      <View style={{ flexGrow: 100 - valuePct }} />
     </View>
   );
 }
@@ -28,20 +28,20 @@ function BarLabel({ text, percent }: { text: string; percent: number }) {
 export function SensorBar({ tpsRaw, closedRaw, isStale }: SensorBarProps) {
   const previousOpenRaw = useController()?.tpsCalibration?.openRaw ?? 0;
   const fullScaleCounts = inferFullScaleCounts(Math.max(tpsRaw, closedRaw ?? 0, previousOpenRaw));
-  const convertToPercent = (counts: number) => clamp((counts / fullScaleCounts) * 100, 0, 100);
-  const livePercent = convertToPercent(tpsRaw);
-  const closedPercent = convertToPercent(closedRaw ?? 0);
+  const convertCountsToPct = (counts: number) => clamp((counts / fullScaleCounts) * 100, 0, 100);
+  const livePct = convertCountsToPct(tpsRaw);
+  const closedPct = convertCountsToPct(closedRaw ?? 0);
   return (
     <View style={styles.container}>
-      {closedRaw !== null && <BarLabel text="Now" percent={livePercent} />}
+      {closedRaw !== null && <BarLabel text="Now" valuePct={livePct} />}
       <ProgressBar
         label="Position on the sensor’s scale"
-        percent={livePercent}
-        originPercent={closedPercent}
+        valuePct={livePct}
+        startPct={closedPct}
         tone={isStale ? 'secondary' : 'accentFill'}
         height={16}
       />
-      {closedRaw !== null && <BarLabel text="Closed" percent={closedPercent} />}
+      {closedRaw !== null && <BarLabel text="Closed" valuePct={closedPct} />}
     </View>
   );
 }

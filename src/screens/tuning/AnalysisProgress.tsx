@@ -15,7 +15,7 @@ export function AnalysisProgress() {
         <AppText variant="caption">
           {progressPct < 100 ? `Reading the rides… ${progressPct} %` : 'Working out the trims…'}
         </AppText>
-        <ProgressBar label="Analysis" percent={progressPct} />
+        <ProgressBar label="Analysis" valuePct={progressPct} />
       </View>
       <Button label="Cancel" onPress={sessionTuner.cancelAnalysis} />
     </View>

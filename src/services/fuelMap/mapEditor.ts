@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import type { Transaction } from '../../db/createRepositories';
 import {
   createHistory,
-  mapHistory,
+  transformHistoryStates,
   pushEdit,
   redoEdit,
   undoEdit,
@@ -90,7 +90,7 @@ export function createMapEditor(context: ServiceContext, versioning: MapVersioni
     const draft = findDraft(savedDraft.id);
     if (!draft) return;
     const savedSteps = new Set([...savedDraft.history.past, savedDraft.history.present]);
-    const history = mapHistory(draft.history, (step) =>
+    const history = transformHistoryStates(draft.history, (step) =>
       savedSteps.has(step) ? { ...step, sourceName: null } : step,
     );
     const newDraft = { ...draft, savedMap: newMap, history };

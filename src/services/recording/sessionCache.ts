@@ -37,7 +37,7 @@ export interface SessionCache {
   load: <Result>(
     session: SessionKey,
     condenser: Condenser<Result>,
-    onProgress?: (percent: number) => void,
+    onProgress?: (progressPct: number) => void,
   ) => Promise<Result>;
   /** Rebuilds a missing or damaged part. It checks no input key, so `load` must precede it. */
   loadParts: <Part>(
@@ -100,8 +100,8 @@ export function createSessionCache(services: CoreServices): SessionCache {
           await yieldIfDue();
         }
         sampleCount += page.length;
-        const percent = Math.floor((sampleCount / session.sampleCount) * 100);
-        progressStore.setState({ [sessionId]: percent });
+        const progressPct = Math.floor((sampleCount / session.sampleCount) * 100);
+        progressStore.setState({ [sessionId]: progressPct });
       });
       await saveEntries(sessionId, builder.finish());
     } finally {
@@ -136,8 +136,8 @@ export function createSessionCache(services: CoreServices): SessionCache {
     loadInputs,
 
     load(session, condenser, onProgress) {
-      const unsubscribe = progressStore.subscribe(({ [session.id]: percent }) => {
-        if (percent !== undefined) onProgress?.(percent);
+      const unsubscribe = progressStore.subscribe(({ [session.id]: progressPct }) => {
+        if (progressPct !== undefined) onProgress?.(progressPct);
       });
       const findValue = () => findResult(session, condenser);
       return findOrRebuild(session.id, condenser, findValue).finally(unsubscribe);

@@ -7,7 +7,10 @@ import type { ServiceContext } from '../serviceContext';
 import { getSession } from './getSession';
 
 /** Writes a file page by page and opens the share sheet. */
-type ExportSession = (sessionId: string, onProgress: (percent: number) => void) => Promise<void>;
+type ExportSession = (
+  sessionId: string,
+  onProgress: (progressPct: number) => void,
+) => Promise<void>;
 
 export interface SessionExports {
   exportCsv: ExportSession;

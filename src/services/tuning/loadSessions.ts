@@ -48,7 +48,7 @@ function listEarlierSessions(allSessions: Session[], selected: Session[]) {
 interface LoadOptions {
   signal?: AbortSignal;
   /** Receives the share of the samples that has been condensed. */
-  onProgress: (percent: number) => void;
+  onProgress: (progressPct: number) => void;
 }
 
 /** Loads the condensed rides of an analysis, without a check for conflicts. */
@@ -67,9 +67,9 @@ export async function loadCondensedSessions(
     for (const session of sessions) {
       const { trimTable, sampleCount } = session;
       if (!trimTable || signal?.aborted) continue;
-      const reportProgress = (percent: number) =>
+      const reportProgress = (progressPct: number) =>
         onProgress(
-          Math.floor((100 * loadedSampleCount + percent * sampleCount) / totalSampleCount),
+          Math.floor((100 * loadedSampleCount + progressPct * sampleCount) / totalSampleCount),
         );
       const condensed = await dependencies.sessionCache.load(
         session,

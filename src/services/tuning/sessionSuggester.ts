@@ -63,7 +63,7 @@ const listCompatibleSessions = (allSessions: Session[], session: Session) =>
 export function createSessionSuggester(services: TuningDependencies): SessionSuggester {
   const { clock, repositories } = services;
   const progressStore = createStore<Partial<Record<string, number>>>(() => ({}));
-  let latest: { inputKey: string; result: Promise<AnalyzedRequest> } | null = null;
+  let cachedAnalysis: { inputKey: string; result: Promise<AnalyzedRequest> } | null = null;
 
   async function runAnalysis(
     sessionId: string,
@@ -71,7 +71,8 @@ export function createSessionSuggester(services: TuningDependencies): SessionSug
     allSessions: Session[],
     inputs: Pick<AnalysisRequest, 'trimTable' | 'targetAfrByRow'>,
   ): Promise<AnalyzedRequest> {
-    const onProgress = (percent?: number) => progressStore.setState({ [sessionId]: percent });
+    const onProgress = (progressPct?: number) =>
+      progressStore.setState({ [sessionId]: progressPct });
     const { sessions, earlierSessions } = await loadCondensedSessions(
       services,
       selected,
@@ -110,12 +111,15 @@ export function createSessionSuggester(services: TuningDependencies): SessionSug
       ].reverse();
 
       const inputKey = JSON.stringify([sessionId, map(allSessions, 'id'), tableHash, targets]);
-      if (latest?.inputKey !== inputKey) {
+      if (cachedAnalysis?.inputKey !== inputKey) {
         const inputs = { trimTable, targetAfrByRow: getTargetAfrByRow(targets) };
-        latest = { inputKey, result: runAnalysis(sessionId, selected, allSessions, inputs) };
-        latest.result.catch(() => (latest = null));
+        cachedAnalysis = {
+          inputKey,
+          result: runAnalysis(sessionId, selected, allSessions, inputs),
+        };
+        cachedAnalysis.result.catch(() => (cachedAnalysis = null));
       }
-      const { request, analysis } = await latest.result;
+      const { request, analysis } = await cachedAnalysis.result;
 
       const suggestedCells = applyProposals(trimTable.cells, analysis.cellAnalyses);
       return {

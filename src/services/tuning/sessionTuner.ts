@@ -51,7 +51,8 @@ export function createSessionTuner(services: TuningDependencies): SessionTuner {
 
   function getTuning() {
     const { tuning } = store.getState();
-    if (!tuning) throw new Error('tuning is null: no rides have been analysed');
+    if (!tuning)
+      throw new Error('tuning is null: neither analyzeSessions nor openSuggestion has run');
     return tuning;
   }
 

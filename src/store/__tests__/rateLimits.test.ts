@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { limitToFrameRate, limitToReadingRate } from '../rateLimits';
+import { limitToFrameRate, limitToSlowRate } from '../rateLimits';
 
 test('reports the first change at once, and then only the latest of each display frame', () => {
   const frameCallbacks = [];
@@ -19,11 +19,11 @@ test('reports the first change at once, and then only the latest of each display
   expect(reportedStates).toEqual([1, 3, 4]);
 });
 
-test('the reading rate reports every fourth change at 20 Hz, and the last', () => {
+test('the slow rate reports every fourth change at 20 Hz, and the last', () => {
   jest.useFakeTimers();
   const store = createStore(() => 0);
   const reportedStates = [];
-  limitToReadingRate(store).subscribe((state) => reportedStates.push(state));
+  limitToSlowRate(store).subscribe((state) => reportedStates.push(state));
 
   for (let state = 1; state <= 10; state++) {
     store.setState(state);

@@ -29,7 +29,7 @@ export function createMapActions(context: SoakContext, oracles: Oracles): Weight
 
   const pickMapId = () => pickElement([...expectedHashes.keys()]) ?? 'absent';
   const loadRandomMap = () => app.services.repositories.fuelMaps.find(pickMapId());
-  /** The oracles assume that the rider neither edits nor deletes the backup of a pending write. */
+  /** The oracles assume that the rider neither edits nor deletes a map while a write is pending. */
   const isWritePending = () => isChangingController(app.services.operationLock.store.getState());
 
   /** Checks the first review for each controller. A write may end while it loads. */

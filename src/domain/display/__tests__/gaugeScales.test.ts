@@ -9,16 +9,16 @@ test.each([
   [12_000, 12_000, 2000],
   [12_500, 14_000, 2000],
   [17_500, 18_000, 3000],
-])('a map to %i rpm gets a dial to %i in steps of %i', (topRpm, max, labelStep) => {
-  expect(getRpmScale(topRpm)).toEqual({ min: 0, max, labelStep });
+])('a map to %i rpm gets a dial to %i in steps of %i', (topRpm, max, labelStepRpm) => {
+  expect(getRpmScale(topRpm)).toEqual({ min: 0, max, labelStepRpm });
 });
 
 test('every dial covers its map in 4 to 8 whole steps', () => {
   checkProperty(
     fc.property(fc.oneof(fc.nat(30_000), fc.nat()), (topRpm) => {
-      const { max, labelStep } = getRpmScale(topRpm);
+      const { max, labelStepRpm } = getRpmScale(topRpm);
       expect(max).toBeGreaterThanOrEqual(topRpm);
-      expect([4, 5, 6, 7, 8]).toContain(max / labelStep);
+      expect([4, 5, 6, 7, 8]).toContain(max / labelStepRpm);
     }),
   );
 });

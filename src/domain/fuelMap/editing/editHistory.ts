@@ -24,7 +24,7 @@ export function redoEdit<State>(history: EditHistory<State>): EditHistory<State>
   return next === undefined ? history : { ...pushEdit(history, next), future };
 }
 
-export function mapHistory<State>(
+export function transformHistoryStates<State>(
   { past, present, future }: EditHistory<State>,
   transformState: (state: State) => State,
 ): EditHistory<State> {

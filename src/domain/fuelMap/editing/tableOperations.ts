@@ -28,8 +28,7 @@ export const AMOUNT_RULES: Record<AmountOperationKind, NumberRule> = {
  */
 const HALF_TOLERANCE = 1e-10;
 
-/** Rounds halves away from zero. */
-function roundTrim(trim: number): number {
+function roundHalfAwayFromZero(trim: number): number {
   // Adding 0 turns -0 into 0.
   return Math.sign(trim) * Math.round(Math.abs(trim) + HALF_TOLERANCE) + 0;
 }
@@ -65,7 +64,7 @@ export function applyTableOperation(
   operation: TableOperation,
 ): InputResult<number[][]> {
   const { min, max } = TRIM_RULE;
-  const cells = mapCells(computeUnroundedCells(table, selection, operation), roundTrim);
+  const cells = mapCells(computeUnroundedCells(table, selection, operation), roundHalfAwayFromZero);
   const outOfRangeCount = cells.flat().filter((trim) => trim < min || trim > max).length;
   if (outOfRangeCount === 0) return acceptInput(cells);
   return rejectInput(

@@ -20,7 +20,7 @@ export const LAYOUT_MESSAGE =
   'A trim table has RPM and throttle in its top row and left column, and a label or nothing in the corner.';
 
 export interface TableReading {
-  /** Both axes ascend. It may have decimals, and more breakpoints than a map. */
+  /** Both axes searchScale. It may have decimals, and more breakpoints than a map. */
   table: TrimTable;
   /** How the text was understood, as sentences for the rider. */
   interpretations: string[];

@@ -9,7 +9,7 @@ import { applyProposals } from '../cellAnalysis';
 import { createSessionCondenser } from '../condense/tuningCondenser';
 import { getDefaultTargetAfr } from '../targetAfr';
 
-const ALL_HABITS = {
+const ALL_BEHAVIORS = {
   hasClosedLoop: true,
   hasRevLimiter: true,
   hasFuelStarvation: true,
@@ -37,13 +37,13 @@ const OPEN_LOOP_POINTS = [
   [6000, 60],
 ];
 
-test('ten rounds on an engine with every habit converge and stop', async () => {
+test('ten rounds on an engine with every optional behaviour converge and stop', async () => {
   const sessions = [];
   const analyses = [];
   let trimTable = FACTORY_TABLE;
   for (let seed = 1; seed <= 10; seed++) {
     const condenser = createSessionCondenser();
-    const ride = { ...ALL_HABITS, seed, trimTable, minuteCount: 15, sampleRateHz: 5 };
+    const ride = { ...ALL_BEHAVIORS, seed, trimTable, minuteCount: 15, sampleRateHz: 5 };
     simulateRide(ride).forEach(condenser.add);
     sessions.push({ trimTable, condensed: condenser.finish() });
     const analysis = await analyzeSessions({ trimTable, sessions, targetAfrByRow }, async () => {});

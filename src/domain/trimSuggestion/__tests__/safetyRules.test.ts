@@ -6,7 +6,7 @@ import { findNearestIndex, resampleTrimTable } from '../../fuelMap/interpolation
 import { getCell, isSameCell, listCellPositions, listTrimChanges } from '../../fuelMap/trimTable';
 import { findTrimTableViolation } from '../../fuelMap/trimTableRules';
 import { getDefaultTargetAfr } from '../targetAfr';
-import { buildSamples, SAMPLE_RATES_HZ, suggest } from './sessionBuilder';
+import { buildSamples, SAMPLE_RATES_HZ, computeSuggestion } from './sessionBuilder';
 
 const RUN_COUNT = 40;
 
@@ -24,7 +24,7 @@ const createSegmentArbitrary = (overrides = {}, minSeconds = 1) =>
     }),
   );
 
-const rideArbitrary = fc.record({
+const sessionArbitrary = fc.record({
   trimTable: trimTableArbitrary,
   segments: fc.array(createSegmentArbitrary(), { minLength: 1, maxLength: 12, size: 'max' }),
   sampleRateHz: fc.constantFrom(...SAMPLE_RATES_HZ),
@@ -38,7 +38,7 @@ const createSession = (ride) => ({
 
 /** The last argument is the predicate. It receives a ride, then a value of each other argument. */
 const checkSessions = (...inputs) =>
-  checkProperty(fc.asyncProperty(rideArbitrary, ...inputs), RUN_COUNT);
+  checkProperty(fc.asyncProperty(sessionArbitrary, ...inputs), RUN_COUNT);
 
 const findCell = ({ rpmBreakpoints, tpsBreakpoints }, { rpm, tpsPct }) => ({
   rowIndex: findNearestIndex(tpsBreakpoints, tpsPct),
@@ -54,7 +54,7 @@ const listOwnAfrs = ({ trimTable, segments, sensorDelayMs }, position) =>
 
 test('a cell loses fuel, or gains more than 7, only on its own readings', () =>
   checkSessions(async (ride) => {
-    const { cells } = await suggest([createSession(ride)]);
+    const { cells } = await computeSuggestion([createSession(ride)]);
     for (const { position, oldTrim, newTrim } of listTrimChanges(ride.trimTable.cells, cells)) {
       const targetAfr = getDefaultTargetAfr(ride.trimTable.tpsBreakpoints[position.rowIndex]);
       const afrs = listOwnAfrs(ride, position);
@@ -65,7 +65,7 @@ test('a cell loses fuel, or gains more than 7, only on its own readings', () =>
 
 test('every change agrees with the measured AFR that is shown beside it', () =>
   checkSessions(async (ride) => {
-    const { cellAnalyses } = await suggest([createSession(ride)]);
+    const { cellAnalyses } = await computeSuggestion([createSession(ride)]);
     const contradictions = cellAnalyses
       .flat()
       .filter(
@@ -77,7 +77,7 @@ test('every change agrees with the measured AFR that is shown beside it', () =>
 
 test('adjacent changes differ by more than 8 only if both cells have readings', () =>
   checkSessions(async (ride) => {
-    const { cellAnalyses } = await suggest([createSession(ride)]);
+    const { cellAnalyses } = await computeSuggestion([createSession(ride)]);
     for (const position of listCellPositions(ride.trimTable.cells, () => true)) {
       const { rowIndex, columnIndex } = position;
       const { change } = getCell(cellAnalyses, position);
@@ -102,7 +102,9 @@ test('lean under load is never hidden, and its cell keeps its fuel', () => {
   );
   return checkSessions(leanSegmentArbitrary, fc.nat(), async (ride, leanSegment, index) => {
     const segments = ride.segments.toSpliced(index % ride.segments.length, 0, leanSegment);
-    const { findings, cellAnalyses } = await suggest([createSession({ ...ride, segments })]);
+    const { findings, cellAnalyses } = await computeSuggestion([
+      createSession({ ...ride, segments }),
+    ]);
     expect(findings[0]).toBe('leanUnderLoad');
     expect(findings).not.toContain('onTarget');
     const { change } = getCell(cellAnalyses, findCell(ride.trimTable, leanSegment[1]));
@@ -117,7 +119,9 @@ test('a ride that is on target changes nothing', () =>
       { ...values, afr: (index) => 13.2 + 0.15 * Math.sin(index * 2) },
     ]);
     const targetAfrByRow = ride.trimTable.tpsBreakpoints.map(() => 13.2);
-    const { cells } = await suggest([createSession({ ...ride, segments })], { targetAfrByRow });
+    const { cells } = await computeSuggestion([createSession({ ...ride, segments })], {
+      targetAfrByRow,
+    });
     expect(cells).toEqual(ride.trimTable.cells);
   }));
 
@@ -127,7 +131,7 @@ test('a light-load area at 14.7 gains nothing', () =>
       seconds + 5,
       { rpm, tpsPct: 10 + tpsPct / 3, afr: (index) => 14.7 + 0.25 * Math.sin(index * 2) },
     ]);
-    const { changes, findings } = await suggest([createSession({ ...ride, segments })]);
+    const { changes, findings } = await computeSuggestion([createSession({ ...ride, segments })]);
     expect(changes).toEqual([]);
     expect(findings).toContain('closedLoop');
   }));
@@ -139,25 +143,30 @@ test('an impossible value is a missing reading', () => {
     fc.constantFrom(65_535, -40, NaN, Infinity),
   );
   return checkSessions(fc.array(faultArbitrary, { minLength: 5 }), async (ride, faults) => {
-    async function suggestWith(getValue) {
+    async function suggestWithValue(getValue) {
       const { trimTable, samples } = createSession(ride);
       for (const [index, key, value] of faults)
         samples[index % samples.length][key] = getValue(value);
-      return (await suggest([{ trimTable, samples: samples.map(Object.freeze) }])).cellAnalyses;
+      return (await computeSuggestion([{ trimTable, samples: samples.map(Object.freeze) }]))
+        .cellAnalyses;
     }
-    expect(await suggestWith((value) => value)).toEqual(await suggestWith(() => null));
+    expect(await suggestWithValue((value) => value)).toEqual(await suggestWithValue(() => null));
   });
 });
 
 test('on any two grids the result is valid, within the limits, idempotent and counts every sample', () =>
   checkSessions(trimTableArbitrary, async (ride, trimTable) => {
     const session = createSession(ride);
-    const { cells, usedSampleCount, rejectionCounts } = await suggest([session], { trimTable });
+    const { cells, usedSampleCount, rejectionCounts } = await computeSuggestion([session], {
+      trimTable,
+    });
 
     const suggestedTable = { ...trimTable, cells };
     expect(findTrimTableViolation(suggestedTable)).toBeNull();
     expect(usedSampleCount + sum(Object.values(rejectionCounts))).toBe(session.samples.length);
-    expect((await suggest([session], { trimTable: suggestedTable })).cells).toEqual(cells);
+    expect((await computeSuggestion([session], { trimTable: suggestedTable })).cells).toEqual(
+      cells,
+    );
     const appliedCells = resampleTrimTable(ride.trimTable, trimTable).cells;
     for (const { position, newTrim } of listTrimChanges(trimTable.cells, cells)) {
       expect(newTrim - getCell(appliedCells, position)).toBeGreaterThanOrEqual(-8);

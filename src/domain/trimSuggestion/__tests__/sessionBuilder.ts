@@ -16,7 +16,7 @@ export const createTable = (trim = 0) => ({
 const CRUISE = { rpm: 4000, tpsPct: 20, afr: 13.7, coolantC: 85, intakeC: 30, batteryV: null };
 
 /** A `[start, end]` pair is a ramp, and a function receives the sample's index. */
-function evaluate(value, index, count) {
+function evaluateSegmentValue(value, index, count) {
   if (typeof value === 'function') return value(index);
   return Array.isArray(value) ? value[0] + ((value[1] - value[0]) * index) / count : value;
 }
@@ -28,9 +28,9 @@ export function buildSamples(segments, { sampleRateHz = 10, sensorDelayMs = 0 } 
     const segment = { ...CRUISE, ...values };
     return range(count).map((index) => ({
       ...segment,
-      rpm: evaluate(segment.rpm, index, count),
-      tpsPct: evaluate(segment.tpsPct, index, count),
-      afr: evaluate(segment.afr, index, count),
+      rpm: evaluateSegmentValue(segment.rpm, index, count),
+      tpsPct: evaluateSegmentValue(segment.tpsPct, index, count),
+      afr: evaluateSegmentValue(segment.afr, index, count),
     }));
   });
   const delayCount = Math.round((sensorDelayMs * sampleRateHz) / 1000);
@@ -50,7 +50,7 @@ export const createSession = (segments, { trim = 0, ...options } = {}) => ({
 });
 
 /** Suggests on the last session's table with the default targets, unless `overrides` says otherwise. */
-export async function suggest(sessions, overrides = {}) {
+export async function computeSuggestion(sessions, overrides = {}) {
   const trimTable = overrides.trimTable ?? sessions.at(-1)?.trimTable ?? createTable();
   const targetAfrByRow = trimTable.tpsBreakpoints.map(getDefaultTargetAfr);
   const result = await suggestTrims({ trimTable, sessions, targetAfrByRow, ...overrides });

@@ -1,4 +1,4 @@
-import { createSession, createTable, suggest } from './sessionBuilder';
+import { createSession, createTable, computeSuggestion } from './sessionBuilder';
 import { getDefaultTargetAfr } from '../targetAfr';
 
 const TARGET_AFR = 13.7;
@@ -16,7 +16,7 @@ test('default targets follow the throttle', () => {
 });
 
 test('scales the fuel that the ride’s own table delivered, and tapers out around it', async () => {
-  const { getCell } = await suggest([
+  const { getCell } = await computeSuggestion([
     createSession([[60, { afr: TARGET_AFR * 1.1 }]], { trim: 20 }),
   ]);
   expect(getCell(4000, 20)).toMatchObject({
@@ -26,11 +26,11 @@ test('scales the fuel that the ride’s own table delivered, and tapers out arou
     mixture: 'lean',
   });
   expect(getCell(5000, 20)).toMatchObject({ change: 7, reason: 'tapered', measuredAfr: null });
-  expect(getCell(7000, 20)).toMatchObject({ trim: 20, reason: 'notRidden' });
+  expect(getCell(7000, 20)).toMatchObject({ trim: 20, reason: 'notMeasured' });
 });
 
 test('pools rides on different maps, and reports the AFR that the latest map gives', async () => {
-  const { getCell } = await suggest([
+  const { getCell } = await computeSuggestion([
     createSession([[60, { afr: TARGET_AFR * 1.1 }]]),
     createSession([[60, { rpm: 8000 }]], { trim: 5 }),
   ]);
@@ -40,7 +40,7 @@ test('pools rides on different maps, and reports the AFR that the latest map giv
 });
 
 test('long rich rides do not outvote a later lean one', async () => {
-  const { getCell } = await suggest([
+  const { getCell } = await computeSuggestion([
     createSession([[300, { afr: 12.5 }]]),
     createSession([[10, { afr: 15.2 }]]),
   ]);
@@ -51,7 +51,7 @@ test.each([
   [17.5, 25],
   [10.5, 2],
 ])('AFR %d moves a trim of 10 no further than %d', async (afr, expectedTrim) => {
-  const { getCell } = await suggest([createSession([[60, { afr }]], { trim: 10 })]);
+  const { getCell } = await computeSuggestion([createSession([[60, { afr }]], { trim: 10 })]);
   expect(getCell(4000, 20).trim).toBe(expectedTrim);
 });
 
@@ -64,20 +64,20 @@ test.each([
   'under load, %d s at %d × target turns %d into %d',
   async (seconds, afrRatio, editedTrim, trim, reason) => {
     const session = createSession([[seconds, { tpsPct: 80, afr: 13 * afrRatio }]]);
-    const { getCell } = await suggest([session], { trimTable: createTable(editedTrim) });
+    const { getCell } = await computeSuggestion([session], { trimTable: createTable(editedTrim) });
     expect(getCell(4000, 80)).toMatchObject({ trim, reason });
   },
 );
 
 test('a few seconds in one cell give a smaller change than a minute', async () => {
   const getChange = async (seconds) =>
-    (await suggest([createSession([[seconds, { afr: 16 }]])])).getCell(4000, 20).change;
+    (await computeSuggestion([createSession([[seconds, { afr: 16 }]])])).getCell(4000, 20).change;
   expect(await getChange(1)).toBeLessThan(8);
   expect([await getChange(4), await getChange(60)]).toEqual([10, 15]);
 });
 
 test('a misfire in a tenth of the samples does not move the cell', async () => {
-  const { changes } = await suggest([createSession([[45], [10, { afr: 17 }], [45]])]);
+  const { changes } = await computeSuggestion([createSession([[45], [10, { afr: 17 }], [45]])]);
   expect(changes).toEqual([]);
 });
 
@@ -85,7 +85,7 @@ test.each([
   [60, 'onTarget'],
   [5, 'tooLittleData'],
 ])('%d s within 1 %% of the target is %s', async (seconds, finding) => {
-  expect(await suggest([createSession([[seconds, { afr: 13.8 }]])])).toMatchObject({
+  expect(await computeSuggestion([createSession([[seconds, { afr: 13.8 }]])])).toMatchObject({
     findings: [finding],
     changes: [],
   });
@@ -95,7 +95,7 @@ test.each([
   [1.02, [0, 0]],
   [0.98, [2, -2]],
 ])('one cell at 1.02 and one at %d × target change by %j', async (afrRatio, expectedChanges) => {
-  const { getCell } = await suggest([
+  const { getCell } = await computeSuggestion([
     createSession([
       [60, { afr: TARGET_AFR * 1.02 }],
       [60, { rpm: 8000, afr: TARGET_AFR * afrRatio }],
@@ -116,20 +116,22 @@ test.each([
       [120, { tpsPct, afr }],
       [5, { rpm: 8000, tpsPct, afr: afr * afrRatio }],
     ]);
-    const { getCell } = await suggest(Array(4).fill(session));
+    const { getCell } = await computeSuggestion(Array(4).fill(session));
     expect(getCell(8000, tpsPct).change).toBe(change);
   },
 );
 
 test('a lean cell at the largest trim is not on target', async () => {
   const session = createSession([[60, { tpsPct: 80, afr: 13.6 }]], { trim: 50 });
-  const { getCell, findings } = await suggest([session]);
+  const { getCell, findings } = await computeSuggestion([session]);
   expect(getCell(4000, 80)).toMatchObject({ trim: 50, reason: 'atTrimLimit' });
   expect(findings).not.toContain('onTarget');
 });
 
 test('a row that is switched off stays as it is, and its samples are counted', async () => {
-  expect(await suggest([createSession([[60, { afr: 15.5 }]])], disableRow(20))).toMatchObject({
+  expect(
+    await computeSuggestion([createSession([[60, { afr: 15.5 }]])], disableRow(20)),
+  ).toMatchObject({
     changes: [],
     usedSampleCount: 0,
     rejectionCounts: { rowDisabled: 598 },
@@ -137,7 +139,7 @@ test('a row that is switched off stays as it is, and its samples are counted', a
 });
 
 test('a row that is switched off neither follows nor limits its neighbour', async () => {
-  const { getCell } = await suggest(
+  const { getCell } = await computeSuggestion(
     [createSession([[60, { tpsPct: 40, afr: 16 }]])],
     disableRow(20),
   );
@@ -149,7 +151,7 @@ test.each([[[]], [[createSession([])]]])(
   'no samples suggest nothing (case %#)',
   async (sessions) => {
     const trimTable = createTable(3);
-    expect(await suggest(sessions, { trimTable })).toMatchObject({
+    expect(await computeSuggestion(sessions, { trimTable })).toMatchObject({
       cells: trimTable.cells,
       findings: ['tooLittleData'],
     });
@@ -157,12 +159,12 @@ test.each([[[]], [[createSession([])]]])(
 );
 
 test('refuses a target list of the wrong length', async () => {
-  await expect(suggest([], { targetAfrByRow: [13.7] })).rejects.toThrow('must have 9');
+  await expect(computeSuggestion([], { targetAfrByRow: [13.7] })).rejects.toThrow('must have 9');
 });
 
 test('stops after the batch in which it is aborted', async () => {
   const controller = new AbortController();
-  const suggestion = suggest([createSession([[600]])], {
+  const suggestion = computeSuggestion([createSession([[600]])], {
     signal: controller.signal,
     onProgress: () => controller.abort(),
   });
@@ -178,6 +180,8 @@ test('pages give the same result as one array', async () => {
     await onPage(session.samples.slice(0, 301));
     await onPage(session.samples.slice(301));
   }
-  const { cellAnalyses } = await suggest([session]);
-  expect(await suggest([{ ...session, samples: readPages }])).toMatchObject({ cellAnalyses });
+  const { cellAnalyses } = await computeSuggestion([session]);
+  expect(await computeSuggestion([{ ...session, samples: readPages }])).toMatchObject({
+    cellAnalyses,
+  });
 });

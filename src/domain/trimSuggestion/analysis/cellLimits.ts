@@ -13,7 +13,7 @@ const SENSOR_TOLERANCE_AFR = 0.4;
 /** The total over all rounds. A stock ECU has to undo it, and its correction is limited. */
 const MAX_CLOSED_LOOP_INCREASE = 8;
 /** How far a removal under load may take a cell below the trim that its readings require. */
-const MAX_UNDERSHOOT = 3;
+const MAX_UNDERSHOOT_POINTS = 3;
 
 const mayBeClosedLoop = ({ isHighLoad, latestReadings }: CellInspection) =>
   !isHighLoad && Math.abs((latestReadings?.afr ?? 0) - STOICHIOMETRIC_AFR) <= SENSOR_TOLERANCE_AFR;
@@ -37,7 +37,7 @@ function computeMinTrimUnderLoad({ observations }: CellInspection): number {
   const underLoad = observations.filter(({ bin }) => bin.tpsPct >= UNDER_LOAD_TPS_PCT);
   if (underLoad.length === 0) return -Infinity;
   const trimSum = sumBy(underLoad, ({ bin, requiredTrim }) => bin.weight * requiredTrim);
-  return trimSum / sumWeights(underLoad) - MAX_UNDERSHOOT;
+  return trimSum / sumWeights(underLoad) - MAX_UNDERSHOOT_POINTS;
 }
 
 /** Until the AFR has followed the trim, all rounds together remove no more than one round may. */

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { OWN_DATA } from '../thresholds';
+import { CELL_WEIGHT_LIMITS } from '../thresholds';
 import type { Observation } from './observations';
 
 /** This much riding in a cell supersedes what earlier rides found there. */
@@ -27,7 +27,7 @@ export const sumWeights = (observations: Observation[]) =>
 /** Returns null if the weight of `observations` is under `minWeight`. */
 export function summarizeReadings(
   observations: Observation[],
-  minWeight = OWN_DATA.minWeight,
+  minWeight = CELL_WEIGHT_LIMITS.minWeight,
 ): CellReadings | null {
   const sums = { weight: 0, afr: 0, rawAfr: 0, target: 0, change: 0, fuelRatio: 0, variance: 0 };
   for (const { bin, fuelRatio, targetAfr, requiredChange, noisePct } of observations) {

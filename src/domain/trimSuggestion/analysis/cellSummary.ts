@@ -11,7 +11,7 @@ import {
   confirmFaultyCells,
   findFuelingCells,
   selectLeanUnderLoad,
-  weighPastMeasuring,
+  sumSaturatedWeight,
 } from './faultyCells';
 import { inspectCell, type InspectionContext } from './inspectCell';
 import type { Observation } from './observations';
@@ -62,14 +62,14 @@ export async function summarizeCells(
   const inspections = await mapWithYields(context.appliedTable.cells.flat(), (_trim, index) =>
     inspectCell(grid.getPosition(index), observationsByCell[index] ?? [], context),
   );
-  const findPastMeasuring = async (kind: 'tooLean' | 'tooRich') =>
+  const flagSaturatedCells = async (kind: 'tooLean' | 'tooRich') =>
     confirmFaultyCells(
-      await mapWithYields(inspections, ({ selected }) => weighPastMeasuring(selected, kind)),
+      await mapWithYields(inspections, ({ selected }) => sumSaturatedWeight(selected, kind)),
       grid,
     );
 
-  const tooLeanFlags = await findPastMeasuring('tooLean');
-  const tooRichFlags = await findPastMeasuring('tooRich');
+  const tooLeanFlags = await flagSaturatedCells('tooLean');
+  const tooRichFlags = await flagSaturatedCells('tooRich');
   const histories = map(inspections, 'history');
   const cells = await mapWithYields(inspections, (cell, index) => {
     const response = checkResponse(

@@ -1,6 +1,6 @@
 import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
-import { CHANGE_LIMITS, OWN_DATA } from '../thresholds';
+import { CHANGE_LIMITS, CELL_WEIGHT_LIMITS } from '../thresholds';
 import type { CellSummary } from './cellSummary';
 import { groupBySession, selectRecent, summarizeReadings, type CellReadings } from './cellReadings';
 
@@ -28,14 +28,18 @@ function getDirection(readings: CellReadings | null, rowTargetAfr: number | null
 export function canRemoveFuel({ readings, observations, targetAfr, ...cell }: CellSummary) {
   if (!readings || cell.isFuelingLeanReadings || getDirection(readings, targetAfr) >= 0)
     return false;
-  const latestReadings = summarizeReadings(selectRecent(observations, OWN_DATA.minWeight));
+  const latestReadings = summarizeReadings(
+    selectRecent(observations, CELL_WEIGHT_LIMITS.minWeight),
+  );
   if (getDirection(latestReadings, targetAfr) >= 0) return false;
 
   const passCount = sumBy(
     groupBySession(observations),
     (session) => max(session.map(({ bin }) => bin.passCount)) ?? 0,
   );
-  const minWeight = cell.isHighLoad ? OWN_DATA.singlePassWeight : OWN_DATA.reliableWeight;
+  const minWeight = cell.isHighLoad
+    ? CELL_WEIGHT_LIMITS.singlePassWeight
+    : CELL_WEIGHT_LIMITS.reliableWeight;
   return passCount > 1 || readings.weight >= minWeight;
 }
 

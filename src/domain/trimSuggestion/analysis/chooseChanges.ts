@@ -15,7 +15,7 @@ import { hasSignificantChange } from './significance';
 const MIN_REMOVAL_Z_SCORE = { normal: 1, marginal: 1.5 };
 const MIN_LOCAL_FRACTION = 0.55;
 
-/** Under load, a slope that leads away from lean riding does not cancel that riding's fuel. */
+/** The least change of a high-load cell, so that no extrapolated slope cancels its `localChange`. */
 function getHighLoadFloor({ isHighLoad, readings }: CellSummary, localChange: number): number {
   if (!isHighLoad || localChange <= 0) return -Infinity;
   const isLean = readings && readings.errorPct > ON_TARGET_TOLERANCE_PCT;

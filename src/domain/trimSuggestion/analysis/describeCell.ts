@@ -1,6 +1,6 @@
 import type { CellAnalysis, CellReason, Mixture } from '../cellAnalysis';
 import { TRIM_RULE } from '../../fuelMap/trimTable';
-import { ON_TARGET_TOLERANCE_PCT, OWN_DATA } from '../thresholds';
+import { ON_TARGET_TOLERANCE_PCT, CELL_WEIGHT_LIMITS } from '../thresholds';
 import type { CellSummary } from './cellSummary';
 import { canRemoveFuel } from './changeRange';
 
@@ -22,11 +22,11 @@ function findReason(cell: CellSummary, change: number, mixture: Mixture | null):
   if (lockReason) return lockReason;
   if (change !== 0) return readings ? 'changed' : 'tapered';
   if (cell.isRichPastMeasuring) return 'richPastMeasuring';
-  if (!readings) return cell.hasObservations ? 'tooLittleData' : 'notRidden';
+  if (!readings) return cell.hasObservations ? 'tooLittleData' : 'notMeasured';
   if (mixture === 'rich') return appliedTrim <= TRIM_RULE.min ? 'atTrimLimit' : 'removalWithheld';
   if (mixture === 'lean') return appliedTrim >= TRIM_RULE.max ? 'atTrimLimit' : 'tooLittleData';
   if (cell.isLeanUnderLoad) return 'leanAtTimes';
-  return readings.weight >= OWN_DATA.reliableWeight ? 'onTarget' : 'tooLittleData';
+  return readings.weight >= CELL_WEIGHT_LIMITS.reliableWeight ? 'onTarget' : 'tooLittleData';
 }
 
 /** A fractional `appliedTrim` is rounded so that the change stays within its limits. */

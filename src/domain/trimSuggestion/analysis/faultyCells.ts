@@ -68,7 +68,7 @@ export function findFuelingCells(observations: Observation[]): Set<number> {
 }
 
 /** The weight of a cell's readings beyond the sensor's range; 0 if they are the exception. */
-export function weighPastMeasuring(
+export function sumSaturatedWeight(
   observations: Observation[],
   kind: 'tooLean' | 'tooRich',
 ): number {

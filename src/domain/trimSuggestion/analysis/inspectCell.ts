@@ -9,7 +9,7 @@ import {
 } from '../../fuelMap/trimTable';
 import { isHighLoadRow } from '../cellAnalysis';
 import type { TargetAfrByRow } from '../targetAfr';
-import { OWN_DATA } from '../thresholds';
+import { CELL_WEIGHT_LIMITS } from '../thresholds';
 import { selectRecent, summarizeReadings, sumWeights } from './cellReadings';
 import type { ClosedLoopArea } from './closedLoop';
 import type { Observation } from './observations';
@@ -63,11 +63,12 @@ export function inspectCell(
     isHighLoad: hasHighLoadRow || highLoadWeight > sumWeights(usable) / 2,
     coverageSeconds: sumBy(usable, ({ bin }) => bin.seconds),
     selected,
-    latestReadings: summarizeReadings(selectRecent(usable, OWN_DATA.minWeight)),
+    latestReadings: summarizeReadings(selectRecent(usable, CELL_WEIGHT_LIMITS.minWeight)),
     observations: dropOutdatedSessions(usable.filter(isOpenLoop)),
     isNearClosedLoop,
     isClosedLoop: isNearClosedLoop
-      ? openLoopWeight < Math.max(OWN_DATA.reliableWeight, MIN_OPEN_LOOP_RATIO * closedLoopWeight)
+      ? openLoopWeight <
+        Math.max(CELL_WEIGHT_LIMITS.reliableWeight, MIN_OPEN_LOOP_RATIO * closedLoopWeight)
       : openLoopWeight < closedLoopWeight,
     history: compareSessions(observations.filter(isUsable)),
   };

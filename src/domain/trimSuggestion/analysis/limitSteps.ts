@@ -1,5 +1,5 @@
 import { getElement } from '../../../utils/getElement';
-import { CHANGE_LIMITS, OWN_DATA } from '../thresholds';
+import { CHANGE_LIMITS, CELL_WEIGHT_LIMITS } from '../thresholds';
 import type { CellSummary } from './cellSummary';
 import type { CellGrid } from './cellGrid';
 
@@ -15,7 +15,8 @@ interface CellChange {
 type StepRule = (higher: CellChange, lower: CellChange) => boolean;
 
 function getMeasuredChange({ summary: { readings, lockReason } }: CellChange): number | null {
-  const isReliable = !lockReason && readings && readings.weight >= OWN_DATA.reliableWeight;
+  const isReliable =
+    !lockReason && readings && readings.weight >= CELL_WEIGHT_LIMITS.reliableWeight;
   return isReliable ? readings.requiredChange : null;
 }
 

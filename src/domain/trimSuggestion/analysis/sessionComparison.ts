@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { getElement } from '../../../utils/getElement';
-import { OWN_DATA } from '../thresholds';
+import { CELL_WEIGHT_LIMITS } from '../thresholds';
 import { groupBySession, selectRecent, summarizeReadings, type CellReadings } from './cellReadings';
 import type { Observation } from './observations';
 
@@ -54,7 +54,7 @@ const isConsistent = (comparison: Comparison) => computeZScore(comparison) < SIG
 
 /** `observations` are those of one cell. */
 export function compareSessions(observations: Observation[]): CellHistory {
-  const newest = summarizeReadings(selectRecent(observations, OWN_DATA.minWeight));
+  const newest = summarizeReadings(selectRecent(observations, CELL_WEIGHT_LIMITS.minWeight));
   if (!newest) return { latest: null, comparisons: [] };
 
   const sessions = groupBySession(observations).flatMap((group) => {
@@ -91,7 +91,7 @@ export function poolComparisons(comparisons: SessionComparison[]): SessionCompar
 
 /** Drops the rides that the latest readings of a cell contradict, since the engine has changed. */
 export function dropOutdatedSessions(observations: Observation[]): Observation[] {
-  const recent = selectRecent(observations, OWN_DATA.reliableWeight);
+  const recent = selectRecent(observations, CELL_WEIGHT_LIMITS.reliableWeight);
   const latest = summarizeReadings(recent);
   const consistent = groupBySession(difference(observations, recent)).filter((session) => {
     const earlier = summarizeReadings(session);

@@ -1,17 +1,17 @@
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
-import { ON_TARGET_TOLERANCE_PCT, OWN_DATA } from '../thresholds';
+import { ON_TARGET_TOLERANCE_PCT, CELL_WEIGHT_LIMITS } from '../thresholds';
 import { groupBySession } from './cellReadings';
 import type { CellSummary } from './cellSummary';
 
 const MIN_Z_SCORE = 3;
 /** Weather moves the AFR of the whole map by about this much. */
-const MIN_CHANGE = 2;
+const MIN_CHANGE_POINTS = 2;
 /** Neither weather nor the rounding of trims makes two cells differ by this much. */
-const MIN_SPREAD = 3;
+const MIN_SPREAD_POINTS = 3;
 const MIN_TUNED_SHARE = 0.9;
 /** The readings of a cell that is only crossed are biased by less than this, in every ride alike. */
-const MIN_CROSSED_CELL_CHANGE = 5;
+const MIN_CROSSED_CELL_POINTS = 5;
 /** With less, a cell counts as only crossed. */
 const MIN_HELD_WEIGHT = { highLoad: 8, lightLoad: 30 };
 
@@ -30,13 +30,13 @@ const getMagnitude = ({ fittedChange, change }: Candidate) =>
   Math.min(Math.abs(change), Math.round(Math.abs(fittedChange)));
 
 const isOffTarget = (candidate: Candidate) =>
-  !isOnTarget(candidate) && getMagnitude(candidate) >= MIN_CHANGE;
+  !isOnTarget(candidate) && getMagnitude(candidate) >= MIN_CHANGE_POINTS;
 
 function isClearlyOffTarget(candidate: Candidate): boolean {
   const { readings, isHighLoad, isLeanUnderLoad } = candidate.summary;
-  const isLarge = getMagnitude(candidate) >= MIN_CROSSED_CELL_CHANGE;
+  const isLarge = getMagnitude(candidate) >= MIN_CROSSED_CELL_POINTS;
   const minWeight = isLarge
-    ? OWN_DATA.reliableWeight
+    ? CELL_WEIGHT_LIMITS.reliableWeight
     : MIN_HELD_WEIGHT[isHighLoad ? 'highLoad' : 'lightLoad'];
   return isOffTarget(candidate) && (isLeanUnderLoad || (readings?.weight ?? 0) >= minWeight);
 }
@@ -62,5 +62,7 @@ export function hasSignificantChange(candidates: Candidate[]): boolean {
     .flatMap(dropResidualChanges)
     .filter(({ zScore }) => zScore >= MIN_Z_SCORE);
   const changes = certain.map(({ change }) => change);
-  return certain.some(isOffTarget) || Math.max(...changes) - Math.min(...changes) >= MIN_SPREAD;
+  return (
+    certain.some(isOffTarget) || Math.max(...changes) - Math.min(...changes) >= MIN_SPREAD_POINTS
+  );
 }

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import takeWhile from 'lodash/takeWhile';
-import { ON_TARGET_TOLERANCE_PCT, OWN_DATA } from '../thresholds';
+import { ON_TARGET_TOLERANCE_PCT, CELL_WEIGHT_LIMITS } from '../thresholds';
 import {
   computeZScore,
   hasFuelChanged,
@@ -24,7 +24,10 @@ export interface TrimResponse {
 const getResponseFraction = ({ residualPct, fuelChangePct }: SessionComparison) =>
   1 - residualPct / fuelChangePct;
 
-/** A ride that no response from none to full explains, and those before it, had another engine. */
+/**
+ * Drops the first comparison whose `residualPct` is significantly outside 0 to `fuelChangePct`, and
+ * all older ones: the engine has changed since.
+ */
 function selectSameEngine(comparisons: SessionComparison[]): SessionComparison[] {
   return takeWhile(comparisons, (comparison) => {
     const { residualPct, fuelChangePct } = comparison;
@@ -57,7 +60,7 @@ const isRich = ({ latest }: CellHistory) => (latest?.errorPct ?? 0) < -ON_TARGET
  * direction are pooled.
  */
 export function checkResponse(cell: CellHistory, nearbyCells: CellHistory[]): TrimResponse {
-  const { errorPct = 0, weight = OWN_DATA.minWeight } = cell.latest ?? {};
+  const { errorPct = 0, weight = CELL_WEIGHT_LIMITS.minWeight } = cell.latest ?? {};
   const isOffTarget = isRich(cell) ? isRich : isLean;
   const own = selectSameEngine(cell.comparisons);
   const area = selectSameEngine(
@@ -67,14 +70,15 @@ export function checkResponse(cell: CellHistory, nearbyCells: CellHistory[]): Tr
   function getStatus(): TrimResponse['status'] {
     if (isMissing(own, errorPct, SIGNIFICANT_Z_SCORE)) return 'missing';
     const isSuspected = isMissing(own, errorPct, MIN_Z_SCORE.suspected);
-    const followsArea = isSuspected || (isOffTarget(cell) && weight < OWN_DATA.reliableWeight);
+    const followsArea =
+      isSuspected || (isOffTarget(cell) && weight < CELL_WEIGHT_LIMITS.reliableWeight);
     if (followsArea && isMissing(area, errorPct, SIGNIFICANT_Z_SCORE)) return 'missing';
     return own.some(isConfirmed) || (!isSuspected && area.some(isConfirmed))
       ? 'confirmed'
       : 'unknown';
   }
 
-  const minAreaWeight = Math.min(weight, OWN_DATA.reliableWeight);
+  const minAreaWeight = Math.min(weight, CELL_WEIGHT_LIMITS.reliableWeight);
   return {
     status: getStatus(),
     sessionIndices: [...own, ...area].flatMap((item) =>

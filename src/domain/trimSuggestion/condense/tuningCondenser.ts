@@ -25,7 +25,7 @@ const METHOD_VERSION = 2;
 
 /** Very lean readings are spikes if they are few and far from the others in their bin. */
 const LEAN_SPIKE = { minAfrDistance: 2, maxWeightRatio: 0.25 };
-/** The average removes a closed loop's oscillation. `maxOffset` bounds the time to settle. */
+/** The average removes a closed loop's oscillation. `maxOffsetAfr` bounds the time to settle. */
 const SMOOTHING = { timeConstantSeconds: 1, toleranceAfr: 0.15, maxOffsetAfr: 0.25 };
 
 /** The bins of one range of RPM and throttle. `lean` has the usable readings that may be spikes. */

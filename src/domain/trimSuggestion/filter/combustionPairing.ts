@@ -5,7 +5,7 @@ import {
 } from '../../engine/operatingPointHistory';
 import { advanceTransients, NO_TRANSIENTS, type ThrottleTransients } from './throttleTransients';
 
-/** A reading mixes the combustions of this long before and after the estimated one. */
+/** A reading includes exhaust from `beforeMs` before to `afterMs` after the estimated combustion. */
 const MARGIN = { beforeMs: 200, afterMs: 50 };
 
 /** What the engine did when it produced the gas that the sensor reads now. */

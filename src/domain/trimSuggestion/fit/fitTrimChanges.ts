@@ -44,7 +44,7 @@ const UNDERSMOOTHING = { amplitude: 1.5, lengthRpm: 0.9 };
  */
 const SHRINKAGE_SCALES: PriorScales = { amplitude: 5, lengthRpm: 2000, lengthRootTps: 2.1 };
 /** A change shrinks to zero at this deviation. */
-const MAX_DEVIATION = 4.2;
+const MAX_DEVIATION_POINTS = 4.2;
 
 async function buildNormalEquations(
   equations: readonly Equation[],
@@ -69,7 +69,7 @@ async function buildNormalEquations(
 async function findBestPosterior(equations: NormalEquations, yieldControl: YieldControl) {
   let best = computePosterior(equations, INITIAL_SCALES);
 
-  async function ascend({ key, min, max }: (typeof SEARCH_RANGES)[number], factor: number) {
+  async function searchScale({ key, min, max }: (typeof SEARCH_RANGES)[number], factor: number) {
     for (let value = best.scales[key] * factor; value >= min && value <= max; value *= factor) {
       await yieldControl();
       const candidate = computePosterior(equations, { ...best.scales, [key]: value });
@@ -81,8 +81,8 @@ async function findBestPosterior(equations: NormalEquations, yieldControl: Yield
   for (let passIndex = 0; passIndex < SEARCH.passCount; passIndex++) {
     for (const range of SEARCH_RANGES) {
       const start = best;
-      await ascend(range, SEARCH.stepFactor);
-      if (best === start) await ascend(range, 1 / SEARCH.stepFactor);
+      await searchScale(range, SEARCH.stepFactor);
+      if (best === start) await searchScale(range, 1 / SEARCH.stepFactor);
     }
   }
   await yieldControl();
@@ -103,7 +103,7 @@ async function computeShrinkageFactors(
   rowSums.forEach((rowSum, index) => addOuterProduct(lumpedMatrix, [{ index, weight: 1 }], rowSum));
   const { precision } = addPriorPrecision(lumpedMatrix, axes, SHRINKAGE_SCALES);
   const variances = await computeInverseDiagonal(computeCholeskyFactor(precision), yieldControl);
-  return variances.map((variance) => Math.max(0, 1 - (variance / MAX_DEVIATION ** 2) ** 2));
+  return variances.map((variance) => Math.max(0, 1 - (variance / MAX_DEVIATION_POINTS ** 2) ** 2));
 }
 
 /** Gaussian-process regression of the change of every cell. The result is in row-major order. */

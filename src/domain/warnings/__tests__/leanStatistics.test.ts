@@ -59,21 +59,24 @@ test.each([
   [{ sensorDelayMs: 850, sampleRateHz: 2 }, 0, 0.02],
   [{ sensorDelayMs: 1000, sampleRateHz: 5 }, 0, 0.02],
   [{ hasFuelStarvation: true, hasRevLimiter: true }, 0.1, 0.5],
-])('on a tuned engine with %j, from %d to %d of hard openings warn', (habits, minRate, maxRate) => {
-  const samples = simulateRide({
-    seed: 1,
-    minuteCount: 90,
-    sampleRateHz: 10,
-    trimTable: NEUTRAL_TABLE,
-    getIdealAfr: (tpsPct) => 13.7 - 0.007 * tpsPct,
-    getRequiredTrim: () => 0,
-    ...habits,
-  });
-  const openings = samples.filter(
-    ({ tpsPct }, index) => tpsPct > 50 && samples[index - 1].tpsPct <= 50,
-  );
+])(
+  'on a tuned engine with %j, from %d to %d of hard openings warn',
+  (behaviors, minRate, maxRate) => {
+    const samples = simulateRide({
+      seed: 1,
+      minuteCount: 90,
+      sampleRateHz: 10,
+      trimTable: NEUTRAL_TABLE,
+      getIdealAfr: (tpsPct) => 13.7 - 0.007 * tpsPct,
+      getRequiredTrim: () => 0,
+      ...behaviors,
+    });
+    const openings = samples.filter(
+      ({ tpsPct }, index) => tpsPct > 50 && samples[index - 1].tpsPct <= 50,
+    );
 
-  const rate = listEpisodes(samples).length / openings.length;
-  expect(rate).toBeGreaterThanOrEqual(minRate);
-  expect(rate).toBeLessThanOrEqual(maxRate);
-});
+    const rate = listEpisodes(samples).length / openings.length;
+    expect(rate).toBeGreaterThanOrEqual(minRate);
+    expect(rate).toBeLessThanOrEqual(maxRate);
+  },
+);

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { createCombustion } from '../../../../dev/simulator/engine/combustion';
-import { NO_HABITS } from '../../../../dev/simulator/engine/engineHabits';
+import { DEFAULT_BEHAVIORS } from '../../../../dev/simulator/engine/engineBehaviors';
 import { applyLag } from '../../../../dev/simulator/engine/firstOrderLag';
 import { STEP_MS } from '../../../../dev/simulator/engine/rider';
 import { createWidebandSensor } from '../../../../dev/simulator/engine/widebandSensor';
@@ -34,9 +34,9 @@ export function listEpisodes(samples, settings = {}) {
  * A throttle that opens at `OPENING_MS`, from a fuel cut or a cruise, for `durationMs`. The
  * simulator's combustion and sensor add noise, the lean spike of an opening and the delay.
  */
-export function simulateOpening({ seed, sampleRateHz, tpsPct, afr, durationMs, ...habits }) {
+export function simulateOpening({ seed, sampleRateHz, tpsPct, afr, durationMs, ...behaviors }) {
   const random = createRandom(seed);
-  const inputs = { ...NO_HABITS, ...habits, trimTable: NEUTRAL_TABLE };
+  const inputs = { ...DEFAULT_BEHAVIORS, ...behaviors, trimTable: NEUTRAL_TABLE };
   const periodMs = 1000 / sampleRateHz;
   const phaseMs = STEP_MS * Math.floor(random.getUniform(0, periodMs / STEP_MS));
   const throttleLagMs = random.getUniform(20, 120);

@@ -3,15 +3,15 @@ import { buildSession, listEpisodes } from './sessionBuilder';
 const FULL_THROTTLE = { tpsPct: 100, afr: 13 };
 const FUEL_CUT = { tpsPct: 0, afr: 20 };
 const LEAN_PULL = { tpsPct: 100, afr: 15.5 };
-const accelerate = (seconds) => ({ ...FULL_THROTTLE, rpm: 6000 + 1000 * seconds });
-const oscillate = (seconds) => ({
+const getPullValues = (seconds) => ({ ...FULL_THROTTLE, rpm: 6000 + 1000 * seconds });
+const getOscillatingValues = (seconds) => ({
   tpsPct: 100,
   afr: 16.5,
   rpm: 9000 + 120 * Math.sin(41 * seconds),
 });
 
 describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
-  const detect = (segments, settings) =>
+  const detectEpisodes = (segments, settings) =>
     listEpisodes(buildSession([[2, {}], ...segments, [3, {}]], sampleRateHz), settings);
 
   test.each([
@@ -21,7 +21,7 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
     ['danger', { tpsPct: 33, afr: 17 }],
     ['danger', { tpsPct: 40, afr: null, overRangeAfr: 99 }],
   ])('reports one episode of %s for %j', (severity, values) => {
-    const episodes = detect([[4, values]]);
+    const episodes = detectEpisodes([[4, values]]);
 
     const { tpsPct, afr } = values;
     expect(episodes).toMatchObject([{ kind: 'lean', severity, startMs: 2000, tpsPct, afr }]);
@@ -59,44 +59,44 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
     [
       'a rev limiter',
       [
-        [3, accelerate],
-        [5, oscillate],
+        [3, getPullValues],
+        [5, getOscillatingValues],
       ],
     ],
     [
       'a rev limiter in a low gear',
       [
         [2, (seconds) => ({ ...FULL_THROTTLE, rpm: 4600 + 2200 * seconds })],
-        [5, oscillate],
+        [5, getOscillatingValues],
       ],
     ],
     [
       'a rev limiter while the throttle closes',
       [
-        [3, accelerate],
-        [1, oscillate],
-        [0.5, (seconds) => ({ ...oscillate(1 + seconds), tpsPct: 32, afr: 18 })],
+        [3, getPullValues],
+        [1, getOscillatingValues],
+        [0.5, (seconds) => ({ ...getOscillatingValues(1 + seconds), tpsPct: 32, afr: 18 })],
       ],
     ],
     [
       'a reading between two cuts of a rev limiter',
       [
-        [3, accelerate],
-        [1, oscillate],
-        [0.5, (seconds) => ({ ...oscillate(1 + seconds), afr: 14.1 })],
+        [3, getPullValues],
+        [1, getOscillatingValues],
+        [0.5, (seconds) => ({ ...getOscillatingValues(1 + seconds), afr: 14.1 })],
       ],
     ],
     ['under 2 s of heat', [[1.9, { coolantC: 125 }]]],
   ])('ignores %s', (_description, segments) => {
-    expect(detect(segments)).toEqual([]);
+    expect(detectEpisodes(segments)).toEqual([]);
   });
 
   test('fuel starvation at the top of a pull is not taken for a rev limiter', () => {
-    const starve = (seconds) => ({ ...accelerate(3 + seconds), afr: 16.5 });
+    const getStarvationValues = (seconds) => ({ ...getPullValues(3 + seconds), afr: 16.5 });
     expect(
-      detect([
-        [3, accelerate],
-        [1.5, starve],
+      detectEpisodes([
+        [3, getPullValues],
+        [1.5, getStarvationValues],
       ]),
     ).toMatchObject([{ severity: 'danger' }]);
   });
@@ -106,28 +106,33 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
       'after the engine ran well at that RPM',
       [
         [4, { ...FULL_THROTTLE, rpm: 9100 }],
-        [3, oscillate],
+        [3, getOscillatingValues],
       ],
     ],
-    ['that lasts longer than anyone stays on a limiter', [[9, oscillate]]],
+    ['that lasts longer than anyone stays on a limiter', [[9, getOscillatingValues]]],
   ])('reports a lean surge at the highest RPM %s', (_description, segments) => {
-    expect(detect([[3, accelerate], ...segments])).toMatchObject([{ severity: 'danger' }]);
+    expect(detectEpisodes([[3, getPullValues], ...segments])).toMatchObject([
+      { severity: 'danger' },
+    ]);
   });
 
   test('each lean roll-on is one episode, with its leanest sample', () => {
-    const rollOn = (seconds) => ({ tpsPct: 40 + 15 * seconds, afr: seconds === 3 ? 17.2 : 16.5 });
+    const getRollOnValues = (seconds) => ({
+      tpsPct: 40 + 15 * seconds,
+      afr: seconds === 3 ? 17.2 : 16.5,
+    });
     expect(
-      detect([
-        [4, rollOn],
+      detectEpisodes([
+        [4, getRollOnValues],
         [6, {}],
-        [4, rollOn],
+        [4, getRollOnValues],
       ]),
     ).toMatchObject([{ focusMs: 5000, tpsPct: 85, afr: 17.2, targetAfr: 13 }, { focusMs: 15_000 }]);
   });
 
   test('a throttle that never rests does not hide a very lean engine', () => {
     const moveThrottle = (seconds) => ({ tpsPct: 65 + 25 * Math.sin(9 * seconds), afr: 17 });
-    expect(detect([[1.5, moveThrottle]])).toHaveLength(1);
+    expect(detectEpisodes([[1.5, moveThrottle]])).toHaveLength(1);
   });
 
   test.each([
@@ -138,7 +143,7 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
     'with a target of %d (enabled: %s), AFR %d has %i episodes',
     (targetAfr, isEnabled, afr, count) => {
       const storedTargets = [{ tpsPct: 100, afr: targetAfr, isEnabled }];
-      expect(detect([[4, { tpsPct: 100, afr }]], { storedTargets })).toHaveLength(count);
+      expect(detectEpisodes([[4, { tpsPct: 100, afr }]], { storedTargets })).toHaveLength(count);
     },
   );
 
@@ -150,7 +155,7 @@ describe.each([2, 5, 15, 50])('at %i Hz', (sampleRateHz) => {
     [140, {}, ['danger']],
     [140, { hotLimitC: 160 }, []],
   ])('%d °C with %j has the severities %j', (coolantC, settings, severities) => {
-    const episodes = detect([[2.5, { coolantC }]], settings);
+    const episodes = detectEpisodes([[2.5, { coolantC }]], settings);
     expect(episodes).toMatchObject(
       severities.map((severity) => ({ kind: 'hot', severity, coolantC })),
     );

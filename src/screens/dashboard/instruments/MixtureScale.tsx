@@ -4,7 +4,7 @@ import { formatInUnit } from '../../../domain/display/units';
 import { useChannelUnit } from '../../../hooks/usePreferences';
 import { useTelemetry } from '../../../hooks/useTelemetry';
 import type { TelemetryState } from '../../../services/ecu/liveData';
-import { limitToReadingRate } from '../../../store/rateLimits';
+import { limitToSlowRate } from '../../../store/rateLimits';
 import { MixtureTrack } from './MixtureTrack';
 import { useZonesSelector } from './useZonesSelector';
 
@@ -16,7 +16,7 @@ function LegendText({
 }: AppTextProps & { selectText: (state: TelemetryState) => string }) {
   return (
     <AppText {...TEXT_PROPS} {...textProps}>
-      {useTelemetry(selectText, limitToReadingRate)}
+      {useTelemetry(selectText, limitToSlowRate)}
     </AppText>
   );
 }

@@ -6,7 +6,7 @@ import { AFR_RANGE, getGaugePositionPct } from '../../../domain/display/gaugeSca
 import { MIXTURE_UNITS } from '../../../domain/display/units';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useTelemetry } from '../../../hooks/useTelemetry';
-import { limitToReadingRate } from '../../../store/rateLimits';
+import { limitToSlowRate } from '../../../store/rateLimits';
 import { DARK_PALETTE } from '../../../theme/palette';
 import { createThemedStyles } from '../../../theme/paletteContext';
 import type { ZonesSelector } from './useZonesSelector';
@@ -29,7 +29,7 @@ function Zone({ name, selectZones }: TrackProps & { name: (typeof ZONE_NAMES)[nu
   const styles = useStyles();
   const startPct = useTelemetry(
     (state) => getGaugePositionPct(selectZones(state)?.startAfrs[name] ?? Infinity, AFR_RANGE),
-    limitToReadingRate,
+    limitToSlowRate,
   );
   return (
     <View style={[styles.zone, styles[name], { transform: [{ translateX: `${startPct}%` }] }]} />

@@ -18,7 +18,7 @@ interface DialProps {
 function Tick({ dial, scale, rpm }: DialProps & { rpm: number }) {
   const color = usePalette().secondary;
   const positionPct = (rpm / scale.max) * 100;
-  const isMajor = rpm % scale.labelStep === 0;
+  const isMajor = rpm % scale.labelStepRpm === 0;
   const start = dial.getPoint(positionPct, RADIUS_RATIOS.tickStart);
   const end = dial.getPoint(positionPct, RADIUS_RATIOS[isMajor ? 'majorTickEnd' : 'minorTickEnd']);
   const label = dial.getPoint(positionPct, RADIUS_RATIOS.label);
@@ -55,7 +55,7 @@ export function RpmDial({ dial, scale }: DialProps) {
           stroke={usePalette().border}
           strokeWidth={strokeWidth}
         />
-        {range(0, scale.max + 1, scale.labelStep / 2).map((rpm) => (
+        {range(0, scale.max + 1, scale.labelStepRpm / 2).map((rpm) => (
           <Tick key={rpm} dial={dial} scale={scale} rpm={rpm} />
         ))}
       </Svg>

@@ -10,7 +10,7 @@ import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useFocusedStore } from '../../../hooks/useFocusedStore';
 import { useLiveCell } from '../../../hooks/useLiveCell';
 import { useServices } from '../../../hooks/useServices';
-import { limitToReadingRate } from '../../../store/rateLimits';
+import { limitToSlowRate } from '../../../store/rateLimits';
 import { applyOpacity } from '../../../theme/palette';
 import { usePalette } from '../../../theme/paletteContext';
 import { formatCount } from '../../../utils/format';
@@ -28,7 +28,7 @@ function describeCoverage({ grid, usableSeconds, warmUpRejection }: Coverage): s
 }
 
 function LiveCell({ axes }: { axes: TableAxes }) {
-  const liveCell = useLiveCell(axes, limitToReadingRate);
+  const liveCell = useLiveCell(axes, limitToSlowRate);
   return liveCell && <CellOutline testID="coverage-live-cell" cells={liveCell} tone="text" />;
 }
 
@@ -54,7 +54,7 @@ function CoveragePicture({ axes, levels }: NonNullable<Coverage['grid']>) {
 
 /** It states what the ride has covered, and sets no goal that would urge a rider on. */
 export function CoverageCard() {
-  const store = limitToReadingRate(useServices().recorder.store);
+  const store = limitToSlowRate(useServices().recorder.store);
   const grid = useFocusedStore(store, ({ coverage }) => coverage?.grid);
   const summary = useFocusedStore(store, ({ coverage }) => coverage && describeCoverage(coverage));
   return (

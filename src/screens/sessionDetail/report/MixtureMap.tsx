@@ -13,7 +13,7 @@ const STATE_LABELS: [CellState, string][] = [
   ['lean', 'Lean'],
   ['closedLoop', 'Closed loop'],
   ['rowOff', 'Switched off'],
-  ['notRidden', 'Not ridden'],
+  ['notMeasured', 'Not ridden'],
 ];
 /** In the legend only if the ride has such a cell. */
 const RARE_STATES: CellState[] = ['closedLoop', 'rowOff'];
@@ -25,7 +25,7 @@ const getStateColors = (palette: Palette): Record<CellState, string> => ({
   lean: palette.accentFill,
   closedLoop: applyOpacity(palette.secondary, 0.7),
   rowOff: applyOpacity(palette.secondary, 0.35),
-  notRidden: palette.isDark ? palette.border : palette.raised,
+  notMeasured: palette.isDark ? palette.border : palette.raised,
 });
 
 const listEnds = (breakpoints: number[]) => [Math.min(...breakpoints), Math.max(...breakpoints)];

@@ -77,13 +77,13 @@ test.each([
 test.each(['connected earlier', 'connects later', 'restores a backup that has the serial'])(
   'a controller that 1.0 forgot regains its ride on a phone that %s',
   async (scenario) => {
-    const startSecondBike = () => startTwoControllerApp({ trimTable: createTable(-4) });
-    const phone = await startSecondBike();
+    const startSecondControllerApp = () => startTwoControllerApp({ trimTable: createTable(-4) });
+    const phone = await startSecondControllerApp();
     if (scenario === 'connected earlier') await phone.connectDevice(SECOND_DEVICE_ID);
     await restoreFile(phone, readFixture('version2.db'));
     if (scenario === 'connects later') await phone.connectDevice(SECOND_DEVICE_ID);
     if (scenario.startsWith('restores')) {
-      const otherPhone = await startSecondBike();
+      const otherPhone = await startSecondControllerApp();
       await otherPhone.connectDevice(SECOND_DEVICE_ID);
       await transferBackup(otherPhone, phone);
     }

@@ -9,7 +9,7 @@ const LEAN_CRUISE = [[90, { afr: 15.6 }]];
 
 const findStep = ({ services }) => services.nextSteps.find(SERIAL);
 
-async function reconnectWith(app, options) {
+async function reconnectWithOptions(app, options) {
   app.simulator.setOptions(options);
   await app.restart();
   await app.waitUntilLive();
@@ -29,7 +29,7 @@ test('leads from calibration through a round of tuning', async () => {
   const { app, addSession } = await startReportApp({ tpsCalibration: null });
   expect((await findStep(app)).kind).toBe('calibrate');
 
-  await reconnectWith(app, { tpsCalibration: { closedRaw: 200, openRaw: 900 } });
+  await reconnectWithOptions(app, { tpsCalibration: { closedRaw: 200, openRaw: 900 } });
   await addSession(LEAN_CRUISE, { serial: 'another' });
   expect((await findStep(app)).kind).toBe('recordBaseline');
 
@@ -59,7 +59,7 @@ test('a new calibration asks for a new baseline, and blocks the old suggestion',
   const { app, addSession } = await startReportApp();
   const sessionId = await addSession(LEAN_CRUISE);
 
-  await reconnectWith(app, { tpsCalibration: { closedRaw: 260, openRaw: 900 } });
+  await reconnectWithOptions(app, { tpsCalibration: { closedRaw: 260, openRaw: 900 } });
 
   expect((await findStep(app)).kind).toBe('checkSettings');
   expect(await app.services.sessionReports.load(sessionId)).toMatchObject({
@@ -72,7 +72,7 @@ test('a dismissed step stays hidden across launches, until there is another', as
   const { app, addSession } = await startReportApp();
 
   await app.services.nextSteps.dismiss(SERIAL, (await findStep(app)).id);
-  await reconnectWith(app, {});
+  await reconnectWithOptions(app, {});
   expect(await findStep(app)).toBeNull();
 
   await addSession(LEAN_CRUISE);

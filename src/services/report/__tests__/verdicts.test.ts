@@ -4,21 +4,26 @@ import { computeSharePct } from '../../../domain/report/mixtureScore';
 const ON_TARGET = [90, {}];
 const LEAN_CRUISE = [90, { afr: 15.6 }];
 const CLOSED_LOOP = [120, { rpm: 3000, tpsPct: 10, afr: (index) => 14.7 + 0.1 * Math.sin(index) }];
-const createLoad = (afr, seconds = 6) => [seconds, { rpm: 7000, tpsPct: 80, afr }];
-const createHeat = (coolantC) => [10, { coolantC }];
+const createLoadSegment = (afr, seconds = 6) => [seconds, { rpm: 7000, tpsPct: 80, afr }];
+const createCoolantSegment = (coolantC) => [10, { coolantC }];
 
 test.each([
   ['a ride on target', [ON_TARGET], 'onTarget', 'keepMap'],
   ['a lean cruise', [LEAN_CRUISE], 'needsTuning', 'applyChanges'],
-  ['a brief rich area', [[600, {}], createLoad(11.5, 15)], 'needsTuning', 'applyChanges'],
+  ['a brief rich area', [[600, {}], createLoadSegment(11.5, 15)], 'needsTuning', 'applyChanges'],
   ['a short ride', [[15, {}]], 'notEnoughData', 'tooShort'],
   ['idling on target', [[300, { rpm: 1500, tpsPct: 0 }]], 'notEnoughData', 'tooShort'],
   ['a cold engine', [[90, { coolantC: 30 }]], 'notEnoughData', 'samplesRejected'],
   ['closed loop alone', [CLOSED_LOOP], 'notEnoughData', 'closedLoop'],
   ['no samples', [], 'notEnoughData', 'noSamples'],
-  ['a lean load that never warned', [ON_TARGET, createLoad(14)], 'leanUnderLoad', 'addFuel'],
-  ['a very lean load', [ON_TARGET, createLoad(16.5)], 'dangerouslyLean', 'addFuel'],
-  ['a load past measuring', [ON_TARGET, createLoad(19)], 'dangerouslyLean', 'leanPastMeasuring'],
+  ['a lean load that never warned', [ON_TARGET, createLoadSegment(14)], 'leanUnderLoad', 'addFuel'],
+  ['a very lean load', [ON_TARGET, createLoadSegment(16.5)], 'dangerouslyLean', 'addFuel'],
+  [
+    'a load past measuring',
+    [ON_TARGET, createLoadSegment(19)],
+    'dangerouslyLean',
+    'leanPastMeasuring',
+  ],
   [
     'a cruise past measuring',
     [ON_TARGET, [30, { rpm: 6000, afr: 19 }]],
@@ -31,11 +36,11 @@ test.each([
     'needsInspection',
     'richPastMeasuring',
   ],
-  ['a hot engine on target', [ON_TARGET, createHeat(113)], 'hot', 'keepMap'],
-  ['an overheated engine', [LEAN_CRUISE, createHeat(125)], 'overheated', 'applyChanges'],
+  ['a hot engine on target', [ON_TARGET, createCoolantSegment(113)], 'hot', 'keepMap'],
+  ['an overheated engine', [LEAN_CRUISE, createCoolantSegment(125)], 'overheated', 'applyChanges'],
   [
     'lean and overheated',
-    [ON_TARGET, createLoad(14), createHeat(125)],
+    [ON_TARGET, createLoadSegment(14), createCoolantSegment(125)],
     'leanAndOverheated',
     'addFuel',
   ],
@@ -71,7 +76,7 @@ test.each([
     const { addSession, loadReport } = await startReportApp();
     await addSession([[90, { afr: previousAfr }]]);
 
-    const report = await loadReport([[90, { afr }], createLoad(13, 200)], {
+    const report = await loadReport([[90, { afr }], createLoadSegment(13, 200)], {
       trimTable: createUniformTable(trim),
     });
 
@@ -84,8 +89,8 @@ test.each([
 );
 
 test.each([
-  ['changes wait', createLoad(11.5, 20), 'needsTuning', 'applyEarlierChanges'],
-  ['a lean area remains', createLoad(19), 'notEnoughData', 'retestEarlierProblem'],
+  ['changes wait', createLoadSegment(11.5, 20), 'needsTuning', 'applyEarlierChanges'],
+  ['a lean area remains', createLoadSegment(19), 'notEnoughData', 'retestEarlierProblem'],
 ])('gives no all-clear while %s from an earlier ride', async (_name, segment, verdict, advice) => {
   const { addSession, loadReport } = await startReportApp();
   await addSession([ON_TARGET, segment]);
@@ -97,7 +102,7 @@ test('an area that ignored its trim comes before changes elsewhere', async () =>
   const { addSession, loadReport } = await startReportApp();
   await addSession([LEAN_CRUISE]);
 
-  const report = await loadReport([LEAN_CRUISE, createLoad(11.5, 20)], {
+  const report = await loadReport([LEAN_CRUISE, createLoadSegment(11.5, 20)], {
     trimTable: createUniformTable(14),
   });
 
@@ -113,7 +118,7 @@ test('a ride without a usable map is never on target, and still reports lean run
   expect([
     await app.services.sessionReports.load(damagedId),
     await loadReport([ON_TARGET], { trimTable: null }),
-    await loadReport([ON_TARGET, createLoad(16.5)], { trimTable: null }),
+    await loadReport([ON_TARGET, createLoadSegment(16.5)], { trimTable: null }),
   ]).toMatchObject([
     { verdict: 'notEnoughData', advice: 'damaged' },
     { verdict: 'notEnoughData', advice: 'noTrimTable' },
@@ -125,11 +130,11 @@ test('groups episodes by area of the map, worst first', async () => {
   const { loadReport } = await startReportApp();
   const cruise = [30, {}];
   const episodes = [
-    createHeat(113),
+    createCoolantSegment(113),
     [6, { rpm: 3000, tpsPct: 80, afr: 14.5 }],
-    createLoad(15.5),
-    createLoad(16.5),
-    createHeat(114),
+    createLoadSegment(15.5),
+    createLoadSegment(16.5),
+    createCoolantSegment(114),
   ];
 
   const report = await loadReport([...episodes.flatMap((segment) => [cruise, segment]), cruise]);

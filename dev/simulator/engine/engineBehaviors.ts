@@ -1,5 +1,5 @@
 /** Behaviours of real engines and sensors that can mislead a tuner. */
-export interface EngineHabits {
+export interface EngineBehaviors {
   /** The stock ECU holds AFR 14.7 up to 22 % throttle and 6,000 rpm, whatever the trim. */
   hasClosedLoop: boolean;
   /** Cuts fuel at 9,500 rpm. */
@@ -16,7 +16,7 @@ export interface EngineHabits {
   afrStep: number;
 }
 
-export const NO_HABITS: EngineHabits = {
+export const DEFAULT_BEHAVIORS: EngineBehaviors = {
   hasClosedLoop: false,
   hasRevLimiter: false,
   hasFuelStarvation: false,

@@ -5,10 +5,11 @@ import { Card } from '../../components/layout/Card';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { InfoRow } from '../../components/list/InfoRow';
 import { parseNoteInput, type MapVersion } from '../../domain/fuelMap/fuelMap';
-import { formatGridSize, type TrimTable } from '../../domain/fuelMap/trimTable';
+import { hashTrimTable, formatGridSize, type TrimTable } from '../../domain/fuelMap/trimTable';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../utils/format';
+import { usePreferences } from '../../hooks/usePreferences';
 
 interface TableDetailsCardProps {
   name: string;
@@ -18,15 +19,13 @@ interface TableDetailsCardProps {
 
 export function TableDetailsCard({ name, table, version }: TableDetailsCardProps) {
   const { dialogs, mapHistory, mapLibrary } = useServices();
+  const linkedSerial = usePreferences((preferences) => preferences.linkedSerial);
   const navigation = useNavigation();
 
   const editCopy = useAction(async () => {
-    const { id } = await mapLibrary.addMap(
-      table,
-      `${name} copy`,
-      `Copy of ${name}`,
-      version?.serial,
-    );
+    const serial =
+      version?.serial ?? (await mapHistory.findHolderSerial(hashTrimTable(table), linkedSerial));
+    const { id } = await mapLibrary.addMap(table, `${name} copy`, `Copy of ${name}`, serial);
     navigation.navigate('MapEditor', { mapId: id });
   });
 

@@ -85,6 +85,12 @@ export function createMapHistory({ repositories }: ServiceContext) {
       version: versionId === null ? null : await mapVersions.find(versionId),
     }),
 
+    /** A controller that has held the table; `preferredSerial` if that is one of them. */
+    async findHolderSerial(tableHash: string, preferredSerial: string | null) {
+      const serials = await writeHistory.listHolderSerials(tableHash);
+      return serials.find((serial) => serial === preferredSerial) ?? serials[0];
+    },
+
     /** Null if either table is unreadable. */
     async compareTables(oldHash: string, newHash: string) {
       const [oldTable, newTable] = await Promise.all([oldHash, newHash].map(trimTables.find));

@@ -47,8 +47,7 @@ export async function findSourceTable(
       ...reference,
       versionId: versionId ?? reference.versionId,
     });
-    const holderSerials = await repositories.writeHistory.listHolderSerials(tableHash);
-    const holderSerial = holderSerials.includes(serial) ? serial : holderSerials[0];
+    const holderSerial = await mapHistory.findHolderSerial(tableHash, serial);
     // Another controller's map can have the same table as one that this controller has held.
     const ownerSerial = versionId
       ? (version?.serial ?? holderSerial)

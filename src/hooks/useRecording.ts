@@ -20,14 +20,15 @@ export function useIsSaveRetryable(): boolean {
   return useRecording(({ status, hasSaveFailed }) => status === 'saving' && hasSaveFailed);
 }
 
-/** Ends the recording, and then opens the name prompt if the ride was stored. */
+/** Ends the recording, and then opens the name prompt unless the ride was empty. */
 export function useEndSession(): Action {
   const { recorder } = useServices();
   const { promptForName } = useEntityDialogs('sessions');
 
   return useAction(async () => {
+    const isRetry = recorder.store.getState().status === 'saving';
     const session = await recorder.stop();
-    if (session) void promptForName(session, NAME_PROMPT_MESSAGE);
+    if (session && !isRetry) void promptForName(session, NAME_PROMPT_MESSAGE);
   });
 }
 

@@ -21,7 +21,7 @@ export interface Recorder {
   /** Does nothing while recording. Rejects if the previous ride still cannot be saved. */
   start: () => Promise<void>;
   /**
-   * Resolves to the session that it stored, if any, and never rejects. If the ride cannot be saved,
+   * Resolves to the ended session unless it was empty, and never rejects. If it cannot be saved,
    * that is reported as a background error, and the status stays `saving` until a retry succeeds.
    */
   stop: () => Promise<Pick<NewSession, 'id' | 'name'> | null>;
@@ -65,19 +65,19 @@ export function createRecorder(services: CoreServices, sessionCache: SessionCach
   async function saveEndedSession() {
     cancelRetry?.();
     if (!activeSession || store.getState().status !== 'saving') return null;
-    let storedSession;
+    let endedSession;
     try {
-      storedSession = await activeSession.finalize(stopReason);
+      endedSession = await activeSession.finalize(stopReason);
     } catch (error) {
       handleSaveFailure(error);
       if (!isDisposed) cancelRetry = backgroundClock.startTimer(RETRY_INTERVAL_MS, queueSave);
-      return null;
+      return activeSession.session;
     }
     activeSession = null;
     store.setState(IDLE_RECORDING_STATE);
     // The task ends last, because it keeps the app running while the buffer is the only copy.
     await backgroundTask.stop().catch(backgroundErrors.emit);
-    return storedSession;
+    return endedSession;
   }
 
   function queueSave() {

@@ -15,7 +15,7 @@ const LAYERS = [
   ['theme', 'constants', 'domain', 'utils'],
 ];
 
-const TEST_FILES = ['**/__tests__/**', 'test/**'];
+const TEST_FILES = ['**/__tests__/**/*.{ts,tsx}', 'test/**/*.{ts,tsx}'];
 
 const getLayerPaths = (layers) => layers.flat().map((directory) => `./src/${directory}`);
 
@@ -44,6 +44,20 @@ module.exports = defineConfig(
         { considerDefaultExhaustiveForUnions: true },
       ],
     },
+  },
+  {
+    // tsc does not check tests.
+    files: TEST_FILES,
+    languageOptions: {
+      globals: {
+        ...globals.jest,
+        ...globals.node,
+        ...globals.browser,
+        simulator: false,
+        appDependencies: false,
+      },
+    },
+    rules: { 'no-undef': 'error' },
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],

@@ -78,7 +78,7 @@ test('fuel starvation that short pulls cross gets one round of fuel in total', a
 
 test('a sensor that reads rich whatever the trim removes one round of fuel in total', async () => {
   const pull = [3, { rpm: [6500, 10_500], tpsPct: 100, afr: 11.6 }];
-  const { cells } = await runTuningRounds('all rides', () => repeatSegments(2, [5], pull));
+  const { cells } = await runTuningRounds('all rides', () => [[5], pull, [5], pull]);
   expect(Math.min(...cells.flat())).toBe(-8);
 });
 

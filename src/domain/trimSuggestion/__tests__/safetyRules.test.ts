@@ -45,16 +45,22 @@ const findCell = ({ rpmBreakpoints, tpsBreakpoints }, { rpm, tpsPct }) => ({
   columnIndex: findNearestIndex(rpmBreakpoints, rpm),
 });
 
-/** What the sensor read in a cell. A ride of a few seconds cannot show that it is slow. */
-const listOwnAfrs = ({ trimTable, segments, sensorDelayMs }, position) =>
-  segments.flatMap(([, values], index) => {
-    if (!isSameCell(findCell(trimTable, values), position)) return [];
-    return sensorDelayMs > 0 && index > 0 ? [values.afr, segments[index - 1][1].afr] : values.afr;
-  });
+const listOwnAfrs = ({ trimTable, segments }, position) =>
+  segments.flatMap(([, values]) =>
+    isSameCell(findCell(trimTable, values), position) ? values.afr : [],
+  );
+
+/** Gaps separate the segments, so that every reading belongs to exactly one of them. */
+const createSessionWithGaps = (ride) => ({
+  trimTable: ride.trimTable,
+  samples: ride.segments.flatMap((segment, index) =>
+    buildSamples([segment], ride).map((sample) => ({ ...sample, t: sample.t + index * 20_000 })),
+  ),
+});
 
 test('a cell loses fuel, or gains more than 7, only on its own readings', () =>
   checkSessions(async (ride) => {
-    const { cells } = await computeSuggestion([createSession(ride)]);
+    const { cells } = await computeSuggestion([createSessionWithGaps(ride)]);
     for (const { position, oldTrim, newTrim } of listTrimChanges(ride.trimTable.cells, cells)) {
       const targetAfr = getDefaultTargetAfr(ride.trimTable.tpsBreakpoints[position.rowIndex]);
       const afrs = listOwnAfrs(ride, position);
@@ -77,7 +83,7 @@ test('every change agrees with the measured AFR that is shown beside it', () =>
 
 test('adjacent changes differ by more than 8 only if both cells have readings', () =>
   checkSessions(async (ride) => {
-    const { cellAnalyses } = await computeSuggestion([createSession(ride)]);
+    const { cellAnalyses } = await computeSuggestion([createSessionWithGaps(ride)]);
     for (const position of listCellPositions(ride.trimTable.cells, () => true)) {
       const { rowIndex, columnIndex } = position;
       const { change } = getCell(cellAnalyses, position);

@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
 import { enterTrim, openEditor } from './mapEditorSteps';
+import { runSql } from '../../scripts/runSql';
 
 const SAVED_TRIMS = '+20 0 -20 +48 +46 +4';
 const RANGE_MESSAGE = 'Enter a whole number from -50 to 50.';
@@ -187,6 +188,8 @@ test('continues unsaved edits after a restart, and saves them as a new map', asy
   await openEditor(app);
   await enterTrim(app, 'cell-0-1', '9');
   await expect.poll(() => countStoredDrafts(page)).toBe(1);
+  // Waits for the draft's transaction to commit.
+  await runSql(page, 'select 1');
 
   await app.open();
   await app.tapElement('nav-maps');

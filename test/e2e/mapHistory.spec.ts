@@ -1,5 +1,6 @@
 import { editCell, importMap, tapMapAction } from '../../scripts/mapSteps';
 import { expect, test } from './fixtures';
+import { runSql } from '../../scripts/runSql';
 
 async function writeTrim(app, trim) {
   await editCell(app, 'cell-1-2', trim);
@@ -106,10 +107,7 @@ test('an unreadable map is one damaged row, which opens at its history', async (
   await app.tapElement('nav-maps');
   await importMap(app, 'Street.csv', ',2000,4000\n0,1,6');
   await app.getElement('map-row').waitFor();
-  await page.evaluate(async () => {
-    const { runStatement } = await appDependencies.openSqlConnection();
-    await runStatement(`update trim_tables set json = '[[1,'`);
-  });
+  await runSql(page, `update trim_tables set json = '[[1,'`);
   await importMap(app, 'Track.csv', ',2000,4000\n0,1,7');
   await expect(app.getElement('map-row')).toHaveText([/^Track(?!.*Damaged)/, /Street.*Damaged/]);
 

@@ -1,7 +1,7 @@
-import { runSql } from '../../bench/harness/seedSessions';
 import { listChangedCells } from '../../src/domain/fuelMap/trimTable';
 import { expect, test } from './fixtures';
 import { recordRows, submitName } from './sessionSteps';
+import { runSql } from '../../scripts/runSql';
 
 const MAX_ROUND_COUNT = 8;
 

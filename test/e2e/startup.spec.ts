@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './fixtures';
+import { runSql } from '../../scripts/runSql';
 
 test('starts on the Dashboard and connects by id once a controller is linked', async ({ app }) => {
   await app.openConnected();
@@ -22,9 +23,7 @@ test('a database that cannot be migrated is exported, or kept beside a new one',
     return readFile(await download.path(), 'latin1');
   }
   await app.openConnected();
-  await page.evaluate(async () =>
-    (await appDependencies.openSqlConnection()).runScript('pragma user_version = 2'),
-  );
+  await runSql(page, 'pragma user_version = 2');
   await page.reload();
   await expect(app.getText('Could not open your data')).toBeVisible();
   expect(await downloadFile('Export data file')).toMatch(/^SQLite format 3.*MJ-2041/s);

@@ -1,7 +1,5 @@
-import sortBy from 'lodash/sortBy';
-import union from 'lodash/union';
 import { getElement } from '../../utils/getElement';
-import { resampleTrimTable } from './interpolation';
+import { mergeAxes, resampleTrimTable } from './interpolation';
 import {
   getCell,
   mapCells,
@@ -22,13 +20,13 @@ export interface GridConversion {
 const isWithinAxis = (breakpoints: number[], value: number) =>
   value >= getElement(breakpoints, 0) && value <= getElement(breakpoints, breakpoints.length - 1);
 
-/** Two bilinear surfaces differ most on the union of their breakpoints. */
 function findLargestDifference(source: TrimTable, table: TrimTable) {
-  const mergeAxes = (name: keyof TableAxes) =>
-    sortBy(union(source[name], table[name])).filter((value) => isWithinAxis(source[name], value));
+  const mergedAxes = mergeAxes(source, table);
+  const cropAxis = (name: keyof TableAxes) =>
+    mergedAxes[name].filter((value) => isWithinAxis(source[name], value));
   const axes = {
-    rpmBreakpoints: mergeAxes('rpmBreakpoints'),
-    tpsBreakpoints: mergeAxes('tpsBreakpoints'),
+    rpmBreakpoints: cropAxis('rpmBreakpoints'),
+    tpsBreakpoints: cropAxis('tpsBreakpoints'),
   };
   const sourceCells = resampleTrimTable(source, axes).cells;
   const convertedCells = resampleTrimTable(table, axes).cells;

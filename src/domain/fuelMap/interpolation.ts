@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import { getElement } from '../../utils/getElement';
 import type { TableAxes, TrimTable } from './trimTable';
 
@@ -58,4 +60,12 @@ export function resampleTrimTable(
     return columnIntervals.map((columns) => interpolateCells(table.cells, rows, columns));
   });
   return { rpmBreakpoints, tpsBreakpoints, cells };
+}
+
+/** The breakpoints of both tables. The difference of two bilinear surfaces has its extremes there. */
+export function mergeAxes(first: TableAxes, second: TableAxes): TableAxes {
+  return {
+    rpmBreakpoints: sortBy(union(first.rpmBreakpoints, second.rpmBreakpoints)),
+    tpsBreakpoints: sortBy(union(first.tpsBreakpoints, second.tpsBreakpoints)),
+  };
 }

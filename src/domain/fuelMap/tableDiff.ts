@@ -1,8 +1,6 @@
 import maxBy from 'lodash/maxBy';
-import sortBy from 'lodash/sortBy';
-import union from 'lodash/union';
 import { getElement } from '../../utils/getElement';
-import { resampleTrimTable } from './interpolation';
+import { mergeAxes, resampleTrimTable } from './interpolation';
 import {
   getCell,
   haveSameGridSize,
@@ -57,15 +55,9 @@ function findLeanRisk(oldTable: TrimTable, newTable: TrimTable, axes: TableAxes)
   return maxBy(risks, 'removedPoints') ?? null;
 }
 
-/**
- * What replacing `oldTable` with `newTable` changes, at equal RPM and throttle. The difference of
- * two bilinear surfaces has its extremes on the union of their breakpoints.
- */
+/** What replacing `oldTable` with `newTable` changes, at equal RPM and throttle. */
 export function diffTables(oldTable: TrimTable, newTable: TrimTable): TableDiff {
-  const axes = {
-    rpmBreakpoints: sortBy(union(oldTable.rpmBreakpoints, newTable.rpmBreakpoints)),
-    tpsBreakpoints: sortBy(union(oldTable.tpsBreakpoints, newTable.tpsBreakpoints)),
-  };
+  const axes = mergeAxes(oldTable, newTable);
   const pairs = pairTrims(oldTable, newTable, axes);
   const deltas = { ...axes, cells: mapCells(pairs, getDelta) };
   return {

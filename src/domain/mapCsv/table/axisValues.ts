@@ -4,11 +4,10 @@ import type { TableAxes } from '../../fuelMap/trimTable';
 import { acceptInput, rejectInput, type InputResult } from '../../input/inputResult';
 import { parseQuantity, removeThousandsSeparator, shiftDecimalPoint } from '../sheet/cellNumbers';
 import { describeCell, type SheetCell } from '../sheet/sheet';
+import { MIN_RUNNING_RPM } from '../../engine/engineConstants';
 
 const MIN_RPM = 100;
 const MAX_RPM = 25_000;
-/** An RPM axis reaches at least this value, and a throttle axis never does. */
-export const MIN_RUNNING_RPM = 500;
 /** A throttle axis that ends at or below this value may be in volts or fractions. */
 const MAX_SENSOR_VOLTS = 5;
 /** Consecutive integers up to this value number the rows or columns. */

@@ -8,9 +8,9 @@ import {
   isPlausibleTps,
   listNumbers,
   listRpmValues,
-  MIN_RUNNING_RPM,
   type SheetAxis,
 } from './axisValues';
+import { MIN_RUNNING_RPM } from '../../engine/engineConstants';
 
 const THOUSANDS_PATTERN = /[x×*/(]\s*1[,. ]?000(?!\d)|1000s|thousand|krpm/i;
 const HUNDREDS_PATTERN = /[x×*/(]\s*100(?![\d%])|100s|hundred/i;

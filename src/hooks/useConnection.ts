@@ -15,5 +15,5 @@ export function useController(): ConnectedController | null {
 /** The linked controller as of its last connection. */
 export function useLinkedDevice() {
   const { findDevice } = useServices().controllerRegistry;
-  return useLinkedDeviceQuery('devices', findDevice).data ?? null;
+  return useLinkedDeviceQuery(['devices'], findDevice).data ?? null;
 }

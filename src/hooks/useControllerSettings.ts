@@ -16,7 +16,7 @@ export function useTpsCalibration(): CurrentCalibration {
   const { findCalibration } = useServices().controllerRegistry;
   const controller = useController();
   const { data: stored = null, isSuccess } = useLinkedDeviceQuery(
-    'tpsCalibrations',
+    ['tpsCalibrations'],
     findCalibration,
   );
   const range = controller ? controller.tpsCalibration : stored;
@@ -31,6 +31,6 @@ export function useTpsCalibration(): CurrentCalibration {
 export function useSpoofSettings(): SpoofSettings | null {
   const { findSpoofSettings } = useServices().controllerRegistry;
   const controller = useController();
-  const { data: stored = null } = useLinkedDeviceQuery('spoofSettings', findSpoofSettings);
+  const { data: stored = null } = useLinkedDeviceQuery(['spoofSettings'], findSpoofSettings);
   return controller ? controller.spoofSettings : stored;
 }

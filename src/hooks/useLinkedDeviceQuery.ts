@@ -2,14 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import type { EntityName } from '../db/database';
 import { usePreferences } from './usePreferences';
 
-/** The stored `entityName` row of the linked controller. Its data is null if none is linked. */
+/** What `entityNames` store about the linked controller. Its data is null if none is linked. */
 export function useLinkedDeviceQuery<Row>(
-  entityName: EntityName,
+  entityNames: [EntityName, ...EntityName[]],
   findRow: (serial: string) => Promise<Row>,
+  isSubscribed = true,
 ) {
   const serial = usePreferences(({ linkedSerial }) => linkedSerial);
   return useQuery({
-    queryKey: [entityName, serial],
+    queryKey: [...entityNames, serial],
     queryFn: async () => (serial === null ? null : findRow(serial)),
+    subscribed: isSubscribed,
   });
 }

@@ -6,6 +6,7 @@ import type { ControllerMapRecord } from '../services/ecu/controllerRegistry';
 import { useFocusedStore } from './useFocusedStore';
 import { usePreferences } from './usePreferences';
 import { useServices } from './useServices';
+import { useLinkedDeviceQuery } from './useLinkedDeviceQuery';
 
 export function useLibraryOverview() {
   const { loadLibraryOverview } = useServices();
@@ -31,13 +32,9 @@ export function useMatchingHash(record: ControllerMapRecord | null): string | nu
 /** Null while it loads, and if no controller is linked. */
 export function useControllerMapRecord(): ControllerMapRecord | null {
   const { getMapRecord } = useServices().controllerRegistry;
-  const serial = usePreferences(({ linkedSerial }) => linkedSerial);
-  const query = useQuery({
-    queryKey: ['controllerMaps', 'writeLog', 'mapRecord', serial],
-    queryFn: () => (serial === null ? null : getMapRecord(serial)),
-    subscribed: useIsFocused(),
-  });
-  return query.data ?? null;
+  return (
+    useLinkedDeviceQuery(['controllerMaps', 'writeLog'], getMapRecord, useIsFocused()).data ?? null
+  );
 }
 
 /** The map and version that a controller's table is known as, such as "Street, version 2". */

@@ -43,8 +43,8 @@ test('ten rounds on an engine with every optional behaviour converge and stop', 
   let trimTable = FACTORY_TABLE;
   for (let seed = 1; seed <= 10; seed++) {
     const condenser = createSessionCondenser();
-    const ride = { ...ALL_BEHAVIORS, seed, trimTable, minuteCount: 15, sampleRateHz: 5 };
-    simulateRide(ride).forEach(condenser.add);
+    const rideConfig = { ...ALL_BEHAVIORS, seed, trimTable, minuteCount: 15, sampleRateHz: 5 };
+    simulateRide(rideConfig).forEach(condenser.add);
     sessions.push({ trimTable, condensed: condenser.finish() });
     const analysis = await analyzeSessions({ trimTable, sessions, targetAfrByRow }, async () => {});
     analyses.push(analysis);

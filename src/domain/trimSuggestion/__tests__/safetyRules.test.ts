@@ -31,9 +31,9 @@ const sessionArbitrary = fc.record({
   sensorDelayMs: fc.constantFrom(0, 500, 1000),
 });
 
-const createSession = (ride) => ({
-  trimTable: ride.trimTable,
-  samples: buildSamples(ride.segments, ride),
+const createSession = (config) => ({
+  trimTable: config.trimTable,
+  samples: buildSamples(config.segments, config),
 });
 
 /** The last argument is the predicate. It receives a ride, then a value of each other argument. */
@@ -51,27 +51,30 @@ const listOwnAfrs = ({ trimTable, segments }, position) =>
   );
 
 /** Gaps separate the segments, so that every reading belongs to exactly one of them. */
-const createSessionWithGaps = (ride) => ({
-  trimTable: ride.trimTable,
-  samples: ride.segments.flatMap((segment, index) =>
-    buildSamples([segment], ride).map((sample) => ({ ...sample, t: sample.t + index * 20_000 })),
+const createSessionWithGaps = (config) => ({
+  trimTable: config.trimTable,
+  samples: config.segments.flatMap((segment, index) =>
+    buildSamples([segment], config).map((sample) => ({
+      ...sample,
+      t: sample.t + index * 20_000,
+    })),
   ),
 });
 
 test('a cell loses fuel, or gains more than 7, only on its own readings', () =>
-  checkSessions(async (ride) => {
-    const { cells } = await computeSuggestion([createSessionWithGaps(ride)]);
-    for (const { position, oldTrim, newTrim } of listTrimChanges(ride.trimTable.cells, cells)) {
-      const targetAfr = getDefaultTargetAfr(ride.trimTable.tpsBreakpoints[position.rowIndex]);
-      const afrs = listOwnAfrs(ride, position);
+  checkSessions(async (config) => {
+    const { cells } = await computeSuggestion([createSessionWithGaps(config)]);
+    for (const { position, oldTrim, newTrim } of listTrimChanges(config.trimTable.cells, cells)) {
+      const targetAfr = getDefaultTargetAfr(config.trimTable.tpsBreakpoints[position.rowIndex]);
+      const afrs = listOwnAfrs(config, position);
       if (newTrim < oldTrim) expect(Math.min(...afrs)).toBeLessThan(targetAfr);
       if (newTrim > oldTrim + 7) expect(Math.max(...afrs)).toBeGreaterThan(targetAfr);
     }
   }));
 
 test('every change agrees with the measured AFR that is shown beside it', () =>
-  checkSessions(async (ride) => {
-    const { cellAnalyses } = await computeSuggestion([createSession(ride)]);
+  checkSessions(async (config) => {
+    const { cellAnalyses } = await computeSuggestion([createSession(config)]);
     const contradictions = cellAnalyses
       .flat()
       .filter(
@@ -82,9 +85,9 @@ test('every change agrees with the measured AFR that is shown beside it', () =>
   }));
 
 test('adjacent changes differ by more than 8 only if both cells have readings', () =>
-  checkSessions(async (ride) => {
-    const { cellAnalyses } = await computeSuggestion([createSessionWithGaps(ride)]);
-    for (const position of listCellPositions(ride.trimTable.cells, () => true)) {
+  checkSessions(async (config) => {
+    const { cellAnalyses } = await computeSuggestion([createSessionWithGaps(config)]);
+    for (const position of listCellPositions(config.trimTable.cells, () => true)) {
       const { rowIndex, columnIndex } = position;
       const { change } = getCell(cellAnalyses, position);
       const isAtStep = [-1, 1]
@@ -93,7 +96,7 @@ test('adjacent changes differ by more than 8 only if both cells have readings', 
           cellAnalyses[rowIndex][columnIndex + offset],
         ])
         .some((neighbor) => Math.abs(neighbor?.change - change) > 8);
-      if (isAtStep) expect(listOwnAfrs(ride, position)).not.toEqual([]);
+      if (isAtStep) expect(listOwnAfrs(config, position)).not.toEqual([]);
     }
   }));
 
@@ -106,38 +109,38 @@ test('lean under load is never hidden, and its cell keeps its fuel', () => {
     },
     5,
   );
-  return checkSessions(leanSegmentArbitrary, fc.nat(), async (ride, leanSegment, index) => {
-    const segments = ride.segments.toSpliced(index % ride.segments.length, 0, leanSegment);
+  return checkSessions(leanSegmentArbitrary, fc.nat(), async (config, leanSegment, index) => {
+    const segments = config.segments.toSpliced(index % config.segments.length, 0, leanSegment);
     const { findings, cellAnalyses } = await computeSuggestion([
-      createSession({ ...ride, segments }),
+      createSession({ ...config, segments }),
     ]);
     expect(findings[0]).toBe('leanUnderLoad');
     expect(findings).not.toContain('onTarget');
-    const { change } = getCell(cellAnalyses, findCell(ride.trimTable, leanSegment[1]));
+    const { change } = getCell(cellAnalyses, findCell(config.trimTable, leanSegment[1]));
     expect(change).toBeGreaterThanOrEqual(0);
   });
 });
 
 test('a ride that is on target changes nothing', () =>
-  checkSessions(async (ride) => {
-    const segments = ride.segments.map(([seconds, values]) => [
+  checkSessions(async (config) => {
+    const segments = config.segments.map(([seconds, values]) => [
       seconds,
       { ...values, afr: (index) => 13.2 + 0.15 * Math.sin(index * 2) },
     ]);
-    const targetAfrByRow = ride.trimTable.tpsBreakpoints.map(() => 13.2);
-    const { cells } = await computeSuggestion([createSession({ ...ride, segments })], {
+    const targetAfrByRow = config.trimTable.tpsBreakpoints.map(() => 13.2);
+    const { cells } = await computeSuggestion([createSession({ ...config, segments })], {
       targetAfrByRow,
     });
-    expect(cells).toEqual(ride.trimTable.cells);
+    expect(cells).toEqual(config.trimTable.cells);
   }));
 
 test('a light-load area at 14.7 gains nothing', () =>
-  checkSessions(async (ride) => {
-    const segments = ride.segments.map(([seconds, { rpm, tpsPct }]) => [
+  checkSessions(async (config) => {
+    const segments = config.segments.map(([seconds, { rpm, tpsPct }]) => [
       seconds + 5,
       { rpm, tpsPct: 10 + tpsPct / 3, afr: (index) => 14.7 + 0.25 * Math.sin(index * 2) },
     ]);
-    const { changes, findings } = await computeSuggestion([createSession({ ...ride, segments })]);
+    const { changes, findings } = await computeSuggestion([createSession({ ...config, segments })]);
     expect(changes).toEqual([]);
     expect(findings).toContain('closedLoop');
   }));
@@ -148,9 +151,9 @@ test('an impossible value is a missing reading', () => {
     fc.constantFrom('rpm', 'tpsPct', 'afr', 'coolantC'),
     fc.constantFrom(65_535, -40, NaN, Infinity),
   );
-  return checkSessions(fc.array(faultArbitrary, { minLength: 5 }), async (ride, faults) => {
+  return checkSessions(fc.array(faultArbitrary, { minLength: 5 }), async (config, faults) => {
     async function suggestWithValue(getValue) {
-      const { trimTable, samples } = createSession(ride);
+      const { trimTable, samples } = createSession(config);
       for (const [index, key, value] of faults)
         samples[index % samples.length][key] = getValue(value);
       return (await computeSuggestion([{ trimTable, samples: samples.map(Object.freeze) }]))
@@ -161,8 +164,8 @@ test('an impossible value is a missing reading', () => {
 });
 
 test('on any two grids the result is valid, within the limits, idempotent and counts every sample', () =>
-  checkSessions(trimTableArbitrary, async (ride, trimTable) => {
-    const session = createSession(ride);
+  checkSessions(trimTableArbitrary, async (config, trimTable) => {
+    const session = createSession(config);
     const { cells, usedSampleCount, rejectionCounts } = await computeSuggestion([session], {
       trimTable,
     });
@@ -173,7 +176,7 @@ test('on any two grids the result is valid, within the limits, idempotent and co
     expect((await computeSuggestion([session], { trimTable: suggestedTable })).cells).toEqual(
       cells,
     );
-    const appliedCells = resampleTrimTable(ride.trimTable, trimTable).cells;
+    const appliedCells = resampleTrimTable(config.trimTable, trimTable).cells;
     for (const { position, newTrim } of listTrimChanges(trimTable.cells, cells)) {
       expect(newTrim - getCell(appliedCells, position)).toBeGreaterThanOrEqual(-8);
       expect(newTrim - getCell(appliedCells, position)).toBeLessThanOrEqual(15);

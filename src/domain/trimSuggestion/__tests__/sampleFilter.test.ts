@@ -98,8 +98,14 @@ test.each([
   [500, 10],
   [1000, 2],
 ])('measures an extra sensor delay of %i ms at %i Hz', (sensorDelayMs, sampleRateHz) => {
-  const ride = { seed: 1, trimTable: createTable(), minuteCount: 4, sensorDelayMs, sampleRateHz };
-  const { extraDelayMs } = runFilter(simulateRide(ride));
+  const rideConfig = {
+    seed: 1,
+    trimTable: createTable(),
+    minuteCount: 4,
+    sensorDelayMs,
+    sampleRateHz,
+  };
+  const { extraDelayMs } = runFilter(simulateRide(rideConfig));
   expect(Math.abs((extraDelayMs ?? Infinity) - sensorDelayMs)).toBeLessThanOrEqual(200);
 });
 

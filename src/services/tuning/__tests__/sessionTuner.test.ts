@@ -27,7 +27,7 @@ async function openControllerMap({ services, time }) {
 
 async function startWithSession(minuteCount = 3) {
   const app = await startConnectedApp();
-  const ride = await recordMinutes(app, minuteCount);
+  const recording = await recordMinutes(app, minuteCount);
   await openControllerMap(app);
   const { mapEditor, sessionTuner } = app.services;
 
@@ -37,7 +37,14 @@ async function startWithSession(minuteCount = 3) {
     sessionTuner.applySuggestion(mapCells(cells, (_trim, position) => isSelected(position)));
     return listTrimChanges(cells, mapEditor.getEditedMap().cells);
   }
-  return { app, ride, sessionIds: [ride.session.id], mapEditor, sessionTuner, applySuggestion };
+  return {
+    app,
+    recording,
+    sessionIds: [recording.session.id],
+    mapEditor,
+    sessionTuner,
+    applySuggestion,
+  };
 }
 
 /** The mean AFR error at a steady, open throttle. It shares no filter with the code under test. */
@@ -49,7 +56,7 @@ function measureAfrError({ samples }) {
 }
 
 test('a ride on the suggested and written map is closer to the target AFR', async () => {
-  const { app, ride, sessionIds, sessionTuner, applySuggestion } = await startWithSession(10);
+  const { app, recording, sessionIds, sessionTuner, applySuggestion } = await startWithSession(10);
 
   await sessionTuner.analyzeSessions(sessionIds);
   applySuggestion();
@@ -58,14 +65,14 @@ test('a ride on the suggested and written map is closer to the target AFR', asyn
   await writeMap(app, { source: 'editor' });
   const secondSession = await recordMinutes(app, 10);
 
-  expect(measureAfrError(ride)).toBeGreaterThan(0.4);
-  expect(measureAfrError(secondSession)).toBeLessThan(measureAfrError(ride) / 4);
+  expect(measureAfrError(recording)).toBeGreaterThan(0.4);
+  expect(measureAfrError(secondSession)).toBeLessThan(measureAfrError(recording) / 4);
 
   // The latest ride is found by its start time, not by the order of the ids.
   const tuning = await sessionTuner.analyzeSessions([secondSession.session.id, ...sessionIds]);
   expect(tuning.appliedTable).toEqual(app.simulator.getState().trimTable);
   expect(tuning.usedSampleCount + sum(Object.values(tuning.rejectionCounts))).toBe(
-    ride.samples.length + secondSession.samples.length,
+    recording.samples.length + secondSession.samples.length,
   );
 }, 60_000);
 
@@ -133,18 +140,18 @@ test('a tuning survives a save and ends with its draft', async () => {
 });
 
 test('refuses a ride that is recording, deleted, empty, from another controller or without a table', async () => {
-  const { app, ride, sessionIds, sessionTuner } = await startWithSession(1);
+  const { app, recording, sessionIds, sessionTuner } = await startWithSession(1);
   const { sessions } = app.services.repositories;
 
   await expect(sessionTuner.analyzeSessions([await startRecording(app)])).rejects.toThrow(
     'recording',
   );
   await expect(sessionTuner.analyzeSessions(['deleted'])).rejects.toThrow('does not exist');
-  await sessions.update(ride.session.id, { serial: 'other' });
+  await sessions.update(recording.session.id, { serial: 'other' });
   await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('linkedControllerDiffers');
-  await sessions.update(ride.session.id, { sampleCount: 0 });
+  await sessions.update(recording.session.id, { sampleCount: 0 });
   await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('noSamples');
-  await sessions.update(ride.session.id, { tableHash: null });
+  await sessions.update(recording.session.id, { tableHash: null });
   await expect(sessionTuner.analyzeSessions(sessionIds)).rejects.toThrow('noTrimTable');
 
   expect(await sessionTuner.listCandidates()).toMatchObject([
